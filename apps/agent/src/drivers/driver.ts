@@ -1,0 +1,102 @@
+import type { CommandError, Limitation, Mode, PoolSlot, Report } from '@rigdeck/contract';
+
+/** Where a miner is and how to log in. Without a login, the family's factory one is used. */
+export interface MinerAddress {
+  host: string;
+  ports: { http: number; cgminer: number; whatsminer: number };
+  username?: string;
+  password?: string;
+}
+
+export const usualPorts: MinerAddress['ports'] = { http: 80, cgminer: 4028, whatsminer: 4433 };
+
+export type MinerFailure = Extract<
+  CommandError,
+  | 'unreachable'
+  | 'wrong_password'
+  | 'write_api_off'
+  | 'not_ready'
+  | 'pool_field_rejected'
+  | 'refused'
+>;
+
+/** Carries a code and never the miner's reply, since some replies echo a pool password. */
+export class MinerError extends Error {
+  constructor(readonly code: MinerFailure | 'unknown_firmware') {
+    super(code);
+  }
+}
+
+/** As the firmware gives it. The serial may be a placeholder, and the MAC all zeros. */
+export interface Identity {
+  model: string | null;
+  serial: string | null;
+  mac: string | null;
+}
+
+export interface Reading extends Omit<Report, 'serial' | 'ts'> {
+  /** Shares that pools accepted since mining began, which tells frozen firmware from steady. */
+  acceptedShares: number | null;
+}
+
+/** What a driver must remember about a machine across restarts, such as its power profile. */
+export interface MachineNotes {
+  get(key: string): string | undefined;
+  /** Resolves once it is on disk. */
+  set(key: string, value: string): Promise<void>;
+}
+
+export interface WriteContext {
+  notes: MachineNotes;
+  /** 0 at first. A repeat lets a driver try the other spelling that some builds want. */
+  attempt: number;
+  /** Aborts when it is too late to begin. Check it after any read, just before the write. */
+  startBy: AbortSignal;
+}
+
+/**
+ * `silent`: the write left and no reply came, so only reading back can tell what happened.
+ * A write that certainly changed nothing throws a MinerError instead.
+ */
+export type WriteOutcome = 'accepted' | 'silent';
+
+/** A control is present only when this model and firmware can do it, and undo it. */
+export interface Controls {
+  mode?: {
+    write(mode: Mode, context: WriteContext): Promise<WriteOutcome>;
+    /** Waking is a reboot, and so is never repeated. */
+    wakesByReboot: boolean;
+  };
+  light?: {
+    write(on: boolean, context: WriteContext): Promise<WriteOutcome>;
+    /** Absent when the firmware cannot tell. */
+    read?(): Promise<boolean>;
+    /** Set when the write is a toggle whose light goes out by itself after this long. */
+    lapsesAfterS?: number;
+  };
+  restart?: {
+    write(context: WriteContext): Promise<WriteOutcome>;
+    keepsSleep: boolean;
+  };
+  pools?: {
+    slots: number;
+    /** Leaves no earlier pool in a spare slot: it is emptied, or holds a copy of the last. */
+    write(pools: PoolSlot[], context: WriteContext): Promise<WriteOutcome>;
+    /** The slots that are not empty, in priority order, with schemes. */
+    read(): Promise<{ url: string; worker: string }[]>;
+    /** The caller reboots it through `restart`, once. */
+    needsReboot: boolean;
+    keepsSleep: boolean;
+  };
+}
+
+/** A recognised miner at one address. Every call asks the machine, and ends in bounded time. */
+export interface Miner {
+  /** The family, such as `antminer` or `whatsminer-v3`. */
+  firmware: string;
+  controls: Controls;
+  /** Why it has fewer controls than its model could. */
+  limitation?: Limitation;
+  identify(): Promise<Identity>;
+  read(): Promise<Reading>;
+}

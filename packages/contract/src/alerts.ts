@@ -1,0 +1,174 @@
+import { z } from 'zod';
+import type { Endpoint } from './endpoint';
+import {
+  idParams,
+  idSchema,
+  instantSchema,
+  lineSchema,
+  listOf,
+  noContent,
+  pageQuery,
+} from './primitives';
+import { problem } from './problems';
+import { modeSchema } from './reports';
+import { scheduleActionSchema } from './schedules';
+
+export const alertTypeSchema = z.enum([
+  'overTemp',
+  'lowHashrate',
+  'offline',
+  'hardwareFault',
+  'scheduleMissed',
+  'unexpectedMode',
+  'poolChanged',
+]);
+export type AlertKind = z.infer<typeof alertTypeSchema>;
+
+/** An alert is stored as its type and parameters, and worded when it is read. */
+export const alertCauseSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('overTemp'),
+    params: z.object({ sensor: z.enum(['board', 'chip']), tempC: z.number(), limitC: z.number() }),
+  }),
+  z.object({
+    type: z.literal('lowHashrate'),
+    /** `percent` is null when the machine gives no expected hashrate and hashes nothing. */
+    params: z.object({ percent: z.number().nullable(), minPercent: z.number() }),
+  }),
+  z.object({ type: z.literal('offline'), params: z.object({ minutes: z.number() }) }),
+  z.object({ type: z.literal('hardwareFault'), params: z.object({ codes: z.array(z.string()) }) }),
+  z.object({
+    type: z.literal('scheduleMissed'),
+    params: z.object({ action: scheduleActionSchema, time: z.string() }),
+  }),
+  z.object({ type: z.literal('unexpectedMode'), params: z.object({ mode: modeSchema }) }),
+  z.object({
+    type: z.literal('poolChanged'),
+    params: z.object({ url: z.string(), worker: z.string() }),
+  }),
+]);
+export type AlertCause = z.infer<typeof alertCauseSchema>;
+
+const severitySchema = z.enum(['warning', 'critical']);
+export type Severity = z.infer<typeof severitySchema>;
+
+export const severityOf: Record<AlertKind, Severity> = {
+  overTemp: 'critical',
+  hardwareFault: 'critical',
+  poolChanged: 'critical',
+  lowHashrate: 'warning',
+  offline: 'warning',
+  scheduleMissed: 'warning',
+  unexpectedMode: 'warning',
+};
+
+/** An alert is active until it is acknowledged or cleared. */
+export const alertSchema = z
+  .object({
+    id: idSchema,
+    machineId: idSchema,
+    machineName: z.string(),
+    severity: severitySchema,
+    message: z.string(),
+    createdAt: instantSchema,
+    acknowledged: z.boolean(),
+    clearedAt: instantSchema.nullable(),
+  })
+  .and(alertCauseSchema);
+export type MachineAlert = z.infer<typeof alertSchema>;
+
+const between = (min: number, max: number, onMismatch: { error: string }): z.ZodNumber =>
+  z.number(onMismatch).min(min, onMismatch).max(max, onMismatch);
+
+export const alertRulesSchema = z.object({
+  maxTempC: between(30, 120, problem('max_temp_range')),
+  minHashratePct: between(1, 100, problem('percent_range')),
+  offlineMinutes: between(1, 1440, problem('offline_minutes_range')).int(
+    problem('offline_minutes_range'),
+  ),
+  enabled: z.record(alertTypeSchema, z.boolean()),
+});
+export type AlertRules = z.infer<typeof alertRulesSchema>;
+
+export const defaultAlertRules: AlertRules = {
+  maxTempC: 85,
+  minHashratePct: 80,
+  offlineMinutes: 10,
+  enabled: {
+    overTemp: true,
+    lowHashrate: true,
+    offline: true,
+    hardwareFault: true,
+    scheduleMissed: true,
+    unexpectedMode: true,
+    poolChanged: true,
+  },
+};
+
+/** One push, as the server grouped and worded it. `machineId` is absent for a group. */
+export const pushNoticeSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  body: z.string(),
+  data: z.object({ type: alertTypeSchema, count: z.int(), machineId: idSchema.optional() }),
+  createdAt: instantSchema,
+});
+export type PushNotice = z.infer<typeof pushNoticeSchema>;
+
+export const alertApi = {
+  list: {
+    method: 'GET',
+    path: '/alerts',
+    summary: 'List alerts, newest first.',
+    access: 'session',
+    query: pageQuery,
+    replies: { 200: listOf(alertSchema) },
+  },
+  acknowledge: {
+    method: 'POST',
+    path: '/alerts/:id/acknowledge',
+    summary: 'Acknowledge an alert.',
+    access: 'session',
+    params: idParams,
+    replies: { 204: noContent },
+  },
+  acknowledgeAll: {
+    method: 'POST',
+    path: '/alerts/acknowledge-all',
+    summary: 'Acknowledge every alert up to the newest one that you saw.',
+    access: 'session',
+    body: z.object({ upTo: instantSchema }),
+    replies: { 204: noContent },
+  },
+  readRules: {
+    method: 'GET',
+    path: '/alert-rules',
+    summary: 'Read the thresholds and toggles.',
+    access: 'session',
+    replies: { 200: alertRulesSchema },
+  },
+  saveRules: {
+    method: 'PUT',
+    path: '/alert-rules',
+    summary: 'Set the thresholds and toggles. A type left out of `enabled` stays as it is.',
+    access: 'session',
+    body: alertRulesSchema.extend({ enabled: z.partialRecord(alertTypeSchema, z.boolean()) }),
+    replies: { 200: alertRulesSchema },
+  },
+  savePushToken: {
+    method: 'POST',
+    path: '/push-tokens',
+    summary: "Register this session's push token.",
+    access: 'session',
+    body: z.object({ token: lineSchema.min(1).max(1024), platform: z.enum(['ios', 'android']) }),
+    replies: { 204: noContent },
+  },
+  listPushes: {
+    method: 'GET',
+    path: '/pushes',
+    summary: 'The latest pushes, newest first, for an app that checks in the background.',
+    access: 'session',
+    query: z.object({ since: instantSchema.optional() }),
+    replies: { 200: listOf(pushNoticeSchema) },
+  },
+} as const satisfies Record<string, Endpoint>;

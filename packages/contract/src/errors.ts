@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import { challengeSchema } from './auth';
+import { limits } from './limits';
+import type { Localized } from './locale';
+import { scheduleConflictSchema } from './schedules';
+
+const refusal = (status: number, en: string, pt: string): { status: number } & Localized => ({
+  status,
+  en,
+  'pt-BR': pt,
+});
+
+/** 401 is only for a bad token or a failed sign-in, because the app signs out on it. */
+export const errorCatalog = {
+  bad_request: refusal(400, 'Some of the input is not valid.', 'Alguns dados não são válidos.'),
+  malformed_body: refusal(400, 'The body is not valid JSON.', 'O corpo não é um JSON válido.'),
+  weak_password: refusal(400, 'Choose another password.', 'Escolha outra senha.'),
+  invalid_token: refusal(
+    401,
+    'Your session has ended. Sign in again.',
+    'Sua sessão terminou. Entre novamente.',
+  ),
+  invalid_credentials: refusal(401, 'Wrong email or password.', 'E-mail ou senha incorretos.'),
+  wrong_code: refusal(
+    403,
+    'That code is wrong or no longer valid.',
+    'Esse código está errado ou não vale mais.',
+  ),
+  wrong_password: refusal(403, 'Wrong password.', 'Senha incorreta.'),
+  step_up_required: refusal(
+    403,
+    'Enter your password to continue.',
+    'Digite sua senha para continuar.',
+  ),
+  verification_required: refusal(
+    403,
+    'This is a new location. Enter the code that we emailed you.',
+    'Este é um local novo. Digite o código que enviamos por e-mail.',
+  ),
+  password_reset_required: refusal(
+    403,
+    'Sign-in is closed until the password is reset.',
+    'O acesso está bloqueado até que a senha seja redefinida.',
+  ),
+  registration_closed: refusal(
+    403,
+    'This server takes no new accounts. Ask the person who runs it.',
+    'Este servidor não aceita novas contas. Fale com quem o administra.',
+  ),
+  foreign_origin: refusal(
+    403,
+    "This request did not come from the server's public address.",
+    'Esta solicitação não veio do endereço público do servidor.',
+  ),
+  not_found: refusal(404, 'Not found.', 'Não encontrado.'),
+  claim_code_unknown: refusal(
+    404,
+    'No relay shows that code. Check that it is running and connected.',
+    'Nenhum relay mostra esse código. Confira se ele está ligado e conectado.',
+  ),
+  already_bound: refusal(
+    409,
+    'This machine is already bound to another account.',
+    'Esta máquina já está vinculada a outra conta.',
+  ),
+  nothing_to_move: refusal(
+    409,
+    'That relay lists none of your machines yet.',
+    'Esse relay ainda não lista nenhuma das suas máquinas.',
+  ),
+  id_taken: refusal(
+    409,
+    'That id was already used for something else.',
+    'Esse id já foi usado para outra coisa.',
+  ),
+  command_pending: refusal(
+    409,
+    'A mode change is still under way on this machine.',
+    'Uma mudança de modo ainda está em andamento nesta máquina.',
+  ),
+  already_started: refusal(
+    409,
+    'The command has started and can no longer be cancelled.',
+    'O comando já começou e não pode mais ser cancelado.',
+  ),
+  unsupported: refusal(409, 'This machine cannot do that.', 'Esta máquina não faz isso.'),
+  machine_hibernating: refusal(
+    409,
+    'That would wake the machine. Run it first.',
+    'Isso despertaria a máquina. Coloque-a para minerar primeiro.',
+  ),
+  too_many_pools: refusal(
+    409,
+    'This machine has fewer pool slots than the profile has pools.',
+    'Esta máquina aceita menos pools do que o perfil tem.',
+  ),
+  schedule_conflict: refusal(
+    409,
+    'This rule conflicts with another one on the machine.',
+    'Esta regra conflita com outra da máquina.',
+  ),
+  too_many_machines: refusal(
+    409,
+    `An account holds at most ${limits.machinesPerAccount} machines.`,
+    `Uma conta tem no máximo ${limits.machinesPerAccount} máquinas.`,
+  ),
+  too_many_profiles: refusal(
+    409,
+    `An account holds at most ${limits.poolProfilesPerAccount} pool profiles.`,
+    `Uma conta tem no máximo ${limits.poolProfilesPerAccount} perfis de pool.`,
+  ),
+  too_many_schedules: refusal(
+    409,
+    `A machine has at most ${limits.schedulesPerMachine} rules.`,
+    `Uma máquina tem no máximo ${limits.schedulesPerMachine} regras.`,
+  ),
+  body_too_large: refusal(413, 'A request is at most 1 MiB.', 'Uma requisição tem até 1 MiB.'),
+  rate_limited: refusal(429, 'Too many attempts.', 'Tentativas demais.'),
+  account_locked: refusal(
+    429,
+    'Too many wrong codes. New sign-ins are locked for now.',
+    'Códigos errados demais. Novos acessos estão bloqueados por enquanto.',
+  ),
+  internal: refusal(500, 'Something went wrong on the server.', 'Algo deu errado no servidor.'),
+  unavailable: refusal(503, 'Unavailable, try later', 'Indisponível, tente mais tarde'),
+};
+export type ErrorCode = keyof typeof errorCatalog;
+
+export const errorBodySchema = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(errorCatalog) as [ErrorCode, ...ErrorCode[]]),
+    /** In the language of Accept-Language. */
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+    /** With 429, as in the Retry-After header. */
+    retryAfterS: z.int().optional(),
+    /** With `verification_required`. */
+    challenge: challengeSchema.optional(),
+    /** With `schedule_conflict`. */
+    conflict: scheduleConflictSchema.optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

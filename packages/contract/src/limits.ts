@@ -1,0 +1,16 @@
+export const limits = {
+  machinesPerAccount: 25_000,
+  machinesPerAgent: 5_000,
+  reportsPerFrame: 500,
+  /** For one socket frame or one request body. */
+  messageBytes: 1024 * 1024,
+  readingsPerList: 64,
+  poolProfilesPerAccount: 200,
+  poolsPerProfile: 3,
+  schedulesPerMachine: 100,
+  importRows: 1_000_000,
+  serial: { min: 8, max: 32 },
+  machineName: { min: 1, max: 40 },
+  worker: { min: 1, max: 64 },
+  password: { min: 12, max: 128 },
+} as const;

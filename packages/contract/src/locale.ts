@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+export const localeSchema = z.enum(['en', 'pt-BR']);
+export type Locale = z.infer<typeof localeSchema>;
+
+/** One value for each language, so that the compiler notices a missing translation. */
+export type Localized<T = string> = Record<Locale, T>;
+
+/** The language we speak to someone with this language tag or Accept-Language header. */
+export function localeOf(languageTag: string | null | undefined): Locale {
+  return /^pt\b|^pt_/i.test(languageTag ?? '') ? 'pt-BR' : 'en';
+}

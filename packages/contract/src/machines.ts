@@ -1,0 +1,162 @@
+import { z } from 'zod';
+import { commandTypeSchema } from './commands';
+import type { Endpoint } from './endpoint';
+import { limits } from './limits';
+import {
+  crockfordCode,
+  idParams,
+  idSchema,
+  instantSchema,
+  lineSchema,
+  listOf,
+  noContent,
+  pageQuery,
+  serialSchema,
+} from './primitives';
+import { problem } from './problems';
+import { modeSchema, reportSchema } from './reports';
+import { SECOND } from './time';
+
+export const BIND_TIMEOUT_MS = 120 * SECOND;
+export const CLAIM_CODE_LENGTH = 12;
+
+export const claimCodeSchema = crockfordCode(CLAIM_CODE_LENGTH, problem('claim_code_invalid'));
+
+export const machineNameSchema = lineSchema
+  .min(limits.machineName.min, problem('name_length'))
+  .max(limits.machineName.max, problem('name_length'));
+
+export const machineStatusSchema = z.enum(['online', 'offline', 'faulty']);
+export type MachineStatus = z.infer<typeof machineStatusSchema>;
+
+/** Why a machine offers fewer commands than its model could. */
+export const limitationSchema = z.enum([
+  'watch_only_firmware',
+  'no_identity',
+  'wrong_password',
+  'write_api_off',
+]);
+export type Limitation = z.infer<typeof limitationSchema>;
+
+export const machineSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  agentId: idSchema.nullable(),
+  serial: z.string(),
+  name: z.string(),
+  model: z.string(),
+  bindState: z.enum(['pending', 'bound', 'failed']),
+  /** `not_listed`: the code was right, and the agent (`agentId`) has other machines to offer. */
+  bindError: z.enum(['timeout', 'not_listed', 'already_bound']).nullable(),
+  status: machineStatusSchema,
+  mode: modeSchema,
+  lastSeenAt: instantSchema.nullable(),
+  activePoolProfileId: idSchema.nullable(),
+  /** When the indicator light goes off, if it was switched on. */
+  locateUntil: instantSchema.nullable(),
+  capabilities: z.array(commandTypeSchema),
+  /** Which of restart and setPools leave it asleep. */
+  whileHibernating: z.array(commandTypeSchema),
+  poolSlots: z.int(),
+  limitation: limitationSchema.nullable(),
+  /** Its last report, however old. For an offline machine these are not current figures. */
+  latest: reportSchema.nullable(),
+});
+export type Machine = z.infer<typeof machineSchema>;
+
+/** The four counts add up to the fleet. The figures leave offline machines out. */
+export const totalsSchema = z.object({
+  online: z.int(),
+  offline: z.int(),
+  faulty: z.int(),
+  hibernating: z.int(),
+  hashrateThs: z.number().nullable(),
+  avgTempC: z.number().nullable(),
+  powerW: z.number().nullable(),
+  activeAlertCount: z.int(),
+});
+export type Totals = z.infer<typeof totalsSchema>;
+
+export const fleetPageSchema = listOf(machineSchema).extend({
+  totals: totalsSchema,
+  /** So that a phone with a wrong clock still tells the age of a reading. */
+  serverTime: instantSchema,
+});
+export type FleetPage = z.infer<typeof fleetPageSchema>;
+
+export const relaySchema = z.object({
+  id: idSchema,
+  boundCount: z.int(),
+  /** Machines that it lists and nobody has bound. */
+  offered: z.array(
+    z.object({ serial: z.string(), model: z.string(), name: z.string().nullable() }),
+  ),
+});
+export type Relay = z.infer<typeof relaySchema>;
+
+export const machineApi = {
+  list: {
+    method: 'GET',
+    path: '/machines',
+    summary: "List the bound machines, 5,000 a page, with the whole fleet's totals.",
+    access: 'session',
+    query: pageQuery,
+    replies: { 200: fleetPageSchema },
+  },
+  read: {
+    method: 'GET',
+    path: '/machines/:id',
+    summary: 'Read a machine, also while its binding is pending or after it failed.',
+    access: 'session',
+    params: idParams,
+    replies: { 200: machineSchema },
+  },
+  bind: {
+    method: 'POST',
+    path: '/machines/bind',
+    summary: 'Bind a machine. One that an agent of yours lists needs no claim code.',
+    access: 'session',
+    body: z.object({ serial: serialSchema, claimCode: claimCodeSchema.optional() }),
+    replies: { 202: machineSchema },
+  },
+  rename: {
+    method: 'PATCH',
+    path: '/machines/:id',
+    summary: 'Rename a machine.',
+    access: 'session',
+    params: idParams,
+    body: z.object({ name: machineNameSchema }),
+    replies: { 200: machineSchema },
+  },
+  unbind: {
+    method: 'DELETE',
+    path: '/machines/:id',
+    summary: 'Unbind a machine and drop its history. The machine stays as it is.',
+    access: 'stepUp',
+    params: idParams,
+    replies: { 204: noContent },
+  },
+  listAgents: {
+    method: 'GET',
+    path: '/agents',
+    summary: 'List your agents with the machines that they offer.',
+    access: 'session',
+    replies: { 200: listOf(relaySchema) },
+  },
+  bindAll: {
+    method: 'POST',
+    path: '/agents/:id/bind-all',
+    summary: "Bind the rest of an agent's machines.",
+    access: 'session',
+    params: idParams,
+    replies: { 200: z.object({ bound: z.int() }) },
+  },
+  moveToAgent: {
+    method: 'POST',
+    path: '/agents/replace',
+    summary: 'Claim a new agent and move to it those of your machines that it lists.',
+    access: 'stepUp',
+    body: z.object({ claimCode: claimCodeSchema }),
+    replies: { 200: z.object({ agentId: idSchema, moved: z.int() }) },
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import type { Endpoint } from './endpoint';
+import { limits } from './limits';
+import { machineNameSchema } from './machines';
+import { idParams, idSchema, lineSchema, listOf, noContent } from './primitives';
+import { problem } from './problems';
+
+const HOST_LABEL = '[a-zA-Z0-9](?:[a-zA-Z0-9-]{0,61}[a-zA-Z0-9])?';
+const POOL_URL = new RegExp(
+  `^stratum\\+(tcp|ssl)://(${HOST_LABEL}(?:\\.${HOST_LABEL})*|\\[[0-9a-fA-F:]{2,39}\\]):([1-9]\\d{0,4})$`,
+);
+
+export interface PoolAddress {
+  encrypted: boolean;
+  host: string;
+  port: number;
+}
+
+export function parsePoolUrl(url: string): PoolAddress | null {
+  const [, scheme, host, port] = (url.length <= 255 && POOL_URL.exec(url)) || [];
+  if (!host || Number(port) > 65535) return null;
+  return { encrypted: scheme === 'ssl', host, port: Number(port) };
+}
+
+export const poolUrlSchema = z
+  .string()
+  .refine((url) => parsePoolUrl(url) !== null, problem('pool_url_invalid'));
+
+const workerSchema = lineSchema
+  .min(limits.worker.min, problem('worker_length'))
+  .max(limits.worker.max, problem('worker_length'));
+
+export const poolProfileInputSchema = z.object({
+  label: machineNameSchema,
+  /** In priority order. A password left out is kept, unless the URL changed. */
+  pools: z
+    .array(
+      z.object({
+        url: poolUrlSchema,
+        worker: workerSchema,
+        password: lineSchema.max(128).optional(),
+      }),
+    )
+    .min(1)
+    .max(limits.poolsPerProfile),
+});
+export type PoolProfileInput = z.infer<typeof poolProfileInputSchema>;
+
+export const poolProfileSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  label: z.string(),
+  pools: z.array(z.object({ url: z.string(), worker: z.string(), hasPassword: z.boolean() })),
+});
+export type PoolProfile = z.infer<typeof poolProfileSchema>;
+
+export const poolApi = {
+  list: {
+    method: 'GET',
+    path: '/pools',
+    summary: 'List the pool profiles, without their passwords.',
+    access: 'session',
+    replies: { 200: listOf(poolProfileSchema) },
+  },
+  save: {
+    method: 'PUT',
+    path: '/pools/:id',
+    summary: 'Add or edit a pool profile. No machine changes until it is applied.',
+    access: 'stepUp',
+    params: idParams,
+    body: poolProfileInputSchema,
+    replies: { 200: poolProfileSchema },
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/pools/:id',
+    summary: 'Delete a pool profile. Machines keep mining to its pools.',
+    access: 'stepUp',
+    params: idParams,
+    replies: { 204: noContent },
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { limits } from './limits';
+import type { Locale, Localized } from './locale';
+
+const { serial, machineName, worker, password } = limits;
+
+const problemWording = {
+  required: { en: 'Fill this in.', 'pt-BR': 'Preencha este campo.' },
+  control_characters: {
+    en: 'Remove the line breaks or hidden characters.',
+    'pt-BR': 'Remova as quebras de linha ou os caracteres ocultos.',
+  },
+  email_invalid: { en: 'Enter a valid email address.', 'pt-BR': 'Digite um e-mail válido.' },
+  password_length: {
+    en: `Use ${password.min} to ${password.max} characters.`,
+    'pt-BR': `Use de ${password.min} a ${password.max} caracteres.`,
+  },
+  code_invalid: { en: 'Enter the six digits.', 'pt-BR': 'Digite os seis dígitos.' },
+  reset_code_invalid: {
+    en: 'Enter the 16 characters from the email.',
+    'pt-BR': 'Digite os 16 caracteres do e-mail.',
+  },
+  serial_invalid: {
+    en: `A serial number has ${serial.min} to ${serial.max} letters or digits.`,
+    'pt-BR': `O número de série tem de ${serial.min} a ${serial.max} letras ou dígitos.`,
+  },
+  claim_code_invalid: {
+    en: 'A claim code has 12 characters, like 7K2M-9QXD-4TBH.',
+    'pt-BR': 'O código de vínculo tem 12 caracteres, como 7K2M-9QXD-4TBH.',
+  },
+  name_length: {
+    en: `Use ${machineName.min} to ${machineName.max} characters.`,
+    'pt-BR': `Use de ${machineName.min} a ${machineName.max} caracteres.`,
+  },
+  pool_url_invalid: {
+    en: 'Use stratum+tcp://host:port or stratum+ssl://host:port, with a port from 1 to 65535.',
+    'pt-BR': 'Use stratum+tcp://host:porta ou stratum+ssl://host:porta, com porta de 1 a 65535.',
+  },
+  worker_length: {
+    en: `Use ${worker.min} to ${worker.max} characters.`,
+    'pt-BR': `Use de ${worker.min} a ${worker.max} caracteres.`,
+  },
+  days_empty: { en: 'Pick at least one day.', 'pt-BR': 'Escolha pelo menos um dia.' },
+  time_invalid: { en: 'Use a time like 22:00.', 'pt-BR': 'Use um horário como 22:00.' },
+  timezone_invalid: {
+    en: 'Use a time zone like America/Sao_Paulo.',
+    'pt-BR': 'Use um fuso horário como America/Sao_Paulo.',
+  },
+  max_temp_range: { en: 'Use a number from 30 to 120.', 'pt-BR': 'Use um número de 30 a 120.' },
+  percent_range: { en: 'Use a number from 1 to 100.', 'pt-BR': 'Use um número de 1 a 100.' },
+  offline_minutes_range: {
+    en: 'Use a whole number from 1 to 1440.',
+    'pt-BR': 'Use um número inteiro de 1 a 1440.',
+  },
+  wave_size_range: {
+    en: 'Use a whole number from 1 to 5000.',
+    'pt-BR': 'Use um número inteiro de 1 a 5000.',
+  },
+  wave_interval_range: {
+    en: 'Use a whole number from 1 to 600.',
+    'pt-BR': 'Use um número inteiro de 1 a 600.',
+  },
+} satisfies Record<string, Localized>;
+
+type Problem = keyof typeof problemWording;
+
+/** Tags a zod check with a problem that `checkInput` words in the reader's language. */
+export function problem(name: Problem): { error: Problem } {
+  return { error: name };
+}
+
+const zodWording = { en: z.locales.en().localeError, 'pt-BR': z.locales.pt().localeError };
+
+/** Messages by field path, such as `pools.0.url`. */
+export type FieldProblems = Record<string, string>;
+
+export type Checked<T> = { ok: true; value: T } | { ok: false; fields: FieldProblems };
+
+/** The one check behind both a form and the route that it posts to. */
+export function checkInput<S extends z.ZodType>(
+  schema: S,
+  input: unknown,
+  locale: Locale,
+): Checked<z.output<S>> {
+  const result = schema.safeParse(input, { error: zodWording[locale] });
+  if (result.success) return { ok: true, value: result.data };
+  const fields: FieldProblems = {};
+  for (const { path, message } of result.error.issues.slice(0, 50)) {
+    fields[path.join('.')] ??=
+      message in problemWording ? problemWording[message as Problem][locale] : message;
+  }
+  return { ok: false, fields };
+}

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import type { Endpoint } from './endpoint';
+import { limits } from './limits';
+import { idParams, instantSchema, lineSchema, serialPattern } from './primitives';
+import { SECOND } from './time';
+
+export const REPORT_INTERVAL_MS = 15 * SECOND;
+
+export const modeSchema = z.enum(['running', 'hibernating']);
+export type Mode = z.infer<typeof modeSchema>;
+
+// Wide enough for any firmware's noise, narrow enough that sums cannot overflow.
+const reading = z.number().min(-1e6).max(1e9);
+const readings = z.array(reading).max(limits.readingsPerList);
+
+/** An unknown reading is null, never 0. */
+export const reportSchema = z.object({
+  serial: z.string().regex(serialPattern),
+  ts: instantSchema,
+  hashrateThs: reading.nullable(),
+  expectedHashrateThs: reading.nullable(),
+  /** One for each board. */
+  tempsC: readings,
+  fanRpm: readings,
+  powerW: reading.nullable(),
+  uptimeS: z.number().min(0).max(2e9).nullable(),
+  mode: modeSchema,
+  /** Current faults only. */
+  errorCodes: z.array(lineSchema.min(1).max(120)).max(limits.readingsPerList),
+  chipTempsC: readings.optional(),
+  /** Replaces the user's threshold for `chipTempsC`. */
+  chipLimitC: reading.nullish(),
+  pool: z.object({ url: lineSchema.max(400), worker: lineSchema.max(200) }).nullish(),
+  /** The firmware says that it is starting or tuning. */
+  starting: z.boolean().optional(),
+});
+export type Report = z.infer<typeof reportSchema>;
+
+/** The agent adds this code when firmware repeats one hashrate and gets no share accepted. */
+export const FROZEN_FIRMWARE_CODE = 'firmware_frozen';
+
+/** `tempC` is the hottest board, or the hottest chip where boards have no sensor. */
+export const historyPointSchema = z.object({
+  ts: instantSchema,
+  hashrateThs: z.number().nullable(),
+  tempC: z.number().nullable(),
+  powerW: z.number().nullable(),
+});
+export type HistoryPoint = z.infer<typeof historyPointSchema>;
+
+/** Oldest first. A point whose three values are null marks a gap. */
+export const historySchema = z.object({
+  from: instantSchema,
+  to: instantSchema,
+  points: z.array(historyPointSchema),
+});
+export type ReadingHistory = z.infer<typeof historySchema>;
+
+export const historyApi = {
+  machine: {
+    method: 'GET',
+    path: '/machines/:id/history',
+    summary: "A machine's last 24 hours.",
+    access: 'session',
+    params: idParams,
+    replies: { 200: historySchema },
+  },
+  fleet: {
+    method: 'GET',
+    path: '/fleet/history',
+    summary: "The fleet's last 24 hours: total hashrate and power, and average temperature.",
+    access: 'session',
+    replies: { 200: historySchema },
+  },
+} as const satisfies Record<string, Endpoint>;

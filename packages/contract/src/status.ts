@@ -1,0 +1,77 @@
+import type { Machine, MachineStatus, Totals } from './machines';
+import type { Report } from './reports';
+import { SECOND } from './time';
+
+export const OFFLINE_AFTER_MS = 60 * SECOND;
+
+type Temperatures = Pick<Report, 'tempsC' | 'chipTempsC' | 'chipLimitC'>;
+
+export interface Heat {
+  sensor: 'board' | 'chip';
+  tempC: number;
+  limitC: number;
+}
+
+const highest = (values: number[] | undefined): number | null =>
+  values?.length ? Math.max(...values) : null;
+
+/** The reading that is closest to its own limit, or furthest past it. Null with no sensor. */
+export function worstHeat(report: Temperatures, maxTempC: number): Heat | null {
+  const board = highest(report.tempsC);
+  const chip = highest(report.chipTempsC);
+  const chipLimitC = report.chipLimitC ?? maxTempC;
+  if (chip !== null && (board === null || chip - chipLimitC > board - maxTempC)) {
+    return { sensor: 'chip', tempC: chip, limitC: chipLimitC };
+  }
+  return board === null ? null : { sensor: 'board', tempC: board, limitC: maxTempC };
+}
+
+/** The one temperature that stands for a machine: its hottest board, else its hottest chip. */
+export function headlineTempC(report: Temperatures): number | null {
+  return highest(report.tempsC) ?? highest(report.chipTempsC);
+}
+
+/** `silentForMs` is the time since the last report by the server's clock. */
+export function statusOf(
+  latest: (Temperatures & Pick<Report, 'errorCodes'>) | null,
+  silentForMs: number,
+  maxTempC: number,
+): MachineStatus {
+  if (!latest || silentForMs >= OFFLINE_AFTER_MS) return 'offline';
+  const heat = worstHeat(latest, maxTempC);
+  const tooHot = heat !== null && heat.tempC >= heat.limitC;
+  return tooHot || latest.errorCodes.length > 0 ? 'faulty' : 'online';
+}
+
+/** The one dashboard count that a machine falls under. */
+export type Standing = MachineStatus | 'hibernating';
+
+export function standingOf({ status, mode }: Pick<Machine, 'status' | 'mode'>): Standing {
+  return status === 'online' && mode === 'hibernating' ? 'hibernating' : status;
+}
+
+/** A figure that no reachable machine reports is null. */
+export function totalsOf(
+  machines: Iterable<Pick<Machine, 'status' | 'mode' | 'latest'>>,
+  activeAlertCount: number,
+): Totals {
+  const counts = { online: 0, offline: 0, faulty: 0, hibernating: 0 };
+  let hashrateThs: number | null = null;
+  let powerW: number | null = null;
+  let tempSum = 0;
+  let tempCount = 0;
+  for (const machine of machines) {
+    counts[standingOf(machine)] += 1;
+    const { latest } = machine;
+    if (machine.status === 'offline' || !latest) continue;
+    if (latest.hashrateThs !== null) hashrateThs = (hashrateThs ?? 0) + latest.hashrateThs;
+    if (latest.powerW !== null) powerW = (powerW ?? 0) + latest.powerW;
+    const tempC = headlineTempC(latest);
+    if (tempC !== null) {
+      tempSum += tempC;
+      tempCount += 1;
+    }
+  }
+  const avgTempC = tempCount > 0 ? tempSum / tempCount : null;
+  return { ...counts, hashrateThs, avgTempC, powerW, activeAlertCount };
+}
