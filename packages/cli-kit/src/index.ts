@@ -1,2 +1,3 @@
 export * from './secret-file';
+export * from './spreadsheet';
 export * from './terminal';

@@ -1,0 +1,175 @@
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream';
+import { CsvError, parse } from 'csv-parse';
+import { RemedyError } from './terminal';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const HEADER_WITHIN_ROWS = 50;
+const MAX_ROW_BYTES = 64 * 1024;
+
+export interface SpreadsheetLayout<Column extends string> {
+  /** Each column's headings, the usual one first. Case, accents and punctuation do not matter. */
+  columns: Record<Column, readonly string[]>;
+  /** The header is the first row that has all of these. */
+  required: readonly NoInfer<Column>[];
+  maxRows: number;
+  /** Lets a file with no header be a plain list of this column. */
+  plainListOf?: NoInfer<Column>;
+}
+
+export interface SpreadsheetRow<Column extends string> {
+  /** Counted from 1 at the top of the file, with titles and empty rows. */
+  number: number;
+  /** Trimmed. A column that the file lacks is an empty string. */
+  cells: Record<Column, string>;
+}
+
+interface Header<Column> {
+  separator: string;
+  rowNumber: number;
+  /** What stands at each position. Undefined for a column that nobody asked for. */
+  columns: (Column | undefined)[];
+}
+
+/** Streams the rows of a CSV file as spreadsheets save it. A bad file throws a RemedyError. */
+export async function* readSpreadsheet<Column extends string>(
+  path: string,
+  layout: SpreadsheetLayout<Column>,
+): AsyncGenerator<SpreadsheetRow<Column>> {
+  try {
+    const header = await findHeader(path, layout);
+    const blank = Object.fromEntries(Object.keys(layout.columns).map((column) => [column, '']));
+    let number = 0;
+    let count = 0;
+    for await (const record of recordsOf(path, header.separator)) {
+      number += 1;
+      if (number <= header.rowNumber || !record.some(Boolean)) continue;
+      if (++count > layout.maxRows) throw tooManyRows(path, layout.maxRows);
+      if (record.slice(header.columns.length).some(Boolean)) throw tooManyCells(path, number);
+      const cells = { ...blank } as Record<Column, string>;
+      header.columns.forEach((column, position) => {
+        if (column) cells[column] = record[position] ?? '';
+      });
+      yield { number, cells };
+    }
+  } catch (error) {
+    throw explain(error, path);
+  }
+}
+
+/** An error that points at one row of a file. */
+export function rowError(path: string, number: number, en: string, pt: string): RemedyError {
+  return new RemedyError(`${path}, row ${number}: ${en}`, `${path}, linha ${number}: ${pt}`);
+}
+
+async function* decode(chunks: AsyncIterable<Buffer>): AsyncGenerator<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
+  yield decoder.decode();
+}
+
+function recordsOf(path: string, separator: string, to?: number): AsyncIterable<string[]> {
+  const parser = parse({
+    delimiter: separator,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    max_record_size: MAX_ROW_BYTES,
+    relax_column_count: true,
+    relax_quotes: true,
+    trim: true,
+    on_record: (record: string[]) => record.map((cell) => cell.trim()),
+    // The search for the header also tries wrong separators, which misplace the quotes.
+    skip_records_with_error: to !== undefined,
+    to,
+  });
+  // A failure at any stage destroys the parser, and so reaches whoever iterates it.
+  return pipeline(createReadStream(path), decode, parser, () => {});
+}
+
+const simplify = (heading: string): string =>
+  heading
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
+
+/** Tries each separator, and keeps the one under which most headings are known. */
+async function findHeader<Column extends string>(
+  path: string,
+  { columns, required, plainListOf }: SpreadsheetLayout<Column>,
+): Promise<Header<Column>> {
+  const columnByHeading = new Map(
+    (Object.keys(columns) as Column[]).flatMap((column) =>
+      columns[column].map((heading) => [simplify(heading), column] as const),
+    ),
+  );
+  let best: Header<Column> | undefined;
+  let bestKnown: Column[] = [];
+  for (const separator of SEPARATORS) {
+    let rowNumber = 0;
+    for await (const record of recordsOf(path, separator, HEADER_WITHIN_ROWS)) {
+      rowNumber += 1;
+      const found = record.map((heading) => columnByHeading.get(simplify(heading)));
+      const known = found.filter((column) => column !== undefined);
+      if (known.length > bestKnown.length && required.every((column) => known.includes(column))) {
+        best = { separator, rowNumber, columns: found };
+        bestKnown = known;
+        break;
+      }
+    }
+  }
+  if (!best) {
+    if (plainListOf) return { separator: ',', rowNumber: 0, columns: [plainListOf] };
+    const names = required.map((column) => columns[column][0]).join(', ');
+    throw new RemedyError(
+      `${path} has no header in its first ${HEADER_WITHIN_ROWS} rows. Add a row that names these columns: ${names}.`,
+      `${path} não tem cabeçalho nas primeiras ${HEADER_WITHIN_ROWS} linhas. Inclua uma linha com o nome destas colunas: ${names}.`,
+    );
+  }
+  const repeated = bestKnown.find((column, position) => bestKnown.indexOf(column) !== position);
+  if (!repeated) return best;
+  throw rowError(
+    path,
+    best.rowNumber,
+    `two columns could be "${columns[repeated][0]}". Rename or remove one.`,
+    `duas colunas podem ser "${columns[repeated][0]}". Renomeie ou remova uma delas.`,
+  );
+}
+
+function tooManyRows(path: string, maxRows: number): RemedyError {
+  return new RemedyError(
+    `${path} has more than ${maxRows.toLocaleString('en')} rows. Split it.`,
+    `${path} tem mais de ${maxRows.toLocaleString('pt-BR')} linhas. Divida o arquivo.`,
+  );
+}
+
+function tooManyCells(path: string, number: number): RemedyError {
+  return rowError(
+    path,
+    number,
+    'it has more cells than the header names. Name every column in a header row, and put quotes around a value that contains the separator.',
+    'há mais células do que colunas no cabeçalho. Dê nome a todas as colunas em uma linha de cabeçalho e ponha entre aspas o valor que contém o separador.',
+  );
+}
+
+function explain(error: unknown, path: string): unknown {
+  // The parser's own message quotes the cell, which may hold a password.
+  if (error instanceof CsvError) {
+    return rowError(
+      path,
+      Number(error.records) + 1,
+      'a quote is left open or out of place, or the row is too long. Save the file again as CSV.',
+      'há aspas abertas ou fora de lugar, ou a linha é longa demais. Salve o arquivo de novo como CSV.',
+    );
+  }
+  const { code, syscall } = error as NodeJS.ErrnoException;
+  if (code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
+    return new RemedyError(
+      `${path} is not UTF-8 text. Save it as "CSV UTF-8".`,
+      `${path} não é texto UTF-8. Salve-o como "CSV UTF-8".`,
+    );
+  }
+  if (!syscall) return error;
+  return new RemedyError(
+    `Cannot read ${path} (${code}). Check its name and permissions.`,
+    `Não foi possível ler ${path} (${code}). Confira o nome e as permissões.`,
+  );
+}
