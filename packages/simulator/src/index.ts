@@ -1,1 +1,3 @@
 export type * from './miners/simulated-miner';
+export { replayRecording, serveReplies, type Replies } from './miners/replay';
+export { startSimulatedMiner } from './miners/start';

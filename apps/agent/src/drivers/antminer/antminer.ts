@@ -1,0 +1,102 @@
+import { MinerError, type Identity, type Miner, type MinerAddress, type Reading } from '../driver';
+import { cgminerPoolReading } from '../parsing/pools';
+import { toIdentity, toReading } from '../parsing/reading';
+import { dig, fieldsOf, firstRow, numberOf, rowsOf, textOf, type Fields } from '../parsing/values';
+import { cgminerClient } from '../transport/cgminer';
+import { orNothing } from '../transport/connection';
+import { withDigest } from '../transport/digest';
+import { getJson, httpClient, type HttpClient } from '../transport/http';
+import { antminerControls, hasPools, readSettings } from './controls';
+import { generationOf } from './generations';
+import { modelIn, parseStats, thirdPartyIn, type Stats } from './stats';
+
+export const ANTMINER_CHIP_LIMIT_C = 95;
+const FLAT_SLEEP_MODE = 254;
+/** Checks of the firmware's that a sleeping machine is bound to fail. */
+const NO_FAULT_IN_SLEEP = ['rate', 'network'];
+
+export function antminerWeb(address: MinerAddress): HttpClient {
+  return withDigest(httpClient(address), address.username ?? 'root', address.password ?? 'root');
+}
+
+export async function systemInfo(web: HttpClient): Promise<Fields> {
+  return fieldsOf(await getJson(web, '/cgi-bin/get_system_info.cgi'));
+}
+
+export function antminer(address: MinerAddress, model: string): Miner {
+  const cgminer = cgminerClient(address);
+  const web = antminerWeb(address);
+  const generation = generationOf(model);
+  let listsFaults = true;
+  let faults: string[] = [];
+
+  function checkStillTheSame(named: string): void {
+    if (named && generationOf(named) !== generation) throw new MinerError('unknown_firmware');
+  }
+
+  async function identify(): Promise<Identity> {
+    const info = await systemInfo(web);
+    return toIdentity({
+      model: info.minertype ?? model,
+      serial: info.serinum ?? info.serial_no,
+      mac: info.macaddr,
+    });
+  }
+
+  /** Undefined when the mining process is down and the web pages still show this machine. */
+  async function readStats(): Promise<Stats | undefined> {
+    const reply = await orNothing(cgminer({ command: 'stats', new_api: true }));
+    if (reply && thirdPartyIn(reply)) throw new MinerError('unknown_firmware');
+    checkStillTheSame(modelIn(reply));
+    const stats = parseStats(reply) ?? parseStats(await getJson(web, '/cgi-bin/stats.cgi'));
+    if (!stats && !(await systemInfo(web)).minertype) throw new MinerError('unknown_firmware');
+    return stats;
+  }
+
+  /** A web server that misses one turn must not clear a fault, so the last list then stands. */
+  async function refreshFaults(): Promise<void> {
+    try {
+      const summary = await getJson(web, '/cgi-bin/summary.cgi');
+      listsFaults = summary !== undefined;
+      faults = rowsOf(firstRow(dig(summary, 'SUMMARY')).status)
+        .filter(({ status }) => /^[we]$/i.test(textOf(status)))
+        .map(({ type }) => textOf(type));
+      miner.limitation = undefined;
+    } catch (error) {
+      if (!(error instanceof MinerError)) throw error;
+      if (error.code === 'wrong_password') miner.limitation = error.code;
+    }
+  }
+
+  /** Throws when it cannot tell: without its settings, a sleeping S19 looks like a stopped one. */
+  async function isAsleep(stats: Stats | undefined): Promise<boolean> {
+    // Some accept sleep and hash on. They are running, whatever their settings say.
+    if (stats?.reading.hashrateThs || generation?.sleepMode === undefined) return false;
+    if (stats && generation.sleepMode === FLAT_SLEEP_MODE) {
+      return numberOf(stats.fields.Mode) === FLAT_SLEEP_MODE;
+    }
+    const settings = await readSettings(web);
+    if (settings?.workMode === null && !hasPools(settings)) throw new MinerError('not_ready');
+    return settings?.workMode === generation.sleepMode;
+  }
+
+  async function read(): Promise<Reading> {
+    const [stats, pools] = await Promise.all([
+      readStats(),
+      orNothing(cgminer({ command: 'pools' })),
+      listsFaults && refreshFaults(),
+    ]);
+    const asleep = await isAsleep(stats);
+    return toReading({
+      ...stats?.reading,
+      ...cgminerPoolReading(pools),
+      asleep,
+      chipLimitC: ANTMINER_CHIP_LIMIT_C,
+      errorCodes: faults.filter((type) => !asleep || !NO_FAULT_IN_SLEEP.includes(type)),
+    });
+  }
+
+  const controls = antminerControls(web, generation);
+  const miner: Miner = { firmware: 'antminer', controls, identify, read };
+  return miner;
+}

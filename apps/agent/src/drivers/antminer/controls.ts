@@ -1,0 +1,113 @@
+import type { Mode } from '@rigdeck/contract';
+import { MinerError, type Controls, type WriteContext, type WriteOutcome } from '../driver';
+import { parseLeniently } from '../parsing/lenient-json';
+import { poolOf } from '../parsing/pools';
+import { dig, fieldsOf, flagOf, numberOf, rowsOf, textOf } from '../parsing/values';
+import { getJson, jsonOf, judgeStatus, type HttpClient, type HttpReply } from '../transport/http';
+import { emptySlot, fillSlots, outcomeOf, rejectFields } from '../transport/write';
+import type { Generation, Settings } from './generations';
+
+const SLOTS = 3;
+const SETTINGS_TIMEOUT_MS = 35_000;
+const NORMAL_WORK_MODE = 0;
+const PROFILE_NOTE = 'antminer.workMode';
+
+export const hasPools = ({ pools }: Settings): boolean => pools.some(({ url }) => url);
+
+/** Undefined when the firmware has no such page. */
+export async function readSettings(web: HttpClient): Promise<Settings | undefined> {
+  const reply = await getJson(web, '/cgi-bin/get_miner_conf.cgi');
+  if (reply === undefined) return undefined;
+  const config = fieldsOf(reply);
+  const pools = rowsOf(config.pools).map(({ url, user, pass }) => ({
+    url: textOf(url),
+    worker: textOf(user),
+    password: textOf(pass),
+  }));
+  return {
+    config,
+    pools: Array.from({ length: SLOTS }, (_, slot) => pools[slot] ?? emptySlot),
+    workMode: numberOf(config['bitmain-work-mode']),
+  };
+}
+
+function judgeSettings(reply: HttpReply): WriteOutcome {
+  const outcome = judgeStatus(reply);
+  const failed = dig(parseLeniently(reply.body), 'stats') === 'error';
+  if (outcome === 'accepted' && failed) throw new MinerError('refused');
+  return outcome;
+}
+
+export function antminerControls(web: HttpClient, generation: Generation | undefined): Controls {
+  const restart: Controls['restart'] = {
+    write: ({ startBy }) => outcomeOf(web({ path: '/cgi-bin/reboot.cgi', startBy }), judgeStatus),
+    keepsSleep: false,
+  };
+  if (!generation) return { restart };
+  const { sleepMode, forbidden } = generation;
+
+  // A machine that is booting shows no pools, and writing that back would wipe them.
+  async function settledSettings(): Promise<Settings> {
+    const settings = await readSettings(web);
+    if (!settings || !hasPools(settings)) throw new MinerError('not_ready');
+    return settings;
+  }
+
+  const save = (settings: Settings, { attempt, startBy }: WriteContext): Promise<WriteOutcome> =>
+    outcomeOf(
+      web({
+        method: 'POST',
+        path: '/cgi-bin/set_miner_conf.cgi',
+        ...generation.settings(settings, attempt),
+        timeoutMs: SETTINGS_TIMEOUT_MS,
+        startBy,
+      }),
+      judgeSettings,
+    );
+
+  async function writeMode(mode: Mode, context: WriteContext): Promise<WriteOutcome> {
+    const settings = await settledSettings();
+    if (settings.workMode === null || sleepMode === undefined) throw new MinerError('refused');
+    const awake = settings.workMode !== sleepMode;
+    if (mode === 'hibernating') {
+      if (awake) await context.notes.set(PROFILE_NOTE, `${settings.workMode}`);
+      return save({ ...settings, workMode: sleepMode }, context);
+    }
+    // Saving would only restart its mining.
+    if (awake) return 'accepted';
+    const workMode = numberOf(context.notes.get(PROFILE_NOTE)) ?? NORMAL_WORK_MODE;
+    return save({ ...settings, workMode }, context);
+  }
+
+  return {
+    restart,
+    ...(sleepMode !== undefined && { mode: { write: writeMode, wakesByReboot: false } }),
+    light: {
+      write(on, { attempt, startBy }) {
+        const body = generation.blink(on, attempt);
+        return outcomeOf(
+          web({ method: 'POST', path: '/cgi-bin/blink.cgi', ...body, startBy }),
+          judgeStatus,
+        );
+      },
+      async read() {
+        const status = fieldsOf(jsonOf(await web(generation.blinkStatus)));
+        return flagOf(status.blink ?? status.isBlinking);
+      },
+    },
+    pools: {
+      slots: SLOTS,
+      async write(wanted, context) {
+        if (forbidden) rejectFields(wanted, forbidden);
+        const pools = fillSlots(wanted, SLOTS, emptySlot);
+        return save({ ...(await settledSettings()), pools }, context);
+      },
+      async read() {
+        const { pools } = await settledSettings();
+        return pools.map(({ url, worker }) => poolOf(url, worker)).filter(({ url }) => url);
+      },
+      needsReboot: false,
+      keepsSleep: true,
+    },
+  };
+}

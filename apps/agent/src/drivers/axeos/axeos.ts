@@ -1,0 +1,75 @@
+import { MinerError, type Miner, type MinerAddress, type Reading } from '../driver';
+import { toIdentity, toReading, turning } from '../parsing/reading';
+import { dig, fieldsOf, flagOf, numberOf, terahashes, textOf } from '../parsing/values';
+import type { Fields } from '../parsing/values';
+import { getJson, httpClient } from '../transport/http';
+import { axeosControls, isNerd } from './controls';
+import { configuredPools } from './pools';
+
+export const AXEOS_INFO_PATH = '/api/system/info';
+const CHIP_LIMIT_C = 72;
+
+const boardNames: [RegExp, string][] = [
+  [/^102/, 'Max'],
+  [/^20\d/, 'Ultra'],
+  [/^30\d/, 'Hex'],
+  [/^40\d/, 'Supra'],
+  [/^60\d/, 'Gamma'],
+  [/^650/, 'GammaDuo'],
+  [/^70\d/, 'SupraHex'],
+  [/^801/, 'GammaTurbo'],
+];
+
+function modelOf(info: Fields): string {
+  const name =
+    textOf(info.deviceModel) ||
+    (boardNames.find(([board]) => board.test(textOf(info.boardVersion)))?.[1] ?? '');
+  return /nerd|bitaxe/i.test(name) ? name : `Bitaxe ${name}`;
+}
+
+function readingOf(info: Fields): Reading {
+  const clockedGhs = [info.frequency, info.smallCoreCount, info.asicCount].reduce<number>(
+    (product, factor) => product * (numberOf(factor) ?? 0),
+    1e-3,
+  );
+  const onFallback = flagOf(info.isUsingFallbackStratum ?? dig(info, 'stratum', 'usingFallback'));
+  return toReading({
+    asleep: flagOf(info.miningPaused ?? info.shutdown),
+    hashrateThs: terahashes(info.hashRate),
+    expectedHashrateThs: terahashes(info.expectedHashrate ?? clockedGhs),
+    tempsC: [info.vrTemp],
+    chipTempsC: [[info.temp, info.temp2]],
+    chipLimitC: CHIP_LIMIT_C,
+    fanRpm: turning([info.fanrpm, info.fan2rpm ?? info.fanrpm2]),
+    powerW: info.power,
+    uptimeS: info.uptimeSeconds,
+    errorCodes: [flagOf(info.overheat_mode) && 'overheat', info.power_fault, info.hardware_fault],
+    pool: configuredPools(info)[onFallback ? 1 : 0],
+    acceptedShares: info.sharesAccepted,
+  });
+}
+
+/** A Bitaxe or a NerdQAxe, whose firmware is a fork of it. */
+export async function axeos(address: MinerAddress, first: Fields): Promise<Miner> {
+  const web = httpClient(address);
+  const { deviceModel, asicCount } = fieldsOf(await getJson(web, '/api/system/asic'));
+  const known = { deviceModel, asicCount, ...first };
+
+  async function readInfo(): Promise<Fields> {
+    const info = fieldsOf(await getJson(web, AXEOS_INFO_PATH));
+    // The controls were chosen by these.
+    const changed = info.version !== first.version || info.otp !== first.otp;
+    if (!info.ASICModel || changed) throw new MinerError('unknown_firmware');
+    return { deviceModel, asicCount, ...info };
+  }
+
+  return {
+    firmware: isNerd(known) ? 'nerdqaxe' : 'bitaxe',
+    controls: axeosControls(web, known, readInfo),
+    async identify() {
+      const info = await readInfo();
+      return toIdentity({ model: modelOf(info), mac: info.macAddr });
+    },
+    read: async () => readingOf(await readInfo()),
+  };
+}

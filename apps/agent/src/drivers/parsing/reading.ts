@@ -1,0 +1,79 @@
+import { limits } from '@rigdeck/contract';
+import type { Identity, Reading } from '../driver';
+import type { Pool } from './pools';
+import { numberOf, textOf } from './values';
+
+/** What a driver found, still as the firmware gave it. Whatever is left out is unknown. */
+export interface RawReading {
+  asleep: boolean;
+  starting?: boolean;
+  hashrateThs?: unknown;
+  expectedHashrateThs?: unknown;
+  /** For each board, one sensor or a list of them. */
+  tempsC?: unknown[];
+  chipTempsC?: unknown[];
+  chipLimitC?: number;
+  fanRpm?: unknown[];
+  powerW?: unknown;
+  uptimeS?: unknown;
+  errorCodes?: unknown[];
+  pool?: Pool | null;
+  acceptedShares?: unknown;
+}
+
+function quantity(value: unknown, most = 1e9): number | null {
+  const number = numberOf(value);
+  return number !== null && number >= 0 && number <= most ? number : null;
+}
+
+function line(value: unknown, length: number): string {
+  return textOf(value)
+    .slice(0, length)
+    .replace(/[\p{Cc}\p{Cs}]/gu, ' ')
+    .trim();
+}
+
+function bounded<T>(values: (T | null)[]): T[] {
+  return values.filter((value) => value !== null).slice(0, limits.readingsPerList);
+}
+
+/** Zero, anything below it, and 255 are how firmware says that there is no sensor. */
+export function hottest(sensors: unknown): number | null {
+  const temperatures = [sensors].flat().map((sensor) => quantity(sensor, 254) ?? 0);
+  return temperatures.reduce((a, b) => Math.max(a, b), 0) || null;
+}
+
+/** For families that list a zero for each unused fan header. */
+export function turning(fans: unknown[]): unknown[] {
+  return fans.filter((rpm) => numberOf(rpm));
+}
+
+/** The one way to a Reading, so that each fits the contract whatever the miner sent. */
+export function toReading(raw: RawReading): Reading {
+  const hashrateThs = quantity(raw.hashrateThs) ?? (raw.asleep ? 0 : null);
+  const powerW = quantity(raw.powerW);
+  const url = line(raw.pool?.url, 400);
+  return {
+    hashrateThs,
+    expectedHashrateThs: quantity(raw.expectedHashrateThs) || null,
+    tempsC: bounded((raw.tempsC ?? []).map(hottest)),
+    chipTempsC: bounded((raw.chipTempsC ?? []).map(hottest)),
+    chipLimitC: raw.chipLimitC ?? null,
+    fanRpm: bounded((raw.fanRpm ?? []).map((rpm) => quantity(rpm))),
+    powerW: powerW === 0 && hashrateThs ? null : powerW,
+    uptimeS: quantity(raw.uptimeS),
+    mode: raw.asleep ? 'hibernating' : 'running',
+    starting: !raw.asleep && (raw.starting ?? false),
+    errorCodes: bounded([...new Set(raw.errorCodes?.map((code) => line(code, 120) || null))]),
+    pool: url ? { url, worker: line(raw.pool?.worker, 200) } : null,
+    acceptedShares: quantity(raw.acceptedShares, Number.MAX_SAFE_INTEGER),
+  };
+}
+
+export function toIdentity(raw: Partial<Record<keyof Identity, unknown>>): Identity {
+  return {
+    model: line(raw.model, 80) || null,
+    serial: line(raw.serial, 80) || null,
+    mac: line(raw.mac, 80) || null,
+  };
+}

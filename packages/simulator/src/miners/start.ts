@@ -1,0 +1,76 @@
+import { randomBytes } from 'node:crypto';
+import { antminer, antminer17 } from './antminer';
+import { bitaxe, nerdqaxe } from './axeos';
+import { Machine } from './machine';
+import { serve, type Gate, type Protocols } from './servers';
+import type {
+  MinerState,
+  SimulatedFamily,
+  SimulatedMiner,
+  SimulatedMinerOptions,
+} from './simulated-miner';
+
+const DEFAULT_REBOOT_MS = 500;
+const DEFAULT_UPTIME_MS = 6 * 3_600_000;
+
+interface Model extends Pick<MinerState, 'powerW' | 'boardTempC' | 'chipTempC' | 'password'> {
+  speak(machine: Machine): Protocols;
+  ths: number;
+  serialLength?: number;
+}
+
+// prettier-ignore
+const models: Partial<Record<SimulatedFamily, Model>> = {
+  antminer: { speak: antminer, ths: 200, powerW: 3500, boardTempC: 62, chipTempC: 74, password: 'root', serialLength: 17 },
+  'antminer-17': { speak: antminer17, ths: 53, powerW: 2100, boardTempC: 60, chipTempC: 76, password: 'root' },
+  bitaxe: { speak: bitaxe, ths: 1.2, powerW: 19, boardTempC: 58, chipTempC: 60, password: '' },
+  nerdqaxe: { speak: nerdqaxe, ths: 4.9, powerW: 78, boardTempC: 56, chipTempC: 60, password: '' },
+};
+
+function healthyState({ ths, serialLength, ...model }: Model): MinerState {
+  const random = randomBytes(20).toString('hex').toUpperCase();
+  return {
+    serial: serialLength ? `SIM${random}`.slice(0, serialLength) : null,
+    mac: `02${random.slice(-10).replace(/../g, ':$&')}`,
+    mode: 'running',
+    hashrateThs: ths,
+    expectedHashrateThs: ths,
+    powerW: model.powerW,
+    boardTempC: model.boardTempC,
+    chipTempC: model.chipTempC,
+    errorCodes: [],
+    lowPower: false,
+    light: false,
+    pools: [
+      { url: 'stratum+tcp://pool.example.com:3333', worker: 'owner.rig', password: 'x' },
+      { url: 'stratum+tcp://backup.example.com:3333', worker: 'owner.rig', password: 'x' },
+    ],
+    bootedAt: Date.now() - DEFAULT_UPTIME_MS,
+    password: model.password,
+  };
+}
+
+function faultGate(machine: Machine): Gate {
+  const { faults, writes } = machine;
+  return (answer, send) => {
+    if (faults.dead) return;
+    if (machine.rebooting) return send(undefined);
+    const writesBefore = writes.length;
+    const answered = answer();
+    const reply = faults.silentWrites && writes.length > writesBefore ? undefined : answered;
+    if (faults.replyDelayMs) setTimeout(send, faults.replyDelayMs, reply).unref();
+    else send(reply);
+  };
+}
+
+/** A healthy, running miner on loopback with its family's factory login, unless told otherwise. */
+export async function startSimulatedMiner(options: SimulatedMinerOptions): Promise<SimulatedMiner> {
+  const model = models[options.family]!;
+  const machine = new Machine(
+    { ...healthyState(model), ...options.state },
+    { ...options.faults },
+    options.rebootMs ?? DEFAULT_REBOOT_MS,
+  );
+  const served = await serve(model.speak(machine), { ...options, gate: faultGate(machine) });
+  return { ...served, state: machine.state, faults: machine.faults, writes: machine.writes };
+}
