@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { antminer, antminer17 } from './antminer';
+import { avalonA, avalonNano, avalonQ } from './avalon';
 import { bitaxe, nerdqaxe } from './axeos';
 import { Machine } from './machine';
 import { serve, type Gate, type Protocols } from './servers';
@@ -9,6 +10,8 @@ import type {
   SimulatedMiner,
   SimulatedMinerOptions,
 } from './simulated-miner';
+import { whatsminerV2 } from './whatsminer-v2';
+import { whatsminerV3 } from './whatsminer-v3';
 
 const DEFAULT_REBOOT_MS = 500;
 const DEFAULT_UPTIME_MS = 6 * 3_600_000;
@@ -20,9 +23,14 @@ interface Model extends Pick<MinerState, 'powerW' | 'boardTempC' | 'chipTempC' |
 }
 
 // prettier-ignore
-const models: Partial<Record<SimulatedFamily, Model>> = {
+const models: Record<SimulatedFamily, Model> = {
   antminer: { speak: antminer, ths: 200, powerW: 3500, boardTempC: 62, chipTempC: 74, password: 'root', serialLength: 17 },
   'antminer-17': { speak: antminer17, ths: 53, powerW: 2100, boardTempC: 60, chipTempC: 76, password: 'root' },
+  'whatsminer-v2': { speak: whatsminerV2, ths: 126, powerW: 3280, boardTempC: 68, chipTempC: 92, password: 'admin', serialLength: 33 },
+  'whatsminer-v3': { speak: whatsminerV3, ths: 181, powerW: 3350, boardTempC: 64, chipTempC: 88, password: 'super', serialLength: 33 },
+  'avalon-a': { speak: avalonA, ths: 83, powerW: 3420, boardTempC: 60, chipTempC: 76, password: 'root' },
+  'avalon-q': { speak: avalonQ, ths: 90, powerW: 1670, boardTempC: 58, chipTempC: 74, password: 'admin' },
+  'avalon-nano': { speak: avalonNano, ths: 6.4, powerW: 135, boardTempC: 58, chipTempC: 95, password: 'admin' },
   bitaxe: { speak: bitaxe, ths: 1.2, powerW: 19, boardTempC: 58, chipTempC: 60, password: '' },
   nerdqaxe: { speak: nerdqaxe, ths: 4.9, powerW: 78, boardTempC: 56, chipTempC: 60, password: '' },
 };
@@ -65,7 +73,7 @@ function faultGate(machine: Machine): Gate {
 
 /** A healthy, running miner on loopback with its family's factory login, unless told otherwise. */
 export async function startSimulatedMiner(options: SimulatedMinerOptions): Promise<SimulatedMiner> {
-  const model = models[options.family]!;
+  const model = models[options.family];
   const machine = new Machine(
     { ...healthyState(model), ...options.state },
     { ...options.faults },

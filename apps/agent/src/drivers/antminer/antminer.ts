@@ -8,9 +8,9 @@ import { withDigest } from '../transport/digest';
 import { getJson, httpClient, type HttpClient } from '../transport/http';
 import { antminerControls, hasPools, readSettings } from './controls';
 import { generationOf } from './generations';
-import { modelIn, parseStats, thirdPartyIn, type Stats } from './stats';
+import { ANTMINER_CHIP_LIMIT_C, modelIn, parseStats, thirdPartyIn, type Stats } from './stats';
 
-export const ANTMINER_CHIP_LIMIT_C = 95;
+export const SYSTEM_INFO_PATH = '/cgi-bin/get_system_info.cgi';
 const FLAT_SLEEP_MODE = 254;
 /** Checks of the firmware's that a sleeping machine is bound to fail. */
 const NO_FAULT_IN_SLEEP = ['rate', 'network'];
@@ -20,7 +20,7 @@ export function antminerWeb(address: MinerAddress): HttpClient {
 }
 
 export async function systemInfo(web: HttpClient): Promise<Fields> {
-  return fieldsOf(await getJson(web, '/cgi-bin/get_system_info.cgi'));
+  return fieldsOf(await getJson(web, SYSTEM_INFO_PATH));
 }
 
 export function antminer(address: MinerAddress, model: string): Miner {

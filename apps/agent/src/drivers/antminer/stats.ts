@@ -12,6 +12,8 @@ import {
   type Fields,
 } from '../parsing/values';
 
+export const ANTMINER_CHIP_LIMIT_C = 95;
+
 export interface Stats {
   fields: Fields;
   reading: Omit<RawReading, 'asleep'>;

@@ -1,0 +1,67 @@
+import { MinerError, type Controls, type Miner, type MinerAddress } from '../driver';
+import { cgminerPoolReading } from '../parsing/pools';
+import { toIdentity, toReading } from '../parsing/reading';
+import { firstRow, terahashes } from '../parsing/values';
+import { queuedCgminerClient } from '../transport/cgminer';
+import { aSeriesControls, nanoControls, qControls, type Link } from './controls';
+import { figuresOf, modelOf, reportReader, type Ask, type AvalonReport } from './report';
+
+interface Line {
+  models: RegExp;
+  firmware: string;
+  controls(link: Link, report: AvalonReport): Controls;
+  chipLimitC?: number;
+}
+
+const NANO_CHIP_LIMIT_C = 105;
+const noControls = (): Controls => ({});
+
+const lines: Line[] = [
+  { models: /^1\d/, firmware: 'avalon-a', controls: aSeriesControls },
+  { models: /^Q$/i, firmware: 'avalon-q', controls: qControls },
+  {
+    models: /^nano ?3s/i,
+    firmware: 'avalon-nano',
+    controls: nanoControls,
+    chipLimitC: NANO_CHIP_LIMIT_C,
+  },
+  { models: /^nano/i, firmware: 'avalon', controls: noControls, chipLimitC: NANO_CHIP_LIMIT_C },
+];
+/** Its writes would be a guess. */
+const otherLine: Omit<Line, 'models'> = { firmware: 'avalon', controls: noControls };
+
+/** `form` is the form of port 4028 in which the machine answered. */
+export async function avalon(address: MinerAddress, form: 'json' | 'text'): Promise<Miner> {
+  const cgminer = queuedCgminerClient(address);
+  const ask: Ask = (command, parameter, startBy) => {
+    const text = parameter ? `${command}|${parameter}` : command;
+    return cgminer(form === 'text' ? text : { command, parameter }, { startBy });
+  };
+  const readAnyReport = reportReader(ask);
+  const first = await readAnyReport();
+  const line = lines.find(({ models }) => models.test(modelOf(first))) ?? otherLine;
+
+  async function readReport(): Promise<AvalonReport> {
+    const report = await readAnyReport();
+    // The controls were chosen by the model and version in it.
+    if (report.Ver && report.Ver !== first.Ver) throw new MinerError('unknown_firmware');
+    if (!report.SYSTEMSTATU && first.SYSTEMSTATU) throw new MinerError('not_ready');
+    return report;
+  }
+
+  return {
+    firmware: line.firmware,
+    controls: line.controls({ address, ask, readReport }, first),
+    limitation: line.controls === noControls ? 'watch_only_firmware' : undefined,
+    async identify() {
+      const { MODEL, MAC } = firstRow((await ask('version')).VERSION);
+      return toIdentity({ model: MODEL ?? modelOf(first), mac: MAC });
+    },
+    async read() {
+      const figures = figuresOf(await readReport());
+      figures.hashrateThs ??= terahashes(firstRow((await ask('summary')).SUMMARY)['MHS 1m'], 'MH');
+      const pools = cgminerPoolReading(await ask('pools'));
+      return toReading({ ...figures, ...pools, chipLimitC: line.chipLimitC });
+    },
+  };
+}

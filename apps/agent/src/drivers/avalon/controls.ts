@@ -1,0 +1,138 @@
+import type { PoolSlot } from '@rigdeck/contract';
+import { MinerError } from '../driver';
+import type { Controls, MinerAddress, WriteContext, WriteOutcome } from '../driver';
+import { statusLineOf } from '../parsing/cgminer-reply';
+import { cgminerPoolList } from '../parsing/pools';
+import { flagOf, numberOf, textOf, type Fields } from '../parsing/values';
+import { fillSlots, followUp, outcomeOf, rejectFields } from '../transport/write';
+import { modelOf, type Ask, type AvalonReport } from './report';
+
+const SLOTS = 3;
+/** Separators of the command, which no escape protects, and fields longer than it takes. */
+const NOT_IN_A_FIELD = /[,\\|]/;
+const MAX_FIELD_BYTES = 128;
+const SWITCH_LEAD_S = 5;
+const STRIP_BLINKING = '2-100-100-255-0-0';
+const STRIP_OFF = '0-100-50-0-0-255';
+const STRIP_NOTE = 'avalon.strip';
+
+export interface Link {
+  address: MinerAddress;
+  ask: Ask;
+  readReport(): Promise<AvalonReport>;
+}
+
+// The message can echo a pool password, so it goes no further than this.
+function judge(reply: Fields): WriteOutcome {
+  const { STATUS, Msg } = statusLineOf(reply);
+  const message = textOf(Msg);
+  if (STATUS === 'S' || (STATUS === 'I' && /\bsuccess/i.test(message))) return 'accepted';
+  if (/userpass err/i.test(message)) throw new MinerError('wrong_password');
+  if (STATUS === 'E') throw new MinerError('refused');
+  // Successes and failures both come as information, so reading back decides.
+  return 'silent';
+}
+
+function set({ ask }: Link, option: string, { startBy }: WriteContext): Promise<WriteOutcome> {
+  return outcomeOf(ask('ascset', `0,${option}`, startBy), judge);
+}
+
+function restartControl(link: Link): NonNullable<Controls['restart']> {
+  return { write: (context) => set(link, 'reboot,0', context), keepsSleep: false };
+}
+
+function poolsControl(
+  { address, ask }: Link,
+  dialect: { command: string; prefix: string; factoryLogin: string },
+): Controls['pools'] {
+  const { username = dialect.factoryLogin, password = dialect.factoryLogin } = address;
+
+  function setSlot(pool: PoolSlot, slot: number, startBy?: AbortSignal): Promise<WriteOutcome> {
+    // No field may be empty. Pools that want no password take any.
+    const fields = [username, password, slot, pool.url, pool.worker, pool.password || 'x'];
+    return outcomeOf(ask(dialect.command, dialect.prefix + fields.join(','), startBy), judge);
+  }
+
+  return {
+    slots: SLOTS,
+    async write(pools, { startBy }) {
+      rejectFields(pools, NOT_IN_A_FIELD);
+      const lengths = pools.flatMap((pool) => [pool.worker, pool.password].map(byteLength));
+      if (Math.max(...lengths) > MAX_FIELD_BYTES) throw new MinerError('pool_field_rejected');
+      if (NOT_IN_A_FIELD.test(username + password)) throw new MinerError('wrong_password');
+      const outcomes: WriteOutcome[] = [];
+      for (const [slot, pool] of fillSlots(pools, SLOTS).entries()) {
+        outcomes.push(await (slot ? followUp(setSlot(pool, slot)) : setSlot(pool, slot, startBy)));
+      }
+      return outcomes.includes('silent') ? 'silent' : 'accepted';
+    },
+    read: async () => cgminerPoolList(await ask('pools')),
+    needsReboot: true,
+    keepsSleep: false,
+  };
+}
+
+const byteLength = (text: string): number => Buffer.byteLength(text);
+
+export function aSeriesControls(link: Link, report: AvalonReport): Controls {
+  const isA13OrLater = parseInt(modelOf(report)) >= 1300;
+  const restart = restartControl(link);
+  const dialect = { command: 'ascset', prefix: '0,setpool,', factoryLogin: 'root' };
+  return {
+    restart,
+    mode: {
+      write: (mode, context) =>
+        mode === 'running'
+          ? restart.write(context)
+          : set(link, isA13OrLater ? 'softoff' : 'hashpower,0', context),
+      wakesByReboot: true,
+    },
+    light: {
+      write: (on, context) =>
+        set(link, `led,${isA13OrLater && context.attempt % 2 ? 0 : 1}-${Number(on)}`, context),
+      read: async () => flagOf((await link.readReport()).Led),
+    },
+    // The first firmware, which lacks GHSspd, has no slots and would take the number for the URL.
+    ...('GHSspd' in report && { pools: poolsControl(link, dialect) }),
+  };
+}
+
+function homeControls(link: Link): Controls {
+  const dialect = { command: 'setpool', prefix: '', factoryLogin: 'admin' };
+  return { restart: restartControl(link), pools: poolsControl(link, dialect) };
+}
+
+export function qControls(link: Link): Controls {
+  return {
+    ...homeControls(link),
+    mode: {
+      // It switches at a time by its own clock. On a slow clock, ours would come hours late.
+      async write(mode, context) {
+        const now = numberOf(statusLineOf(await link.ask('version')).When);
+        if (now === null) throw new MinerError('not_ready');
+        const option = mode === 'running' ? 'softon' : 'softoff';
+        return set(link, `${option},1:${now + SWITCH_LEAD_S}`, context);
+      },
+      wakesByReboot: false,
+    },
+  };
+}
+
+export function nanoControls(link: Link): Controls {
+  const readStrip = async (): Promise<string> => (await link.readReport()).LEDUser ?? '';
+  return {
+    ...homeControls(link),
+    light: {
+      // The strip is also a lamp, so the owner's colour is put back.
+      async write(on, context) {
+        const strip = await readStrip();
+        const blinking = strip === STRIP_BLINKING;
+        if (on === blinking) return 'accepted';
+        if (on && /^\d+(-\d+){5}$/.test(strip)) await context.notes.set(STRIP_NOTE, strip);
+        const wanted = on ? STRIP_BLINKING : (context.notes.get(STRIP_NOTE) ?? STRIP_OFF);
+        return set(link, `ledset,${wanted}`, context);
+      },
+      read: async () => (await readStrip()) === STRIP_BLINKING,
+    },
+  };
+}

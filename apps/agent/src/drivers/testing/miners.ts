@@ -1,0 +1,46 @@
+import {
+  serveReplies,
+  startSimulatedMiner,
+  type Replies,
+  type SimulatedFamily,
+  type SimulatedMinerOptions,
+} from '@rigdeck/simulator';
+import { onTestFinished } from 'vitest';
+import type { MinerAddress, WriteContext } from '../driver';
+import { recognise } from '../recognise';
+
+export const families: SimulatedFamily[] = [
+  'antminer',
+  'antminer-17',
+  'whatsminer-v2',
+  'whatsminer-v3',
+  'avalon-a',
+  'avalon-q',
+  'avalon-nano',
+  'bitaxe',
+  'nerdqaxe',
+];
+
+export async function simulated(options: SimulatedMinerOptions, login: Partial<MinerAddress> = {}) {
+  const machine = await startSimulatedMiner({ rebootMs: 50, ...options });
+  onTestFinished(machine.stop);
+  const address = { host: machine.host, ports: machine.ports, ...login };
+  return { machine, address, miner: await recognise(address) };
+}
+
+/** The replies can be changed while they are served. */
+export async function answering(replies: Replies) {
+  const served = await serveReplies(replies);
+  onTestFinished(served.stop);
+  return served;
+}
+
+export function writeContext(overrides: Partial<WriteContext> = {}): WriteContext {
+  const notes = new Map<string, string>();
+  return {
+    notes: { get: (key) => notes.get(key), set: async (key, value) => void notes.set(key, value) },
+    attempt: 0,
+    startBy: new AbortController().signal,
+    ...overrides,
+  };
+}

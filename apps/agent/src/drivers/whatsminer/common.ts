@@ -1,0 +1,34 @@
+import { MinerError, type Miner, type WriteOutcome } from '../driver';
+import { isFields, itemsOf, textOf } from '../parsing/values';
+
+export const CHIP_LIMIT_C = 110;
+export const SLOTS = 3;
+export const BLINK = { color: 'red', period: 200, duration: 100, start: 0 };
+
+/** The list holds bare codes, or objects with a code as a key. */
+export function errorCodesIn(list: unknown): string[] {
+  return itemsOf(list)
+    .flatMap((item) => (isFields(item) ? Object.keys(item) : textOf(item)))
+    .filter((code) => /^\d+$/.test(code));
+}
+
+export function isBlinking(ledState: unknown): boolean {
+  if (!textOf(ledState)) throw new MinerError('not_ready');
+  return ledState !== 'auto';
+}
+
+/** Only a write shows whether writes are allowed. The controls stay, so that one can try again. */
+export async function notingAccess(
+  miner: Miner,
+  writing: Promise<WriteOutcome>,
+): Promise<WriteOutcome> {
+  try {
+    const outcome = await writing;
+    if (outcome === 'accepted') miner.limitation = undefined;
+    return outcome;
+  } catch (error) {
+    const code = error instanceof MinerError && error.code;
+    if (code === 'write_api_off' || code === 'wrong_password') miner.limitation = code;
+    throw error;
+  }
+}

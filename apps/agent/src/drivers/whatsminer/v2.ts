@@ -1,0 +1,154 @@
+import { MinerError } from '../driver';
+import type { Identity, Miner, MinerAddress, Reading, WriteContext, WriteOutcome } from '../driver';
+import { statusLineOf } from '../parsing/cgminer-reply';
+import { cgminerPoolList, cgminerPoolReading } from '../parsing/pools';
+import { toIdentity, toReading, type RawReading } from '../parsing/reading';
+import {
+  divided,
+  fieldsOf,
+  firstRow,
+  flagOf,
+  numberOf,
+  rowsOf,
+  terahashes,
+  textOf,
+  type Fields,
+} from '../parsing/values';
+import { cgminerClient } from '../transport/cgminer';
+import { GarbledReply, orNothing } from '../transport/connection';
+import { emptySlot, fillSlots } from '../transport/write';
+import { BLINK, CHIP_LIMIT_C, errorCodesIn, isBlinking, notingAccess, SLOTS } from './common';
+import { v2Writer } from './v2-writer';
+
+const MISSING_COMMAND = 24;
+/** With hundreds of faults, the firmware cuts its list short. */
+const UNREADABLE_FAULTS = 'fault_list_unreadable';
+
+export const summaryIn = (reply: Fields): Fields =>
+  reply.SUMMARY ? firstRow(reply.SUMMARY) : fieldsOf(reply.Msg);
+export const offFlagIn = (reply: Fields): unknown =>
+  fieldsOf(reply.Msg).mineroff ?? fieldsOf(reply.Msg).btmineroff;
+
+function hashrateIn(summary: Fields): number | null {
+  const rate = numberOf(summary['HS RT'] ?? summary['MHS 5m'] ?? summary['MHS 1m']);
+  // Newer firmware puts TH/s in the fields that are named for MH/s.
+  return divided(rate, rate !== null && rate < 1000 ? 1 : 1e6);
+}
+
+export function whatsminerV2(address: MinerAddress): Miner {
+  const cgminer = cgminerClient(address);
+  const writer = v2Writer(cgminer, address.password ?? 'admin');
+  const wantsOldKey = new Set<string>();
+  let firstVersion: string | undefined;
+
+  async function ask(name: string): Promise<Fields> {
+    if (!wantsOldKey.has(name)) {
+      const reply = await cgminer({ cmd: name });
+      if (numberOf(statusLineOf(reply).Code) !== MISSING_COMMAND) return reply;
+      wantsOldKey.add(name);
+    }
+    return cgminer({ command: name });
+  }
+  const message = async (name: string): Promise<Fields> => fieldsOf((await ask(name)).Msg);
+
+  async function identify(): Promise<Identity> {
+    const [info, details] = await Promise.all([message('get_miner_info'), ask('devdetails')]);
+    return toIdentity({
+      model: firstRow(details.DEVDETAILS).Model ?? (await message('get_version')).miner_type,
+      serial: info.minersn,
+      mac: info.mac ?? summaryIn(await ask('summary')).MAC,
+    });
+  }
+
+  async function readFaults(summary: Fields): Promise<unknown[]> {
+    if ('Error Code Count' in summary) {
+      return Object.keys(summary)
+        .filter((key) => /^Error Code \d+$/.test(key))
+        .map((key) => summary[key]);
+    }
+    try {
+      return errorCodesIn((await message('get_error_code')).error_code);
+    } catch (error) {
+      if (error instanceof GarbledReply) return [UNREADABLE_FAULTS];
+      throw error;
+    }
+  }
+
+  async function readBoards(): Promise<Fields[]> {
+    return rowsOf((await ask('devs')).DEVS ?? (await ask('edevs')).DEVS);
+  }
+
+  async function readMining(): Promise<Omit<RawReading, 'asleep'>> {
+    const [reply, boards, pools] = await Promise.all([ask('summary'), readBoards(), ask('pools')]);
+    const summary = summaryIn(reply);
+    const chips = boards.map((board) => board['Chip Temp Max']);
+    return {
+      ...cgminerPoolReading(pools),
+      hashrateThs: hashrateIn(summary),
+      expectedHashrateThs: terahashes(summary['Factory GHS']),
+      tempsC: boards.map((board) => board.Temperature),
+      chipTempsC: chips.some(Boolean) ? chips : [summary['Chip Temp Max']],
+      fanRpm: [summary['Fan Speed In'], summary['Fan Speed Out']],
+      powerW: summary.Power,
+      uptimeS: summary.Elapsed,
+      starting: boards.some((board) => numberOf(board['Upfreq Complete']) === 0),
+      errorCodes: await readFaults(summary),
+    };
+  }
+
+  async function read(): Promise<Reading> {
+    const status = await ask('status');
+    const { FirmwareVersion, 'Firmware Version': older } = fieldsOf(status.Msg);
+    const version = textOf(FirmwareVersion ?? older);
+    // An update may have brought the newer API.
+    if (version && version !== (firstVersion ??= version)) throw new MinerError('unknown_firmware');
+    const asleep = flagOf(offFlagIn(status));
+    const mining = await (asleep ? orNothing(readMining()) : readMining());
+    if (offFlagIn(status) === undefined && !numberOf(mining?.expectedHashrateThs)) {
+      throw new MinerError('unknown_firmware');
+    }
+    // With no summary, the mining process is down.
+    const hashrateThs = asleep ? 0 : (mining?.hashrateThs ?? 0);
+    return toReading({ ...mining, asleep, hashrateThs, chipLimitC: CHIP_LIMIT_C });
+  }
+
+  const write = (command: Fields, { startBy }: WriteContext): Promise<WriteOutcome> =>
+    notingAccess(miner, writer(command, startBy));
+
+  const miner: Miner = {
+    firmware: 'whatsminer-v2',
+    identify,
+    read,
+    controls: {
+      mode: {
+        write: (mode, context) =>
+          write(
+            mode === 'running' ? { cmd: 'power_on' } : { cmd: 'power_off', respbefore: 'true' },
+            context,
+          ),
+        wakesByReboot: false,
+      },
+      light: {
+        write: (on, context) =>
+          write({ cmd: 'set_led', ...(on ? BLINK : { param: 'auto' }) }, context),
+        read: async () => isBlinking((await message('get_miner_info')).ledstat),
+      },
+      restart: { write: (context) => write({ cmd: 'reboot' }, context), keepsSleep: false },
+      pools: {
+        slots: SLOTS,
+        async write(pools, context) {
+          const fields = fillSlots(pools, SLOTS, emptySlot).flatMap((pool, slot) => [
+            [`pool${slot + 1}`, pool.url],
+            [`worker${slot + 1}`, pool.worker],
+            [`passwd${slot + 1}`, pool.password],
+          ]);
+          return write({ cmd: 'update_pools', ...Object.fromEntries(fields) }, context);
+        },
+        read: async () => cgminerPoolList(await ask('pools')),
+        needsReboot: false,
+        keepsSleep: false,
+      },
+    },
+  };
+  return miner;
+}

@@ -1,0 +1,139 @@
+import { MinerError } from '../driver';
+import type { Miner, MinerAddress, Reading, WriteContext, WriteOutcome } from '../driver';
+import { poolOf } from '../parsing/pools';
+import { toIdentity, toReading, type RawReading } from '../parsing/reading';
+import {
+  dig,
+  fieldsOf,
+  flagOf,
+  itemsOf,
+  numberOf,
+  rowsOf,
+  sumOf,
+  textOf,
+  type Fields,
+} from '../parsing/values';
+import { orNothing } from '../transport/connection';
+import { emptySlot, fillSlots, outcomeOf } from '../transport/write';
+import { v3Token } from './cipher';
+import { BLINK, CHIP_LIMIT_C, errorCodesIn, isBlinking, notingAccess, SLOTS } from './common';
+import { askV3 } from './v3-client';
+
+const NO_PERMISSION = -4;
+const SET_POOLS = 'set.miner.pools';
+
+export function whatsminerV3(address: MinerAddress): Miner {
+  const { username: account = 'super', password = 'super' } = address;
+
+  async function deviceInfo(): Promise<Fields> {
+    const info = fieldsOf((await askV3(address, { cmd: 'get.device.info' })).msg);
+    if (!info.miner) throw new MinerError('unknown_firmware');
+    return info;
+  }
+
+  const status = async (param: string): Promise<unknown> =>
+    dig(await askV3(address, { cmd: 'get.miner.status', param }), 'msg', param);
+
+  async function readPools(): Promise<Fields[]> {
+    return rowsOf(await status('pools')).filter(({ url }) => textOf(url));
+  }
+
+  async function readMining(): Promise<Omit<RawReading, 'asleep'>> {
+    const [reply, boards, pools] = await Promise.all([
+      status('summary'),
+      status('edevs'),
+      readPools(),
+    ]);
+    const summary = fieldsOf(reply);
+    const active = pools.find((pool) => flagOf(pool['stratum-active']));
+    return {
+      hashrateThs: summary['hash-realtime'],
+      expectedHashrateThs: summary['factory-hash'],
+      tempsC: itemsOf(summary['board-temperature']),
+      chipTempsC: rowsOf(boards).map((board) => board['chip-temp-max']),
+      fanRpm: [summary['fan-speed-in'], summary['fan-speed-out']],
+      powerW: summary['power-realtime'],
+      uptimeS: summary.elapsed,
+      starting: numberOf(summary['up-freq-finish']) === 0,
+      pool: active && poolOf(active.url, active.account),
+      acceptedShares: sumOf(pools.map((pool) => pool.accepted)),
+    };
+  }
+
+  async function read(): Promise<Reading> {
+    const info = await deviceInfo();
+    const working = dig(info, 'miner', 'working');
+    const asleep = working === 'false' || working === false;
+    const mining = await (asleep ? orNothing(readMining()) : readMining());
+    return toReading({
+      ...mining,
+      asleep,
+      // With no summary, the mining process is down.
+      hashrateThs: asleep ? 0 : (mining?.hashrateThs ?? 0),
+      chipLimitC: CHIP_LIMIT_C,
+      errorCodes: errorCodesIn(info['error-code']),
+    });
+  }
+
+  async function send(cmd: string, plain: unknown, startBy: AbortSignal): Promise<WriteOutcome> {
+    const info = await deviceInfo();
+    const salt =
+      info.salt ??
+      dig(await askV3(address, { cmd: 'get.device.info', param: 'salt' }), 'msg', 'salt');
+    const ts = Math.floor(Date.now() / 1000);
+    const { token, seal } = v3Token(cmd, password, textOf(salt), ts);
+    const param = cmd === SET_POOLS ? seal(plain) : plain;
+    return outcomeOf(
+      askV3(address, { cmd, ts, token, account, param }, { startBy }),
+      ({ code }) => {
+        if (code === 0) return 'accepted';
+        if (code !== NO_PERMISSION) throw new MinerError('refused');
+        const switchedOff = numberOf(dig(info, 'system', 'apiswitch')) === 0;
+        throw new MinerError(switchedOff ? 'write_api_off' : 'wrong_password');
+      },
+    );
+  }
+
+  const write = (cmd: string, param: unknown, { startBy }: WriteContext): Promise<WriteOutcome> =>
+    notingAccess(miner, send(cmd, param, startBy));
+
+  const miner: Miner = {
+    firmware: 'whatsminer-v3',
+    read,
+    async identify() {
+      const info = await deviceInfo();
+      const { type: model, 'miner-sn': serial } = fieldsOf(info.miner);
+      return toIdentity({ model, serial, mac: dig(info, 'network', 'mac') });
+    },
+    controls: {
+      mode: {
+        write: (mode, context) =>
+          write('set.miner.service', mode === 'running' ? 'start' : 'stop', context),
+        wakesByReboot: false,
+      },
+      light: {
+        write: (on, context) => write('set.system.led', on ? [BLINK] : 'auto', context),
+        read: async () => isBlinking(dig(await deviceInfo(), 'system', 'ledstatus')),
+      },
+      restart: {
+        write: (context) => write('set.system.reboot', undefined, context),
+        keepsSleep: false,
+      },
+      pools: {
+        slots: SLOTS,
+        async write(pools, context) {
+          const slots = fillSlots(pools, SLOTS, emptySlot).map(({ url, worker, password }) => ({
+            pool: url,
+            worker,
+            passwd: password,
+          }));
+          return write(SET_POOLS, slots, context);
+        },
+        read: async () => (await readPools()).map(({ url, account }) => poolOf(url, account)),
+        needsReboot: false,
+        keepsSleep: false,
+      },
+    },
+  };
+  return miner;
+}
