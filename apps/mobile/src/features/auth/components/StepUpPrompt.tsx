@@ -1,0 +1,39 @@
+import { authApi } from '@rigdeck/contract';
+import type { ReactElement } from 'react';
+import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
+import { AppText, Banner, Button, TextField } from '@/shared/components';
+import { SheetFrame } from '@/shared/components/SheetFrame';
+import { useForm } from '@/shared/hooks/use-form';
+import { settleStepUp, useStepUp } from '@/stores/step-up';
+import { givePassword } from '../services/step-up';
+
+function PasswordSheet(): ReactElement {
+  const { t } = useStrings(commonStrings);
+  const form = useForm({
+    schema: authApi.stepUp.body,
+    initial: { password: '' },
+    fieldOfError: { wrong_password: 'password' },
+    onSubmit: givePassword,
+  });
+  return (
+    <SheetFrame title={t('stepUpTitle')} onClose={() => settleStepUp(false)}>
+      <AppText muted>{t('stepUpMessage')}</AppText>
+      <TextField
+        label={t('password')}
+        kind="password"
+        autoFocus
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      <Banner message={form.formError} />
+      <Button label={t('continue')} busy={form.busy} onPress={form.submit} />
+    </SheetFrame>
+  );
+}
+
+/** Opens by itself when a request needs the password again. */
+export function StepUpPrompt(): ReactElement | null {
+  const wanted = useStepUp(({ waiting }) => waiting.length > 0);
+  return wanted ? <PasswordSheet /> : null;
+}

@@ -1,0 +1,36 @@
+import { defineStrings } from '@/lib/i18n';
+
+export const authStrings = defineStrings({
+  en: {
+    tagline: 'Your whole fleet, from anywhere.',
+    email: 'Email',
+    password: 'Password',
+    signIn: 'Sign in',
+    forgotPassword: 'Forgot your password?',
+    newHere: 'New here?',
+    createAccount: 'Create an account',
+    sessionEnded: 'Your session has ended. Sign in again.',
+    server: 'Server',
+    serverAddress: 'Server address',
+    serverHint: 'The person who runs your Rigdeck server can tell you its address.',
+    serverInvalid: 'Use an https address, like https://rigs.example.com.',
+    chooseServer: 'Choose a server',
+    useServer: 'Use this server',
+  },
+  'pt-BR': {
+    tagline: 'Toda a sua frota, de qualquer lugar.',
+    email: 'E-mail',
+    password: 'Senha',
+    signIn: 'Entrar',
+    forgotPassword: 'Esqueceu a senha?',
+    newHere: 'Primeira vez aqui?',
+    createAccount: 'Criar uma conta',
+    sessionEnded: 'Sua sessão terminou. Entre novamente.',
+    server: 'Servidor',
+    serverAddress: 'Endereço do servidor',
+    serverHint: 'Quem administra seu servidor Rigdeck pode informar o endereço.',
+    serverInvalid: 'Use um endereço https, como https://rigs.example.com.',
+    chooseServer: 'Escolher um servidor',
+    useServer: 'Usar este servidor',
+  },
+});

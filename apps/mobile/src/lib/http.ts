@@ -1,0 +1,57 @@
+import {
+  endpointUrl,
+  errorBodySchema,
+  SECOND,
+  type Endpoint,
+  type EndpointReply,
+} from '@rigdeck/contract';
+import { create as createClient } from 'axios';
+import { useConnectivity } from '@/stores/connectivity';
+import { ApiError } from './api-error';
+import { currentLocale } from './i18n';
+import { serverOrigin } from './server-address';
+
+export const httpClient = createClient({ timeout: 20 * SECOND, validateStatus: null });
+
+export interface RequestParts {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+}
+
+function noAnswer(): ApiError {
+  useConnectivity.setState({ serverAnswers: false });
+  return new ApiError(null, { code: 'network', message: 'The server did not answer.' });
+}
+
+/** One request, with no refresh and no retry. Features use `callApi`. */
+export async function sendRequest<E extends Endpoint>(
+  endpoint: E,
+  parts: RequestParts = {},
+  accessToken?: string,
+): Promise<EndpointReply<E>> {
+  const origin = serverOrigin();
+  if (!origin) throw noAnswer();
+  const { status, data } = await httpClient
+    .request({
+      method: endpoint.method,
+      baseURL: origin,
+      url: endpointUrl(endpoint, parts),
+      data: parts.body,
+      headers: {
+        'Accept-Language': currentLocale(),
+        // Left alone, axios calls an empty POST a form, which the server does not take.
+        'Content-Type': parts.body === undefined ? false : 'application/json',
+        Authorization: accessToken && `Bearer ${accessToken}`,
+      },
+    })
+    .catch(() => Promise.reject(noAnswer()));
+
+  const succeeded = status === 204 || (status < 300 && typeof data === 'object');
+  const refusal = succeeded ? undefined : errorBodySchema.safeParse(data).data?.error;
+  // A proxy's error page or a Wi-Fi portal is not our server answering.
+  if (!succeeded && !refusal) throw noAnswer();
+  useConnectivity.setState({ serverAnswers: true });
+  if (refusal) throw new ApiError(status, refusal);
+  return status === 204 ? (undefined as EndpointReply<E>) : data;
+}

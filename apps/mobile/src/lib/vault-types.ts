@@ -1,0 +1,19 @@
+export interface HeldTokens {
+  accessToken?: string;
+  /** By this device's clock. */
+  expiresAt?: number;
+  refreshToken?: string;
+  deviceKey?: string;
+  /** Set from just before a refresh until its reply is saved. */
+  attemptId?: string;
+}
+
+/** Where a session's secrets are kept. */
+export interface Vault {
+  read(): Promise<HeldTokens>;
+  write(tokens: HeldTokens): Promise<void>;
+  /** Device keys stay, so that the next sign-in needs no code. */
+  clear(): Promise<void>;
+  readDeviceKey(email: string): Promise<string | undefined>;
+  writeDeviceKey(email: string, deviceKey: string): Promise<void>;
+}

@@ -1,0 +1,59 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ActivityScreen } from '@/features/account/screens/ActivityScreen';
+import { SessionListScreen } from '@/features/account/screens/SessionListScreen';
+import { AlertSettingsScreen } from '@/features/alerts/screens/AlertSettingsScreen';
+import { RegisterScreen } from '@/features/auth/screens/RegisterScreen';
+import { RequestResetScreen } from '@/features/auth/screens/RequestResetScreen';
+import { ResetPasswordScreen } from '@/features/auth/screens/ResetPasswordScreen';
+import { SignInScreen } from '@/features/auth/screens/SignInScreen';
+import { VerifyScreen } from '@/features/auth/screens/VerifyScreen';
+import { AddMachineScreen } from '@/features/binding/screens/AddMachineScreen';
+import { ReplaceRelayScreen } from '@/features/binding/screens/ReplaceRelayScreen';
+import { BatchProgressScreen } from '@/features/commands/screens/BatchProgressScreen';
+import { CommandHistoryScreen } from '@/features/commands/screens/CommandHistoryScreen';
+import { MachineDetailScreen } from '@/features/fleet/screens/MachineDetailScreen';
+import { ApplyPoolsScreen } from '@/features/pools/screens/ApplyPoolsScreen';
+import { SchedulesScreen } from '@/features/schedules/screens/SchedulesScreen';
+import { WarrantyScreen } from '@/features/warranty/screens/WarrantyScreen';
+import { useSession } from '@/stores/session';
+import { MainTabs } from './MainTabs';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Which screens exist follows from the session, so no screen navigates after signing in or out. */
+export function RootStack(): ReactElement {
+  const phase = useSession((session) => session.phase);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {phase === 'signedIn' && (
+        <>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
+          <Stack.Screen name="CommandHistory" component={CommandHistoryScreen} />
+          <Stack.Screen name="Schedules" component={SchedulesScreen} />
+          <Stack.Screen name="BatchProgress" component={BatchProgressScreen} />
+          <Stack.Screen name="ApplyPools" component={ApplyPoolsScreen} />
+          <Stack.Screen name="AddMachine" component={AddMachineScreen} />
+          <Stack.Screen name="ReplaceRelay" component={ReplaceRelayScreen} />
+          <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
+          <Stack.Screen name="Warranty" component={WarrantyScreen} />
+          <Stack.Screen name="Sessions" component={SessionListScreen} />
+          <Stack.Screen name="Activity" component={ActivityScreen} />
+        </>
+      )}
+      {phase === 'signedOut' && (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="Register" component={RegisterScreen} />
+          <Stack.Screen name="ForgotPassword" component={RequestResetScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        </>
+      )}
+      {phase !== 'signedIn' && (
+        <Stack.Screen name="Verify" navigationKey={phase} component={VerifyScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

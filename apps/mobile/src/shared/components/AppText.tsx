@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { colors, typography } from '@/lib/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  color?: string;
+  muted?: boolean;
+  centered?: boolean;
+  /** Digits of one width, so that a live figure does not jitter. On by default for figures. */
+  tabular?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  muted,
+  color = muted ? colors.muted : colors.ink,
+  centered,
+  tabular = variant === 'hero' || variant === 'figure',
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  const look: TextStyle = {
+    color,
+    textAlign: centered ? 'center' : undefined,
+    fontVariant: tabular ? ['tabular-nums'] : undefined,
+  };
+  return (
+    <Text
+      role={variant === 'title' || variant === 'section' ? 'heading' : undefined}
+      maxFontSizeMultiplier={variant === 'hero' ? 1.2 : 2}
+      style={[typography[variant], look, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, tones, type Tone } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+const toneIcons: Record<Tone, IconName> = {
+  accent: 'information-circle',
+  info: 'information-circle',
+  neutral: 'information-circle',
+  good: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+interface BannerProps {
+  /** With no message there is no banner. */
+  message: string | null | undefined;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+  message,
+  tone = 'danger',
+  icon = toneIcons[tone],
+  action,
+}: BannerProps): ReactElement | null {
+  if (!message) return null;
+  const { text, fill } = tones[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: fill }]}>
+      <Icon name={icon} color={text} />
+      <AppText
+        role={tone === 'danger' ? 'alert' : 'status'}
+        aria-live="polite"
+        color={text}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && <Button variant="plain" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.cell,
+  },
+  message: { flex: 1, paddingVertical: space.md },
+  action: { maxWidth: '40%' },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space, tones, type Tone } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+interface ChoiceChipProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  count?: string;
+  /** Draws a dot in this tone. */
+  tone?: Tone;
+  /** One of several may be chosen, or many. */
+  role?: 'radio' | 'checkbox';
+  disabled?: boolean;
+}
+
+export function Chip({
+  label,
+  selected,
+  onPress,
+  count,
+  tone,
+  role = 'radio',
+  disabled,
+}: ChoiceChipProps): ReactElement {
+  return (
+    <Tappable
+      role={role}
+      aria-checked={selected}
+      aria-label={count ? `${label} ${count}` : label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {tone && <View style={[styles.dot, { backgroundColor: tones[tone].text }]} />}
+        <AppText variant="label">{label}</AppText>
+        {count ? (
+          <AppText variant="label" tabular muted={!selected}>
+            {count}
+          </AppText>
+        ) : null}
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm - 2,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+});

@@ -1,0 +1,48 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
+import { space } from '@/lib/theme';
+import { Button } from './Button';
+import { OverlayOutlet } from './Overlays';
+import { SheetFrame } from './SheetFrame';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Holds typed text, so closing asks first. */
+  dirty?: boolean;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. A sheet that opens above this one must be its child. */
+export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactElement {
+  const { t } = useStrings(commonStrings);
+  const [asking, setAsking] = useState(false);
+  const requestClose = (): void => {
+    if (!dirty) return onClose();
+    Keyboard.dismiss();
+    setAsking(!asking);
+  };
+  return (
+    <SheetFrame
+      title={asking ? t('discardTitle') : title}
+      onClose={requestClose}
+      above={<OverlayOutlet />}
+    >
+      <View style={asking ? styles.hidden : styles.content}>{children}</View>
+      {asking && (
+        <View style={styles.answers}>
+          <Button label={t('keepEditing')} onPress={() => setAsking(false)} />
+          <Button variant="danger" label={t('discard')} onPress={onClose} />
+        </View>
+      )}
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg },
+  answers: { gap: space.sm },
+  hidden: { display: 'none' },
+});

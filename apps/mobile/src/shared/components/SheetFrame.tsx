@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
+import { colors, columnLook, radius, space } from '@/lib/theme';
+import { AppText } from './AppText';
+import { RoundButton } from './Button';
+
+interface SheetFrameProps {
+  title: string;
+  onClose: () => void;
+  /** Drawn over the whole window. */
+  above?: ReactNode;
+  children: ReactNode;
+}
+
+const rise = {
+  animationName: {
+    from: { transform: [{ translateY: 80 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+/** The window and panel of an open sheet. Features use `Sheet`. */
+export function SheetFrame({ title, onClose, above, children }: SheetFrameProps): ReactElement {
+  const { t } = useStrings(commonStrings);
+  const insets = useSafeAreaInsets();
+  const still = useReducedMotion();
+  return (
+    // The modal itself is not animated: iOS drops one that opens while another is still closing.
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.window, { marginTop: insets.top + space.xl }]}
+      >
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, !still && rise]}>
+          <View style={styles.head}>
+            <AppText variant="section" style={styles.title}>
+              {title}
+            </AppText>
+            <RoundButton variant="plain" icon="close" label={t('close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.edge }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  window: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    ...columnLook,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.edge,
+    paddingRight: space.sm,
+    paddingTop: space.md,
+  },
+  title: { flex: 1 },
+  content: { gap: space.lg, paddingHorizontal: space.edge, paddingTop: space.sm },
+});

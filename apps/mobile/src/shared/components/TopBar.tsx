@@ -1,0 +1,72 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
+import { sizes, space } from '@/lib/theme';
+import { useSession } from '@/stores/session';
+import { AppText } from './AppText';
+import { RoundButton } from './Button';
+
+interface TopBarProps {
+  title?: string;
+  /** Usually a RoundButton. */
+  action?: ReactNode;
+  onBack?: () => void;
+}
+
+/** The header of a stacked screen. With nothing behind it, as after a link, Back goes home. */
+export function TopBar({ title, action, onBack }: TopBarProps): ReactElement {
+  const { t } = useStrings(commonStrings);
+  const navigation = useNavigation();
+  const home = useSession((session) => (session.phase === 'signedIn' ? 'Tabs' : 'SignIn'));
+  const goBack = (): void =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.dispatch(StackActions.replace(home));
+  return (
+    <View style={styles.bar}>
+      <RoundButton icon="chevron-back" label={t('back')} onPress={onBack ?? goBack} />
+      <View style={styles.text}>
+        {title ? (
+          <AppText variant="section" centered numberOfLines={2}>
+            {title}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+/** The header of a tab. */
+export function TabTitle({
+  title,
+  subtitle,
+  action,
+}: {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.text}>
+        <AppText variant="title">{title}</AppText>
+        {subtitle ? <AppText muted>{subtitle}</AppText> : null}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.edge,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  text: { flex: 1 },
+  action: { minWidth: sizes.target },
+});

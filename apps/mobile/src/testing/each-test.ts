@@ -1,0 +1,28 @@
+import { beforeEach, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { chooseLocale } from '@/lib/i18n';
+import { queryCache } from '@/lib/query-cache';
+import { useServerAddress } from '@/lib/server-address';
+import { forgetSession } from '@/lib/session';
+import { useConnectivity } from '@/stores/connectivity';
+import { useToast } from '@/stores/toast';
+import { resetFakeServer } from './fake-server';
+
+// The cache's clean-up timers would keep Jest running.
+const { queries, mutations } = queryCache.getDefaultOptions();
+queryCache.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  resetFakeServer();
+  await forgetSession();
+  await chooseLocale('en');
+  await AsyncStorage.clear();
+  jest.requireMock('expo-secure-store').items.clear();
+  useServerAddress.setState({ origin: 'https://localhost:8443' });
+  useConnectivity.setState(useConnectivity.getInitialState());
+  useToast.setState({ toast: null });
+  jest.clearAllMocks();
+});
