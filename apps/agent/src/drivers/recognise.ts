@@ -8,7 +8,7 @@ import { MinerError, type Miner, type MinerAddress } from './driver';
 import { luxos } from './luxos/luxos';
 import { dig, fieldsOf, firstRow, textOf, type Fields } from './parsing/values';
 import { queuedCgminerClient } from './transport/cgminer';
-import { GarbledReply, NoReply, orNothing } from './transport/connection';
+import { GarbledReply, NoReply, orNothing, ReplyTimeout } from './transport/connection';
 import { getJson, httpClient } from './transport/http';
 import { vnishCgminer, vnishInfo, vnishRest } from './vnish/vnish';
 import { offFlagIn, summaryIn, whatsminerV2 } from './whatsminer/v2';
@@ -41,9 +41,9 @@ async function byPort4433(address: MinerAddress): Finding {
   return dig(reply, 'msg', 'miner') ? whatsminerV3(address) : undefined;
 }
 
-/** From a reply to `version` or `stats`. Firmware that poses as an Antminer comes first. */
-async function byName(address: MinerAddress, reply: Fields): Finding {
-  switch (thirdPartyIn(reply)) {
+/** From the replies to `version` and `stats`. Firmware that poses as an Antminer comes first. */
+async function byName(address: MinerAddress, version: Fields, stats: Fields): Finding {
+  switch (thirdPartyIn(version) ?? thirdPartyIn(stats)) {
     case 'luxos':
       return luxos(address);
     case 'braiins': {
@@ -55,26 +55,43 @@ async function byName(address: MinerAddress, reply: Fields): Finding {
       return info?.fw_name ? vnishRest(address, info) : vnishCgminer(address);
     }
   }
-  if (/avalon/i.test(textOf(firstRow(reply.VERSION).PROD)) || reportIn(reply)) {
+  if (/avalon/i.test(textOf(firstRow(version.VERSION).PROD)) || reportIn(stats)) {
     return avalon(address, 'json');
   }
-  return /^antminer/i.test(modelIn(reply)) ? antminer(address, modelIn(reply)) : undefined;
+  return stockAntminer(address, modelIn(version) || modelIn(stats));
+}
+
+function stockAntminer(address: MinerAddress, model: string): Miner | undefined {
+  return /^antminer(?!.*vnish)/i.test(model) ? antminer(address, model) : undefined;
 }
 
 async function byPort4028(address: MinerAddress): Finding {
   const cgminer = queuedCgminerClient(address);
-  const ask = async (request: Fields | string): Promise<Fields> =>
-    (await cgminer(request).catch(unlessGarbled)) ?? {};
-  const named =
-    (await byName(address, await ask({ command: 'version' }))) ??
-    (await byName(address, await ask({ command: 'stats', new_api: true })));
+  let answered = false;
+  // Some firmware hangs up on a command that it lacks, so only a timeout ends the questions.
+  async function ask(request: Fields | string): Promise<Fields> {
+    try {
+      const reply = await cgminer(request);
+      answered = true;
+      return reply;
+    } catch (error) {
+      if (!(error instanceof NoReply) || error instanceof ReplyTimeout) throw error;
+      answered ||= error instanceof GarbledReply;
+      return {};
+    }
+  }
+
+  const version = await ask({ command: 'version' });
+  const named = await byName(address, version, await ask({ command: 'stats', new_api: true }));
   if (named) return named;
   const isWhatsminer =
     offFlagIn(await ask({ cmd: 'status' })) !== undefined ||
     dig(await ask({ cmd: 'get_version' }), 'Msg', 'fw_ver') !== undefined ||
     'Factory GHS' in summaryIn(await ask({ command: 'summary' }));
   if (isWhatsminer) return (await orNothing(byPort4433(address))) ?? whatsminerV2(address);
-  return reportIn(await ask('estats')) && avalon(address, 'text');
+  if (reportIn(await ask('estats'))) return avalon(address, 'text');
+  if (!answered) throw new NoReply();
+  return undefined;
 }
 
 async function byWebPages(address: MinerAddress): Finding {
@@ -87,8 +104,7 @@ async function byWebPages(address: MinerAddress): Finding {
   // Whatever else is at a listed address, a router perhaps, is not sent the login.
   const { status, challenge } = await web({ path: SYSTEM_INFO_PATH });
   if (status === 401 && !/antminer/i.test(challenge)) return undefined;
-  const model = textOf((await systemInfo(antminerWeb(address))).minertype);
-  return /^antminer/i.test(model) ? antminer(address, model) : undefined;
+  return stockAntminer(address, textOf((await systemInfo(antminerWeb(address))).minertype));
 }
 
 /**

@@ -25,7 +25,7 @@ export interface Protocols {
   http?(request: WebRequest): WebReply | undefined;
   cgminer?(request: string): Payload | undefined;
   whatsminer?(request: string): Payload | undefined;
-  /** Drops a connection to port 4028 while another waits for its reply. */
+  /** Drops a request to port 4028 while another waits for its reply. */
   oneAtATime?: boolean;
 }
 
@@ -69,14 +69,14 @@ function webServer(answer: NonNullable<Protocols['http']>, gate: Gate): Server {
 function cgminerServer({ cgminer, oneAtATime }: Protocols, gate: Gate): Server {
   let current: Socket | undefined;
   return createServer((socket) => {
-    if (oneAtATime && current?.writable) return void socket.destroy();
-    current = socket;
-    socket.once('data', (request) =>
+    socket.once('data', (request) => {
+      if (oneAtATime && current?.writable) return void socket.destroy();
+      current = socket;
       gate(
         () => cgminer?.(request.toString()),
         (reply) => socket.end(reply ? Buffer.concat([bytesOf(reply), Buffer.of(0)]) : ''),
-      ),
-    );
+      );
+    });
   });
 }
 

@@ -28,7 +28,6 @@ function status(machine: Machine, part: unknown): Answer {
       url,
       account: worker,
       'stratum-active': id === 0,
-      accepted: id === 0 ? machine.acceptedShares : 0,
     }));
     return [0, { pools }];
   }

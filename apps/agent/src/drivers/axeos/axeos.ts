@@ -2,6 +2,7 @@ import { MinerError, type Miner, type MinerAddress, type Reading } from '../driv
 import { toIdentity, toReading, turning } from '../parsing/reading';
 import { dig, fieldsOf, flagOf, numberOf, terahashes, textOf } from '../parsing/values';
 import type { Fields } from '../parsing/values';
+import { orNothing } from '../transport/connection';
 import { getJson, httpClient } from '../transport/http';
 import { axeosControls, isNerd } from './controls';
 import { configuredPools } from './pools';
@@ -52,7 +53,7 @@ function readingOf(info: Fields): Reading {
 /** A Bitaxe or a NerdQAxe, whose firmware is a fork of it. */
 export async function axeos(address: MinerAddress, first: Fields): Promise<Miner> {
   const web = httpClient(address);
-  const { deviceModel, asicCount } = fieldsOf(await getJson(web, '/api/system/asic'));
+  const { deviceModel, asicCount } = fieldsOf(await orNothing(getJson(web, '/api/system/asic')));
   const known = { deviceModel, asicCount, ...first };
 
   async function readInfo(): Promise<Fields> {

@@ -14,6 +14,9 @@ export class NoReply extends MinerError {
 /** Something came back, but cut short or in another protocol. */
 export class GarbledReply extends NoReply {}
 
+/** The connection stayed open until time ran out. */
+export class ReplyTimeout extends NoReply {}
+
 export interface Bounds {
   /** For the whole exchange, however slowly the reply trickles in. */
   timeoutMs?: number;
@@ -29,7 +32,7 @@ export function converse<T>(host: string, port: number, bounds: Bounds, talk: Ta
   let timer: NodeJS.Timeout;
   return new Promise<T>((resolve, reject) => {
     let sent = false;
-    const giveUp = (): void => reject(sent ? new NoReply() : new MinerError('unreachable'));
+    const giveUp = (): void => reject(sent ? new ReplyTimeout() : new MinerError('unreachable'));
     timer = setTimeout(giveUp, bounds.timeoutMs ?? REPLY_TIMEOUT_MS);
     // Once connected, `talk` sees the close that follows an error, and keeps what came before it.
     socket.on('error', () => sent || giveUp());

@@ -17,6 +17,7 @@ import {
 import { cgminerClient } from '../transport/cgminer';
 import { GarbledReply, orNothing } from '../transport/connection';
 import { emptySlot, fillSlots } from '../transport/write';
+import { watchOnly } from '../watch-only';
 import { BLINK, CHIP_LIMIT_C, errorCodesIn, isBlinking, notingAccess, SLOTS } from './common';
 import { v2Writer } from './v2-writer';
 
@@ -35,11 +36,15 @@ function hashrateIn(summary: Fields): number | null {
   return divided(rate, rate !== null && rate < 1000 ? 1 : 1e6);
 }
 
-export function whatsminerV2(address: MinerAddress): Miner {
+function firmwareVersionIn(status: Fields): string {
+  const { FirmwareVersion, 'Firmware Version': older } = fieldsOf(status.Msg);
+  return textOf(FirmwareVersion ?? older);
+}
+
+export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
   const cgminer = cgminerClient(address);
   const writer = v2Writer(cgminer, address.password ?? 'admin');
   const wantsOldKey = new Set<string>();
-  let firstVersion: string | undefined;
 
   async function ask(name: string): Promise<Fields> {
     if (!wantsOldKey.has(name)) {
@@ -50,6 +55,8 @@ export function whatsminerV2(address: MinerAddress): Miner {
     return cgminer({ command: name });
   }
   const message = async (name: string): Promise<Fields> => fieldsOf((await ask(name)).Msg);
+
+  const [firstStatus, firstInfo] = await Promise.all([ask('status'), message('get_miner_info')]);
 
   async function identify(): Promise<Identity> {
     const [info, details] = await Promise.all([message('get_miner_info'), ask('devdetails')]);
@@ -98,13 +105,13 @@ export function whatsminerV2(address: MinerAddress): Miner {
 
   async function read(): Promise<Reading> {
     const status = await ask('status');
-    const { FirmwareVersion, 'Firmware Version': older } = fieldsOf(status.Msg);
-    const version = textOf(FirmwareVersion ?? older);
-    // An update may have brought the newer API.
-    if (version && version !== (firstVersion ??= version)) throw new MinerError('unknown_firmware');
+    // An update may have brought other controls, or the newer API.
+    if (firmwareVersionIn(status) !== firmwareVersionIn(firstStatus)) {
+      throw new MinerError('unknown_firmware');
+    }
     const asleep = flagOf(offFlagIn(status));
     const mining = await (asleep ? orNothing(readMining()) : readMining());
-    if (offFlagIn(status) === undefined && !numberOf(mining?.expectedHashrateThs)) {
+    if (offFlagIn(status) === undefined && mining?.expectedHashrateThs === null) {
       throw new MinerError('unknown_firmware');
     }
     // With no summary, the mining process is down.
@@ -150,5 +157,10 @@ export function whatsminerV2(address: MinerAddress): Miner {
       },
     },
   };
+  // Firmware without `status` is older than the API that writes.
+  if (offFlagIn(firstStatus) === undefined) return watchOnly(miner.firmware, { identify, read });
+  // Its MAC would vanish with the mining process, and an unknown machine is not woken.
+  if (!firstInfo.mac) delete miner.controls.mode;
+  if (!firstInfo.ledstat) delete miner.controls.light;
   return miner;
 }

@@ -9,7 +9,6 @@ import {
   itemsOf,
   numberOf,
   rowsOf,
-  sumOf,
   textOf,
   type Fields,
 } from '../parsing/values';
@@ -56,7 +55,6 @@ export function whatsminerV3(address: MinerAddress): Miner {
       uptimeS: summary.elapsed,
       starting: numberOf(summary['up-freq-finish']) === 0,
       pool: active && poolOf(active.url, active.account),
-      acceptedShares: sumOf(pools.map((pool) => pool.accepted)),
     };
   }
 

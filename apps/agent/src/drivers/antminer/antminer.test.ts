@@ -1,0 +1,73 @@
+import { describe, expect, it } from 'vitest';
+import { recognise } from '../recognise';
+import { answering, simulated, writeContext } from '../testing/miners';
+
+const pool = { url: 'stratum+tcp://new.example.com:4444', worker: 'owner.rig', password: '' };
+const stats = (Type: string, figures: object) => ({ STATS: [{ Type }, figures] });
+
+describe.each(['antminer', 'antminer-17'] as const)('a simulated %s', (family) => {
+  it('is never sent back settings that were read while it booted', async () => {
+    const { machine, miner } = await simulated({ family, faults: { booting: true } });
+    const { mode, pools } = miner.controls;
+    await expect(mode!.write('hibernating', writeContext())).rejects.toThrow('not_ready');
+    await expect(pools!.write([pool], writeContext())).rejects.toThrow('not_ready');
+    expect(machine.writes).toEqual([]);
+  });
+
+  it('sleeps on through a change of pools', async () => {
+    const { machine, miner } = await simulated({ family, state: { mode: 'hibernating' } });
+    await miner.controls.pools!.write([pool], writeContext());
+    expect(machine.state).toMatchObject({ mode: 'hibernating', pools: [pool] });
+  });
+
+  it('is not put to sleep unless its power profile could be noted', async () => {
+    const { machine, miner } = await simulated({ family });
+    const notes = { get: () => undefined, set: () => Promise.reject(new Error('disk full')) };
+    const writing = miner.controls.mode!.write('hibernating', writeContext({ notes }));
+    await expect(writing).rejects.toThrow('disk full');
+    expect(machine.writes).toEqual([]);
+  });
+});
+
+it('is watched with a wrong password while it hashes, and not guessed at when it stops', async () => {
+  const { machine, miner } = await simulated({ family: 'antminer' }, { password: 'wrong' });
+  expect((await miner.read()).mode).toBe('running');
+  expect(miner.limitation).toBe('wrong_password');
+  await expect(miner.identify()).rejects.toThrow('wrong_password');
+
+  machine.state.mode = 'hibernating';
+  await expect(miner.read()).rejects.toThrow('wrong_password');
+});
+
+it('tells a stopped machine from a sleeping one', async () => {
+  const { miner } = await simulated({ family: 'antminer', state: { hashrateThs: 0 } });
+  expect(await miner.read()).toMatchObject({ mode: 'running', hashrateThs: 0 });
+});
+
+it('is running for as long as it hashes, even with sleep in its settings', async () => {
+  const served = await answering({
+    'tcp stats': stats('Antminer S19j Pro', { 'GHS 5s': 99000 }),
+    'GET /cgi-bin/get_miner_conf.cgi': { pools: [{ url: 'a:1' }], 'bitmain-work-mode': '1' },
+  });
+  expect((await (await recognise(served)).read()).mode).toBe('running');
+});
+
+it('keeps a fault through a reply that was cut short', async () => {
+  const replies = {
+    'tcp stats': stats('Antminer S19', { 'GHS 5s': 99000 }),
+    'GET /cgi-bin/summary.cgi': '{"SUMMARY":[{"status":[{"type":"fans","status":"e"}]}]}',
+  };
+  const miner = await recognise(await answering(replies));
+  await miner.read();
+  replies['GET /cgi-bin/summary.cgi'] = '{"SUMM';
+  expect((await miner.read()).errorCodes).toEqual(['fans']);
+});
+
+it.each([
+  ['Antminer S9i', ['light', 'pools', 'restart']],
+  ['Antminer T17e', ['light', 'mode', 'pools', 'restart']],
+  ['Antminer L7', ['restart']],
+])('offers on an %s only %j', async (model, controls) => {
+  const miner = await recognise(await answering({ 'tcp stats': stats(model, {}) }));
+  expect(Object.keys(miner.controls).sort()).toEqual(controls);
+});
