@@ -1,0 +1,56 @@
+import { limits, MINUTE } from '@rigdeck/contract';
+import type { Miner } from '../drivers/driver';
+import { hasMarks, marksMatch, marksOf, type Marks } from './identity';
+import type { KnownMachine, Roster } from './roster';
+import type { Station, StationProblem } from './station';
+
+/** Marks that vanish usually come back with the end of a boot. After this, it is a new machine. */
+const IDENTITY_LOST_MS = 10 * MINUTE;
+
+export interface Surroundings {
+  roster: Roster;
+  stations: ReadonlyMap<string, Station>;
+  listedCount(): number;
+  isListed(machine: KnownMachine): boolean;
+}
+
+/** Decides which machine has answered at a station with these marks, or why none can be named. */
+export async function whoAnswered(
+  station: Station,
+  miner: Miner,
+  marks: Marks,
+  now: number,
+  surroundings: Surroundings,
+): Promise<KnownMachine | StationProblem> {
+  const { roster, stations } = surroundings;
+  const resident = roster.at(station.key);
+  let machine: KnownMachine | undefined;
+  if (hasMarks(marks)) {
+    station.identityLostAt = undefined;
+    machine = roster.withMarks(marks) ?? (wasLockedWhenBound(resident) ? resident : undefined);
+  } else if (resident && hasMarks(resident.marks)) {
+    if (miner.limitation === 'wrong_password') return 'wrong_password';
+    station.identityLostAt ??= now;
+    if (now - station.identityLostAt < IDENTITY_LOST_MS) return 'identity_lost';
+  } else {
+    machine = resident;
+  }
+
+  if (machine && machine !== resident) {
+    const home = stations.get(machine.addressKey ?? '');
+    if (home?.machine === machine && (await stillAnswers(home, marks))) return 'duplicate';
+  }
+  const needsRoom = !machine || !surroundings.isListed(machine);
+  if (needsRoom && surroundings.listedCount() >= limits.machinesPerAgent) return 'over_limit';
+  return machine ?? roster.enrol(marks);
+}
+
+/** It hid its marks behind a password that is now right. It keeps the id that it was bound by. */
+const wasLockedWhenBound = (machine: KnownMachine | undefined): boolean =>
+  !!machine?.bound && !hasMarks(machine.marks) && machine.listed.limitation === 'wrong_password';
+
+/** Tells a machine that is listed twice from one that has moved. */
+async function stillAnswers({ miner }: Station, marks: Marks): Promise<boolean> {
+  const identity = await miner?.identify().catch(() => undefined);
+  return identity !== undefined && marksMatch(marksOf(identity), marks);
+}

@@ -1,0 +1,114 @@
+import { RemedyError, writeSecretFile } from '@rigdeck/cli-kit';
+import { listedMachineSchema } from '@rigdeck/contract';
+import { z } from 'zod';
+import { readOrCreate } from '../data-folder';
+import type { MachineNotes } from '../drivers/driver';
+import { groupCommit } from '../group-commit';
+import { randomCode } from '../random-code';
+import { hasMarks, marksMatch, type Marks } from './identity';
+
+const knownMachineSchema = z.object({
+  /** As the server is told. Its `serial` is the machine's id, and never changes. */
+  listed: listedMachineSchema,
+  marks: z.object({ serial: z.string().nullable(), mac: z.string().nullable() }),
+  /** Where it last answered. Null once another machine has taken that address. */
+  addressKey: z.string().nullable(),
+  bound: z.boolean(),
+  notes: z.record(z.string(), z.string()),
+});
+export type KnownMachine = z.infer<typeof knownMachineSchema>;
+
+/** Every machine that the agent has met, kept across restarts. */
+export class Roster {
+  private readonly byId = new Map<string, KnownMachine>();
+  private readonly byMark = new Map<string, KnownMachine[]>();
+  private readonly byAddress = new Map<string, KnownMachine>();
+  /** Resolves once every change so far is on disk. */
+  readonly save = groupCommit(() => writeSecretFile(this.path, JSON.stringify(this.all())));
+
+  private constructor(private readonly path: string) {}
+
+  static async open(path: string): Promise<Roster> {
+    const text = await readOrCreate(path, () => '[]');
+    const roster = new Roster(path);
+    try {
+      for (const machine of z.array(knownMachineSchema).parse(JSON.parse(text)))
+        roster.add(machine);
+    } catch {
+      throw new RemedyError(
+        `${path} is damaged. Restore it from a backup, or delete it to have the miners recognised afresh.`,
+        `${path} está danificado. Restaure-o de um backup ou apague-o para que as máquinas sejam reconhecidas de novo.`,
+      );
+    }
+    return roster;
+  }
+
+  all(): KnownMachine[] {
+    return [...this.byId.values()];
+  }
+
+  get(id: string): KnownMachine | undefined {
+    return this.byId.get(id);
+  }
+
+  at(addressKey: string): KnownMachine | undefined {
+    return this.byAddress.get(addressKey);
+  }
+
+  withMarks(marks: Marks): KnownMachine | undefined {
+    return [marks.mac, marks.serial]
+      .flatMap((mark) => this.byMark.get(mark ?? '') ?? [])
+      .find((machine) => marksMatch(machine.marks, marks));
+  }
+
+  /** Its id is its serial, else its MAC, else one made up here. */
+  enrol(marks: Marks): KnownMachine {
+    const serial =
+      [marks.serial, marks.mac].find((mark) => mark && !this.byId.has(mark)) ??
+      `RD${randomCode(12)}`;
+    const listed = { serial, model: '', capabilities: [] };
+    return this.add({ listed, marks, addressKey: null, bound: false, notes: {} });
+  }
+
+  /** Records where a machine answered and with which marks. True when that is news. */
+  place(machine: KnownMachine, addressKey: string, marks: Marks): boolean {
+    const merged = {
+      serial: machine.marks.serial ?? marks.serial,
+      mac: machine.marks.mac ?? marks.mac,
+    };
+    const isNews =
+      machine.addressKey !== addressKey ||
+      merged.serial !== machine.marks.serial ||
+      merged.mac !== machine.marks.mac;
+    if (!isNews) return false;
+    const displaced = this.byAddress.get(addressKey);
+    if (displaced && displaced !== machine) {
+      displaced.addressKey = null;
+      // Its address was all that it was known by.
+      if (!displaced.bound && !hasMarks(displaced.marks)) this.byId.delete(displaced.listed.serial);
+    }
+    if (machine.addressKey) this.byAddress.delete(machine.addressKey);
+    this.add(Object.assign(machine, { addressKey, marks: merged }));
+    return true;
+  }
+
+  notesOf(machine: KnownMachine): MachineNotes {
+    return {
+      get: (key) => machine.notes[key],
+      set: (key, value) => {
+        machine.notes[key] = value;
+        return this.save();
+      },
+    };
+  }
+
+  private add(machine: KnownMachine): KnownMachine {
+    this.byId.set(machine.listed.serial, machine);
+    if (machine.addressKey) this.byAddress.set(machine.addressKey, machine);
+    for (const mark of [machine.marks.serial, machine.marks.mac]) {
+      const holders = this.byMark.get(mark ?? '') ?? [];
+      if (mark && !holders.includes(machine)) this.byMark.set(mark, [...holders, machine]);
+    }
+    return machine;
+  }
+}

@@ -1,0 +1,72 @@
+import { MINUTE, SECOND } from '@rigdeck/contract';
+import type { Clock } from '../clock';
+import { MinerError, type Miner, type MinerAddress, type Reading } from '../drivers/driver';
+import { addressKey, type Listing } from './listing';
+import type { KnownMachine } from './roster';
+
+const RECOGNISE_EVERY_MS = 30 * MINUTE;
+/** A booting or locked miner shows only part of what it can do. */
+const UNSETTLED_RECOGNISE_MS = MINUTE;
+const BOOTING_MS = 5 * MINUTE;
+
+export type Recognise = (address: MinerAddress) => Promise<Miner>;
+
+/** Why an address gives no report. */
+export type StationProblem = MinerError['code'] | 'duplicate' | 'identity_lost' | 'over_limit';
+
+/** One listed address, and whatever answers there. */
+export class Station {
+  readonly key: string;
+  miner?: Miner;
+  /** Who answered the last poll, if it succeeded. */
+  machine?: KnownMachine;
+  problem?: StationProblem;
+  isPolling = false;
+  identityLostAt?: number;
+  private recogniseAt = -Infinity;
+  private uptimeS: number | null = null;
+
+  constructor(
+    readonly listing: Listing,
+    private readonly clock: Clock,
+    private readonly recognise: Recognise,
+  ) {
+    this.key = addressKey(listing.address);
+  }
+
+  /** The driver for this address, chosen afresh whenever the firmware may have changed. */
+  async currentMiner(): Promise<Miner> {
+    const now = this.clock.monotonicMs();
+    if (this.miner && now < this.recogniseAt) return this.miner;
+    try {
+      this.miner = await this.recognise(this.listing.address);
+    } catch (error) {
+      // A sleeping miner may hide what it was recognised by, and must still be woken.
+      const hidesItself = error instanceof MinerError && error.code === 'unknown_firmware';
+      if (!this.miner || !hidesItself) throw error;
+    }
+    const { limitation } = this.miner;
+    const isLocked = limitation === 'wrong_password' || limitation === 'write_api_off';
+    const isBooting = !!this.uptimeS && this.uptimeS * SECOND < BOOTING_MS;
+    const waitMs = isLocked || isBooting ? UNSETTLED_RECOGNISE_MS : RECOGNISE_EVERY_MS;
+    this.recogniseAt = now + waitMs * (1 + Math.random());
+    return this.miner;
+  }
+
+  /** New firmware comes with a reboot, which shows as a failed poll or as a lower uptime. */
+  noteReading({ uptimeS }: Reading): void {
+    if (this.uptimeS !== null && (uptimeS === null || uptimeS < this.uptimeS)) this.doubtFirmware();
+    this.uptimeS = uptimeS;
+    this.problem = undefined;
+  }
+
+  noteProblem(problem: StationProblem): void {
+    this.problem = problem;
+    this.machine = undefined;
+    this.doubtFirmware();
+  }
+
+  doubtFirmware(): void {
+    this.recogniseAt = -Infinity;
+  }
+}

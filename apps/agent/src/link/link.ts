@@ -1,0 +1,132 @@
+import {
+  CLAIM_CODE_LENGTH,
+  MINUTE,
+  SECOND,
+  type AgentFrameOf,
+  type ListedMachine,
+  type ServerFrame,
+} from '@rigdeck/contract';
+import { coalesced, type Cancel, type Clock } from '../clock';
+import { randomCode } from '../random-code';
+import type { CommandFrame } from '../switching/switchboard';
+import { Connection, type ServerAccess } from './connection';
+import { helloFrames } from './frames';
+import type { LinkProblem } from './link-problems';
+import { Outbox } from './outbox';
+
+const CLAIM_CODE_LIFE_MS = 30 * MINUTE;
+const GATHER_CHANGES_MS = 2 * SECOND;
+
+export type LinkState = 'connecting' | 'connected' | LinkProblem;
+
+export interface LinkOptions {
+  access: ServerAccess;
+  clock: Clock;
+  /** What was bound when the agent last ran. It holds until the server says otherwise. */
+  bound: Iterable<string>;
+  listMachines(): ListedMachine[];
+  onBound(serials: ReadonlySet<string>): void;
+  onCommand(frame: CommandFrame): void;
+  /** The state, the claim code or what the server knows of the list may have changed. */
+  onChange(): void;
+  log(message: string): void;
+}
+
+/** The conversation with the server: who the agent is, what it lists, and what is bound. */
+export class Link {
+  state: LinkState = 'connecting';
+  /** Only while the agent belongs to nobody. */
+  claimCode?: string;
+  readonly outbox: Outbox;
+  readonly listChanged: () => void;
+  private readonly connection: Connection;
+  private bound: Set<string>;
+  private lastHello?: string;
+  private cancelRenewal?: Cancel;
+
+  constructor(private readonly options: LinkOptions) {
+    const { access, clock } = options;
+    this.bound = new Set(options.bound);
+    this.outbox = new Outbox(clock);
+    this.outbox.setBound(this.bound);
+    this.listChanged = coalesced(clock, GATHER_CHANGES_MS, () => this.sayHello());
+    this.connection = new Connection(access, clock, {
+      opened: () => this.sayHello(),
+      received: (frame) => this.receive(frame),
+      closed: (problem) => {
+        this.lastHello = undefined;
+        this.outbox.disconnect();
+        this.state = problem;
+        options.onChange();
+      },
+    });
+    this.setClaimed(this.bound.size > 0);
+  }
+
+  start(): void {
+    this.connection.start();
+  }
+
+  stop(): Promise<void> {
+    return this.connection.stop();
+  }
+
+  send(frame: AgentFrameOf<'ack' | 'result'>): void {
+    if (frame.type === 'ack') this.connection.send(JSON.stringify(frame));
+    else this.outbox.result(frame);
+  }
+
+  private sayHello(): void {
+    if (!this.connection.isOpen) return;
+    const frames = helloFrames(this.options.listMachines(), this.claimCode);
+    const hello = frames.join();
+    if (hello === this.lastHello) return;
+    this.lastHello = hello;
+    for (const frame of frames) this.connection.send(frame);
+  }
+
+  private receive(frame: ServerFrame): void {
+    switch (frame.type) {
+      case 'bound':
+        this.bound = new Set(frame.serials);
+        return this.applyBinding(frame.claimed);
+      case 'boundChange':
+        for (const serial of frame.removed) this.bound.delete(serial);
+        for (const serial of frame.added) this.bound.add(serial);
+        return this.applyBinding(frame.claimed);
+      case 'stored':
+        return this.outbox.stored(frame.seq);
+      case 'busy':
+        return this.outbox.notStored(frame.seq);
+      case 'error':
+        return this.options.log(`The server ignored a frame: ${JSON.stringify(frame.message)}`);
+      default:
+        // Even before `bound`, a result must find its way back.
+        this.outbox.connect(this.connection);
+        return this.options.onCommand(frame);
+    }
+  }
+
+  private applyBinding(claimed: boolean): void {
+    this.state = 'connected';
+    this.outbox.setBound(this.bound);
+    this.outbox.connect(this.connection);
+    this.options.onBound(this.bound);
+    const wasReleased = !claimed && !this.claimCode;
+    this.setClaimed(claimed);
+    // A new code is shown with the answer to its hello, when the server knows it.
+    if (!wasReleased) this.options.onChange();
+  }
+
+  private setClaimed(claimed: boolean): void {
+    if (!claimed) return this.claimCode ? undefined : this.renewCode();
+    this.cancelRenewal?.();
+    this.claimCode = undefined;
+  }
+
+  private renewCode(): void {
+    this.claimCode = randomCode(CLAIM_CODE_LENGTH);
+    this.cancelRenewal = this.options.clock.after(CLAIM_CODE_LIFE_MS, () => this.renewCode());
+    this.sayHello();
+  }
+}

@@ -1,0 +1,157 @@
+import { limits, REPORT_INTERVAL_MS, SECOND, type AgentFrameOf } from '@rigdeck/contract';
+import { coalesced, every, type Cancel, type Clock } from '../clock';
+import type { Figures } from '../fleet/describe';
+import { Backlog, type HeldReport } from './backlog';
+import { splitToFit } from './frames';
+
+const GATHER_REPORTS_MS = 250;
+const GATHER_RESULTS_MS = 20;
+const STORED_WITHIN_MS = 30 * SECOND;
+const BACKFILL_EVERY_MS = 250;
+const BUSY_PAUSE_MS = 5 * SECOND;
+/** Past this, a report would grow old in the socket's buffer. */
+const MAX_UNSENT_BYTES = limits.messageBytes;
+/** Serial, time and their field names. */
+const REPORT_HEAD_BYTES = 80;
+
+export interface Wire {
+  send(text: string): void;
+  unsentBytes(): number;
+}
+
+interface Flight {
+  reports: HeldReport[];
+  backfill: boolean;
+  cancelTimeout: Cancel;
+}
+
+/** Keeps every report until the server has stored it, and sends results behind their reports. */
+export class Outbox {
+  private wire?: Wire;
+  private fresh: HeldReport[] = [];
+  private results: AgentFrameOf<'result'>[] = [];
+  private readonly inFlight = new Map<number, Flight>();
+  private readonly backlog: Backlog;
+  private readonly boundSince = new Map<string, number>();
+  private nextSeq = 0;
+  private backfillFrom = -Infinity;
+  private wallOffsetMs = Infinity;
+  private readonly flushReportsSoon: () => void;
+  private readonly flushResultsSoon: () => void;
+
+  constructor(private readonly clock: Clock) {
+    this.backlog = new Backlog(clock);
+    this.flushReportsSoon = coalesced(clock, GATHER_REPORTS_MS, () => this.flush());
+    this.flushResultsSoon = coalesced(clock, GATHER_RESULTS_MS, () => this.flush());
+    every(clock, BACKFILL_EVERY_MS, () => this.backfill());
+  }
+
+  get awaitsServer(): boolean {
+    return this.inFlight.size > 0;
+  }
+
+  /** What was kept of a machine before it was bound anew is not for its new owner. */
+  setBound(serials: ReadonlySet<string>): void {
+    const now = Math.floor(this.clock.monotonicMs());
+    for (const serial of this.boundSince.keys()) {
+      if (!serials.has(serial)) this.boundSince.delete(serial);
+    }
+    for (const serial of serials) {
+      if (!this.boundSince.has(serial)) this.boundSince.set(serial, now);
+    }
+  }
+
+  report(serial: string, figures: Figures): void {
+    this.fresh.push([Math.floor(this.clock.monotonicMs()), serial, JSON.stringify(figures)]);
+    this.flushReportsSoon();
+  }
+
+  /** One that finds the link down is dropped: the server asks for it again. */
+  result(frame: AgentFrameOf<'result'>): void {
+    this.results.push(frame);
+    this.flushResultsSoon();
+  }
+
+  connect(wire: Wire): void {
+    this.wire = wire;
+  }
+
+  disconnect(): void {
+    this.wire = undefined;
+    for (const seq of [...this.inFlight.keys()]) this.notStored(seq);
+    this.backfillFrom = -Infinity;
+  }
+
+  stored(seq: number): void {
+    this.inFlight.get(seq)?.cancelTimeout();
+    this.inFlight.delete(seq);
+  }
+
+  notStored(seq: number): void {
+    this.backlog.keep(this.inFlight.get(seq)?.reports ?? []);
+    this.stored(seq);
+    this.backfillFrom = this.clock.monotonicMs() + BUSY_PAUSE_MS;
+  }
+
+  flush(): void {
+    const { wire, fresh, results } = this;
+    this.fresh = [];
+    this.results = [];
+    const isOpen = wire !== undefined && wire.unsentBytes() < MAX_UNSENT_BYTES;
+    const freshFrom = isOpen ? this.clock.monotonicMs() - REPORT_INTERVAL_MS : Infinity;
+    this.backlog.keep(fresh.filter(([takenAt]) => takenAt < freshFrom));
+    this.send(
+      fresh.filter(([takenAt]) => takenAt >= freshFrom),
+      false,
+    );
+    for (const frame of results) wire?.send(JSON.stringify(frame));
+  }
+
+  /** One frame at a time, on an idle socket, so that nothing urgent queues behind a backlog. */
+  private backfill(): void {
+    if (!this.wire || this.clock.monotonicMs() < this.backfillFrom) return;
+    if (this.wire.unsentBytes() > 0) return;
+    if ([...this.inFlight.values()].some((flight) => flight.backfill)) return;
+    const reports = this.backlog.take();
+    if (reports.length === 0) return;
+    this.flush();
+    this.send(reports, true);
+  }
+
+  private send(candidates: HeldReport[], backfill: boolean): void {
+    const wanted = candidates.filter(
+      ([takenAt, serial]) => takenAt >= (this.boundSince.get(serial) ?? Infinity),
+    );
+    if (wanted.length === 0) return;
+    const instant = this.instantWriter();
+    const bytesOf = ([, , figures]: HeldReport): number =>
+      Buffer.byteLength(figures) + REPORT_HEAD_BYTES;
+    for (const reports of splitToFit(wanted, limits.reportsPerFrame, bytesOf)) {
+      const seq = this.nextSeq++;
+      const cancelTimeout = this.clock.after(STORED_WITHIN_MS, () => this.notStored(seq));
+      this.inFlight.set(seq, { reports, backfill, cancelTimeout });
+      const frame = {
+        type: 'reports',
+        seq,
+        reports: reports.map(([takenAt, serial, figures]) => ({
+          serial,
+          ts: instant(takenAt),
+          ...(JSON.parse(figures) as Figures),
+        })),
+        sentAt: instant(this.clock.monotonicMs()),
+        backfill: backfill || undefined,
+      };
+      this.wire?.send(JSON.stringify(frame));
+    }
+  }
+
+  /**
+   * Dates reports at sending, so that `sentAt` minus `ts` is their true age even if the wall clock
+   * has jumped. Unless it has, a report that is sent twice carries the same `ts`.
+   */
+  private instantWriter(): (monotonicMs: number) => string {
+    const offsetMs = Math.round(this.clock.wallMs() - this.clock.monotonicMs());
+    if (Math.abs(offsetMs - this.wallOffsetMs) > SECOND) this.wallOffsetMs = offsetMs;
+    return (monotonicMs) => new Date(monotonicMs + this.wallOffsetMs).toISOString();
+  }
+}

@@ -1,0 +1,141 @@
+import { LOCATE_SECONDS, SECOND } from '@rigdeck/contract';
+import type { Cancel } from '../clock';
+import { Lanes } from './lanes';
+import { CommandFailure, Operation, required, type Write } from './operation';
+import type { SwitchingPorts } from './ports';
+
+const LIT_MS = LOCATE_SECONDS * SECOND;
+const ROUND_MS = 8 * SECOND;
+/** A toggle sent before the light has lapsed would put it out. */
+const LAPSE_MARGIN_MS = SECOND;
+const UPKEEP_WINDOW_MS = 30 * SECOND;
+const RETRY_MS = 15 * SECOND;
+const RETRY_FOR_MS = 3600 * SECOND;
+
+const journalKey = (serial: string): string => `light:${serial}`;
+
+/** Carries out locate, and then keeps each light on for its five minutes and no longer. */
+export class Lights {
+  private readonly lanes = new Lanes();
+  private readonly latest = new Map<string, Operation>();
+  private readonly timers = new Map<string, Cancel>();
+
+  constructor(private readonly ports: SwitchingPorts) {
+    const { clock, journal } = ports;
+    for (const entry of journal.all()) {
+      if (entry.stage !== 'lit') continue;
+      // The wall clock may have jumped while the agent was down.
+      const leftMs = Math.min(Math.max(entry.offAt - clock.wallMs(), 0), LIT_MS);
+      this.schedule(entry.serial, clock.monotonicMs() + leftMs, UPKEEP_WINDOW_MS + LAPSE_MARGIN_MS);
+    }
+  }
+
+  locate(operation: Operation, on: boolean): Promise<void> {
+    const { serial } = operation;
+    const { clock, journal } = this.ports;
+    return this.takeOver(operation, async () => {
+      const { lapsesAfterS } = required(operation.controls.light);
+      if (!on) {
+        await switchLight(operation, false);
+        return this.forget(serial);
+      }
+      const offAt = clock.monotonicMs() + LIT_MS;
+      const earlier = journal.get(journalKey(serial));
+      const id = journalKey(serial);
+      await journal.record({ stage: 'lit', id, serial, offAt: clock.wallMs() + LIT_MS });
+      try {
+        await switchLight(operation, true);
+        this.schedule(serial, offAt, renewalDelay(lapsesAfterS));
+      } catch (error) {
+        // The light may be on all the same. It is put out in time, and never renewed.
+        if (operation.hasWritten) this.schedule(serial, offAt, Infinity);
+        else await journal.record(earlier ?? { stage: 'ended', id });
+        throw error;
+      }
+    });
+  }
+
+  /** The newest wish wins: whatever still repeats or reads back for this light gives way. */
+  private async takeOver(operation: Operation, task: () => Promise<void>): Promise<void> {
+    const { serial } = operation;
+    this.latest.get(serial)?.abandon();
+    this.latest.set(serial, operation);
+    try {
+      await this.lanes.run(serial, task);
+    } finally {
+      if (this.latest.get(serial) === operation) this.latest.delete(serial);
+    }
+  }
+
+  private schedule(serial: string, offAt: number, withinMs: number): void {
+    const { clock } = this.ports;
+    const leftMs = offAt - clock.monotonicMs();
+    const isLast = leftMs <= withinMs;
+    this.wake(serial, Math.min(leftMs, withinMs), () => this.keepUp(serial, offAt, isLast));
+  }
+
+  private wake(serial: string, delayMs: number, action: () => Promise<void>): void {
+    this.timers.get(serial)?.();
+    const cancel = this.ports.clock.after(delayMs, () => {
+      if (this.latest.has(serial)) this.wake(serial, SECOND, action);
+      else void action();
+    });
+    this.timers.set(serial, cancel);
+  }
+
+  private async keepUp(serial: string, offAt: number, isLast: boolean): Promise<void> {
+    const { clock } = this.ports;
+    const until = clock.monotonicMs() + UPKEEP_WINDOW_MS;
+    const limits = { startBy: until, lastWriteBy: until, giveUpAt: until };
+    const operation = new Operation(this.ports, serial, limits);
+    await this.takeOver(operation, async () => {
+      let lapsesAfterS: number | undefined;
+      try {
+        ({ lapsesAfterS } = required(operation.controls.light));
+        if (isLast) {
+          await switchLight(operation, false);
+          return await this.forget(serial);
+        }
+        if (lapsesAfterS) await operation.write(lightWrite(true));
+        this.schedule(serial, offAt, renewalDelay(lapsesAfterS));
+      } catch {
+        const goesOutAlone = lapsesAfterS !== undefined;
+        if (!isLast) this.schedule(serial, offAt, RETRY_MS);
+        else if (goesOutAlone || clock.monotonicMs() > offAt + RETRY_FOR_MS)
+          await this.forget(serial);
+        else this.wake(serial, RETRY_MS, () => this.keepUp(serial, offAt, true));
+      }
+    });
+  }
+
+  private async forget(serial: string): Promise<void> {
+    this.timers.get(serial)?.();
+    this.timers.delete(serial);
+    // If this is lost, a light that is off is switched off once more.
+    await this.ports.journal.record({ stage: 'ended', id: journalKey(serial) }).catch(() => {});
+  }
+}
+
+const renewalDelay = (lapsesAfterS: number | undefined): number =>
+  lapsesAfterS ? lapsesAfterS * SECOND + LAPSE_MARGIN_MS : Infinity;
+
+const lightWrite =
+  (on: boolean): Write =>
+  (controls, context) =>
+    required(controls.light).write(on, context);
+
+async function switchLight(operation: Operation, on: boolean): Promise<void> {
+  const { read, lapsesAfterS } = required(operation.controls.light);
+  const outcome = await operation.write(lightWrite(on));
+  if (read) {
+    return operation.confirm(
+      async (_, { light }) => (await light?.read?.()) === on,
+      ROUND_MS,
+      lapsesAfterS ? undefined : lightWrite(on),
+    );
+  }
+  if (outcome === 'silent') throw new CommandFailure('unconfirmed');
+  // The firmware's reply is all the proof there is, so a failed read does not undo it.
+  const seen = await operation.look().catch(() => undefined);
+  if (seen) operation.report(seen);
+}
