@@ -70,7 +70,7 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  hero: { fontFamily: fonts.black, fontSize: 56, lineHeight: 62, letterSpacing: -2.4 },
+  hero: { fontFamily: fonts.black, fontSize: 56, lineHeight: 62, letterSpacing: -1.4 },
   title: { fontFamily: fonts.black, fontSize: 26, lineHeight: 32, letterSpacing: -0.7 },
   figure: { fontFamily: fonts.black, fontSize: 20, lineHeight: 26, letterSpacing: -0.5 },
   section: { fontFamily: fonts.black, fontSize: 18, lineHeight: 24, letterSpacing: -0.4 },

@@ -2,8 +2,9 @@ import { getPathFromState, type LinkingOptions } from '@react-navigation/native'
 import { Platform } from 'react-native';
 import type { StackRoutes } from './routes';
 
-/** A selection can hold thousands of ids, too many for an address, so that screen has none. */
-const UNLINKED = /\/(ApplyPools|Verify)\b.*/;
+// These show the home address: a selection holds too many ids for one, and a challenge does not
+// outlive a reload. Home keeps the closing slash under which the server serves it.
+const AT_HOME = /^\/app(\/(ApplyPools|Verify)\b.*)?$/;
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: ['rigdeck://'],
@@ -27,5 +28,5 @@ export const linking: LinkingOptions<StackRoutes> = {
       Activity: 'account/activity',
     },
   },
-  getPathFromState: (state, config) => getPathFromState(state, config).replace(UNLINKED, '/'),
+  getPathFromState: (state, config) => getPathFromState(state, config).replace(AT_HOME, '/app/'),
 };

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import { Modal, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,8 @@ interface SheetFrameProps {
   onClose: () => void;
   /** Drawn over the whole window. */
   above?: ReactNode;
+  /** Focused once the sheet is up; `autoFocus` comes too early when another sheet is below. */
+  firstInput?: RefObject<TextInput | null>;
   children: ReactNode;
 }
 
@@ -27,7 +29,13 @@ const rise = {
 } as const;
 
 /** The window and panel of an open sheet. Features use `Sheet`. */
-export function SheetFrame({ title, onClose, above, children }: SheetFrameProps): ReactElement {
+export function SheetFrame({
+  title,
+  onClose,
+  above,
+  firstInput,
+  children,
+}: SheetFrameProps): ReactElement {
   const { t } = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
@@ -39,8 +47,13 @@ export function SheetFrame({ title, onClose, above, children }: SheetFrameProps)
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
+      onShow={() => setTimeout(() => firstInput?.current?.focus(), rise.animationDuration)}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={styles.scrim}
+      />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.window, { marginTop: insets.top + space.xl }]}

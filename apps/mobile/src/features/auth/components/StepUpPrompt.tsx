@@ -1,5 +1,6 @@
 import { authApi } from '@rigdeck/contract';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { AppText, Banner, Button, TextField } from '@/shared/components';
@@ -10,6 +11,7 @@ import { givePassword } from '../services/step-up';
 
 function PasswordSheet(): ReactElement {
   const { t } = useStrings(commonStrings);
+  const input = useRef<TextInput>(null);
   const form = useForm({
     schema: authApi.stepUp.body,
     initial: { password: '' },
@@ -17,12 +19,12 @@ function PasswordSheet(): ReactElement {
     onSubmit: givePassword,
   });
   return (
-    <SheetFrame title={t('stepUpTitle')} onClose={() => settleStepUp(false)}>
+    <SheetFrame firstInput={input} title={t('stepUpTitle')} onClose={() => settleStepUp(false)}>
       <AppText muted>{t('stepUpMessage')}</AppText>
       <TextField
         label={t('password')}
         kind="password"
-        autoFocus
+        ref={input}
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
