@@ -49,15 +49,13 @@ export function SheetFrame({
       onRequestClose={onClose}
       onShow={() => setTimeout(() => firstInput?.current?.focus(), rise.animationDuration)}
     >
-      <View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        style={styles.scrim}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.window, { marginTop: insets.top + space.xl }]}
-      >
+      <View style={styles.scrim} />
+      <KeyboardAvoidingView behavior="padding" style={styles.window}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={[styles.outside, { minHeight: insets.top + space.xl }]}
+        />
         <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, !still && rise]}>
           <View style={styles.head}>
             <AppText variant="section" style={styles.title}>
@@ -80,7 +78,8 @@ export function SheetFrame({
 
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  window: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  window: { flex: 1 },
+  outside: { flex: 1 },
   panel: {
     ...columnLook,
     flexShrink: 1,
