@@ -1,3 +1,4 @@
+export * from './folder-lock';
 export * from './secret-file';
 export * from './spreadsheet';
 export * from './terminal';

@@ -1,0 +1,54 @@
+import type { ListedMachine, Machine, Mode } from '@rigdeck/contract';
+import type { Generated } from 'kysely';
+import type { Actor } from '../account/activity';
+
+export type Abilities = Pick<
+  Machine,
+  'capabilities' | 'whileHibernating' | 'poolSlots' | 'limitation'
+>;
+
+declare module '../platform/db/database' {
+  interface Tables {
+    agents: {
+      id: Generated<string>;
+      secret_hash: string;
+      user_id: string | null;
+      claim_hash: string | null;
+      /** When it was claimed or, while it has no owner, when it first showed its code. */
+      since: Date;
+      listing: ListedMachine[];
+      listing_hash: string;
+    };
+    /** Bound machines only. One that is pending or failed is a row in `claims`. */
+    machines: {
+      id: Generated<string>;
+      user_id: string;
+      agent_id: string;
+      serial: string;
+      name: string;
+      model: string;
+      abilities: Abilities;
+      bound_at: Date;
+      active_pool_profile_id: string | null;
+      /** The slots last applied. Null when that is not known for certain. */
+      applied_pools: { url: string; worker: string }[] | null;
+      locate_until: Date | null;
+      /** The mode that the latest setMode was allowed to start on, and when. */
+      commanded_mode: Mode | null;
+      commanded_mode_at: Date | null;
+      /** When a wake, restart or pool change last started or ended. */
+      disturbed_at: Date | null;
+    };
+    claims: {
+      /** The machine gets this id. */
+      id: Generated<string>;
+      user_id: string;
+      serial: string;
+      claim_hash: string | null;
+      agent_id: string | null;
+      deadline: Date;
+      error: Machine['bindError'];
+      caller: Actor;
+    };
+  }
+}

@@ -1,0 +1,12 @@
+import type { Migrations } from '../platform/db/migrate';
+import { accounts } from './0001-accounts';
+import { platform } from './0002-platform';
+import { machines } from './0003-machines';
+import { watching } from './0004-watching';
+
+export const migrations: Migrations = {
+  '0001-accounts': accounts,
+  '0002-platform': platform,
+  '0003-machines': machines,
+  '0004-watching': watching,
+};

@@ -1,0 +1,76 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@rigdeck/contract';
+import pg from 'pg';
+import { isThisHost } from '../config';
+import { EVENT_CHANNEL, kyselyOver, type Database, type Listener } from './database';
+
+/** A database on another computer is reached over verified TLS, whatever the URL says. */
+export function securedUrl(databaseUrl: URL): string {
+  const url = new URL(databaseUrl);
+  const host = url.searchParams.get('host') ?? decodeURIComponent(url.hostname);
+  if (!host.startsWith('/') && !isThisHost(host)) {
+    url.searchParams.delete('ssl');
+    url.searchParams.set('sslmode', 'verify-full');
+  }
+  return url.href;
+}
+
+// A broken connection also fails its query, which is where it is handled.
+const ignore = (): void => undefined;
+
+async function keepListening(
+  options: pg.ClientConfig,
+  listener: Listener,
+): Promise<() => Promise<void>> {
+  let stopped = false;
+  let client: pg.Client;
+
+  async function start(): Promise<void> {
+    client = new pg.Client({ ...options, query_timeout: 10 * SECOND });
+    client.on('error', ignore);
+    client.on('notification', ({ payload }) => listener.onMessage(payload ?? ''));
+    await client.connect();
+    await client.query(`listen ${EVENT_CHANNEL}`);
+    client.once('end', () => void resume());
+  }
+
+  async function resume(): Promise<void> {
+    while (!stopped) {
+      try {
+        await start();
+        return listener.onResumed();
+      } catch {
+        void client.end();
+        await sleep(SECOND);
+      }
+    }
+  }
+
+  await start();
+  // A connection that died in silence would otherwise pass for a quiet one.
+  const probe = setInterval(() => {
+    const probed = client;
+    probed.query('select 1').catch(() => probed.end());
+  }, 15 * SECOND);
+  return async () => {
+    stopped = true;
+    clearInterval(probe);
+    await client.end();
+  };
+}
+
+export function openPostgres(databaseUrl: URL): Database {
+  const options = {
+    connectionString: securedUrl(databaseUrl),
+    connectionTimeoutMillis: 5 * SECOND,
+    keepAlive: true,
+    application_name: 'rigdeck',
+  };
+  const pool = new pg.Pool({ ...options, max: 12 });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return {
+    db: kyselyOver(() => pool.connect()),
+    listen: (listener) => keepListening(options, listener),
+    close: () => pool.end(),
+  };
+}

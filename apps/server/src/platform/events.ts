@@ -1,0 +1,83 @@
+import { EventEmitter } from 'node:events';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import { EVENT_CHANNEL, type Db, type Listener } from './db/database';
+
+/** What changed. An event names rows and carries no data: its receivers read them. */
+export type Topic =
+  // Scope: a user. Ids: sessions that ended or lost their trust.
+  | 'sessions'
+  // Scope: a user. Ids: machines that were bound, unbound or changed other than by a report.
+  | 'machines'
+  // Scope: an agent, whose owner or bound machines changed.
+  | 'binding'
+  // Scope: an agent. Ids: the time at which it opened a new link.
+  | 'agent_link'
+  // Scope: the kind of message that waits.
+  | 'outbox';
+
+type Handler = (scope: string, ids: string[]) => unknown;
+
+// NOTIFY takes 8,000 bytes.
+const IDS_PER_MESSAGE = 180;
+
+/** Reaches every server on the database, this one included, when `db`'s transaction commits. */
+export async function publish(
+  db: Db,
+  topic: Topic,
+  scope: string,
+  ids: string[] = [],
+): Promise<void> {
+  await publishEach(db, topic, [[scope, ids]]);
+}
+
+/** Like `publish`, for many scopes in one statement. */
+export async function publishEach(
+  db: Db,
+  topic: Topic,
+  idsByScope: Iterable<[string, string[]]>,
+): Promise<void> {
+  const messages: string[] = [];
+  for (const [scope, ids] of idsByScope) {
+    for (let from = 0; from === 0 || from < ids.length; from += IDS_PER_MESSAGE) {
+      messages.push(JSON.stringify([topic, scope, ids.slice(from, from + IDS_PER_MESSAGE)]));
+    }
+  }
+  if (messages.length === 0) return;
+  await sql`select pg_notify(${EVENT_CHANNEL}, message)
+    from unnest(${messages}::text[]) as message`.execute(db);
+}
+
+export class Events implements Listener {
+  private readonly emitter = new EventEmitter();
+
+  constructor(private readonly log: Logger) {}
+
+  on(topic: Topic, handler: Handler): void {
+    this.emitter.on(topic, this.guarded(topic, handler));
+  }
+
+  /** Events may have been missed: read again whatever is kept in memory. */
+  onResync(handler: () => unknown): void {
+    this.emitter.on('resync', this.guarded('resync', handler));
+  }
+
+  onMessage(payload: string): void {
+    const [topic, scope, ids] = JSON.parse(payload) as [Topic, string, string[]];
+    this.emitter.emit(topic, scope, ids);
+  }
+
+  onResumed(): void {
+    this.emitter.emit('resync');
+  }
+
+  private guarded(topic: string, handler: Handler): Handler {
+    return async (scope, ids) => {
+      try {
+        await handler(scope, ids);
+      } catch (err) {
+        this.log.error({ err, topic }, 'event handler failed');
+      }
+    };
+  }
+}

@@ -1,0 +1,16 @@
+import { errorCatalog, type ErrorBody, type ErrorCode } from '@rigdeck/contract';
+
+type Details = Omit<ErrorBody['error'], 'code' | 'message'>;
+
+/** A refusal. Its status and its wording in each language come from the contract. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: Details = {},
+  ) {
+    super(errorCatalog[code].en);
+  }
+}
+
+/** For `executeTakeFirstOrThrow`. Another account's row is as absent as one that never was. */
+export const notFound = (): ApiError => new ApiError('not_found');

@@ -1,0 +1,75 @@
+import {
+  checkInput,
+  localeOf,
+  type Access,
+  type Endpoint,
+  type EndpointReply,
+  type EndpointRequest,
+  type Locale,
+  type Place,
+} from '@rigdeck/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from './api-error';
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+  deviceLabel: string;
+  place: Place;
+}
+
+/** Throws unless the request's session may call an endpoint with this access. */
+export type Authenticate = (
+  request: FastifyRequest,
+  access: Exclude<Access, 'public'>,
+) => Promise<Caller>;
+
+export type Call<E extends Endpoint> = EndpointRequest<E> & {
+  caller: E['access'] extends 'public' ? undefined : Caller;
+  locale: Locale;
+  request: FastifyRequest;
+  /** For a status other than the endpoint's usual one, and for cookies. */
+  reply: FastifyReply;
+};
+
+type Reply<E extends Endpoint> = EndpointReply<E> extends undefined ? void : EndpointReply<E>;
+
+/** Serves the contract's endpoints: each one's access is enforced and its input checked here. */
+export class Api {
+  readonly endpoints: Endpoint[] = [];
+
+  constructor(
+    /** For sockets and pages, which are not endpoints. */
+    readonly app: FastifyInstance,
+    private readonly authenticate: Authenticate,
+  ) {}
+
+  serve<E extends Endpoint>(endpoint: E, handle: (call: Call<E>) => Promise<Reply<E>>): void {
+    this.endpoints.push(endpoint);
+    const { method, path, access, replies } = endpoint;
+    const usualStatus = Number(Object.keys(replies)[0]);
+    const callers = new WeakMap<FastifyRequest, Caller>();
+    this.app.route({
+      method,
+      url: path,
+      // Before the body is read, so that a stranger costs nothing and always gets 401.
+      onRequest: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        if (access !== 'public') callers.set(request, await this.authenticate(request, access));
+      },
+      handler: async (request, reply) => {
+        const locale = localeOf(request.headers['accept-language']);
+        const call: Record<string, unknown> = { locale, request, reply };
+        call.caller = callers.get(request);
+        for (const part of ['params', 'query', 'body'] as const) {
+          const schema = endpoint[part];
+          const checked = schema && checkInput(schema, request[part] ?? {}, locale);
+          if (checked?.ok === false) throw new ApiError('bad_request', { fields: checked.fields });
+          call[part] = checked?.value;
+        }
+        reply.code(usualStatus);
+        return reply.send(await handle(call as Call<E>));
+      },
+    });
+  }
+}

@@ -1,0 +1,53 @@
+import type { Logger } from 'pino';
+
+export interface Job {
+  /** Resolves after a run that began after this call. Runs never overlap, and never throw. */
+  run(): Promise<void>;
+}
+
+/** Recurring work. Every server runs every job, so a job must be safe to run twice at once. */
+export class Jobs {
+  private readonly jobs: (Job & { intervalMs: number; idle(): Promise<void> })[] = [];
+  private readonly timers: NodeJS.Timeout[] = [];
+  private stopped = false;
+
+  constructor(private readonly log: Logger) {}
+
+  every(intervalMs: number, name: string, work: () => Promise<unknown>): Job {
+    let latest = Promise.resolve();
+    let queued = false;
+    const runOnce = async (): Promise<void> => {
+      queued = false;
+      try {
+        if (!this.stopped) await work();
+      } catch (err) {
+        this.log.error({ err, job: name }, 'job failed');
+      }
+    };
+    const run = (): Promise<void> => {
+      if (!queued) latest = latest.then(runOnce);
+      queued = true;
+      return latest;
+    };
+    this.jobs.push({ run, intervalMs, idle: () => latest });
+    return { run };
+  }
+
+  /** Runs each job once, in the order of their registration. */
+  async runAll(): Promise<void> {
+    for (const job of this.jobs) await job.run();
+  }
+
+  start(): void {
+    for (const { run, intervalMs } of this.jobs) {
+      this.timers.push(setInterval(() => void run(), intervalMs));
+    }
+    void this.runAll();
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    this.timers.forEach(clearInterval);
+    await Promise.all(this.jobs.map((job) => job.idle()));
+  }
+}

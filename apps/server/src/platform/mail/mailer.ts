@@ -1,0 +1,17 @@
+import { Outbox } from '../outbox';
+
+/** Plain text, so that a user's words can never be markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  /** The code in the text, if it has one. */
+  code?: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+/** `mailOutbox.enqueue(ctx, trx, mail, { userId })` is the one way to send mail. */
+export const mailOutbox = new Outbox<Mail>('mail');

@@ -1,0 +1,105 @@
+import { randomBytes, X509Certificate } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { isIP } from 'node:net';
+import { join } from 'node:path';
+import { createSecureContext, type SecureContextOptions } from 'node:tls';
+import { RemedyError, writeSecretFile } from '@rigdeck/cli-kit';
+import { DAY } from '@rigdeck/contract';
+import { generate } from 'selfsigned';
+import type { Config } from './config';
+
+const CA_LIFETIME_MS = 3650 * DAY;
+const LEAF_LIFETIME_MS = 30 * DAY;
+
+const policy = {
+  minVersion: 'TLSv1.2',
+  honorCipherOrder: true,
+  ciphers: [
+    'TLS_AES_128_GCM_SHA256:TLS_AES_256_GCM_SHA384:TLS_CHACHA20_POLY1305_SHA256',
+    'ECDHE-ECDSA-AES128-GCM-SHA256:ECDHE-ECDSA-AES256-GCM-SHA384:ECDHE-ECDSA-CHACHA20-POLY1305',
+    'ECDHE-RSA-AES128-GCM-SHA256:ECDHE-RSA-AES256-GCM-SHA384:ECDHE-RSA-CHACHA20-POLY1305',
+  ].join(':'),
+} satisfies SecureContextOptions;
+
+interface KeyPair {
+  cert: string;
+  key: string;
+}
+
+export const caFileOf = (config: Config): string => join(config.dataDir, 'tls', 'ca.pem');
+
+export async function caFingerprint(config: Config): Promise<string> {
+  return new X509Certificate(await readFile(caFileOf(config))).fingerprint256;
+}
+
+// Clients judge a certificate by their own clocks, so these use real time, with a day's slack.
+async function issue(
+  commonName: string,
+  lifetimeMs: number,
+  options: Parameters<typeof generate>[1],
+): Promise<KeyPair> {
+  const pems = await generate([{ name: 'commonName', value: commonName }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    notBeforeDate: new Date(Date.now() - DAY),
+    notAfterDate: new Date(Date.now() + lifetimeMs),
+    ...options,
+  });
+  return { cert: pems.cert, key: pems.private };
+}
+
+async function loadCa(config: Config): Promise<KeyPair> {
+  const keyFile = join(config.dataDir, 'tls', 'ca-key.pem');
+  if (!existsSync(caFileOf(config))) {
+    const ca = await issue(`Rigdeck CA ${randomBytes(4).toString('hex')}`, CA_LIFETIME_MS, {
+      extensions: [
+        { name: 'basicConstraints', cA: true, pathLenConstraint: 0, critical: true },
+        { name: 'keyUsage', keyCertSign: true, cRLSign: true, critical: true },
+      ],
+    });
+    await writeSecretFile(keyFile, ca.key);
+    await writeFile(caFileOf(config), ca.cert, { flush: true });
+  }
+  return { cert: await readFile(caFileOf(config), 'utf8'), key: await readFile(keyFile, 'utf8') };
+}
+
+async function issueLeaf(config: Config): Promise<KeyPair> {
+  const publicHost = config.publicUrl.hostname.replace(/^\[|\]$/g, '');
+  const names = [...new Set([publicHost, 'localhost', '127.0.0.1'])];
+  return issue('Rigdeck server', LEAF_LIFETIME_MS, {
+    ca: await loadCa(config),
+    extensions: [
+      { name: 'basicConstraints', cA: false, critical: true },
+      { name: 'keyUsage', digitalSignature: true, critical: true },
+      { name: 'extKeyUsage', serverAuth: true },
+      {
+        name: 'subjectAltName',
+        altNames: names.map((name) =>
+          isIP(name) ? { type: 7, ip: name } : { type: 2, value: name },
+        ),
+      },
+    ],
+  });
+}
+
+async function readOwnPair(certFile: string, keyFile: string): Promise<KeyPair> {
+  try {
+    const pair = { cert: await readFile(certFile, 'utf8'), key: await readFile(keyFile, 'utf8') };
+    createSecureContext(pair);
+    return pair;
+  } catch (error) {
+    const cause = (error as Error).message;
+    throw new RemedyError(
+      `RIGDECK_TLS_CERT and RIGDECK_TLS_KEY must be a PEM certificate and its key (${cause}).`,
+      `RIGDECK_TLS_CERT e RIGDECK_TLS_KEY devem ser um certificado PEM e sua chave (${cause}).`,
+    );
+  }
+}
+
+/** The host's own files as they are now, or a fresh certificate from the private CA. */
+export async function loadTls(config: Config): Promise<SecureContextOptions> {
+  const own = config.ownCertificate;
+  const pair = await (own ? readOwnPair(own.certFile, own.keyFile) : issueLeaf(config));
+  return { ...policy, ...pair };
+}

@@ -1,0 +1,90 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pino } from 'pino';
+import type { OpenContext } from '../open-context';
+import { readConfig } from '../platform/config';
+import { openEmbedded } from '../platform/db/embedded';
+import { MailSpool } from '../platform/mail/spool';
+import { caFileOf } from '../platform/tls';
+import { startServer } from '../server';
+import { ApiClient } from './client';
+import { freePort } from './free-port';
+
+/** Real time plus an offset or, once frozen, only what `jump` adds. */
+export function movableClock() {
+  let offsetMs = 0;
+  let frozenAt: number | undefined;
+  const now = () => new Date((frozenAt ?? Date.now()) + offsetMs);
+  return {
+    now,
+    jump: (spanMs: number) => void (offsetMs += spanMs),
+    jumpTo: (instant: string | Date) => void (offsetMs += +new Date(instant) - +now()),
+    freeze: () => void (frozenAt ??= Date.now()),
+  };
+}
+
+export interface StandInOptions {
+  /** RIGDECK_ settings. Without a database URL, the database lives in memory. */
+  env?: Record<string, string>;
+  webRoot?: string;
+  clock?: ReturnType<typeof movableClock>;
+}
+
+export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
+
+/** The real server on a free loopback port, with a throwaway data folder and a movable clock. */
+export async function startStandIn({ env, webRoot, clock = movableClock() }: StandInOptions = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'rigdeck-test-'));
+  const port = String(await freePort());
+  const config = readConfig({ RIGDECK_DATA_DIR: dataDir, RIGDECK_PORT: port, ...env });
+  const logs: string[] = [];
+  const log = pino(
+    {},
+    {
+      write(line) {
+        logs.push(line);
+        if (line.startsWith('{"level":50')) console.error(line);
+      },
+    },
+  );
+  const database = config.databaseUrl ? undefined : openEmbedded(null, log);
+  const start = () => startServer(config, { log, clock, database, webRoot });
+
+  let running: OpenContext = await start();
+  const url = `https://localhost:${config.port}`;
+  const ca = await readFile(config.ownCertificate?.certFile ?? caFileOf(config), 'utf8');
+  return {
+    url,
+    ca,
+    config,
+    clock,
+    logs,
+    /** Calls with no token. */
+    anonymous: new ApiClient(url, ca),
+    get ctx() {
+      return running.ctx;
+    },
+    /** Moves the clock, then runs every job once. */
+    async advance(spanMs: number) {
+      clock.jump(spanMs);
+      await running.ctx.jobs.runAll();
+    },
+    /** What was mailed to an address so far, newest first. */
+    async mailTo(address: string) {
+      await running.ctx.jobs.runAll();
+      return new MailSpool(config.dataDir).read(address);
+    },
+    /** Keeps only the database and the data folder. Sockets must connect again. */
+    async restart(downForMs = 0) {
+      await running.close();
+      clock.jump(downForMs);
+      running = await start();
+    },
+    async stop() {
+      await running.close();
+      await database?.close();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,25 @@
+// Finds the programs that the tests need and npm does not bring.
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
+
+/** @param {string} name */
+export function findOnPath(name) {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  return folders.map((folder) => join(folder, name)).find(existsSync);
+}
+
+export function findPostgresBin() {
+  const onPath = findOnPath('initdb');
+  if (onPath) return dirname(realpathSync(onPath));
+  // Debian and Ubuntu keep the server's programs off the PATH.
+  const debian = '/usr/lib/postgresql';
+  return (existsSync(debian) ? readdirSync(debian) : [])
+    .map((version) => join(debian, version, 'bin'))
+    .findLast((bin) => existsSync(join(bin, 'initdb')));
+}
+
+export function findChromium() {
+  const onMac = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+  const onPath = ['chromium', 'chromium-browser', 'google-chrome'].map(findOnPath);
+  return [process.env.CHROMIUM_PATH, ...onPath, onMac].find((path) => path && existsSync(path));
+}
