@@ -1,0 +1,39 @@
+import { machineApi, type Machine } from '@rigdeck/contract';
+import type { ReactElement } from 'react';
+import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
+import { Banner, Button, Sheet, TextField } from '@/shared/components';
+import { useForm } from '@/shared/hooks/use-form';
+import { useOnline } from '@/stores/connectivity';
+import { renameMachine } from '../services/upkeep';
+import { upkeepStrings } from '../strings';
+
+interface RenameSheetProps {
+  machine: Machine;
+  onClose: () => void;
+}
+
+export function RenameSheet({ machine, onClose }: RenameSheetProps): ReactElement {
+  const { t } = useStrings(upkeepStrings);
+  const { t: common } = useStrings(commonStrings);
+  const online = useOnline();
+  const form = useForm({
+    schema: machineApi.rename.body,
+    initial: { name: machine.name },
+    onSubmit: ({ name }) => renameMachine(machine.id, name).then(onClose),
+  });
+  return (
+    <Sheet title={t('renameTitle')} dirty={form.dirty} onClose={onClose}>
+      <TextField
+        label={t('name')}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+        {...form.field('name')}
+      />
+      <Banner message={form.formError} />
+      <Button label={common('save')} busy={form.busy} disabled={!online} onPress={form.submit} />
+    </Sheet>
+  );
+}
