@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { FROZEN_FIRMWARE_CODE, MINUTE, SECOND, type ListedMachine } from '@rigdeck/contract';
 import { coalesced, every, type Clock } from '../clock';
-import { MinerError, type Miner, type Reading } from '../drivers/driver';
+import type { Miner, Reading } from '../drivers/driver';
 import type { SwitchTarget } from '../switching/ports';
 import { describeMiner, figuresOf, type Figures } from './describe';
 import { FreezeWatch } from './freeze-watch';
@@ -10,7 +10,7 @@ import { marksMatch, marksOf } from './identity';
 import { addressLabel, type ListingSet } from './listing';
 import { PollRota } from './poll-rota';
 import type { KnownMachine, Roster } from './roster';
-import { Station, type Recognise, type StationProblem } from './station';
+import { readProblemOf, Station, type Recognise, type StationProblem } from './station';
 
 /** A machine that nobody has bound is offered for this long after its last answer. */
 const OFFERED_FOR_MS = 10 * MINUTE;
@@ -175,7 +175,7 @@ export class Fleet {
         this.rota.hurry(station);
       }
     } catch (error) {
-      station.noteProblem(error instanceof MinerError ? error.code : 'unknown_firmware');
+      station.noteProblem(readProblemOf(error));
     } finally {
       station.isPolling = false;
     }

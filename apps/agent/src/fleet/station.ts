@@ -12,7 +12,13 @@ const BOOTING_MS = 5 * MINUTE;
 export type Recognise = (address: MinerAddress) => Promise<Miner>;
 
 /** Why an address gives no report. */
-export type StationProblem = MinerError['code'] | 'duplicate' | 'identity_lost' | 'over_limit';
+export type StationProblem =
+  Exclude<MinerError['code'], 'pool_field_rejected'> | 'duplicate' | 'identity_lost' | 'over_limit';
+
+export function readProblemOf(error: unknown): StationProblem {
+  if (!(error instanceof MinerError)) return 'unknown_firmware';
+  return error.code === 'pool_field_rejected' ? 'refused' : error.code;
+}
 
 /** One listed address, and whatever answers there. */
 export class Station {

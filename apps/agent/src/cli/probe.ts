@@ -1,0 +1,32 @@
+import { RemedyError } from '@rigdeck/cli-kit';
+import { MinerError } from '../drivers/driver';
+import { recognise } from '../drivers/recognise';
+import { describeMiner, figuresOf } from '../fleet/describe';
+import { marksOf } from '../fleet/identity';
+import { listingsOf, type ListingDetails } from '../fleet/listing';
+import { readProblemOf } from '../fleet/station';
+import { troubleWording } from '../page/wording';
+
+/** Prints one miner's report as JSON. It only reads. */
+export async function probe(host: string, details: ListingDetails): Promise<void> {
+  const [listing] = listingsOf(host, details);
+  if (!listing || listing.inRange) {
+    throw new RemedyError(
+      'probe reads one miner. Give it an address or a name, not a range.',
+      'O probe lê uma única máquina. Informe um endereço ou um nome, não uma faixa.',
+    );
+  }
+  try {
+    const miner = await recognise(listing.address);
+    const figures = figuresOf(await miner.read());
+    const identity = await miner.identify();
+    const { serial, mac } = marksOf(identity);
+    const report = { serial: serial ?? mac, ts: new Date().toISOString(), ...figures };
+    const description = { ...describeMiner(miner, identity), firmware: miner.firmware, mac };
+    console.log(JSON.stringify({ ...report, ...description }, null, 2));
+  } catch (error) {
+    if (!(error instanceof MinerError)) throw error;
+    const wording = troubleWording[readProblemOf(error)];
+    throw new RemedyError(`${host}: ${wording.en}`, `${host}: ${wording['pt-BR']}`);
+  }
+}
