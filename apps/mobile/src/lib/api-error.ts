@@ -17,6 +17,7 @@ export class ApiError extends Error {
   readonly code: FailureCode;
   readonly fields: FieldProblems;
   readonly retryAfterS: number | undefined;
+  readonly receivedAt = Date.now();
   readonly challenge: Challenge | undefined;
   readonly conflict: Refused['conflict'];
 

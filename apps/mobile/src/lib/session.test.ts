@@ -82,7 +82,7 @@ test('a 401 from refresh signs out', async () => {
   await signInExpired();
   answer(authApi.refresh, refuse('invalid_token'));
   await expect(listRelays()).rejects.toMatchObject({ status: 401 });
-  expect(useSession.getState()).toMatchObject({ phase: 'signedOut', expired: true });
+  expect(useSession.getState()).toMatchObject({ phase: 'signedOut', notice: 'expired' });
   expect(await vault.read()).toEqual({});
 });
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { authApi, errorCatalog, SECOND, type Tokens } from '@rigdeck/contract';
 import { randomUUID } from 'expo-crypto';
 import { jwtDecode } from 'jwt-decode';
-import { useSession, type SignedInAccount } from '@/stores/session';
+import { useSession, type SignedInAccount, type SignedOutNotice } from '@/stores/session';
 import { ApiError, failedWith } from './api-error';
 import { sendRequest } from './http';
 import { currentLocale } from './i18n';
@@ -71,7 +71,7 @@ async function rotate(account: SignedInAccount, staleToken: string | undefined):
   await vault.write({ ...held, attemptId });
   const tokens = await requestRotation(held, attemptId).catch(async (error: unknown) => {
     if (!isCurrent()) throw error;
-    if (error instanceof ApiError && error.status === 401) await forgetSession({ expired: true });
+    if (error instanceof ApiError && error.status === 401) await forgetSession('expired');
     return noticeVerification(error);
   });
   if (!isCurrent()) throw sessionEnded();
@@ -104,7 +104,7 @@ export async function beginSession(tokens: Tokens, email: string): Promise<void>
   if (tokens.deviceKey) await vault.writeDeviceKey(email, tokens.deviceKey);
   await vault.write(toHeld(tokens, await vault.readDeviceKey(email)));
   await AsyncStorage.setItem(ACCOUNT_ITEM, JSON.stringify(account));
-  useSession.setState({ phase: 'signedIn', account, pending: null, expired: false });
+  useSession.setState({ phase: 'signedIn', account, pending: null, notice: null, typedEmail: '' });
 }
 
 /** Needs no network: the first request refreshes, and only a 401 from that signs out. */
@@ -114,8 +114,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 /** Wipes this device's side of a session that the server has already ended. */
-export async function forgetSession({ expired = false } = {}): Promise<void> {
-  useSession.setState({ phase: 'signedOut', account: null, pending: null, expired });
+export async function forgetSession(notice: SignedOutNotice | null = null): Promise<void> {
+  useSession.setState({ phase: 'signedOut', account: null, pending: null, notice });
   await Promise.allSettled([
     AsyncStorage.removeItem(ACCOUNT_ITEM),
     vault.clear(),

@@ -3,7 +3,8 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
-import { AppText, Banner, Button, TextField } from '@/shared/components';
+import { AppText, Button, TextField } from '@/shared/components';
+import { FormFailure } from '@/shared/components/FormFailure';
 import { SheetFrame } from '@/shared/components/SheetFrame';
 import { useForm } from '@/shared/hooks/use-form';
 import { settleStepUp, useStepUp } from '@/stores/step-up';
@@ -28,7 +29,7 @@ function PasswordSheet(): ReactElement {
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
-      <Banner message={form.formError} />
+      <FormFailure form={form} />
       <Button label={t('continue')} busy={form.busy} onPress={form.submit} />
     </SheetFrame>
   );

@@ -1,10 +1,41 @@
-import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { useStrings } from '@/lib/i18n';
+import { AppText, Button, TextField } from '@/shared/components';
+import { FormFailure } from '@/shared/components/FormFailure';
+import { NewPasswordField } from '@/shared/components/NewPasswordField';
+import { AuthPage } from '../components/AuthPage';
+import { SpoolNotice } from '../components/SpoolNotice';
+import { useNewPassword } from '../hooks/use-password-reset';
+import { authStrings } from '../strings';
 
 export function ResetPasswordScreen(): ReactElement {
+  const { t } = useStrings(authStrings);
+  const form = useNewPassword();
+  const passwordInput = useRef<TextInput>(null);
   return (
-    <Page header={<TopBar title="ResetPassword" />}>
-      <LoadingState />
-    </Page>
+    <AuthPage icon="key-outline" title={t('resetTitle')} message={t('resetMessage')}>
+      <TextField label={t('email')} kind="email" {...form.field('email')} />
+      <SpoolNotice email={form.values.email} />
+      <TextField
+        label={t('resetCode')}
+        kind="capitals"
+        placeholder="XXXX-XXXX-XXXX-XXXX"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+        {...form.field('code')}
+      />
+      <NewPasswordField
+        ref={passwordInput}
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      <FormFailure form={form} />
+      <Button label={t('savePassword')} busy={form.busy} onPress={form.submit} />
+      <AppText variant="caption" muted centered>
+        {t('resetSignsOut')}
+      </AppText>
+    </AuthPage>
   );
 }

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { failedWith } from '@/lib/api-error';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Banner, BrandMark, Button, ScrollPage, TextField } from '@/shared/components';
-import { useSession } from '@/stores/session';
+import { FormFailure } from '@/shared/components/FormFailure';
+import { carryEmail, useSession } from '@/stores/session';
 import { SignInFooter } from '../components/SignInFooter';
 import { useSignIn } from '../hooks/use-sign-in';
 import { authStrings } from '../strings';
@@ -12,9 +14,14 @@ import { authStrings } from '../strings';
 export function SignInScreen(): ReactElement {
   const { t } = useStrings(authStrings);
   const navigation = useNavigation();
-  const expired = useSession((session) => session.expired);
+  const notice = useSession((session) => session.notice);
   const form = useSignIn();
   const passwordInput = useRef<TextInput>(null);
+  const mustReset = failedWith(form.failure, 'password_reset_required');
+  const leaveFor = (screen: 'Register' | 'ForgotPassword'): void => {
+    carryEmail(form.values.email);
+    navigation.navigate(screen);
+  };
   return (
     <ScrollPage plain>
       <View style={styles.middle}>
@@ -27,7 +34,7 @@ export function SignInScreen(): ReactElement {
             {t('tagline')}
           </AppText>
         </View>
-        {expired && !form.formError && <Banner tone="info" message={t('sessionEnded')} />}
+        {notice && !form.formError && <Banner tone="info" message={t(notice)} />}
         <TextField
           label={t('email')}
           kind="email"
@@ -49,18 +56,19 @@ export function SignInScreen(): ReactElement {
             variant="plain"
             label={t('forgotPassword')}
             style={styles.forgot}
-            onPress={() => navigation.navigate('ForgotPassword')}
+            onPress={() => leaveFor('ForgotPassword')}
           />
         </View>
-        <Banner message={form.formError} />
+        <FormFailure
+          form={form}
+          action={
+            mustReset ? { label: t('reset'), onPress: () => leaveFor('ForgotPassword') } : undefined
+          }
+        />
         <Button label={t('signIn')} busy={form.busy} onPress={form.submit} />
         <View style={styles.register}>
           <AppText muted>{t('newHere')}</AppText>
-          <Button
-            variant="plain"
-            label={t('createAccount')}
-            onPress={() => navigation.navigate('Register')}
-          />
+          <Button variant="plain" label={t('createAccount')} onPress={() => leaveFor('Register')} />
         </View>
       </View>
       <SignInFooter />

@@ -1,10 +1,47 @@
 import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import { useStrings } from '@/lib/i18n';
+import { signOut } from '@/lib/session';
+import { Button } from '@/shared/components';
+import { FormFailure } from '@/shared/components/FormFailure';
+import { useSession, type PendingChallenge } from '@/stores/session';
+import { AuthPage } from '../components/AuthPage';
+import { ChallengeOrigin } from '../components/ChallengeOrigin';
+import { CodeField } from '../components/CodeField';
+import { NotMeButton } from '../components/NotMeButton';
+import { ResendButton } from '../components/ResendButton';
+import { SpoolNotice } from '../components/SpoolNotice';
+import { useCodeEntry } from '../hooks/use-code-entry';
+import { authStrings } from '../strings';
 
-export function VerifyScreen(): ReactElement {
+function CodeEntry({ pending }: { pending: PendingChallenge }): ReactElement {
+  const { t } = useStrings(authStrings);
+  const form = useCodeEntry(pending);
+  const { challenge, email, reason } = pending;
+  const registering = reason === 'register';
+  const instruction = t('codeSent', { email });
   return (
-    <Page header={<TopBar title="Verify" />}>
-      <LoadingState />
-    </Page>
+    <AuthPage
+      icon={registering ? 'mail-outline' : 'shield-checkmark-outline'}
+      title={t(registering ? 'confirmEmail' : 'confirmSignIn')}
+      message={
+        registering
+          ? instruction
+          : `${t(reason === 'signIn' ? 'newSignIn' : reason)} ${instruction}`
+      }
+      onBack={reason === 'newCountry' ? signOut : undefined}
+    >
+      {!registering && <ChallengeOrigin challenge={challenge} />}
+      <SpoolNotice email={email} />
+      <CodeField label={t('code')} onSubmitEditing={form.submit} {...form.field('code')} />
+      <FormFailure form={form} />
+      <Button label={t('verify')} busy={form.busy} onPress={form.submit} />
+      {!registering && <NotMeButton pending={pending} />}
+      <ResendButton pending={pending} />
+    </AuthPage>
   );
+}
+
+export function VerifyScreen(): ReactElement | null {
+  const pending = useSession((session) => session.pending);
+  return pending && <CodeEntry key={pending.challenge.challengeId} pending={pending} />;
 }

@@ -22,3 +22,11 @@ export async function signIn({ email, password }: Credentials): Promise<'signedI
   await beginSession(reply, email);
   return 'signedIn';
 }
+
+/** The account exists only once the mailed code is accepted. */
+export async function startRegistration({ email, password }: Credentials): Promise<void> {
+  const challenge = await callApi(authApi.register, {
+    body: { email, password, deviceLabel: deviceLabel() },
+  });
+  awaitCode({ challenge, email, reason: 'register' });
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/lib/theme';
+import { AppText, IconTile, ScrollPage, TopBar } from '@/shared/components';
+import type { IconName } from '@/shared/components/Icon';
+
+interface AuthPageProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** The frame of the screens that lead off Sign in. */
+export function AuthPage({ icon, title, message, onBack, children }: AuthPageProps): ReactElement {
+  return (
+    <ScrollPage plain header={<TopBar onBack={onBack} />} contentStyle={styles.content}>
+      <View style={styles.heading}>
+        <IconTile name={icon} size={56} />
+        <AppText variant="title" centered>
+          {title}
+        </AppText>
+        <AppText muted centered>
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0, paddingHorizontal: space.edge + space.sm },
+  heading: { alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
+});

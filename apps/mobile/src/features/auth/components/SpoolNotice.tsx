@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '@/lib/i18n';
+import { radius, space, tones } from '@/lib/theme';
+import { AppText } from '@/shared/components';
+import { useServerInfo } from '@/shared/hooks/use-server-info';
+import { authStrings } from '../strings';
+
+/** On a server with no SMTP, the code waits with its host. */
+export function SpoolNotice({ email }: { email: string }): ReactElement | null {
+  const { t } = useStrings(authStrings);
+  if (useServerInfo()?.mail !== 'spool' || !email) return null;
+  return (
+    <View style={styles.notice}>
+      <AppText variant="caption" color={tones.info.text}>
+        {t('spooled')}
+      </AppText>
+      <AppText selectable variant="label" color={tones.info.text}>
+        {`rigdeck mail ${email} --code`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.cell,
+    backgroundColor: tones.info.fill,
+  },
+});
