@@ -2,7 +2,6 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
-import type { OpenContext } from '../open-context';
 import { readConfig } from '../platform/config';
 import { openEmbedded } from '../platform/db/embedded';
 import { MailSpool } from '../platform/mail/spool';
@@ -51,7 +50,7 @@ export async function startStandIn({ env, webRoot, clock = movableClock() }: Sta
   const database = config.databaseUrl ? undefined : openEmbedded(null, log);
   const start = () => startServer(config, { log, clock, database, webRoot });
 
-  let running: OpenContext = await start();
+  let running = await start();
   const url = `https://localhost:${config.port}`;
   const ca = await readFile(config.ownCertificate?.certFile ?? caFileOf(config), 'utf8');
   return {

@@ -17,6 +17,8 @@ export interface Listener {
 
 export interface Database {
   db: Db;
+  /** What `db` runs on. */
+  connect(): Promise<Connection>;
   /** Listens on EVENT_CHANNEL, and resolves with the way to stop. */
   listen(listener: Listener): Promise<() => Promise<void>>;
   close(): Promise<void>;

@@ -2,7 +2,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@rigdeck/contract';
 import pg from 'pg';
 import { isThisHost } from '../config';
-import { EVENT_CHANNEL, kyselyOver, type Database, type Listener } from './database';
+import {
+  EVENT_CHANNEL,
+  kyselyOver,
+  type Connection,
+  type Database,
+  type Listener,
+} from './database';
 
 /** A database on another computer is reached over verified TLS, whatever the URL says. */
 export function securedUrl(databaseUrl: URL): string {
@@ -68,8 +74,10 @@ export function openPostgres(databaseUrl: URL): Database {
   };
   const pool = new pg.Pool({ ...options, max: 12 });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const connect = (): Promise<Connection> => pool.connect();
   return {
-    db: kyselyOver(() => pool.connect()),
+    db: kyselyOver(connect),
+    connect,
     listen: (listener) => keepListening(options, listener),
     close: () => pool.end(),
   };

@@ -1,0 +1,40 @@
+import { RemedyError, say } from '@rigdeck/cli-kit';
+import { releaseSerial } from '../machines/release-serial';
+import { createContext, reachDatabase } from '../open-context';
+import { readConfig } from '../platform/config';
+import type { Context } from '../platform/context';
+import { readWarrantyFile } from '../warranty/csv-file';
+import { storeWarranties } from '../warranty/source';
+import type { DateOrder } from '../warranty/written-date';
+import { createLog } from './log';
+
+async function withContext<T>(work: (ctx: Context) => Promise<T>): Promise<T> {
+  const config = readConfig(process.env);
+  const log = createLog();
+  const database = await reachDatabase(config, log);
+  try {
+    return await work(await createContext(config, database.db, log));
+  } finally {
+    await database.close();
+  }
+}
+
+export async function importWarranties(
+  file: string,
+  options: { dateOrder?: DateOrder },
+): Promise<void> {
+  const rows = await readWarrantyFile(file, options.dateOrder);
+  await withContext(({ db }) => storeWarranties(db, rows));
+  console.log(say(`Records imported: ${rows.length}`, `Registros importados: ${rows.length}`));
+}
+
+export async function release(typedSerial: string): Promise<void> {
+  const serial = typedSerial.trim().toUpperCase();
+  if (!(await withContext((ctx) => releaseSerial(ctx, serial)))) {
+    throw new RemedyError(
+      `No account has ${serial} bound. Check the serial number.`,
+      `Nenhuma conta tem ${serial} vinculada. Confira o número de série.`,
+    );
+  }
+  console.log(say(`${serial} can be bound again.`, `${serial} pode ser vinculada de novo.`));
+}

@@ -1,0 +1,54 @@
+#!/usr/bin/env node
+import { runProgram, say } from '@rigdeck/cli-kit';
+import { Command, Option } from 'commander';
+import { version } from '../version';
+import { dateOrders } from '../warranty/written-date';
+
+const program = new Command('rigdeck')
+  .description(
+    say('The Rigdeck server and its host commands.', 'O servidor Rigdeck e seus comandos.'),
+  )
+  .version(version);
+
+// Each command loads only its own code, so the small ones answer at once.
+program
+  .command('serve')
+  .description(
+    say('serve the API, the sockets and the web app', 'serve a API, os sockets e o app web'),
+  )
+  .action(async () => (await import('./serve')).serve());
+
+program
+  .command('mail <address>')
+  .description(say('show the newest spooled mail', 'mostra o e-mail guardado mais recente'))
+  .option('--code', say('show only the newest code', 'mostra só o código mais recente'))
+  .action(async (address, options) => (await import('./mail')).showMail(address, options));
+
+program
+  .command('warranty')
+  .description(say('manage warranty records', 'gerencia os registros de garantia'))
+  .command('import <file>')
+  .description(
+    say(
+      'import a CSV file with serial, model, ship date and warranty end',
+      'importa um CSV com número de série, modelo, data de envio e fim da garantia',
+    ),
+  )
+  .addOption(
+    new Option(
+      '--date-order <order>',
+      say('day first or month first', 'dia primeiro ou mês primeiro'),
+    ).choices(dateOrders),
+  )
+  .action(async (file, options) =>
+    (await import('./host-commands')).importWarranties(file, options),
+  );
+
+program
+  .command('release-serial <serial>')
+  .description(
+    say('unbind a machine from whoever has it', 'desvincula uma máquina de quem a tiver'),
+  )
+  .action(async (serial) => (await import('./host-commands')).release(serial));
+
+await runProgram(program);
