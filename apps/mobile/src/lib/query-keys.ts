@@ -10,6 +10,9 @@ export const queryKeys = {
   fleetHistory: ['history', 'fleet'],
   relays: ['relays'],
   alerts: ['alerts'],
+  notifyPermission: ['notifyPermission'],
+  pushToken: ['pushToken'],
+  backgroundCheck: ['backgroundCheck'],
   alertRules: ['alertRules'],
   commands: (machineId: string) => ['commands', machineId],
   command: (machineId: string, commandId: string) => ['commands', machineId, commandId],
@@ -17,6 +20,7 @@ export const queryKeys = {
   batch: (batchId: string) => ['batches', batchId],
   waveSettings: ['waveSettings'],
   pools: ['pools'],
+  allSchedules: ['schedules'],
   schedules: (machineId: string) => ['schedules', machineId],
   warranty: (serial: string) => ['warranty', serial],
 } as const;

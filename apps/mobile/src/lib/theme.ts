@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 
 export const colors = {
   page: '#FAF6E9',
@@ -67,6 +67,7 @@ export const fonts = {
   medium: 'Inter_500Medium',
   bold: 'Inter_700Bold',
   black: 'Inter_900Black',
+  code: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 } as const;
 
 export const typography = {

@@ -1,9 +1,13 @@
 import { useEffect } from 'react';
+import { usePushes } from '@/features/alerts/hooks/use-pushes';
+import { useFollowCommands } from '@/features/commands/hooks/use-follow-commands';
 import { liveResync } from '@/lib/live-changes';
 import { queryCache } from '@/lib/query-cache';
 
 /** Mounted for as long as the user is signed in: the place for a feature's app-wide hooks. */
 export function SignedInEffects(): null {
   useEffect(() => liveResync.subscribe(() => void queryCache.invalidateQueries()), []);
+  useFollowCommands();
+  usePushes();
   return null;
 }

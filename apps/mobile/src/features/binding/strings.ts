@@ -1,50 +1,159 @@
 import { defineStrings } from '@/lib/i18n';
 
-export const upkeepStrings = defineStrings({
+export const bindingStrings = defineStrings({
   en: {
-    renameTitle: 'Rename machine',
-    name: 'Name',
-    unbindTitle: 'Unbind %{name}?',
-    unbind: 'Unbind',
-    leftRunning: 'It keeps mining to its current pools. You can no longer switch it from here.',
-    leftHibernating:
-      'It stays in hibernation, and nothing will wake it. If it should mine, run it first.',
-    leftOffline: 'It is offline, and stays in whatever state it is in now.',
-    unbindLosses: 'Its history, alerts and schedules are deleted for good.',
-    unbindAgain: 'You or a new owner can bind it again later.',
-    unbound: '%{name} was unbound.',
-    replaceTitle: 'Replace a relay',
-    replaceIntro:
-      'If the computer that ran your relay is gone, move its machines to a new one. They keep their names, history and schedules.',
-    replaceStart: 'Start the new relay with the addresses of the same machines.',
-    replaceWait: 'Wait until its page lists them all, then enter its claim code below.',
-    move: 'Move my machines',
-    moved: {
-      one: '%{count} machine moved to the new relay.',
-      other: '%{count} machines moved to the new relay.',
+    title: 'Add machine',
+    stepOf: 'Step %{step} of %{steps}',
+    identifyTitle: 'Which machine?',
+    identifyIntro: 'Scan its sticker or its QR code on your relay’s page, or type its serial.',
+    scan: 'Scan a code',
+    serial: 'Serial number',
+    serialHint: 'No serial? Use the id that the relay’s page shows for it.',
+    noRelay: 'First time here?',
+    anotherRelay: 'At a new site?',
+    noRelayHint: 'Set up the relay first. It finds each machine’s serial for you.',
+    replaceRelay: 'Replace a relay',
+    replaceRelayHint: 'Move your machines to a new computer.',
+
+    aim: 'Hold the code inside the frame.',
+    notALabel: 'That code holds no serial number. Try another one.',
+    cameraDenied: 'The camera is not allowed. Allow it in the settings, or type the serial.',
+    cameraFailed: 'The camera did not start. Type the serial instead.',
+    openSettings: 'Open settings',
+    typeInstead: 'Type it instead',
+
+    connectTitle: 'Connect it',
+    connectIntro: 'A relay, a small program on a computer near the machine, links it to Rigdeck.',
+    scannedIntro: 'The serial and the claim code were read from your relay.',
+    networkTask: 'Put the machine on your network',
+    ethernet: 'Ethernet',
+    wifi: 'Wi-Fi',
+    ethernetHow:
+      'Plug it into your router or switch and turn it on. Then find its address in the router’s list of devices.',
+    wifiHow:
+      'Turn it on, join the Wi-Fi network that it opens (or use its maker’s app) and give it your 2.4 GHz network. Its screen or your router then shows its address.',
+    relayTask: 'Start the relay',
+    relayHow:
+      'Install rigdeck-agent on a computer that stays on in the same network, and run this with the machine’s address in place of %{placeholder}.',
+    addressPlaceholder: 'MINER_ADDRESS',
+    copy: 'Copy command',
+    copied: 'Command copied.',
+    copyFailed: 'Could not copy. Select the command and copy it by hand.',
+    caHow:
+      'First copy ca.pem to that folder. It is tls/ca.pem in the server’s data folder (usually ~/.rigdeck), or ask whoever runs the server.',
+    localOnly: 'This server’s address works only on its own computer, so run the relay there.',
+    claimTask: 'Enter the claim code',
+    confirmTask: 'Check and bind',
+    claimHow:
+      'The relay prints the code and the address of its local page, where each machine has a QR code.',
+    claimCode: 'Claim code',
+    claimOptional: 'Leave it empty if the relay is already yours.',
+    bind: 'Bind machine',
+
+    waitTitle: 'Waiting for the relay',
+    waitIntro: 'This takes up to 2 minutes. Keep the relay running.',
+    timeLeft: '%{span} left',
+    timeoutTitle: 'The relay did not check in',
+    timeoutIntro:
+      'Check that it is running and connected, and that the code is the one it shows now. The code changes every 30 minutes.',
+    notListedTitle: 'The relay does not see it',
+    notListedIntro:
+      'The code was right, but the relay lists no machine %{serial}. Pick one that it found, or check the machine’s address and try again.',
+    takenTitle: 'Could not bind it',
+    edit: 'Check serial and code',
+
+    offered: {
+      one: 'Your relay found %{count} machine to add',
+      other: 'Your relay found %{count} machines to add',
     },
+    offeredMore: {
+      one: 'This relay has %{count} more machine.',
+      other: 'This relay has %{count} more machines.',
+    },
+    seeOffered: 'Add more',
+    searchOffered: 'Search by name or serial',
+    noMatch: 'No machine matches.',
+    andMore: { one: 'and %{count} more', other: 'and %{count} more' },
+    addNamed: 'Add %{name}',
+    addAll: 'Add all %{count}',
+    added: { one: '%{count} machine added.', other: '%{count} machines added.' },
   },
   'pt-BR': {
-    renameTitle: 'Renomear máquina',
-    name: 'Nome',
-    unbindTitle: 'Desvincular %{name}?',
-    unbind: 'Desvincular',
-    leftRunning: 'Ela continua minerando nas pools atuais. Você não poderá mais comandá-la daqui.',
-    leftHibernating:
-      'Ela continua hibernando, e nada vai despertá-la. Se ela deve minerar, coloque-a para minerar antes.',
-    leftOffline: 'Ela está sem conexão e continua no estado em que estiver agora.',
-    unbindLosses: 'O histórico, os alertas e os agendamentos dela são apagados para sempre.',
-    unbindAgain: 'Você ou um novo dono pode vinculá-la de novo depois.',
-    unbound: '%{name} foi desvinculada.',
-    replaceTitle: 'Substituir um relay',
-    replaceIntro:
-      'Se o computador do seu relay parou de vez, passe as máquinas para um novo. Elas mantêm os nomes, o histórico e os agendamentos.',
-    replaceStart: 'Inicie o novo relay com os endereços das mesmas máquinas.',
-    replaceWait: 'Espere a página dele listar todas e digite abaixo o código de vínculo.',
-    move: 'Transferir minhas máquinas',
-    moved: {
-      one: '%{count} máquina transferida para o novo relay.',
-      other: '%{count} máquinas transferidas para o novo relay.',
+    title: 'Adicionar máquina',
+    stepOf: 'Etapa %{step} de %{steps}',
+    identifyTitle: 'Qual é a máquina?',
+    identifyIntro: 'Leia a etiqueta dela ou o QR code na página do relay, ou digite o número.',
+    scan: 'Ler um código',
+    serial: 'Número de série',
+    serialHint: 'Sem número de série? Use o id que a página do relay mostra.',
+    noRelay: 'Primeira vez aqui?',
+    anotherRelay: 'Em um local novo?',
+    noRelayHint: 'Comece pelo relay. Ele descobre o número de série de cada máquina.',
+    replaceRelay: 'Substituir um relay',
+    replaceRelayHint: 'Passe suas máquinas para outro computador.',
+
+    aim: 'Mantenha o código dentro da moldura.',
+    notALabel: 'Esse código não contém um número de série. Tente outro.',
+    cameraDenied: 'Sem acesso à câmera. Permita nas configurações ou digite o número de série.',
+    cameraFailed: 'A câmera não iniciou. Digite o número de série.',
+    openSettings: 'Abrir configurações',
+    typeInstead: 'Prefiro digitar',
+
+    connectTitle: 'Conecte a máquina',
+    connectIntro: 'O relay, um pequeno programa em um computador perto dela, a liga ao Rigdeck.',
+    scannedIntro: 'O número de série e o código de vínculo foram lidos do seu relay.',
+    networkTask: 'Coloque a máquina na sua rede',
+    ethernet: 'Cabo de rede',
+    wifi: 'Wi-Fi',
+    ethernetHow:
+      'Conecte o cabo ao roteador ou switch e ligue a máquina. Depois procure o endereço dela na lista de dispositivos do roteador.',
+    wifiHow:
+      'Ligue a máquina, entre na rede Wi-Fi que ela cria (ou use o app do fabricante) e informe sua rede de 2,4 GHz. O endereço aparece na tela dela ou no roteador.',
+    relayTask: 'Inicie o relay',
+    relayHow:
+      'Instale o rigdeck-agent em um computador que fique ligado na mesma rede e execute isto, com o endereço da máquina no lugar de %{placeholder}.',
+    addressPlaceholder: 'IP_DA_MAQUINA',
+    copy: 'Copiar comando',
+    copied: 'Comando copiado.',
+    copyFailed: 'Não foi possível copiar. Selecione o comando e copie manualmente.',
+    caHow:
+      'Antes, copie o ca.pem para essa pasta. Ele fica em tls/ca.pem, na pasta de dados do servidor (em geral ~/.rigdeck), ou peça a quem o administra.',
+    localOnly:
+      'O endereço deste servidor só funciona no próprio computador dele, então execute o relay lá.',
+    claimTask: 'Digite o código de vínculo',
+    confirmTask: 'Confira e vincule',
+    claimHow:
+      'O relay mostra o código e o endereço da página local dele, onde cada máquina tem um QR code.',
+    claimCode: 'Código de vínculo',
+    claimOptional: 'Deixe em branco se o relay já for seu.',
+    bind: 'Vincular máquina',
+
+    waitTitle: 'Aguardando o relay',
+    waitIntro: 'Isso leva até 2 minutos. Mantenha o relay em execução.',
+    timeLeft: 'Tempo restante: %{span}',
+    timeoutTitle: 'O relay não respondeu',
+    timeoutIntro:
+      'Confira se ele está em execução e conectado, e se o código é o que ele mostra agora. O código muda a cada 30 minutos.',
+    notListedTitle: 'O relay não a encontrou',
+    notListedIntro:
+      'O código está certo, mas o relay não lista a máquina %{serial}. Escolha uma que ele encontrou, ou confira o endereço da máquina e tente de novo.',
+    takenTitle: 'Não foi possível vincular',
+    edit: 'Conferir número e código',
+
+    offered: {
+      one: 'Seu relay encontrou %{count} máquina',
+      other: 'Seu relay encontrou %{count} máquinas',
     },
+    offeredMore: {
+      one: 'Este relay tem mais %{count} máquina.',
+      other: 'Este relay tem mais %{count} máquinas.',
+    },
+    seeOffered: 'Adicionar',
+    searchOffered: 'Buscar por nome ou número',
+    noMatch: 'Nenhuma máquina encontrada.',
+    andMore: { one: 'e mais %{count}', other: 'e mais %{count}' },
+    addNamed: 'Adicionar %{name}',
+    addAll: 'Adicionar todas (%{count})',
+    added: { one: '%{count} máquina adicionada.', other: '%{count} máquinas adicionadas.' },
   },
 });

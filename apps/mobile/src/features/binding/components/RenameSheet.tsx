@@ -6,7 +6,7 @@ import { Banner, Button, Sheet, TextField } from '@/shared/components';
 import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
 import { renameMachine } from '../services/upkeep';
-import { upkeepStrings } from '../strings';
+import { upkeepStrings } from '../upkeep-strings';
 
 interface RenameSheetProps {
   machine: Machine;

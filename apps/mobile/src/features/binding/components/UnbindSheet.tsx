@@ -6,7 +6,7 @@ import { AppText, Banner, ConfirmSheet } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { showToast } from '@/stores/toast';
 import { unbindMachine } from '../services/upkeep';
-import { upkeepStrings } from '../strings';
+import { upkeepStrings } from '../upkeep-strings';
 
 interface UnbindSheetProps {
   machine: Machine;

@@ -1,10 +1,37 @@
 import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import { useStrings } from '@/lib/i18n';
+import { OfflineNotice, ScrollPage, TopBar } from '@/shared/components';
+import { ConnectStep } from '../components/ConnectStep';
+import { FailedStep } from '../components/FailedStep';
+import { IdentifyStep } from '../components/IdentifyStep';
+import { WaitStep } from '../components/WaitStep';
+import { useAddMachine } from '../hooks/use-add-machine';
+import { useRelays } from '../hooks/use-relays';
+import { bindingStrings } from '../strings';
 
 export function AddMachineScreen(): ReactElement {
+  const { t } = useStrings(bindingStrings);
+  const relays = useRelays();
+  const ownsRelay = relays.length > 0;
+  const flow = useAddMachine(ownsRelay);
+  const { stage } = flow;
   return (
-    <Page header={<TopBar title="AddMachine" />}>
-      <LoadingState />
-    </Page>
+    // The key starts each step at its top.
+    <ScrollPage
+      key={stage.step}
+      header={<TopBar title={t('title')} onBack={stage.step > 1 ? flow.stepBack : undefined} />}
+    >
+      <OfflineNotice />
+      {stage.step === 1 && <IdentifyStep flow={flow} relays={relays} />}
+      {stage.step === 2 && (
+        <ConnectStep flow={flow} scanned={stage.scanned} ownsRelay={ownsRelay} />
+      )}
+      {stage.step === 3 &&
+        (stage.claim.bindState === 'pending' ? (
+          <WaitStep serial={stage.claim.serial} />
+        ) : (
+          <FailedStep flow={flow} claim={stage.claim} relays={relays} />
+        ))}
+    </ScrollPage>
   );
 }

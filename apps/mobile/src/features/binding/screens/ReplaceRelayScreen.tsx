@@ -1,10 +1,48 @@
+import { groupInFours, machineApi, type ClaimLabel } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import { useStrings } from '@/lib/i18n';
+import type { RouteProps } from '@/navigation/routes';
+import { AppText, Button, OfflineNotice, ScrollPage, TopBar } from '@/shared/components';
+import { FormFailure } from '@/shared/components/FormFailure';
+import { useForm } from '@/shared/hooks/use-form';
+import { useOnline } from '@/stores/connectivity';
+import { showToast } from '@/stores/toast';
+import { ClaimCodeField } from '../components/ClaimCodeField';
+import { ScanButton } from '../components/ScanButton';
+import { StartRelayCard } from '../components/StartRelayCard';
+import { TaskCard } from '../components/TaskCard';
+import { moveToRelay } from '../services/bind';
+import { upkeepStrings } from '../upkeep-strings';
 
-export function ReplaceRelayScreen(): ReactElement {
+export function ReplaceRelayScreen({ navigation }: RouteProps<'ReplaceRelay'>): ReactElement {
+  const { t } = useStrings(upkeepStrings);
+  const online = useOnline();
+  const form = useForm({
+    schema: machineApi.moveToAgent.body,
+    initial: { claimCode: '' },
+    fieldOfError: { claim_code_unknown: 'claimCode' },
+    onSubmit: async ({ claimCode }) => {
+      showToast(t('moved', { count: await moveToRelay(claimCode) }));
+      navigation.popTo('Tabs', { screen: 'Fleet' });
+    },
+  });
+  const takeLabel = ({ claimCode }: ClaimLabel): void =>
+    claimCode
+      ? form.set('claimCode', groupInFours(claimCode))
+      : showToast(t('noCodeInLabel'), { failed: true });
+
   return (
-    <Page header={<TopBar title="ReplaceRelay" />}>
-      <LoadingState />
-    </Page>
+    <ScrollPage header={<TopBar title={t('replaceTitle')} />}>
+      <OfflineNotice />
+      <AppText muted>{t('replaceIntro')}</AppText>
+      <StartRelayCard />
+      <TaskCard icon="key-outline" title={t('replaceTask')}>
+        <AppText muted>{t('replaceWait')}</AppText>
+        <ScanButton onLabel={takeLabel} />
+        <ClaimCodeField onSubmitEditing={form.submit} {...form.field('claimCode')} />
+        <FormFailure form={form} />
+        <Button label={t('move')} busy={form.busy} disabled={!online} onPress={form.submit} />
+      </TaskCard>
+    </ScrollPage>
   );
 }

@@ -1,10 +1,46 @@
+import { errorCatalog } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import { StyleSheet } from 'react-native';
+import { describeError } from '@/lib/api-error';
+import { useStrings } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import type { RouteProps } from '@/navigation/routes';
+import { AppText, Banner, Button, Card, ScrollPage, TextField, TopBar } from '@/shared/components';
+import { WarrantyCard } from '../components/WarrantyCard';
+import { useWarranty } from '../hooks/use-warranty';
+import { isOutage } from '../services/look-up';
+import { warrantyStrings } from '../strings';
 
-export function WarrantyScreen(): ReactElement {
+export function WarrantyScreen({ route }: RouteProps<'Warranty'>): ReactElement {
+  const { t, locale } = useStrings(warrantyStrings);
+  const { form, result } = useWarranty(route.params?.serial);
+  const error = result?.error;
   return (
-    <Page header={<TopBar title="Warranty" />}>
-      <LoadingState />
-    </Page>
+    <ScrollPage header={<TopBar title={t('title')} />}>
+      <Card style={styles.form}>
+        <TextField
+          label={t('serial')}
+          kind="capitals"
+          returnKeyType="search"
+          onSubmitEditing={form.submit}
+          {...form.field('serial')}
+        />
+        <Button label={t('lookUp')} busy={result?.isFetching} onPress={form.submit} />
+      </Card>
+      {error ? (
+        <Banner
+          message={
+            isOutage(error) ? errorCatalog.unavailable[locale] : describeError(error, locale)
+          }
+        />
+      ) : (
+        result?.data && <WarrantyCard record={result.data} />
+      )}
+      <AppText variant="caption" muted centered>
+        {t('source')}
+      </AppText>
+    </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({ form: { gap: space.lg } });

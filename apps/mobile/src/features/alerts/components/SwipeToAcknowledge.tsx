@@ -1,0 +1,69 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useStrings } from '@/lib/i18n';
+import { radius, space, tones } from '@/lib/theme';
+import { AppText, Icon } from '@/shared/components';
+import { alertStrings } from '../strings';
+
+interface SwipeProps {
+  alertId: string;
+  enabled: boolean;
+  onSwipe: () => void;
+  children: ReactNode;
+}
+
+export function SwipeToAcknowledge({
+  alertId,
+  enabled,
+  onSwipe,
+  children,
+}: SwipeProps): ReactElement {
+  const { t } = useStrings(alertStrings);
+  const row = useRef<SwipeableMethods>(null);
+  const draggedId = useRef<string>(null);
+
+  // The list hands a row to another alert, even under a finger. That one was not swiped.
+  useEffect(() => row.current?.reset(), [alertId]);
+  const release = (): void => {
+    if (draggedId.current === alertId) onSwipe();
+    row.current?.close();
+  };
+
+  const behind = (): ReactElement => (
+    <View style={styles.behind} aria-hidden>
+      <Icon name="checkmark-circle" size={24} color={tones.good.text} />
+      <AppText variant="label" centered color={tones.good.text}>
+        {t('acknowledge')}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={row}
+      enabled={enabled}
+      containerStyle={styles.lane}
+      renderLeftActions={behind}
+      renderRightActions={behind}
+      onSwipeableOpenStartDrag={() => (draggedId.current = alertId)}
+      onSwipeableWillOpen={release}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Visible, or the card's shadow would be cut off.
+  lane: { overflow: 'visible', marginBottom: space.md },
+  behind: {
+    width: 120,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: tones.good.fill,
+  },
+});

@@ -1,0 +1,53 @@
+import { StackActions } from '@react-navigation/native';
+import { pushNoticeSchema } from '@rigdeck/contract';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { liveChanges, liveResync } from '@/lib/live-changes';
+import { onSignOut } from '@/lib/sign-out-hooks';
+import { navigationRef } from '@/navigation/navigation-ref';
+import { useFleet } from '@/stores/fleet';
+import { backgroundCheck } from '../push/background-check';
+import { noteCaughtUp, showPushes } from '../push/delivery';
+import { notifier } from '../push/notifier';
+import { askUnlessAskedBefore, usePermission } from '../push/permission';
+import { useClosedAppReach } from '../push/reach';
+
+const tapTarget = pushNoticeSchema.shape.data.pick({ machineId: true });
+
+function openTapped(data: unknown): void {
+  const machineId = tapTarget.safeParse(data).data?.machineId;
+  // Pushed, so that a sheet which is open for another machine never turns to this one.
+  if (machineId) navigationRef.dispatch(StackActions.push('MachineDetail', { machineId }));
+  else navigationRef.navigate('Tabs', { screen: 'Alerts' }, { pop: true });
+}
+
+const inBackground = (): boolean => AppState.currentState === 'background';
+
+/** Turns the server's pushes into notifications for as long as the user is signed in. */
+export function usePushes(): void {
+  const permission = usePermission();
+  const reach = useClosedAppReach();
+  const hasMachines = useFleet(({ machines }) => machines.size > 0);
+
+  // Asked once there is something to be told about.
+  useEffect(() => {
+    if (hasMachines && permission === 'askable') void askUnlessAskedBefore();
+  }, [hasMachines, permission]);
+
+  // Where real pushes arrive, the check would only repeat them.
+  useEffect(() => {
+    if (reach) void backgroundCheck.setRunning(reach === 'byChecking');
+  }, [reach]);
+
+  useEffect(() => {
+    if (reach === 'notAllowed') return;
+    return liveChanges.subscribe(({ pushes }) => {
+      if (pushes && !(reach === 'asNotification' && inBackground())) void showPushes(pushes);
+    });
+  }, [reach]);
+
+  useEffect(() => liveResync.subscribe(() => inBackground() || void noteCaughtUp()), []);
+  useEffect(() => notifier.watchTaps(openTapped), []);
+}
+
+onSignOut(() => backgroundCheck.setRunning(false));

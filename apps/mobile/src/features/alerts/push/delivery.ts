@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { alertApi, type PushNotice } from '@rigdeck/contract';
+import { callApi } from '@/lib/api';
+import { onSignOut } from '@/lib/sign-out-hooks';
+import { serverNow } from '@/stores/fleet';
+import { useSession } from '@/stores/session';
+import { notifier } from './notifier';
+
+const LEDGER_ITEM = 'rigdeck.pushes';
+/** More than the server lists at a time. */
+const IDS_KEPT = 200;
+
+/** Saved, since the background check runs in a fresh process. */
+interface Ledger {
+  /** When the app last showed the fleet as it was. Older pushes are no news. */
+  since?: string;
+  shownIds: string[];
+}
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** One at a time, so that the socket and the background check never both find a push new. */
+function withLedger<T>(work: (ledger: Ledger) => Promise<T>): Promise<T> {
+  const turn = lastTurn.then(async () => {
+    const saved = await AsyncStorage.getItem(LEDGER_ITEM);
+    return work(saved ? JSON.parse(saved) : { shownIds: [] });
+  });
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
+const save = (ledger: Ledger): Promise<void> =>
+  AsyncStorage.setItem(LEDGER_ITEM, JSON.stringify(ledger));
+
+export function showPushes(notices: PushNotice[]): Promise<void> {
+  return withLedger(async ({ since, shownIds }) => {
+    for (const notice of notices) {
+      if (shownIds.includes(notice.id) || !useSession.getState().account) continue;
+      await notifier.present(notice);
+      shownIds.push(notice.id);
+      await save({ since, shownIds: shownIds.slice(-IDS_KEPT) });
+    }
+  });
+}
+
+export function noteCaughtUp(): Promise<void> {
+  const since = new Date(serverNow()).toISOString();
+  return withLedger((ledger) => save({ ...ledger, since }));
+}
+
+export async function showMissedPushes(): Promise<void> {
+  const since = await withLedger(async (ledger) => ledger.since);
+  if (!since) return;
+  const { items } = await callApi(alertApi.listPushes, { query: { since } });
+  await showPushes(items.reverse());
+}
+
+const forget = (): Promise<unknown> =>
+  Promise.all([AsyncStorage.removeItem(LEDGER_ITEM), notifier.withdrawAll()]);
+
+onSignOut(() => withLedger(forget));

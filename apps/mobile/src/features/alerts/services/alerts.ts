@@ -1,0 +1,55 @@
+import {
+  alertApi,
+  type AlertRules,
+  type Listing,
+  type LiveChanges,
+  type MachineAlert,
+} from '@rigdeck/contract';
+import type { InfiniteData } from '@tanstack/react-query';
+import { callApi } from '@/lib/api';
+import { queryCache } from '@/lib/query-cache';
+import { queryKeys } from '@/lib/query-keys';
+import { withAcknowledged, withChanges } from './feed';
+
+type AlertPage = Listing<MachineAlert>;
+
+function editFeed(edit: (pages: AlertPage[]) => AlertPage[]): void {
+  const apply = (): unknown =>
+    queryCache.setQueryData<InfiniteData<AlertPage>>(
+      queryKeys.alerts,
+      (feed) => feed && { ...feed, pages: edit(feed.pages) },
+    );
+  // A reply that is under way may be older than this change, and would undo it.
+  const query = queryCache.getQueryCache().find({ queryKey: queryKeys.alerts });
+  if (query?.state.fetchStatus === 'fetching') void query.promise?.then(apply, () => {});
+  apply();
+}
+
+export function fetchAlertPage(after: string | undefined): Promise<AlertPage> {
+  return callApi(alertApi.list, { query: { after } });
+}
+
+export function takeAlertChanges(changes: LiveChanges): void {
+  if (!changes.alerts?.length && !changes.removedMachineIds?.length) return;
+  editFeed((pages) => withChanges(pages, changes));
+}
+
+export async function acknowledgeOne(id: string): Promise<void> {
+  await callApi(alertApi.acknowledge, { params: { id } });
+  editFeed((pages) => withAcknowledged(pages, (alert) => alert.id === id));
+}
+
+/** `upTo` is the time of the newest one on the screen, so that none goes unseen. */
+export async function acknowledgeUpTo(upTo: string): Promise<void> {
+  await callApi(alertApi.acknowledgeAll, { body: { upTo } });
+  editFeed((pages) => withAcknowledged(pages, ({ createdAt }) => createdAt <= upTo));
+}
+
+export function fetchRules(): Promise<AlertRules> {
+  return callApi(alertApi.readRules);
+}
+
+export async function saveRules(rules: AlertRules): Promise<void> {
+  const saved = await callApi(alertApi.saveRules, { body: rules });
+  queryCache.setQueryData(queryKeys.alertRules, saved);
+}

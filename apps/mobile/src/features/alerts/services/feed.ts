@@ -1,0 +1,39 @@
+import type { Listing, LiveChanges, MachineAlert } from '@rigdeck/contract';
+
+type Pages = Listing<MachineAlert>[];
+
+export function stateOf(alert: MachineAlert): 'active' | 'acknowledged' | 'cleared' {
+  if (alert.clearedAt) return 'cleared';
+  return alert.acknowledged ? 'acknowledged' : 'active';
+}
+
+/** Newest first. One that came live and again with a later page is listed once. */
+export function alertsOf(pages: Pages): MachineAlert[] {
+  const byId = new Map(pages.flatMap(({ items }) => items.map((alert) => [alert.id, alert])));
+  return [...byId.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+}
+
+export function withChanges(pages: Pages, { alerts = [], removedMachineIds }: LiveChanges): Pages {
+  const changed = new Map(alerts.map((alert) => [alert.id, alert]));
+  const removed = new Set(removedMachineIds);
+  const listed = new Set(pages.flatMap(({ items }) => items.map(({ id }) => id)));
+  // An alert from further down than what is loaded would hide the gap. It comes with its page.
+  const last = pages.at(-1);
+  const loadedBackTo = (last?.next && last.items.at(-1)?.createdAt) || '';
+  const added = [...changed.values()].filter(
+    ({ id, createdAt }) => !listed.has(id) && createdAt >= loadedBackTo,
+  );
+  return pages.map(({ items, next }, index) => ({
+    next,
+    items: [...(index === 0 ? added : []), ...items]
+      .filter(({ machineId }) => !removed.has(machineId))
+      .map((alert) => changed.get(alert.id) ?? alert),
+  }));
+}
+
+export function withAcknowledged(pages: Pages, covers: (alert: MachineAlert) => boolean): Pages {
+  return pages.map(({ items, next }) => ({
+    next,
+    items: items.map((alert) => (covers(alert) ? { ...alert, acknowledged: true } : alert)),
+  }));
+}

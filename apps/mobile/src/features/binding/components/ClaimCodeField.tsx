@@ -1,0 +1,19 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useStrings } from '@/lib/i18n';
+import { TextField } from '@/shared/components';
+import { bindingStrings } from '../strings';
+
+export function ClaimCodeField(
+  props: Omit<ComponentProps<typeof TextField>, 'label'>,
+): ReactElement {
+  const { t } = useStrings(bindingStrings);
+  return (
+    <TextField
+      label={t('claimCode')}
+      kind="capitals"
+      placeholder="XXXX-XXXX-XXXX"
+      returnKeyType="go"
+      {...props}
+    />
+  );
+}

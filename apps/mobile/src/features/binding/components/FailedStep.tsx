@@ -1,0 +1,48 @@
+import { errorCatalog, type Machine, type Relay } from '@rigdeck/contract';
+import type { ReactElement } from 'react';
+import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
+import { Button } from '@/shared/components';
+import { useOnline } from '@/stores/connectivity';
+import type { AddMachineFlow } from '../hooks/use-add-machine';
+import { bindingStrings } from '../strings';
+import { RelayOffer } from './RelayOffer';
+import { StepHeading } from './StepHeading';
+
+interface FailedStepProps {
+  flow: AddMachineFlow;
+  claim: Machine;
+  relays: Relay[];
+}
+
+export function FailedStep({ flow, claim, relays }: FailedStepProps): ReactElement {
+  const { t, locale } = useStrings(bindingStrings);
+  const { t: common } = useStrings(commonStrings);
+  const online = useOnline();
+  const wording = {
+    timeout: { title: t('timeoutTitle'), intro: t('timeoutIntro') },
+    not_listed: {
+      title: t('notListedTitle'),
+      intro: t('notListedIntro', { serial: claim.serial }),
+    },
+    already_bound: { title: t('takenTitle'), intro: errorCatalog.already_bound[locale] },
+  };
+  const relay = relays.find(({ id }) => id === claim.agentId);
+  return (
+    <>
+      <StepHeading step={3} {...wording[claim.bindError ?? 'timeout']} />
+      {relay && <RelayOffer relay={relay} />}
+      {claim.bindError !== 'already_bound' && (
+        <Button
+          variant={relay?.offered.length ? 'secondary' : 'primary'}
+          icon="refresh"
+          label={common('retry')}
+          busy={flow.form.busy}
+          disabled={!online}
+          onPress={flow.form.submit}
+        />
+      )}
+      <Button variant="secondary" label={t('edit')} onPress={flow.showSetup} />
+    </>
+  );
+}

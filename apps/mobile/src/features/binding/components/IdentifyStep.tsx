@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Relay } from '@rigdeck/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
+import { space } from '@/lib/theme';
+import { Button, Card, GroupRow, RowGroup, TextField } from '@/shared/components';
+import { FormFailure } from '@/shared/components/FormFailure';
+import { useOnline } from '@/stores/connectivity';
+import type { AddMachineFlow } from '../hooks/use-add-machine';
+import { bindingStrings } from '../strings';
+import { RelayOffer } from './RelayOffer';
+import { ScanButton } from './ScanButton';
+import { StepHeading } from './StepHeading';
+
+interface IdentifyStepProps {
+  flow: AddMachineFlow;
+  relays: Relay[];
+}
+
+export function IdentifyStep({ flow, relays }: IdentifyStepProps): ReactElement {
+  const { t } = useStrings(bindingStrings);
+  const { t: common } = useStrings(commonStrings);
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { form } = flow;
+  return (
+    <>
+      <StepHeading step={1} title={t('identifyTitle')} intro={t('identifyIntro')} />
+      {relays.map((relay) => (
+        <RelayOffer key={relay.id} relay={relay} />
+      ))}
+      <Card style={styles.card}>
+        <ScanButton onLabel={flow.takeLabel} />
+        <TextField
+          label={t('serial')}
+          kind="capitals"
+          hint={t('serialHint')}
+          returnKeyType="next"
+          onSubmitEditing={form.submit}
+          {...form.field('serial')}
+        />
+        <FormFailure form={form} />
+        <Button
+          label={common('continue')}
+          busy={form.busy}
+          disabled={!online}
+          onPress={form.submit}
+        />
+      </Card>
+      <RowGroup>
+        <GroupRow
+          icon="compass-outline"
+          title={t(relays.length > 0 ? 'anotherRelay' : 'noRelay')}
+          subtitle={t('noRelayHint')}
+          onPress={flow.showSetup}
+        />
+        {relays.length > 0 && (
+          <GroupRow
+            icon="swap-horizontal-outline"
+            title={t('replaceRelay')}
+            subtitle={t('replaceRelayHint')}
+            onPress={() => navigation.navigate('ReplaceRelay')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.lg } });

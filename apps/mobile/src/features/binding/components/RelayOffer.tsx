@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Relay } from '@rigdeck/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStrings } from '@/lib/i18n';
+import { searchable } from '@/lib/searchable';
+import { AppText, Button, GroupRow, RoundButton, TextField } from '@/shared/components';
+import { useOnline } from '@/stores/connectivity';
+import { showErrorToast, showToast } from '@/stores/toast';
+import { useOpenBound } from '../hooks/use-open-bound';
+import { bindAllOffered, requestBinding } from '../services/bind';
+import { bindingStrings } from '../strings';
+import { TaskCard } from './TaskCard';
+
+/** A relay may offer thousands: the search reaches the rest. */
+const ROWS_SHOWN = 4;
+
+/** The machines that one of the user's relays lists and nobody has bound. */
+export function RelayOffer({ relay }: { relay: Relay }): ReactElement | null {
+  const { t } = useStrings(bindingStrings);
+  const navigation = useNavigation();
+  const openBound = useOpenBound();
+  const online = useOnline();
+  const [search, setSearch] = useState('');
+
+  const addOne = useMutation({
+    mutationFn: (serial: string) => requestBinding({ serial }),
+    onSuccess: (machine) =>
+      machine.bindState === 'bound'
+        ? openBound(machine)
+        : showToast(t('notListedTitle'), { failed: true }),
+    onError: showErrorToast,
+  });
+  const addAll = useMutation({
+    mutationFn: () => bindAllOffered(relay.id),
+    onSuccess: (count) => {
+      showToast(t('added', { count }));
+      navigation.navigate('Tabs', { screen: 'Fleet' }, { pop: true });
+    },
+    onError: showErrorToast,
+  });
+
+  const count = relay.offered.length;
+  if (count === 0) return null;
+  const wanted = searchable(search);
+  const matches = relay.offered.filter(({ name, serial }) =>
+    searchable(`${name ?? ''} ${serial}`).includes(wanted),
+  );
+  const disabled = !online || addOne.isPending || addAll.isPending;
+
+  return (
+    <TaskCard icon="git-network-outline" title={t('offered', { count })}>
+      {(count > ROWS_SHOWN || search !== '') && (
+        <TextField
+          hideLabel
+          kind="search"
+          icon="search"
+          label={t('searchOffered')}
+          placeholder={t('searchOffered')}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      <View>
+        {matches.slice(0, ROWS_SHOWN).map(({ serial, model, name }) => (
+          <GroupRow
+            key={serial}
+            title={name ?? serial}
+            subtitle={name ? `${model} · ${serial}` : model}
+            trailing={
+              <RoundButton
+                icon="add"
+                label={t('addNamed', { name: name ?? serial })}
+                busy={addOne.isPending && addOne.variables === serial}
+                disabled={disabled}
+                onPress={() => addOne.mutate(serial)}
+              />
+            }
+          />
+        ))}
+        {matches.length === 0 && <AppText muted>{t('noMatch')}</AppText>}
+        {matches.length > ROWS_SHOWN && (
+          <AppText variant="caption" muted>
+            {t('andMore', { count: matches.length - ROWS_SHOWN })}
+          </AppText>
+        )}
+      </View>
+      {count > 1 && (
+        <Button
+          label={t('addAll', { count })}
+          busy={addAll.isPending}
+          disabled={disabled}
+          onPress={addAll.mutate}
+        />
+      )}
+    </TaskCard>
+  );
+}

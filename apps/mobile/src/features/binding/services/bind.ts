@@ -1,0 +1,47 @@
+import {
+  BIND_TIMEOUT_MS,
+  machineApi,
+  SECOND,
+  type ClaimLabel,
+  type Machine,
+  type Relay,
+} from '@rigdeck/contract';
+import { callApi } from '@/lib/api';
+import { liveResync } from '@/lib/live-changes';
+
+const ASK_EVERY_MS = 1.5 * SECOND;
+
+export function requestBinding(label: ClaimLabel): Promise<Machine> {
+  return callApi(machineApi.bind, { body: label });
+}
+
+/** Asks until the server has decided. A lost reply ends the wait only once its time is up. */
+export async function awaitBinding(pending: Machine, signal: AbortSignal): Promise<Machine> {
+  const deadline = Date.now() + BIND_TIMEOUT_MS;
+  const lapsed: Machine = { ...pending, bindState: 'failed', bindError: 'timeout' };
+  let latest = pending;
+  while (latest.bindState === 'pending') {
+    await new Promise((resolve) => setTimeout(resolve, ASK_EVERY_MS));
+    if (signal.aborted) break;
+    latest = await callApi(machineApi.read, { params: { id: pending.id } }).catch(() =>
+      Date.now() < deadline ? pending : lapsed,
+    );
+  }
+  return latest;
+}
+
+export async function fetchRelays(): Promise<Relay[]> {
+  return (await callApi(machineApi.listAgents)).items;
+}
+
+export async function bindAllOffered(relayId: string): Promise<number> {
+  const { bound } = await callApi(machineApi.bindAll, { params: { id: relayId } });
+  liveResync.emit();
+  return bound;
+}
+
+export async function moveToRelay(claimCode: string): Promise<number> {
+  const { moved } = await callApi(machineApi.moveToAgent, { body: { claimCode } });
+  liveResync.emit();
+  return moved;
+}

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { warrantyApi, type WarrantyRecord } from '@rigdeck/contract';
+import { callApi } from '@/lib/api';
+import { failedWith } from '@/lib/api-error';
+import { onSignOut } from '@/lib/sign-out-hooks';
+import { serverNow } from '@/stores/fleet';
+
+const RECORDS_ITEM = 'rigdeck.warranties';
+const RECORDS_KEPT = 100;
+
+export const isOutage = (error: unknown): boolean =>
+  failedWith(error, 'network') || failedWith(error, 'unavailable');
+
+/** A warranty may have ended since it was kept. */
+function asOfToday(kept: WarrantyRecord): WarrantyRecord {
+  const today = new Date(serverNow()).toISOString().slice(0, 10);
+  const ended = kept.warrantyEnd !== null && kept.warrantyEnd < today;
+  return { ...kept, status: ended ? 'expired' : kept.status, stale: true };
+}
+
+/** The server's answer or, while there is none, the last one that this phone got. */
+export async function lookUpWarranty(serial: string): Promise<WarrantyRecord> {
+  const kept: WarrantyRecord[] = JSON.parse((await AsyncStorage.getItem(RECORDS_ITEM)) ?? '[]');
+  try {
+    const record = await callApi(warrantyApi.lookUp, { params: { serial } });
+    const others = kept.filter((other) => other.serial !== serial).slice(0, RECORDS_KEPT - 1);
+    await AsyncStorage.setItem(RECORDS_ITEM, JSON.stringify([record, ...others]));
+    return record;
+  } catch (error) {
+    const earlier = kept.find((record) => record.serial === serial);
+    if (earlier && isOutage(error)) return asOfToday(earlier);
+    throw error;
+  }
+}
+
+onSignOut(() => AsyncStorage.removeItem(RECORDS_ITEM));

@@ -1,0 +1,4 @@
+/** Text as a search compares it: without case, accents or outer spaces. */
+export function searchable(text: string): string {
+  return text.trim().normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+}
