@@ -64,5 +64,5 @@ export async function createContext(
   await migrate(db, migrations);
   const keys = await loadKeys(db, config.masterKeyFile);
   const services = { events: new Events(log), jobs: new Jobs(log), agents: new AgentLinks() };
-  return { config, db, clock, log, keys, ...services };
+  return { config, db, clock, log, keys, geo: new Geo(config.geoFolder, log), ...services };
 }

@@ -2,21 +2,33 @@ import { RemedyError } from '@rigdeck/cli-kit';
 import { MINUTE, serverApi } from '@rigdeck/contract';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import { version } from '../package.json';
+import type { Logger } from 'pino';
 import { authenticate } from './auth/authenticate';
 import { features } from './features';
-import { openContext, type OpenContext, type Surroundings } from './open-context';
+import { createContext, holdDatabase } from './open-context';
+import type { Clock } from './platform/clock';
+import type { Database } from './platform/db/database';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import { Api } from './platform/http/api';
 import { createApp } from './platform/http/create-app';
 import { openApiDocument } from './platform/http/openapi';
 import { serveWebApp } from './platform/http/web-app';
-import { mailOutbox } from './platform/mail/mailer';
-import { MailSpool } from './platform/mail/spool';
+import { deliverMail } from './platform/mail/delivery';
 import { dropLapsedThrottles } from './platform/throttle';
+import { version } from './version';
 
-export interface ServerOptions extends Surroundings {
+export interface RunningServer {
+  ctx: Context;
+  /** Finishes the requests, reports and jobs that are under way. */
+  close(): Promise<void>;
+}
+
+export interface ServerOptions {
+  log: Logger;
+  clock?: Clock;
+  /** Used in place of the configured one, and left open. */
+  database?: Database;
   /** The folder with the app's web build. */
   webRoot?: string;
 }
@@ -47,16 +59,15 @@ async function listen(app: FastifyInstance, { host, port }: Config): Promise<voi
   });
 }
 
-/** `close` finishes the requests, reports and jobs that are under way. */
-export async function startServer(config: Config, options: ServerOptions): Promise<OpenContext> {
-  const opened = await openContext(config, options);
-  const { ctx } = opened;
-  const closers = [opened.close];
+export async function startServer(config: Config, options: ServerOptions): Promise<RunningServer> {
+  const database = await holdDatabase(config, options.log, options.database);
+  const closers = [database.close];
   const close = async (): Promise<void> => {
     for (const closer of closers.splice(0)) await closer();
   };
   try {
-    closers.unshift(await opened.database.listen(ctx.events), () => ctx.jobs.stop());
+    const ctx = await createContext(config, database.db, options.log, options.clock);
+    closers.unshift(await database.listen(ctx.events), () => ctx.jobs.stop());
     const app = await createApp(ctx);
     closers.unshift(() => app.close());
 
@@ -65,13 +76,12 @@ export async function startServer(config: Config, options: ServerOptions): Promi
     for (const install of features) install(api, ctx);
     if (options.webRoot) await serveWebApp(app, options.webRoot);
 
-    const mailer = new MailSpool(config.dataDir);
-    mailOutbox.deliverWith(ctx, (mail) => mailer.send(mail));
+    deliverMail(ctx);
     ctx.jobs.every(10 * MINUTE, 'throttles', () => dropLapsedThrottles(ctx));
 
     await listen(app, config);
     ctx.jobs.start();
-    return { ...opened, close };
+    return { ctx, close };
   } catch (error) {
     await close();
     throw error;

@@ -136,6 +136,14 @@ export const authApi = {
     body: challengeRef,
     replies: { 204: noContent },
   },
+  notMeByLink: {
+    method: 'POST',
+    path: '/auth/not-me-link',
+    summary: 'The same, with the token of a mailed link. It works once.',
+    access: 'public',
+    body: z.object({ token: opaqueSchema }),
+    replies: { 204: noContent },
+  },
   refresh: {
     method: 'POST',
     path: '/auth/refresh',

@@ -1,7 +1,13 @@
-import type { ActivityKind } from '@rigdeck/contract';
+import { DAY, type Activity, type ActivityKind, type Listing } from '@rigdeck/contract';
+import { sql } from 'kysely';
+import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import type { Caller } from '../platform/http/api';
+
+const PAGE_SIZE = 50;
+const KEPT_FOR_MS = 180 * DAY;
+const KEPT_PER_KIND = 200;
 
 /** Whose account, and from which device and place when that is known. */
 export type Actor = Pick<Caller, 'userId'> & Partial<Pick<Caller, 'deviceLabel' | 'place'>>;
@@ -22,4 +28,38 @@ export async function recordActivity(
       created_at: ctx.clock.now(),
     })
     .execute();
+}
+
+export async function listActivity(
+  db: Db,
+  userId: string,
+  afterId?: string,
+): Promise<Listing<Activity>> {
+  const own = db.selectFrom('activity').where('user_id', '=', userId);
+  const older = afterId ? own.where('seq', '<', own.select('seq').where('id', '=', afterId)) : own;
+  const rows = await older
+    .selectAll()
+    .orderBy('seq', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const items = rows.slice(0, PAGE_SIZE).map((row) => ({
+    id: row.id,
+    kind: row.kind,
+    subject: row.subject,
+    count: row.count,
+    deviceLabel: row.device_label,
+    location: row.place,
+    createdAt: row.created_at.toISOString(),
+  }));
+  return { items, next: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+}
+
+/** The cap is for each kind, so that a stranger's failed sign-ins cannot push out the rest. */
+export async function dropOldActivity({ db, clock }: Context): Promise<void> {
+  await sql`delete from activity using (
+      select id, row_number() over (partition by user_id, kind order by seq desc) as age
+      from activity
+    ) as ranked
+    where activity.id = ranked.id
+      and (age > ${KEPT_PER_KIND} or created_at < ${after(clock.now(), -KEPT_FOR_MS)})`.execute(db);
 }

@@ -3,18 +3,81 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   email text not null unique,
   locale text not null,
+  password_hash text not null,
+  password_disabled boolean not null default false,
+  disowned_hashes jsonb not null default '[]',
+  wrong_codes integer not null default 0,
+  wrong_code_times jsonb not null default '[]',
+  locked_until timestamptz,
+  sign_in_closed boolean not null default false,
   created_at timestamptz not null,
   deletion_requested_at timestamptz
 );
 
-create table sessions (
+create table devices (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
+  key_hash text not null unique,
+  signed_in_at timestamptz not null
+);
+create index on devices (user_id);
+
+create table known_regions (
+  user_id uuid not null references users on delete cascade,
+  region text not null,
+  known_until timestamptz not null,
+  primary key (user_id, region)
+);
+
+create table sessions (
+  id uuid primary key,
+  user_id uuid not null references users on delete cascade,
+  device_id uuid not null references devices on delete cascade,
   device_label text not null,
   place jsonb not null,
-  password_given_at timestamptz not null
+  region text not null,
+  trusted boolean not null default true,
+  refresh_hash text not null,
+  last_rotation jsonb,
+  password_given_at timestamptz not null,
+  created_at timestamptz not null,
+  last_seen_at timestamptz not null,
+  expires_at timestamptz not null
 );
 create index on sessions (user_id);
+create index on sessions (device_id);
+
+create table challenges (
+  id uuid primary key default gen_random_uuid(),
+  email text not null,
+  user_id uuid references users on delete cascade,
+  session_id uuid unique references sessions on delete cascade,
+  registration jsonb,
+  device_label text not null,
+  place jsonb not null,
+  region text not null,
+  code_hash text,
+  code_sent_at timestamptz not null,
+  wrong_codes integer not null default 0,
+  created_at timestamptz not null,
+  expires_at timestamptz not null
+);
+create index on challenges (user_id);
+
+create table reset_codes (
+  code_hash text primary key,
+  user_id uuid not null references users on delete cascade,
+  expires_at timestamptz not null
+);
+create index on reset_codes (user_id);
+
+create table not_me_links (
+  token_hash text primary key,
+  user_id uuid not null references users on delete cascade,
+  password_hash text not null,
+  expires_at timestamptz not null
+);
+create index on not_me_links (user_id);
 
 create table activity (
   id uuid primary key default gen_random_uuid(),

@@ -1,7 +1,9 @@
+import { existsSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { RemedyError } from '@rigdeck/cli-kit';
 import ipaddr from 'ipaddr.js';
+import { geoFileIn } from './geo';
 
 export interface Config {
   dataDir: string;
@@ -12,7 +14,9 @@ export interface Config {
   masterKeyFile: string;
   ownCertificate: { certFile: string; keyFile: string } | null;
   smtpUrl: URL | null;
+  smtpCaFile: string | null;
   mailFrom: string;
+  geoFolder: string | null;
   trustedProxies: string[];
   registration: 'open' | 'closed';
   pushWebhookUrl: URL | null;
@@ -95,6 +99,22 @@ function webhookSetting(env: Environment): URL | null {
   );
 }
 
+function smtpCaSetting({ RIGDECK_SMTP_CA: file }: Environment): string | null {
+  if (!file || existsSync(file)) return file || null;
+  throw invalid('RIGDECK_SMTP_CA', 'the path of a PEM file', 'o caminho de um arquivo PEM');
+}
+
+function geoSetting({ RIGDECK_GEO_DIR: folder }: Environment): string | null {
+  if (!folder) return null;
+  const files = [geoFileIn(folder, 'ipv4'), geoFileIn(folder, 'ipv6')];
+  if (files.every(existsSync)) return folder;
+  throw invalid(
+    'RIGDECK_GEO_DIR',
+    'a folder with dbip-city-ipv4.mmdb and dbip-city-ipv6.mmdb',
+    'uma pasta com dbip-city-ipv4.mmdb e dbip-city-ipv6.mmdb',
+  );
+}
+
 export function readConfig(env: Environment): Config {
   const dataDir = resolve(env.RIGDECK_DATA_DIR || join(homedir(), '.rigdeck'));
   const port = portSetting(env);
@@ -108,7 +128,9 @@ export function readConfig(env: Environment): Config {
     masterKeyFile: resolve(env.RIGDECK_MASTER_KEY_FILE || join(dataDir, 'master.key')),
     ownCertificate: certificateSetting(env),
     smtpUrl: urlSetting(env, 'RIGDECK_SMTP_URL', ['smtp', 'smtps']),
+    smtpCaFile: smtpCaSetting(env),
     mailFrom: env.RIGDECK_MAIL_FROM || `Rigdeck <rigdeck@${publicUrl.hostname}>`,
+    geoFolder: geoSetting(env),
     trustedProxies: proxiesSetting(env),
     registration: registrationSetting(env),
     pushWebhookUrl: webhookSetting(env),

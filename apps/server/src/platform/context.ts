@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Db } from './db/database';
 import type { Events } from './events';
+import type { Geo } from './geo';
 import type { Jobs } from './jobs';
 import type { Keys } from './keys';
 
@@ -17,4 +18,5 @@ export interface Context {
   events: Events;
   jobs: Jobs;
   agents: AgentLinks;
+  geo: Geo;
 }

@@ -13,6 +13,8 @@ export type Topic =
   | 'binding'
   // Scope: an agent. Ids: the time at which it opened a new link.
   | 'agent_link'
+  // Scope: the mailbox of an erased account, as the spool names it.
+  | 'mailbox_erased'
   // Scope: the kind of message that waits.
   | 'outbox';
 

@@ -1,3 +1,4 @@
+import { SECOND } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { after } from './clock';
 import type { Context } from './context';
@@ -10,6 +11,10 @@ export interface Throttle {
   limit: number;
   windowMs: number;
 }
+
+/** For `retryAfterS`. */
+export const secondsUntil = (ctx: Context, instant: Date): number =>
+  Math.max(1, Math.ceil((instant.getTime() - ctx.clock.now().getTime()) / SECOND));
 
 const storedKey = (ctx: Context, { key }: Throttle): string => ctx.keys.hmac('throttle', key);
 
@@ -33,8 +38,7 @@ export async function spendAttempt(ctx: Context, throttle: Throttle): Promise<vo
     .returning(['hits', 'resets_at'])
     .executeTakeFirstOrThrow();
   if (hits <= throttle.limit) return;
-  const retryAfterS = Math.ceil((resets_at.getTime() - now.getTime()) / 1000);
-  throw new ApiError('rate_limited', { retryAfterS });
+  throw new ApiError('rate_limited', { retryAfterS: secondsUntil(ctx, resets_at) });
 }
 
 /** Takes back an attempt that turned out to be right. */

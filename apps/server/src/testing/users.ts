@@ -1,47 +1,62 @@
 import { randomUUID } from 'node:crypto';
 import { signAccessToken } from '../auth/access-token';
+import { insertUser } from '../auth/create-account';
+import { addDevice } from '../auth/devices';
+import { hashPassword } from '../auth/passwords';
+import { openSession } from '../auth/sessions';
+import { notePasswordGiven } from '../auth/step-up';
+import { LOCAL_NETWORK } from '../platform/geo';
 import { ApiClient } from './client';
 import type { StandIn } from './stand-in';
 
 export type TestUser = Awaited<ReturnType<typeof newUser>>;
 
-/** A signed-in account. Its access token is always fresh, however far the clock moves. */
+export const PASSWORD = 'plum anchor violet kettle';
+const NEVER = new Date('2999-01-01');
+let passwordHash: Promise<string> | undefined;
+
+/** A signed-in account. Neither its session nor its access token lapses as the clock moves. */
 export async function newUser(server: StandIn) {
-  const { db, clock } = server.ctx;
+  const { ctx } = server;
   const email = `${randomUUID()}@example.com`;
-  const { id: userId } = await db
-    .insertInto('users')
-    .values({ email, locale: 'en', created_at: clock.now() })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const { id: sessionId } = await db
-    .insertInto('sessions')
-    .values({
-      user_id: userId,
-      device_label: 'Test phone',
-      place: { kind: 'local', city: null, country: null },
-      password_given_at: clock.now(),
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const accessToken = () => signAccessToken(server.ctx, { userId, sessionId });
+  const account = { email, passwordHash: await (passwordHash ??= hashPassword(PASSWORD)) };
+  const { user, sessionId, refreshToken, deviceKey } = await ctx.db
+    .transaction()
+    .execute(async (trx) => {
+      const made = (await insertUser(ctx, trx, { ...account, locale: 'en' }))!;
+      const grant = await openSession(ctx, trx, made, {
+        ...LOCAL_NETWORK,
+        device: await addDevice(ctx, trx, made.id),
+        deviceLabel: 'Test phone',
+        passwordGivenAt: ctx.clock.now(),
+      });
+      await trx
+        .updateTable('sessions')
+        .set({ expires_at: NEVER })
+        .where('user_id', '=', made.id)
+        .execute();
+      await trx
+        .updateTable('known_regions')
+        .set({ known_until: NEVER })
+        .where('user_id', '=', made.id)
+        .execute();
+      return grant;
+    });
+  const accessToken = () => signAccessToken(server.ctx, { userId: user.id, sessionId });
   const clientOf = (other: StandIn) =>
     new ApiClient(other.url, other.ca, async () => ({
       authorization: `Bearer ${await accessToken()}`,
     }));
   return Object.assign(clientOf(server), {
-    userId,
+    userId: user.id,
     sessionId,
     email,
+    password: PASSWORD,
+    refreshToken,
+    deviceKey,
     accessToken,
     /** The same session, calling another server on the same database. */
     through: clientOf,
-    async stepUp() {
-      await server.ctx.db
-        .updateTable('sessions')
-        .set({ password_given_at: clock.now() })
-        .where('id', '=', sessionId)
-        .execute();
-    },
+    stepUp: () => notePasswordGiven(server.ctx, server.ctx.db, sessionId),
   });
 }

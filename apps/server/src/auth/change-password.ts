@@ -1,0 +1,26 @@
+import { authApi } from '@rigdeck/contract';
+import { recordActivity } from '../account/activity';
+import type { Context } from '../platform/context';
+import type { Api } from '../platform/http/api';
+import { confirmPassword, lockIfSamePassword } from './password-check';
+import { refuseGuessable, refuseOld } from './password-choice';
+import { hashPassword } from './passwords';
+import { replacePassword } from './replace-password';
+import { notePasswordGiven } from './step-up';
+import { warnOwner } from './warn-owner';
+
+export function serveChangePassword(api: Api, ctx: Context): void {
+  api.serve(authApi.changePassword, async ({ caller, body, locale }) => {
+    const user = await confirmPassword(ctx, caller, body.currentPassword);
+    refuseGuessable(body.password, user.email, locale);
+    await refuseOld(body.password, user, locale);
+    const passwordHash = await hashPassword(body.password);
+    await ctx.db.transaction().execute(async (trx) => {
+      await lockIfSamePassword(trx, user, 'wrong_password');
+      await replacePassword(ctx, trx, user.id, passwordHash, caller.sessionId);
+      await notePasswordGiven(ctx, trx, caller.sessionId);
+      await recordActivity(ctx, trx, caller, { kind: 'password_changed' });
+      await warnOwner(ctx, trx, user, 'passwordChanged', caller);
+    });
+  });
+}
