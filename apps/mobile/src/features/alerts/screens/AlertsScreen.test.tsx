@@ -1,0 +1,78 @@
+import { expect, test } from '@jest/globals';
+import { alertApi } from '@rigdeck/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import { Linking } from 'react-native';
+import { chooseLocale } from '@/lib/i18n';
+import { liveChanges } from '@/lib/live-changes';
+import { answer, refuse, signInAsOwner } from '@/testing/fake-server';
+import { renderScreen } from '@/testing/render';
+import { alertsOf, withChanges } from '../services/feed';
+import { AlertsScreen } from './AlertsScreen';
+
+const anAlert = (minute: number, rest = {}) => ({
+  id: `alert-${minute}`,
+  machineId: `machine-${minute}`,
+  machineName: `Rig ${minute}`,
+  type: 'overTemp',
+  params: { sensor: 'board', tempC: 90.5, limitC: 85 },
+  severity: 'critical',
+  createdAt: new Date(Date.UTC(2026, 0, 1, 0, minute)).toISOString(),
+  acknowledged: false,
+  clearedAt: null,
+  ...rest,
+});
+
+test('live changes keep the list in order, whole and free of repeats', () => {
+  const first = { items: [anAlert(30), anAlert(20), anAlert(10)], next: 'alert-10' };
+  const tied = anAlert(10, { id: 'tied' });
+  const pages = withChanges([first], {
+    alerts: [anAlert(40), anAlert(50), anAlert(20, { acknowledged: true }), anAlert(5), tied],
+    removedMachineIds: ['machine-30'],
+  });
+  const top = [anAlert(50), anAlert(40), anAlert(20, { acknowledged: true }), tied, anAlert(10)];
+  expect(alertsOf(pages)).toEqual(top);
+  expect(alertsOf([...pages, { items: [tied, anAlert(5)], next: null }])).toEqual([
+    ...top,
+    anAlert(5),
+  ]);
+});
+
+test('an alert raised while the list loads is not lost, and follows the language', async () => {
+  await signInAsOwner();
+  answer(alertApi.list, () => {
+    liveChanges.emit({ alerts: [anAlert(1)] });
+    return { items: [], next: null };
+  });
+  renderScreen(AlertsScreen);
+  expect(await screen.findByText('A board reached 90.5 °C. The limit is 85 °C.')).toBeTruthy();
+  await act(() => chooseLocale('pt-BR'));
+  expect(screen.getByText('Uma placa chegou a 90,5 °C. O limite é 85 °C.')).toBeTruthy();
+});
+
+test('an acknowledgement that fails says so, and the alert stays active', async () => {
+  await signInAsOwner();
+  answer(alertApi.list, { items: [anAlert(1)], next: null });
+  answer(alertApi.acknowledge, refuse('internal'));
+  renderScreen(AlertsScreen);
+  fireEvent.press(await screen.findByRole('button', { name: 'Acknowledge: Too hot, Rig 1' }));
+  expect(await screen.findByText('Something went wrong on the server.')).toBeOnTheScreen();
+  expect(screen.getByText('Active')).toBeOnTheScreen();
+});
+
+test('with notifications off a banner asks, and then opens the settings', async () => {
+  await signInAsOwner();
+  answer(alertApi.list, { items: [anAlert(1)], next: null });
+  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  renderScreen(AlertsScreen);
+  const turnOn = await screen.findByRole('button', { name: 'Turn on' });
+  expect(await screen.findByText('Rig 1')).toBeOnTheScreen();
+
+  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  fireEvent.press(turnOn);
+  await waitFor(() => expect(requestPermissionsAsync).toHaveBeenCalled());
+  await waitFor(() => {
+    fireEvent.press(turnOn);
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+});
