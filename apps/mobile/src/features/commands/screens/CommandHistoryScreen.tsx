@@ -1,10 +1,88 @@
+import type { Command } from '@rigdeck/contract';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import type { RouteProps } from '@/navigation/routes';
+import { AppText, Button, EmptyState, Page, QueryView, TopBar } from '@/shared/components';
+import { showErrorToast } from '@/stores/toast';
+import { CardRow } from '../components/CardRow';
+import { ProgressLine } from '../components/ProgressLine';
+import { useCommands } from '../hooks/use-commands';
+import { nameOfOrder, wordProgress } from '../rules/wording';
+import { commandStrings } from '../strings';
 
-export function CommandHistoryScreen(): ReactElement {
+function HistoryLine({ command }: { command: Command }): ReactElement {
+  const { t, locale, format } = useStrings(commandStrings);
+  const navigation = useNavigation();
+  const { source, requestedBy, batchId, createdAt } = command;
+  const asker = source === 'schedule' ? t('bySchedule') : (requestedBy ?? t('byUnknown'));
   return (
-    <Page header={<TopBar title="CommandHistory" />}>
-      <LoadingState />
+    <ProgressLine
+      title={t(nameOfOrder(command))}
+      aside={format.dateTime(createdAt)}
+      {...wordProgress(command, locale)}
+    >
+      <AppText variant="caption">{t('askedBy', { asker })}</AppText>
+      {batchId && (
+        <Button
+          variant="plain"
+          label={t('openBatch')}
+          style={styles.link}
+          onPress={() => navigation.navigate('BatchProgress', { batchId })}
+        />
+      )}
+    </ProgressLine>
+  );
+}
+
+export function CommandHistoryScreen({ route }: RouteProps<'CommandHistory'>): ReactElement {
+  const { t } = useStrings(commandStrings);
+  const { commands, query } = useCommands(route.params.machineId);
+  const older = query.hasNextPage ? (
+    <Button
+      compact
+      variant="secondary"
+      label={t('showOlder')}
+      busy={query.isFetchingNextPage}
+      onPress={() => query.fetchNextPage({ throwOnError: true }).catch(showErrorToast)}
+      style={styles.older}
+    />
+  ) : null;
+  return (
+    <Page header={<TopBar title={t('history')} />}>
+      <QueryView query={query}>
+        {() =>
+          commands.length === 0 ? (
+            <EmptyState
+              icon="time-outline"
+              title={t('historyEmpty')}
+              message={t('historyEmptyMessage')}
+            />
+          ) : (
+            <FlashList
+              data={commands}
+              keyExtractor={({ id }) => id}
+              maintainVisibleContentPosition={{ disabled: true }}
+              contentContainerStyle={styles.list}
+              ListFooterComponent={older}
+              renderItem={({ item, index }) => (
+                <CardRow index={index} count={commands.length}>
+                  <HistoryLine command={item} />
+                </CardRow>
+              )}
+            />
+          )
+        }
+      </QueryView>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.edge, paddingTop: space.sm, paddingBottom: space.xl },
+  link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  older: { alignSelf: 'center', marginTop: space.lg },
+});

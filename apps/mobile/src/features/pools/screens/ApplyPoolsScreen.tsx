@@ -1,10 +1,78 @@
-import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import type { Machine, PoolProfile } from '@rigdeck/contract';
+import { useState, type ReactElement } from 'react';
+import { BatchSheet } from '@/features/commands/components/BatchSheet';
+import { CommandStatus } from '@/features/commands/components/CommandStatus';
+import { useCommands } from '@/features/commands/hooks/use-commands';
+import { reasonStrings } from '@/features/commands/reason-strings';
+import { isPending } from '@/features/commands/rules/progress';
+import { obstacleTo, orderToApply } from '@/features/commands/rules/wording';
+import { sendOrder } from '@/features/commands/services/commands';
+import { useStrings } from '@/lib/i18n';
+import type { RouteProps } from '@/navigation/routes';
+import { AppText, ScrollPage, TopBar } from '@/shared/components';
+import { useFleet } from '@/stores/fleet';
+import { stopSelecting } from '@/stores/selection';
+import { PoolProfileList } from '../components/PoolProfileList';
+import { useActiveCounts } from '../hooks/use-active-counts';
+import { poolStrings } from '../strings';
 
-export function ApplyPoolsScreen(): ReactElement {
+function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
+  const { t, locale } = useStrings(poolStrings);
+  const { commands, sending } = useCommands(machine.id);
+  const applying = commands.some((command) => command.type === 'setPools' && isPending(command));
   return (
-    <Page header={<TopBar title="ApplyPools" />}>
-      <LoadingState />
-    </Page>
+    <ScrollPage
+      header={<TopBar title={t('title')} />}
+      footer={<CommandStatus machine={machine} only="setPools" />}
+    >
+      <AppText muted>{t('forMachine', { name: machine.name })}</AppText>
+      <PoolProfileList
+        standingOf={({ id, pools }) => {
+          const obstacle = obstacleTo(machine, 'setPools', pools.length);
+          return {
+            badge: id === machine.activePoolProfileId ? t('active') : undefined,
+            obstacle: obstacle ? reasonStrings[locale](obstacle) : undefined,
+            disabled: sending || applying,
+          };
+        }}
+        onApply={(profile) => sendOrder(machine.id, orderToApply(profile))}
+      />
+    </ScrollPage>
   );
+}
+
+function ForManyMachines({ route, navigation }: RouteProps<'ApplyPools'>): ReactElement {
+  const { machineIds } = route.params;
+  const { t } = useStrings(poolStrings);
+  const counts = useActiveCounts(machineIds);
+  const [chosen, setChosen] = useState<PoolProfile | null>(null);
+  return (
+    <ScrollPage header={<TopBar title={t('title')} />}>
+      <AppText muted>{t('forMachines', { count: machineIds.length })}</AppText>
+      <PoolProfileList
+        standingOf={({ id }) => ({
+          badge: counts[id] ? t('activeOn', { count: counts[id] }) : undefined,
+        })}
+        onApply={setChosen}
+      />
+      {chosen && (
+        <BatchSheet
+          order={orderToApply(chosen)}
+          machineIds={machineIds}
+          profile={chosen}
+          onClose={() => setChosen(null)}
+          onStarted={(batchId) => {
+            stopSelecting();
+            navigation.replace('BatchProgress', { batchId });
+          }}
+        />
+      )}
+    </ScrollPage>
+  );
+}
+
+export function ApplyPoolsScreen(props: RouteProps<'ApplyPools'>): ReactElement {
+  const [firstId = '', secondId] = props.route.params.machineIds;
+  const machine = useFleet(({ machines }) => (secondId ? undefined : machines.get(firstId)));
+  return machine ? <ForOneMachine machine={machine} /> : <ForManyMachines {...props} />;
 }

@@ -1,10 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { LoadingState, Page, TabTitle } from '@/shared/components';
+import { useStrings } from '@/lib/i18n';
+import { ScrollPage, TabTitle } from '@/shared/components';
+import { useFleet } from '@/stores/fleet';
+import { selectForProfile } from '@/stores/selection';
+import { PoolProfileList } from '../components/PoolProfileList';
+import { useActiveCounts } from '../hooks/use-active-counts';
+import { poolStrings } from '../strings';
 
 export function PoolsScreen(): ReactElement {
+  const { t } = useStrings(poolStrings);
+  const navigation = useNavigation();
+  const counts = useActiveCounts();
+  const noMachines = useFleet(({ machines }) => machines.size === 0);
   return (
-    <Page header={<TabTitle title="Pools" />}>
-      <LoadingState />
-    </Page>
+    <ScrollPage header={<TabTitle title={t('title')} subtitle={t('subtitle')} />}>
+      <PoolProfileList
+        standingOf={({ id }) => ({
+          badge: counts[id] ? t('activeOn', { count: counts[id] }) : undefined,
+          obstacle: noMachines ? t('noMachines') : undefined,
+        })}
+        onApply={(profile) => {
+          selectForProfile(profile);
+          navigation.navigate('Tabs', { screen: 'Fleet' });
+        }}
+      />
+    </ScrollPage>
   );
 }

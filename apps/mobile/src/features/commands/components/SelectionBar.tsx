@@ -1,0 +1,123 @@
+import type { Order } from '@rigdeck/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScheduleManySheet } from '@/features/schedules/components/ScheduleManySheet';
+import { useStrings } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import { AppText, Button, Card, GroupRow, RoundButton, Sheet } from '@/shared/components';
+import { useOnline } from '@/stores/connectivity';
+import { stopSelecting, useSelection } from '@/stores/selection';
+import { batchStrings } from '../batch-strings';
+import { orderIcons, orderToApply, plainOrders } from '../rules/wording';
+import { commandStrings } from '../strings';
+import { BatchSheet } from './BatchSheet';
+
+/** The Dashboard's footer while machines are being selected. */
+export function SelectionBar(): ReactElement {
+  const { t, locale } = useStrings(batchStrings);
+  const say = commandStrings[locale];
+  const navigation = useNavigation();
+  const { ids, profile } = useSelection();
+  const disabled = !useOnline() || ids.size === 0;
+  const [open, setOpen] = useState<Order | 'more' | 'schedule' | null>(null);
+  const close = (): void => setOpen(null);
+  const machineIds = [...ids];
+
+  return (
+    <Card style={styles.bar}>
+      <View style={styles.row}>
+        <AppText variant="strong" aria-live="polite" style={styles.count}>
+          {t('selected', { count: ids.size })}
+        </AppText>
+        {!profile && (
+          <RoundButton
+            variant="plain"
+            icon="ellipsis-horizontal"
+            label={t('moreActions')}
+            disabled={disabled}
+            onPress={() => setOpen('more')}
+          />
+        )}
+        <RoundButton
+          variant="plain"
+          icon="close"
+          label={t('endSelection')}
+          onPress={stopSelecting}
+        />
+      </View>
+      {profile ? (
+        <Button
+          compact
+          icon={orderIcons.applyPools}
+          label={t('applyProfile', { label: profile.label })}
+          disabled={disabled}
+          onPress={() => setOpen(orderToApply(profile))}
+        />
+      ) : (
+        <View style={[styles.row, styles.modes]}>
+          {(['run', 'hibernate'] as const).map((name) => (
+            <Button
+              key={name}
+              compact
+              icon={orderIcons[name]}
+              label={say(name)}
+              disabled={disabled}
+              onPress={() => setOpen(plainOrders[name])}
+              style={styles.mode}
+            />
+          ))}
+        </View>
+      )}
+
+      {open === 'more' && (
+        <Sheet title={t('selected', { count: ids.size })} onClose={close}>
+          <View>
+            {(['restart', 'locate', 'lightOff'] as const).map((name) => (
+              <GroupRow
+                key={name}
+                icon={orderIcons[name]}
+                title={say(name)}
+                onPress={() => setOpen(plainOrders[name])}
+              />
+            ))}
+            <GroupRow
+              icon={orderIcons.applyPools}
+              title={say('applyPools')}
+              onPress={() => {
+                close();
+                navigation.navigate('ApplyPools', { machineIds });
+              }}
+            />
+            <GroupRow
+              icon="calendar"
+              title={t('addSchedule')}
+              onPress={() => setOpen('schedule')}
+            />
+          </View>
+        </Sheet>
+      )}
+      {open === 'schedule' && <ScheduleManySheet machineIds={machineIds} onClose={close} />}
+      {open && typeof open === 'object' && (
+        <BatchSheet
+          order={open}
+          machineIds={machineIds}
+          profile={profile ?? undefined}
+          onClose={close}
+          onStarted={(batchId) => {
+            stopSelecting();
+            navigation.navigate('BatchProgress', { batchId });
+          }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: space.md, paddingTop: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  count: { flex: 1, paddingLeft: space.sm },
+  modes: { gap: space.sm },
+  mode: { flex: 1 },
+});

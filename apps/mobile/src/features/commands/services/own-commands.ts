@@ -1,0 +1,29 @@
+import type { Command } from '@rigdeck/contract';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { reportCommandFailure } from '@/lib/crash-reports';
+import { onSignOut } from '@/lib/sign-out-hooks';
+import { isPending } from '../rules/progress';
+import { wasCancelled } from '../rules/wording';
+
+/** The commands and batches that this phone asked for, with the ends that it has acted on. */
+const endsSeen = new Map<string, Set<string>>();
+
+export function claimAsOwn(id: string): void {
+  if (!endsSeen.has(id)) endsSeen.set(id, new Set());
+}
+
+/** Acts once on each kind of end, so that 5,000 machines that fail alike make one report. */
+export function noticeEnds(commands: readonly Command[]): void {
+  for (const command of commands) {
+    const seen = endsSeen.get(command.batchId ?? command.id);
+    const end = command.error ?? command.state;
+    if (!seen || seen.has(end) || isPending(command) || wasCancelled(command)) continue;
+    seen.add(end);
+    const done = command.state === 'done';
+    if (!done) reportCommandFailure(command);
+    if (!command.batchId)
+      void notificationAsync(NotificationFeedbackType[done ? 'Success' : 'Error']);
+  }
+}
+
+onSignOut(() => endsSeen.clear());

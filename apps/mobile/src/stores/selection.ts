@@ -1,0 +1,40 @@
+import type { PoolProfile } from '@rigdeck/contract';
+import { create } from 'zustand';
+import { onSignOut } from '@/lib/sign-out-hooks';
+
+interface Selection {
+  selecting: boolean;
+  ids: ReadonlySet<string>;
+  /** Set when the machines are being chosen for this profile. */
+  profile: PoolProfile | null;
+}
+
+export const useSelection = create<Selection>(() => ({
+  selecting: false,
+  ids: new Set(),
+  profile: null,
+}));
+
+export function startSelecting(): void {
+  useSelection.setState({ selecting: true });
+}
+
+export function selectForProfile(profile: PoolProfile): void {
+  useSelection.setState({ selecting: true, profile });
+}
+
+export function selectOnly(ids: Iterable<string>): void {
+  useSelection.setState({ selecting: true, ids: new Set(ids) });
+}
+
+export function toggleSelected(id: string): void {
+  const ids = new Set(useSelection.getState().ids);
+  if (!ids.delete(id)) ids.add(id);
+  useSelection.setState({ selecting: true, ids });
+}
+
+export function stopSelecting(): void {
+  useSelection.setState(useSelection.getInitialState());
+}
+
+onSignOut(stopSelecting);
