@@ -81,8 +81,9 @@ export async function listRelays(ctx: Context, userId: string): Promise<Relay[]>
   const { rows } = await sql<Relay>`
     select id,
       (select count(*)::int from machines where agent_id = agents.id) as "boundCount",
-      (select coalesce(json_agg(listed), '[]')
-        from jsonb_to_recordset(listing) as listed (serial text, model text, name text)
+      (select coalesce(jsonb_agg(to_jsonb(listed) - 'place' order by place), '[]')
+        from rows from (jsonb_to_recordset(listing) as (serial text, model text, name text))
+          with ordinality as listed (serial, model, name, place)
         where not exists (select from machines where serial = listed.serial)) as offered
     from agents where user_id = ${userId} order by since`.execute(ctx.db);
   return rows;

@@ -8,7 +8,7 @@ export const bindingStrings = defineStrings({
     identifyIntro: 'Scan its sticker or its QR code on your relay’s page, or type its serial.',
     scan: 'Scan a code',
     serial: 'Serial number',
-    serialHint: 'No serial? Use the id that the relay’s page shows for it.',
+    serialHint: 'No serial? Use its id from the relay’s page.',
     noRelay: 'First time here?',
     anotherRelay: 'At a new site?',
     noRelayHint: 'Set up the relay first. It finds each machine’s serial for you.',
@@ -63,8 +63,8 @@ export const bindingStrings = defineStrings({
     edit: 'Check serial and code',
 
     offered: {
-      one: 'Your relay found %{count} machine to add',
-      other: 'Your relay found %{count} machines to add',
+      one: 'Your relay found %{count} machine',
+      other: 'Your relay found %{count} machines',
     },
     offeredMore: {
       one: 'This relay has %{count} more machine.',

@@ -26,7 +26,7 @@ export const warrantyStrings = defineStrings({
     model: 'Modelo',
     shipDate: 'Data de envio',
     warrantyEnd: 'Garantia até',
-    warrantyEnded: 'Garantia terminou em',
+    warrantyEnded: 'Terminou em',
     active: 'Ativa',
     expired: 'Expirada',
     unknown: 'Desconhecida',

@@ -1,8 +1,14 @@
-import { errorCatalog, type Machine, type Relay } from '@rigdeck/contract';
+import {
+  claimCodeSchema,
+  errorCatalog,
+  groupInFours,
+  type Machine,
+  type Relay,
+} from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
-import { Button } from '@/shared/components';
+import { Button, GroupRow, RowGroup } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import type { AddMachineFlow } from '../hooks/use-add-machine';
 import { bindingStrings } from '../strings';
@@ -27,11 +33,24 @@ export function FailedStep({ flow, claim, relays }: FailedStepProps): ReactEleme
     },
     already_bound: { title: t('takenTitle'), intro: errorCatalog.already_bound[locale] },
   };
+  const typedCode = claimCodeSchema.safeParse(flow.form.values.claimCode).data;
   const relay = relays.find(({ id }) => id === claim.agentId);
   return (
     <>
       <StepHeading step={3} {...wording[claim.bindError ?? 'timeout']} />
       {relay && <RelayOffer relay={relay} />}
+      {claim.bindError === 'timeout' && (
+        <RowGroup>
+          <GroupRow icon="barcode-outline" title={claim.serial} subtitle={t('serial')} />
+          {typedCode && (
+            <GroupRow
+              icon="key-outline"
+              title={groupInFours(typedCode)}
+              subtitle={t('claimCode')}
+            />
+          )}
+        </RowGroup>
+      )}
       {claim.bindError !== 'already_bound' && (
         <Button
           variant={relay?.offered.length ? 'secondary' : 'primary'}

@@ -16,7 +16,10 @@ export function WaitStep({ serial }: { serial: string }): ReactElement {
     <>
       <StepHeading step={3} title={t('waitTitle')} intro={t('waitIntro')} />
       <FigureCard style={styles.card}>
-        <MinerDrawing standing="offline" />
+        {/* In a browser a bare drawing would lie under the card's gradient. */}
+        <View>
+          <MinerDrawing />
+        </View>
         <AppText variant="heading" centered>
           {serial}
         </AppText>
