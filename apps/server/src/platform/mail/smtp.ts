@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
+import { unescape } from 'node:querystring';
 import { SECOND } from '@rigdeck/contract';
-import { createTransport } from 'nodemailer';
+import { createTransport, type SMTPTransportOptions } from 'nodemailer';
 import { isThisHost, type Config } from '../config';
 import type { Mailer } from './mailer';
 
 const TIMEOUT_MS = 20 * SECOND;
 
 /** Only the URL's scheme, host, port and login are read: its query could switch TLS off. */
-export function smtpOptions(url: URL, caFile: string | null) {
+export function smtpOptions(url: URL, caFile: string | null): SMTPTransportOptions {
   const secure = url.protocol === 'smtps:';
   // A mail server on this computer seldom has a certificate for "localhost".
   const needsTls = secure || caFile !== null || !isThisHost(url.hostname);
@@ -18,13 +19,11 @@ export function smtpOptions(url: URL, caFile: string | null) {
     requireTLS: needsTls,
     ignoreTLS: !needsTls,
     tls: {
-      minVersion: 'TLSv1.2' as const,
+      minVersion: 'TLSv1.2',
       rejectUnauthorized: true,
       ca: caFile === null ? undefined : readFileSync(caFile),
     },
-    auth: url.username
-      ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
-      : undefined,
+    auth: url.username ? { user: unescape(url.username), pass: unescape(url.password) } : undefined,
     dnsTimeout: TIMEOUT_MS,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
