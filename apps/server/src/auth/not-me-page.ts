@@ -94,6 +94,7 @@ function page(locale: Locale): string {
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="only light">
+<link rel="icon" href="data:,">
 <title>${text.button} · Rigdeck</title>
 <style>${style}</style>
 <main>
