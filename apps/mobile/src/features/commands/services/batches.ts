@@ -11,6 +11,7 @@ import { callApi } from '@/lib/api';
 import { queryCache } from '@/lib/query-cache';
 import { queryKeys } from '@/lib/query-keys';
 import { advanceBatch } from '../rules/progress';
+import { noticeEnds } from './own-commands';
 import { sendSafely } from './send-safely';
 
 function withWhatIsKnown(reply: Batch): Batch {
@@ -38,7 +39,13 @@ export async function stopBatch(id: string): Promise<void> {
 }
 
 export async function fetchBatch(id: string): Promise<Batch> {
-  return withWhatIsKnown(await callApi(commandApi.readBatch, { params: { id } }));
+  const batch = await callApi(commandApi.readBatch, { params: { id } });
+  noticeEnds(
+    batch.results.flatMap(({ state, ...result }) =>
+      state === 'skipped' ? [] : { ...result, state, id, batchId: id, type: batch.type },
+    ),
+  );
+  return withWhatIsKnown(batch);
 }
 
 export async function fetchActiveBatches(): Promise<BatchSummary[]> {

@@ -2,8 +2,10 @@ import type { Command } from '@rigdeck/contract';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { reportCommandFailure } from '@/lib/crash-reports';
 import { onSignOut } from '@/lib/sign-out-hooks';
-import { isPending } from '../rules/progress';
+import { isPending, type Progress } from '../rules/progress';
 import { wasCancelled } from '../rules/wording';
+
+type Outcome = Pick<Command, 'id' | 'batchId' | 'type' | keyof Progress>;
 
 /** The commands and batches that this phone asked for, with the ends that it has acted on. */
 const endsSeen = new Map<string, Set<string>>();
@@ -13,7 +15,7 @@ export function claimAsOwn(id: string): void {
 }
 
 /** Acts once on each kind of end, so that 5,000 machines that fail alike make one report. */
-export function noticeEnds(commands: readonly Command[]): void {
+export function noticeEnds(commands: readonly Outcome[]): void {
   for (const command of commands) {
     const seen = endsSeen.get(command.batchId ?? command.id);
     const end = command.error ?? command.state;

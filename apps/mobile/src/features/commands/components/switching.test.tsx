@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { commandApi } from '@rigdeck/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync, notificationAsync } from 'expo-haptics';
+import { reportCommandFailure } from '@/lib/crash-reports';
+import { liveChanges } from '@/lib/live-changes';
+import { useConnectivity } from '@/stores/connectivity';
+import { upsertMachines } from '@/stores/fleet';
+import { selectOnly } from '@/stores/selection';
+import { answer, NO_REPLY, signInAsOwner } from '@/testing/fake-server';
+import { renderScreen } from '@/testing/render';
+import { useFollowCommands } from '../hooks/use-follow-commands';
+import { BatchProgressScreen } from '../screens/BatchProgressScreen';
+import { aCommand, aRig } from '../testing/samples';
+import { CommandStatus } from './CommandStatus';
+import { MachineActions } from './MachineActions';
+import { PowerButton } from './PowerButton';
+import { SelectionBar } from './SelectionBar';
+
+jest.mock('@/lib/crash-reports');
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+}));
+
+function Controls({ route: { params } }) {
+  useFollowCommands();
+  return [PowerButton, CommandStatus, MachineActions].map((Part, index) => (
+    <Part key={index} machine={params.machine} />
+  ));
+}
+
+const button = (name) => screen.getByRole('button', { name });
+const tap = (name) => act(async () => fireEvent.press(button(name)));
+const hear = (...commands) => act(async () => liveChanges.emit({ commands }));
+const reconnect = () => act(async () => useConnectivity.setState({ serverAnswers: true }));
+const stored = ({ params, body }) => aCommand({ ...body, machineId: params.id, state: 'sent' });
+
+beforeEach(async () => {
+  await signInAsOwner();
+  answer(commandApi.list, { items: [], next: null });
+  answer(commandApi.readWaves, { size: 20, intervalS: 10 });
+});
+
+test('a lost reply is retried with the same id, and an expired command with a new one', async () => {
+  renderScreen(Controls, { machine: aRig() });
+  const lost = answer(commandApi.send, NO_REPLY);
+  await tap('Hibernate');
+  await screen.findByText('No reply');
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+
+  await reconnect();
+  const sent = answer(commandApi.send, stored);
+  await tap('Retry');
+  await screen.findByText('Waiting for the relay');
+  const { id } = sent[0].body;
+  expect(lost.map(({ body }) => body.id)).toEqual([id, id]);
+
+  const expired = { ...stored(sent[0]), state: 'expired', error: 'no_ack' };
+  await hear(expired, expired);
+  expect(reportCommandFailure.mock.calls).toEqual([[expired]]);
+  expect(notificationAsync.mock.calls).toEqual([['error']]);
+  await tap('Retry');
+  await screen.findByText('Waiting for the relay');
+  expect(sent[1].body).toEqual({ ...sent[0].body, id: expect.not.stringContaining(id) });
+});
+
+test('a reply that comes after the live result does not set it back', async () => {
+  renderScreen(Controls, { machine: aRig() });
+  answer(commandApi.send, (request) => {
+    liveChanges.emit({ commands: [{ ...stored(request), state: 'done' }] });
+    answer(commandApi.list, { items: [stored(request)], next: null });
+    return stored(request);
+  });
+  await tap('Hibernate');
+  await screen.findByText('Done, confirmed by the machine');
+  // The machine has not reported the new mode, so the button does not claim it.
+  await waitFor(() => expect(button('Hibernate')).toBeEnabled());
+  expect(screen.queryByText('Waiting for the relay')).toBeNull();
+});
+
+test('with no live socket, polling brings the result', async () => {
+  const machine = aRig();
+  const command = aCommand({ machineId: machine.id, state: 'acked' });
+  answer(commandApi.list, { items: [command], next: null });
+  renderScreen(Controls, { machine });
+  await screen.findByText(/Under way/);
+  expect(button('Hibernate')).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+  answer(commandApi.list, {
+    items: [{ ...command, state: 'failed', error: 'unconfirmed' }],
+    next: null,
+  });
+  await screen.findByText(/never confirmed it/);
+});
+
+test('what cannot be done is disabled: with the reason, and everything while offline', async () => {
+  renderScreen(Controls, { machine: aRig({ mode: 'hibernating' }) });
+  await screen.findByText('Restart: It would wake the machine. Run the machine first.');
+  expect(button('Restart')).toBeDisabled();
+  expect(button('Run')).toBeEnabled();
+  await act(async () => useConnectivity.setState({ networkUp: false }));
+  expect(button('Run')).toBeDisabled();
+  expect(button('Locate')).toBeDisabled();
+});
+
+test('a batch whose reply was lost is confirmed again under the same id', async () => {
+  const machine = aRig({ mode: 'hibernating', powerW: 20 });
+  upsertMachines([machine]);
+  selectOnly([machine.id]);
+  const { navigations } = renderScreen(SelectionBar);
+  await tap('Run');
+  await screen.findByText(/The change in load is not known/);
+  const confirm = () =>
+    act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Run' }).at(-1)));
+
+  const lost = answer(commandApi.sendBatch, NO_REPLY);
+  await confirm();
+  await screen.findByText(/Cannot reach the server/);
+  await reconnect();
+  answer(commandApi.sendBatch, ({ body }) => ({ ...body, results: [] }));
+  await confirm();
+  await waitFor(() =>
+    expect(navigations).toMatchObject([
+      { name: 'BatchProgress', params: { batchId: lost[0].body.id } },
+    ]),
+  );
+});
+
+test('a batch of 5,000 draws only the rows in sight', async () => {
+  const results = Array.from({ length: 5000 }, () => aCommand({ waitingFor: 'wave' }));
+  const batch = { ...aCommand(), id: randomUUID(), total: 5000, pending: 5000, results };
+  answer(commandApi.readBatch, batch);
+  renderScreen(BatchProgressScreen, { batchId: batch.id });
+  await screen.findByText('0 of 5,000 done');
+  expect((await screen.findAllByText('Waiting for its wave')).length).toBeLessThan(40);
+});

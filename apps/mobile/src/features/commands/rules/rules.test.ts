@@ -1,0 +1,110 @@
+import { describe, expect, test } from '@jest/globals';
+import { commandErrors, HOUR } from '@rigdeck/contract';
+import { aCommand, aRig } from '../testing/samples';
+import { forecastOf, waveSpanMs } from './forecast';
+import { advanceBatch, mergeCommands, powerChoice, worthShowing } from './progress';
+import { plainOrders, wordProgress } from './wording';
+
+const second = (count) => new Date(count * 1000).toISOString();
+const ordersOf = (items) =>
+  items.length < 2
+    ? [items]
+    : items.flatMap((item) =>
+        ordersOf(items.filter((other) => other !== item)).map((rest) => [item, ...rest]),
+      );
+
+describe('news of a command', () => {
+  const command = aCommand();
+  const latestOf = (news) => news.reduce((known, heard) => mergeCommands(known, [heard]), [])[0];
+
+  test('ends on the last state in whatever order it comes, also when the clocks disagree', () => {
+    const life = ['queued', 'sent', 'acked', 'done'].map((state, step) => ({
+      ...command,
+      state,
+      updatedAt: second(9 - step),
+    }));
+    expect(new Set(ordersOf(life).map((news) => latestOf(news).state))).toEqual(new Set(['done']));
+  });
+
+  test('goes by the time before the ack, when a command can return to the queue', () => {
+    const sent = { ...command, state: 'sent', updatedAt: second(1) };
+    const requeued = { ...command, waitingFor: 'machine', updatedAt: second(2) };
+    expect(ordersOf([sent, requeued]).map(latestOf)).toEqual([requeued, requeued]);
+  });
+
+  test('never sets a result of a batch back', () => {
+    const batch = {
+      results: [
+        { machineId: 'a', state: 'done' },
+        { machineId: 'b', state: 'queued' },
+      ],
+    };
+    const { results, pending } = advanceBatch(batch, [
+      { machineId: 'a', state: 'sent' },
+      { machineId: 'b', state: 'acked' },
+    ]);
+    expect([results.map(({ state }) => state), pending]).toEqual([['done', 'acked'], 1]);
+  });
+});
+
+test('a failure stays shown past other commands, until it is tried again', () => {
+  const failed = aCommand({ state: 'failed', error: 'refused' });
+  const lit = aCommand({ ...plainOrders.locate, state: 'done' });
+  const retried = aCommand({ state: 'sent' });
+  expect(worthShowing([lit, failed], Date.now())).toEqual([lit, failed]);
+  expect(worthShowing([lit, failed], Date.now() + HOUR)).toEqual([failed]);
+  expect(worthShowing([retried, lit, failed], Date.now())).toEqual([retried]);
+});
+
+test.each([
+  ['hibernating', { waitingFor: 'wave' }, { name: 'hibernate', busy: false }],
+  ['hibernating', { waitingFor: 'machine' }, { name: 'hibernate', busy: false }],
+  ['hibernating', { state: 'sent' }, { name: 'run', busy: true }],
+  ['running', { state: 'acked' }, { name: 'run', busy: true }],
+  ['hibernating', { state: 'expired' }, { name: 'run', busy: false }],
+])('the power button of a %s machine with a wake that is %j', (mode, wake, choice) => {
+  expect(powerChoice(mode, [aCommand({ ...plainOrders.run, ...wake })])).toEqual(choice);
+});
+
+test.each(['en', 'pt-BR'])(
+  'each error has words of its own in %s, and other text stays text',
+  (locale) => {
+    const reasonFor = (error) => wordProgress({ state: 'failed', error }, locale).reason;
+    const reasons = commandErrors.map(reasonFor);
+    expect(new Set(reasons).size).toBe(commandErrors.length);
+    expect(reasons.filter((reason) => /_|missing/.test(reason))).toEqual([]);
+    const foreign = ['PSU %{count} <b>', 'constructor'];
+    expect(foreign.map(reasonFor)).toEqual(foreign);
+  },
+);
+
+describe('the forecast', () => {
+  test('counts only the draw that reachable, running machines report', () => {
+    const offline = aRig({ status: 'offline' });
+    const watched = aRig({ capabilities: [], limitation: 'watch_only_firmware' });
+    const machines = [
+      aRig(),
+      aRig({ powerW: null }),
+      aRig({ mode: 'hibernating', powerW: 20 }),
+      offline,
+      watched,
+    ];
+    expect(forecastOf(machines, plainOrders.hibernate, new Map())).toMatchObject({
+      load: { watts: -3250, known: 1, affected: 2 },
+      alreadyThere: 1,
+      offline: [offline],
+      unable: new Map([['watch_only_firmware', [watched]]]),
+    });
+  });
+
+  test('knows the draw after a wake only of a machine that was seen running', () => {
+    const [seen, unseen] = [1, 2].map(() => aRig({ mode: 'hibernating', powerW: 20 }));
+    const { load } = forecastOf([seen, unseen], plainOrders.run, new Map([[seen.id, 3020]]));
+    expect(load).toEqual({ watts: 3000, known: 1, affected: 2 });
+  });
+
+  test('the first wave does not wait', () => {
+    const spans = [0, 20, 21, 2000].map((count) => waveSpanMs(count, { size: 20, intervalS: 10 }));
+    expect(spans).toEqual([0, 0, 10_000, 990_000]);
+  });
+});
