@@ -2,21 +2,37 @@ import { accountApi, MINUTE } from '@rigdeck/contract';
 import { clearRefreshCookie } from '../auth/handover';
 import { confirmPassword, lockIfSamePassword } from '../auth/password-check';
 import { shutEveryoneOut } from '../auth/revocation';
-import { unbindMachines } from '../machines/binding';
+import { releaseEmptyAgents, unbindMachines } from '../machines/binding';
 import type { Context } from '../platform/context';
+import type { Db } from '../platform/db/database';
 import { publish } from '../platform/events';
 import type { Api } from '../platform/http/api';
 import { mailboxOf } from '../platform/mail/spool';
 
+/** Schedules and commands go with the machines. No miner is told to do anything. */
+async function releaseFleet(ctx: Context, trx: Db, userId: string): Promise<void> {
+  await unbindMachines(ctx, trx, { userId });
+  // A relay can be claimed with no machine bound yet.
+  const agents = await trx
+    .selectFrom('agents')
+    .select('id')
+    .where('user_id', '=', userId)
+    .execute();
+  const agentIds = agents.map(({ id }) => id);
+  await releaseEmptyAgents(ctx, trx, agentIds);
+}
+
 /** Nearly every record goes with the user's row. Those that name only the address are added here. */
-async function eraseRequestedAccounts({ db }: Context): Promise<void> {
-  const requested = await db
+async function eraseRequestedAccounts(ctx: Context): Promise<void> {
+  const requested = await ctx.db
     .selectFrom('users')
     .select(['id', 'email'])
     .where('deletion_requested_at', 'is not', null)
     .execute();
   for (const { id, email } of requested) {
-    await db.transaction().execute(async (trx) => {
+    await ctx.db.transaction().execute(async (trx) => {
+      // Again, for a binding that was under way.
+      await releaseFleet(ctx, trx, id);
       const erased = await trx.deleteFrom('users').where('id', '=', id).returning('id').execute();
       if (erased.length === 0) return;
       await trx.deleteFrom('challenges').where('email', '=', email).execute();
@@ -39,8 +55,7 @@ export function serveDeletion(api: Api, ctx: Context): void {
         .where('id', '=', user.id)
         .execute();
       await shutEveryoneOut(ctx, trx, user.id);
-      // Their schedules and commands go with them. No miner is told to do anything.
-      await unbindMachines(ctx, trx, caller);
+      await releaseFleet(ctx, trx, user.id);
     });
     void erasure.run();
     clearRefreshCookie(reply);
