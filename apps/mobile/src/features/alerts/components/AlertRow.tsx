@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { alertMessage, alertTitles, type MachineAlert } from '@rigdeck/contract';
+import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
@@ -26,21 +27,26 @@ export function AlertRow({ alert }: { alert: MachineAlert }): ReactElement {
   const state = stateOf(alert);
   const tone = state === 'active' ? severityTones[severity] : 'neutral';
   const acknowledge = (): void => void acknowledgeOne(id).catch(showErrorToast);
+  // A browser takes the end of a swipe for a click.
+  const [moving, setMoving] = useRecyclingState(false, [id]);
+  const open = (): void => {
+    if (!moving) navigation.navigate('MachineDetail', { machineId });
+  };
 
   return (
-    <SwipeToAcknowledge alertId={id} enabled={online && state === 'active'} onSwipe={acknowledge}>
+    <SwipeToAcknowledge
+      alertId={id}
+      enabled={online && state === 'active'}
+      onSwipe={acknowledge}
+      onMoving={setMoving}
+    >
       <Card role="listitem" style={styles.card}>
-        <Tappable
-          style={styles.content}
-          onPress={() => navigation.navigate('MachineDetail', { machineId })}
-        >
+        <Tappable style={styles.content} onPress={open}>
           <View style={[styles.head, state === 'active' && styles.besideButton]}>
             <IconTile name={alertIcons[type]} tone={tone} />
             <View style={styles.names}>
               <AppText variant="heading">{title}</AppText>
-              <AppText muted numberOfLines={1}>
-                {machine}
-              </AppText>
+              <AppText muted>{machine}</AppText>
             </View>
           </View>
           <AppText muted={state !== 'active'}>{alertMessage(alert, locale)}</AppText>

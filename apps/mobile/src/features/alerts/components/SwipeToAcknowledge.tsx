@@ -10,6 +10,7 @@ interface SwipeProps {
   alertId: string;
   enabled: boolean;
   onSwipe: () => void;
+  onMoving: (moving: boolean) => void;
   children: ReactNode;
 }
 
@@ -17,6 +18,7 @@ export function SwipeToAcknowledge({
   alertId,
   enabled,
   onSwipe,
+  onMoving,
   children,
 }: SwipeProps): ReactElement {
   const { t } = useStrings(alertStrings);
@@ -25,6 +27,10 @@ export function SwipeToAcknowledge({
 
   // The list hands a row to another alert, even under a finger. That one was not swiped.
   useEffect(() => row.current?.reset(), [alertId]);
+  const grab = (): void => {
+    draggedId.current = alertId;
+    onMoving(true);
+  };
   const release = (): void => {
     if (draggedId.current === alertId) onSwipe();
     row.current?.close();
@@ -46,7 +52,8 @@ export function SwipeToAcknowledge({
       containerStyle={styles.lane}
       renderLeftActions={behind}
       renderRightActions={behind}
-      onSwipeableOpenStartDrag={() => (draggedId.current = alertId)}
+      onSwipeableOpenStartDrag={grab}
+      onSwipeableClose={() => onMoving(false)}
       onSwipeableWillOpen={release}
     >
       {children}
