@@ -13,11 +13,10 @@ export interface OwnedAgent {
   listing: ListedMachine[];
 }
 
-/** Changes to one account's bindings take turns, which keeps its limit and its agents' owners exact. */
-export async function lockBindings(trx: Db, userId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`bindings ${userId}`}, 0))`.execute(
-    trx,
-  );
+/** Changes to an account's bindings, commands, pools and schedules take turns, in a fixed order. */
+export async function lockBindings(trx: Db, ...userIds: string[]): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended('bindings ' || id, 0))
+    from unnest(${userIds.toSorted()}::text[]) as id`.execute(trx);
 }
 
 function abilitiesOf(listed: ListedMachine): Abilities {
@@ -125,14 +124,11 @@ export async function unbindMachines(
     .returning(['id', 'name', 'agent_id'])
     .execute();
   if (gone.length === 0) return 0;
+  const ids = gone.map(({ id }) => id);
+  await sql`insert into unbound_machines select unnest(${ids}::uuid[])`.execute(trx);
   const subject = gone.length === 1 ? gone[0]?.name : undefined;
   await recordActivity(ctx, trx, actor, { kind: 'machine_unbound', count: gone.length, subject });
-  await publish(
-    trx,
-    'machines',
-    actor.userId,
-    gone.map(({ id }) => id),
-  );
+  await publish(trx, 'machines', actor.userId, ids);
   await releaseEmptyAgents(
     ctx,
     trx,

@@ -15,6 +15,20 @@ export type Topic =
   | 'agent_link'
   // Scope: the mailbox of an erased account, as the spool names it.
   | 'mailbox_erased'
+  // Scope: a user. Ids: machines with a new latest report.
+  | 'readings'
+  // Scope: an agent. Ids: its machines that were offline and have reported.
+  | 'came_online'
+  // Scope: a user. Ids: the commands, alerts or pushes that are new or changed.
+  | 'commands'
+  | 'alerts'
+  | 'pushes'
+  // Scope: a user, whose thresholds or toggles changed.
+  | 'alert_rules'
+  // Scope: an agent, for whose server a command waits.
+  | 'command_ready'
+  // Scope: an agent, for which a command is free to go.
+  | 'command_ready'
   // Scope: the kind of message that waits.
   | 'outbox';
 

@@ -1,7 +1,30 @@
 import type { Mode, Report } from '@rigdeck/contract';
+import type { Watch } from '../alerts/judge';
+
+/** What the chart keeps of a report, or of five minutes of them. */
+export interface Figures {
+  hashrate: number | null;
+  temp: number | null;
+  power: number | null;
+}
 
 declare module '../platform/db/database' {
   interface Tables {
-    latest_reports: { machine_id: string; seen_at: Date; mode: Mode; report: Report };
+    latest_reports: {
+      machine_id: string;
+      /** When its last fresh report was made, by the server's clock. */
+      seen_at: Date;
+      mode: Mode;
+      report: Report;
+      /** With `agentMs`, that report's time by the agent's own clock. */
+      watch: Watch & { agentMs: number };
+    };
+    raw_readings: Figures & { machine_id: string; ts: Date; agent_ms: string };
+    machine_rollups: Figures & { machine_id: string; ts: Date };
+    fleet_rollups: Figures & { user_id: string; ts: Date };
+    /** Five minutes in which an account got readings that its rollups lack. */
+    unrolled_buckets: { ts: Date; user_id: string };
+    /** Their history is still to be erased. */
+    unbound_machines: { id: string };
   }
 }

@@ -1,0 +1,139 @@
+// The alert rules, as pure functions of one machine's state, its report and the time.
+import {
+  MINUTE,
+  OFFLINE_AFTER_MS,
+  worstHeat,
+  type AlertCause,
+  type AlertKind,
+  type AlertRules,
+  type Mode,
+  type Report,
+} from '@rigdeck/contract';
+
+export const REPEAT_AFTER_MS = 30 * MINUTE;
+const LOW_FOR_MS = 5 * MINUTE;
+const RECOVERED_FOR_MS = MINUTE;
+const COOL_FOR_MS = 5 * MINUTE;
+const COOL_MARGIN_C = 3;
+
+/** What the rules remember of a machine. Times are epoch milliseconds. */
+export interface Watch {
+  /** The mode that it is meant to be in, and since when. */
+  usual?: { mode: Mode; since: number };
+  lowSince?: number;
+  fineSince?: number;
+  coolSince?: number;
+  /** When each open alert was last raised. */
+  open?: Partial<Record<AlertKind, number>>;
+}
+
+/** What commands have done to a machine. */
+export interface Orders {
+  commanded_mode: Mode | null;
+  commanded_mode_at: Date | null;
+  disturbed_at: Date | null;
+  applied_pools: { url: string; worker: string }[] | null;
+}
+
+export interface Evidence {
+  report: Report;
+  now: number;
+  /** Since the report before this one. */
+  silentForMs: number;
+  rules: AlertRules;
+  orders: Orders;
+}
+
+/** A cause while the trouble is there, `clear` once it is over, nothing while that is not known. */
+type Finding = AlertCause | 'clear' | undefined;
+type Rule = (watch: Watch, evidence: Evidence) => Finding;
+
+const overTemp: Rule = (watch, { report, rules, now }) => {
+  const heat = worstHeat(report, rules.maxTempC);
+  // A machine that heat has stopped cools down too, and has not recovered.
+  const isWorking = report.mode === 'hibernating' || (report.hashrateThs ?? 0) > 0;
+  const isCool = heat !== null && heat.tempC <= heat.limitC - COOL_MARGIN_C && isWorking;
+  watch.coolSince =
+    isCool && watch.open?.overTemp !== undefined ? (watch.coolSince ?? now) : undefined;
+  if (heat && heat.tempC >= heat.limitC) return { type: 'overTemp', params: heat };
+  return now - (watch.coolSince ?? now) >= COOL_FOR_MS ? 'clear' : undefined;
+};
+
+const hardwareFault: Rule = (_, { report: { errorCodes: codes } }) =>
+  codes.length > 0 ? { type: 'hardwareFault', params: { codes } } : 'clear';
+
+const lowHashrate: Rule = (watch, { report, rules, orders, now }) => {
+  const { hashrateThs, expectedHashrateThs: expected, mode, starting } = report;
+  if (mode === 'hibernating' || starting || hashrateThs === null) {
+    watch.lowSince = watch.fineSince = undefined;
+    return mode === 'hibernating' ? 'clear' : undefined;
+  }
+  const percent = expected ? (hashrateThs * 100) / expected : null;
+  if (percent === null ? hashrateThs > 0 : percent >= rules.minHashratePct) {
+    watch.lowSince = undefined;
+    watch.fineSince = watch.open?.lowHashrate === undefined ? undefined : (watch.fineSince ?? now);
+    return now - (watch.fineSince ?? now) >= RECOVERED_FOR_MS ? 'clear' : undefined;
+  }
+  watch.fineSince = undefined;
+  watch.lowSince = Math.max(watch.lowSince ?? now, orders.disturbed_at?.getTime() ?? 0);
+  if (now - watch.lowSince < LOW_FOR_MS) return undefined;
+  return { type: 'lowHashrate', params: { percent, minPercent: rules.minHashratePct } };
+};
+
+const unexpectedMode: Rule = (watch, { report: { mode }, orders, now }) => {
+  const commandedAt = orders.commanded_mode_at?.getTime() ?? -Infinity;
+  const wasAskedFor = orders.commanded_mode === mode && commandedAt >= (watch.usual?.since ?? 0);
+  if (!watch.usual || (wasAskedFor && watch.usual.mode !== mode))
+    watch.usual = { mode, since: now };
+  return watch.usual.mode === mode ? 'clear' : { type: 'unexpectedMode', params: { mode } };
+};
+
+const hostAndPort = (url: string): string =>
+  url.toLowerCase().replace(/^[a-z0-9+]+:\/\/|[/#].*$/g, '');
+
+const poolChanged: Rule = (_, { report: { pool }, orders: { applied_pools: applied } }) => {
+  if (!pool || !applied) return undefined;
+  // Some firmware adds a suffix to the worker. What comes before the first dot decides who is paid.
+  const isApplied = applied.some(
+    ({ url, worker }) =>
+      (url === pool.url || hostAndPort(url) === hostAndPort(pool.url)) &&
+      (pool.worker === worker ||
+        pool.worker.startsWith(worker.includes('.') ? worker : `${worker}.`)),
+  );
+  return isApplied ? 'clear' : { type: 'poolChanged', params: pool };
+};
+
+const rules = Object.entries({
+  overTemp,
+  hardwareFault,
+  lowHashrate,
+  unexpectedMode,
+  poolChanged,
+}) as [AlertKind, Rule][];
+
+export interface Judgement {
+  watch: Watch;
+  raise: AlertCause[];
+  clear: AlertKind[];
+}
+
+export function judge(before: Watch, evidence: Evidence): Judgement {
+  const { now, silentForMs } = evidence;
+  // Nothing is known of a gap, so no span of time runs through one.
+  const watch =
+    silentForMs < OFFLINE_AFTER_MS ? { ...before } : { usual: before.usual, open: before.open };
+  const judgement: Judgement = { watch, raise: [], clear: [] };
+  for (const [type, rule] of rules) {
+    const finding = rule(watch, evidence);
+    const raisedAt = watch.open?.[type];
+    if (finding === 'clear' && raisedAt !== undefined) {
+      judgement.clear.push(type);
+      watch.open = { ...watch.open, [type]: undefined };
+    }
+    if (typeof finding !== 'object' || now - (raisedAt ?? -Infinity) < REPEAT_AFTER_MS) continue;
+    if (!evidence.rules.enabled[type]) continue;
+    judgement.raise.push(finding);
+    watch.open = { ...watch.open, [type]: now };
+  }
+  return judgement;
+}

@@ -1,0 +1,50 @@
+import { defaultAlertRules, MINUTE } from '@rigdeck/contract';
+import { sql } from 'kysely';
+import { after } from '../platform/clock';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/db/database';
+import { REPEAT_AFTER_MS } from './judge';
+import { raiseAlerts } from './raise';
+
+const ALERTS_PER_TRANSACTION = 1000;
+
+/** Reports could not be taken until now, so silence before this is not the machines' own. */
+export async function noteOutageEnded(db: Db, now: Date): Promise<void> {
+  const value = now.toISOString();
+  await db
+    .insertInto('server_values')
+    .values({ name: 'outage_ended', value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+}
+
+export async function raiseOfflineAlerts(ctx: Context): Promise<void> {
+  const now = ctx.clock.now();
+  const { rows } = await sql<{ machineId: string; userId: string; minutes: number }>`
+    with silent as (
+      select id, user_id, rules, coalesce(seen_at, bound_at) as since
+      from machines
+      left join latest_reports on machine_id = id
+      left join alert_rules using (user_id)
+      where coalesce(seen_at, bound_at) <= ${after(now, -MINUTE)})
+    select id as "machineId", user_id as "userId",
+      floor(extract(epoch from ${now} - since) / 60)::int as minutes
+    from silent
+    where (rules -> 'enabled' ->> 'offline')::boolean is not false
+      and greatest(since, (select value::timestamptz from server_values where name = 'outage_ended'))
+        + coalesce((rules ->> 'offlineMinutes')::int, ${defaultAlertRules.offlineMinutes})
+        * interval '1 minute' <= ${now}
+      and not exists (
+        select from alerts where machine_id = silent.id and type = 'offline' and cleared_at is null
+          and (acknowledged or created_at > ${after(now, -REPEAT_AFTER_MS)}))
+    order by user_id, id`.execute(ctx.db);
+  for (let from = 0; from < rows.length; from += ALERTS_PER_TRANSACTION) {
+    const alerts = rows
+      .slice(from, from + ALERTS_PER_TRANSACTION)
+      .map(({ minutes, ...machine }) => ({
+        ...machine,
+        cause: { type: 'offline' as const, params: { minutes } },
+      }));
+    await ctx.db.transaction().execute((trx) => raiseAlerts(ctx, trx, alerts));
+  }
+}

@@ -1,0 +1,75 @@
+import {
+  alertMessage,
+  severityOf,
+  type AlertCause,
+  type Listing,
+  type Locale,
+  type MachineAlert,
+} from '@rigdeck/contract';
+import { sql, type RawBuilder } from 'kysely';
+import { anyOf, type Db } from '../platform/db/database';
+
+const PAGE_SIZE = 100;
+
+async function selectAlerts(
+  db: Db,
+  userId: string,
+  locale: Locale,
+  filter: RawBuilder<boolean>,
+  limit: number,
+): Promise<MachineAlert[]> {
+  const rows = await db
+    .selectFrom('alerts')
+    .innerJoin('machines', 'machines.id', 'machine_id')
+    .selectAll('alerts')
+    .select('name')
+    .where('alerts.user_id', '=', userId)
+    .where(filter)
+    .orderBy('seq', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => {
+    const cause = { type: row.type, params: row.params } as AlertCause;
+    return {
+      id: row.id,
+      machineId: row.machine_id,
+      machineName: row.name,
+      ...cause,
+      severity: severityOf[row.type],
+      message: alertMessage(cause, locale),
+      createdAt: row.created_at.toISOString(),
+      acknowledged: row.acknowledged,
+      clearedAt: row.cleared_at?.toISOString() ?? null,
+    };
+  });
+}
+
+/** Newest first. */
+export function readAlerts(
+  db: Db,
+  userId: string,
+  locale: Locale,
+  ids: string[],
+): Promise<MachineAlert[]> {
+  return selectAlerts(db, userId, locale, sql`alerts.id = ${anyOf(ids)}`, ids.length);
+}
+
+export async function listAlerts(
+  db: Db,
+  userId: string,
+  locale: Locale,
+  afterId?: string,
+): Promise<Listing<MachineAlert>> {
+  const older = afterId
+    ? sql<boolean>`seq < (select seq from alerts where id = ${afterId} and user_id = ${userId})`
+    : sql<boolean>`true`;
+  const alerts = await selectAlerts(db, userId, locale, older, PAGE_SIZE + 1);
+  const items = alerts.slice(0, PAGE_SIZE);
+  return { items, next: alerts.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+}
+
+export async function countActiveAlerts(db: Db, userId: string): Promise<number> {
+  const { rows } = await sql<{ count: number }>`select count(*)::int from alerts
+    where user_id = ${userId} and cleared_at is null and not acknowledged`.execute(db);
+  return rows[0]?.count ?? 0;
+}

@@ -1,0 +1,129 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  isPendingState,
+  type Batch,
+  type BatchResult,
+  type BatchSummary,
+  type Listing,
+  type Order,
+} from '@rigdeck/contract';
+import { sql } from 'kysely';
+import type { Context } from '../platform/context';
+import { jsonb, type Db } from '../platform/db/database';
+import type { Caller } from '../platform/http/api';
+import { ApiError, notFound } from '../platform/http/api-error';
+import { cancelWhere } from './cancel';
+import { atDesk } from './desk';
+import { atCallersDesk, placeOrder } from './intake';
+import { refuseTakenId } from './store';
+import { isPending } from './tables';
+import { orderOf, PAGE_LIMIT, pageOf } from './view';
+
+export async function readBatch(db: Db, userId: string, id: string): Promise<Batch> {
+  const batch = await db
+    .selectFrom('batches')
+    .selectAll()
+    .where('id', '=', id)
+    .where('user_id', '=', userId)
+    .executeTakeFirstOrThrow(notFound);
+  const commands = await db
+    .selectFrom('commands')
+    .select(['machine_id as machineId', 'state', 'waiting_for as waitingFor', 'error'])
+    .where('batch_id', '=', id)
+    .where('user_id', '=', userId)
+    .execute();
+  const byMachine = new Map(commands.map((command) => [command.machineId, command]));
+  // A machine with neither a command nor a reason is not the account's, or no longer.
+  const results = batch.machine_ids.map(
+    (machineId): BatchResult =>
+      byMachine.get(machineId) ?? {
+        machineId,
+        state: 'skipped',
+        waitingFor: null,
+        error: batch.skipped[machineId] ?? 'not_found',
+      },
+  );
+  return {
+    id,
+    ...orderOf(batch),
+    createdAt: batch.created_at.toISOString(),
+    total: batch.total,
+    pending: commands.filter(({ state }) => isPendingState(state)).length,
+    results,
+  };
+}
+
+export async function listBatches(
+  db: Db,
+  userId: string,
+  afterId: string | undefined,
+): Promise<Listing<BatchSummary>> {
+  const own = db.selectFrom('batches').where('user_id', '=', userId);
+  const pendingCount = sql<number>`(
+    select count(*)::int from commands where batch_id = batches.id and ${isPending})`;
+  const rows = await (
+    afterId ? own.where('seq', '<', own.select('seq').where('id', '=', afterId)) : own
+  )
+    .select(['id', 'type', 'payload', 'created_at', 'total', pendingCount.as('pending')])
+    .orderBy('seq', 'desc')
+    .limit(PAGE_LIMIT)
+    .execute();
+  return pageOf(
+    rows.map(({ id, total, pending, created_at, ...order }) => ({
+      id,
+      ...orderOf(order),
+      createdAt: created_at.toISOString(),
+      total,
+      pending,
+    })),
+  );
+}
+
+export async function sendBatch(
+  ctx: Context,
+  caller: Caller,
+  { id, machineIds: named, ...asked }: Order & { id: string; machineIds: string[] },
+): Promise<Batch> {
+  const order = orderOf(asked);
+  const machineIds = [...new Set(named)];
+  await atCallersDesk(ctx, caller, async (desk) => {
+    const { trx } = desk;
+    const known = await trx
+      .selectFrom('batches')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (known) {
+      const isRepeat = isDeepStrictEqual(
+        [known.user_id, orderOf(known), known.machine_ids.toSorted()],
+        [caller.userId, order, machineIds.toSorted()],
+      );
+      if (isRepeat) return;
+      throw new ApiError('id_taken');
+    }
+    const lines = await desk.load(machineIds);
+    const skipped: Record<string, string> = {};
+    for (const [line, outcome] of await placeOrder(desk, caller, lines, { order, batchId: id })) {
+      if (typeof outcome === 'string') skipped[line.machine.id] = outcome;
+    }
+    await trx
+      .insertInto('batches')
+      .values({
+        id,
+        user_id: caller.userId,
+        ...order,
+        total: machineIds.length,
+        machine_ids: jsonb(machineIds),
+        skipped,
+        created_at: desk.now,
+      })
+      .execute()
+      .catch(refuseTakenId);
+  });
+  return readBatch(ctx.db, caller.userId, id);
+}
+
+export async function stopBatch(ctx: Context, userId: string, id: string): Promise<Batch> {
+  await atDesk(ctx, [userId], (desk) => cancelWhere(desk, sql<boolean>`batch_id = ${id}`));
+  return readBatch(ctx.db, userId, id);
+}

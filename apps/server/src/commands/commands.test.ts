@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { commandApi, machineApi, MINUTE, SECOND } from '@rigdeck/contract';
+import { expect, test } from 'vitest';
+import { onPostgres, startSecondServer, startTestServer, until } from '../testing';
+import { hibernate, locate, newSite, restart, wake } from './testing/site';
+
+const server = await startTestServer();
+server.clock.freeze();
+
+test('a command runs once, however often its id and its ack are repeated', async () => {
+  const site = await newSite(server);
+  const command = await site.send(locate);
+  await site.reaches(command, 'done');
+  site.agent.send({ type: 'ack', id: command.id });
+  expect((await site.attempt(locate, command.id)).body.state).toBe('done');
+  expect((await site.attempt(restart, command.id)).error?.code).toBe('id_taken');
+  const stranger = await newSite(server);
+  expect((await stranger.attempt(locate, command.id)).error?.code).toBe('id_taken');
+  expect(site.proceeded()).toEqual([command.id]);
+  expect(site.agent.framesOf('drop')).toEqual([]);
+  const { locateUntil } = await site.user.call(machineApi.read, { params: site.machine });
+  expect(Date.parse(locateUntil!) - +server.clock.now()).toBe(300 * SECOND);
+});
+
+test('it expires at 60 s by the clock, and a late ack is dropped', async () => {
+  const site = await newSite(server);
+  site.agent.policy = 'ignore';
+  const { id } = await site.send(locate);
+  await server.advance(MINUTE - 1);
+  expect((await site.read(id)).state).toBe('sent');
+  server.clock.jump(1);
+  site.agent.send({ type: 'ack', id });
+  await until(() => site.agent.framesOf('drop').length);
+  expect(await site.read(id)).toMatchObject({ state: 'expired', error: 'no_ack' });
+  expect(site.proceeded()).toEqual([]);
+});
+
+test('one that finds no link expires unsent', async () => {
+  const site = await newSite(server);
+  await site.dropLink();
+  const { id } = await site.send(wake);
+  await server.advance(MINUTE);
+  expect(await site.read(id)).toMatchObject({ state: 'expired', error: 'machine_offline' });
+});
+
+test('of ten mode changes at once, one is accepted', async () => {
+  const site = await newSite(server);
+  site.agent.policy = 'hang';
+  const replies = await Promise.all(
+    Array.from({ length: 10 }, (_, at) => site.attempt(at % 2 ? wake : hibernate)),
+  );
+  expect(replies.filter(({ status }) => status === 202)).toHaveLength(1);
+  expect(replies.filter(({ error }) => error?.code === 'command_pending')).toHaveLength(9);
+});
+
+test('writes wait their turn without expiring, hibernate overtakes, and locate never waits', async () => {
+  const site = await newSite(server);
+  site.agent.policy = 'hang';
+  const first = await site.reaches(await site.send(restart), 'acked');
+  const second = await site.send(restart);
+  const sleep = await site.send(hibernate);
+  await site.reaches(await site.send(locate), 'acked');
+  await site.pass(10 * MINUTE);
+  expect(await site.read(first.id)).toMatchObject({ state: 'failed', error: 'unconfirmed' });
+  await site.reaches(sleep, 'acked');
+  expect((await site.read(second.id)).waitingFor).toBe('turn');
+});
+
+test('a reconnect brings offers and questions again, and another agent has no say', async () => {
+  const [site, other] = [await newSite(server), await newSite(server)];
+  site.agent.policy = 'hang';
+  const acked = await site.reaches(await site.send(restart), 'acked');
+  site.agent.policy = 'ignore';
+  const sent = await site.send(locate);
+  other.agent.send({ type: 'result', id: acked.id, ok: true });
+  other.agent.send({ type: 'ack', id: sent.id });
+  await until(() => other.agent.framesOf('drop').length);
+  expect(other.agent.framesOf('command')).toEqual([]);
+  expect((await site.history()).map(({ state }) => state)).toEqual(['sent', 'acked']);
+
+  await site.dropLink();
+  site.agent.policy = 'obey';
+  await site.agent.connect();
+  await site.reaches(sent, 'done');
+  expect(site.agent.framesOf('ask')).toEqual([{ type: 'ask', id: acked.id }]);
+});
+
+test('a command can be cancelled until it is acked', async () => {
+  const site = await newSite(server);
+  const cancel = (commandId: string) =>
+    site.user.attempt(commandApi.cancel, { params: { id: site.machine.id, commandId } });
+  site.agent.policy = 'ignore';
+  expect((await cancel((await site.send(wake)).id)).body.error).toBe('cancelled');
+  site.agent.policy = 'hang';
+  const acked = await site.reaches(await site.send(wake), 'acked');
+  expect((await cancel(acked.id)).error?.code).toBe('already_started');
+});
+
+test.runIf(onPostgres)('the phone may be on another server than the agent', async () => {
+  const site = await newSite(server);
+  const phone = site.user.through(await startSecondServer(server));
+  const body = { id: randomUUID(), ...restart };
+  await site.reaches(await phone.call(commandApi.send, { params: site.machine, body }), 'done');
+  expect(site.proceeded()).toEqual([body.id]);
+});

@@ -1,0 +1,65 @@
+import { goesInWaves, LOCATE_SECONDS, SECOND, type CommandError } from '@rigdeck/contract';
+import { after } from '../platform/clock';
+import type { Tables } from '../platform/db/database';
+import type { Keys } from '../platform/keys';
+import { unsealPools } from '../pools/slots';
+import type { CommandRow } from './tables';
+
+/** The columns of a machine that its commands keep. The alert rules and the app read them. */
+export const traceColumns = [
+  'commanded_mode',
+  'commanded_mode_at',
+  'disturbed_at',
+  'applied_pools',
+  'active_pool_profile_id',
+  'locate_until',
+] as const;
+export type Traces = Pick<Tables['machines'], (typeof traceColumns)[number]>;
+
+/** An agent gives these only when it wrote nothing. */
+const leftUnchanged = new Set<string | null>([
+  'not_started',
+  'unsupported',
+  'machine_hibernating',
+  'too_many_pools',
+  'unreachable',
+  'wrong_machine',
+  'wrong_password',
+  'write_api_off',
+  'not_ready',
+  'pool_field_rejected',
+  'refused',
+] satisfies CommandError[]);
+
+export function tracesOfStart(command: CommandRow, now: Date): Partial<Traces> {
+  return {
+    ...(goesInWaves(command) && { disturbed_at: now }),
+    ...(command.type === 'setPools' && { applied_pools: null }),
+    ...(command.type === 'setMode' && {
+      commanded_mode: command.payload.mode,
+      commanded_mode_at: now,
+    }),
+  };
+}
+
+/** For a command that was acked. No error means done. */
+export function tracesOfEnd(
+  keys: Keys,
+  command: CommandRow,
+  error: string | null,
+  now: Date,
+): Partial<Traces> {
+  if (command.type === 'locate' && !error) {
+    const offAt = after(command.acked_at ?? now, LOCATE_SECONDS * SECOND);
+    return { locate_until: command.payload.on ? offAt : null };
+  }
+  const disturbed = goesInWaves(command) ? { disturbed_at: now } : {};
+  if (command.type !== 'setPools') return disturbed;
+  if (leftUnchanged.has(error)) return { ...disturbed, applied_pools: command.replaced_pools };
+  if (error) return { ...disturbed, active_pool_profile_id: null };
+  return {
+    ...disturbed,
+    applied_pools: unsealPools(keys, command).map(({ url, worker }) => ({ url, worker })),
+    active_pool_profile_id: command.payload.profileId,
+  };
+}

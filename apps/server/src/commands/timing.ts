@@ -1,0 +1,13 @@
+import { goesInWaves, MINUTE, SECOND, type Order } from '@rigdeck/contract';
+import type { Origin } from './tables';
+
+export const ACK_WINDOW_MS = 60 * SECOND;
+/** How late unattended work may be: after an outage of the machine, or of the server. */
+export const GRACE_MS = 10 * MINUTE;
+/** A command that no server has sent by then has no link to go through. */
+export const HANDOVER_MS = 5 * SECOND;
+
+/** Schedules and batches that go in waves outlast a short outage. The rest has one minute in all. */
+export function isPatient(command: Order & Origin): boolean {
+  return command.rule !== null || (command.batch_id !== null && goesInWaves(command));
+}

@@ -1,0 +1,110 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { AgentFrameOf } from '@rigdeck/contract';
+import { noteOutageEnded } from '../alerts/offline';
+import type { AgentLink } from '../platform/agent-links';
+import type { Context } from '../platform/context';
+import { readFrame } from './arrival';
+import { KnownMachines } from './known-machines';
+import type { Partitions } from './partitions';
+import { recordReports, type Delivery } from './record';
+
+/** Short enough that a command never waits long for the embedded database's one connection. */
+const BATCH_REPORTS = { embedded: 500, postgres: 2000 };
+const QUEUED_BATCHES = 20;
+/** Small frames from many agents share a commit. */
+const GATHER_MS = 25;
+
+interface QueuedFrame {
+  link: AgentLink;
+  seq: number;
+  deliveries: Delivery[];
+}
+
+/** Takes report frames, commits them in groups, and answers each once it is durable. */
+export class Ingest {
+  private readonly known: KnownMachines;
+  private readonly batchReports: number;
+  private readonly skews = new WeakMap<AgentLink, number>();
+  private readonly queue: QueuedFrame[] = [];
+  private queuedWeight = 0;
+  private draining?: Promise<void>;
+  /** Also at the start, which ends the server's own outage. */
+  private hasRefusedReports = true;
+
+  constructor(
+    private readonly ctx: Context,
+    private readonly partitions: Partitions,
+  ) {
+    this.known = new KnownMachines(ctx);
+    this.batchReports = BATCH_REPORTS[ctx.config.databaseUrl ? 'postgres' : 'embedded'];
+  }
+
+  receive(link: AgentLink, frame: AgentFrameOf<'reports'>): void {
+    // History can wait, so it gives way first.
+    const room = this.batchReports * (frame.backfill ? 2 : QUEUED_BATCHES);
+    if (this.queuedWeight >= room) {
+      this.hasRefusedReports ||= !frame.backfill;
+      return link.send({ type: 'busy', seq: frame.seq });
+    }
+    const now = this.ctx.clock.now().getTime();
+    const { arrivals, skewMs } = readFrame(frame, now, this.skews.get(link) ?? 0);
+    this.skews.set(link, skewMs);
+    const deliveries = arrivals.flatMap((arrival) => {
+      const machineId = link.machineIds.get(arrival.report.serial);
+      return machineId ? Object.assign(arrival, { machineId, agentId: link.agentId }) : [];
+    });
+    if (deliveries.length === 0) return link.send({ type: 'stored', seq: frame.seq });
+    this.queue.push({ link, seq: frame.seq, deliveries });
+    this.queuedWeight += deliveries.length;
+    this.draining ??= this.drain();
+  }
+
+  /** Tells the offline rule when reports were last turned away. Call it before that rule runs. */
+  async accountForOutage(): Promise<void> {
+    const hadRefused = this.hasRefusedReports;
+    // Stays set if the database is down, whether or not any report came meanwhile.
+    this.hasRefusedReports = true;
+    await (hadRefused
+      ? noteOutageEnded(this.ctx.db, this.ctx.clock.now())
+      : this.ctx.db.selectNoFrom((eb) => eb.lit(1).as('up')).execute());
+    this.hasRefusedReports = false;
+  }
+
+  async finish(): Promise<void> {
+    await this.draining;
+  }
+
+  private async drain(): Promise<void> {
+    while (this.queue.length > 0) {
+      const began = performance.now();
+      let count = 0;
+      const end = this.queue.findIndex(
+        ({ deliveries }) => (count += deliveries.length) >= this.batchReports,
+      );
+      const frames = this.queue.splice(0, end < 0 ? Infinity : end + 1);
+      const deliveries = frames.flatMap((frame) => frame.deliveries);
+      // Once more, since a machine that was unbound meanwhile fails the whole batch.
+      const stored = (await this.commit(deliveries)) || (await this.commit(deliveries));
+      this.hasRefusedReports ||= !stored;
+      this.queuedWeight -= deliveries.length;
+      for (const { link, seq } of frames) link.send({ type: stored ? 'stored' : 'busy', seq });
+      if (end < 0) await sleep(Math.max(0, began + GATHER_MS - performance.now()));
+    }
+    this.draining = undefined;
+  }
+
+  private async commit(deliveries: Delivery[]): Promise<boolean> {
+    try {
+      await this.partitions.ensure(
+        this.ctx.db,
+        deliveries.map(({ atMs }) => atMs),
+      );
+      await recordReports(this.ctx, this.known, deliveries);
+      return true;
+    } catch (err) {
+      this.known.forget(deliveries.map(({ machineId }) => machineId));
+      this.ctx.log.warn({ err }, 'reports were not stored');
+      return false;
+    }
+  }
+}

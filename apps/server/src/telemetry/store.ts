@@ -1,0 +1,70 @@
+import { headlineTempC, type Report } from '@rigdeck/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../platform/db/database';
+import { BUCKET_MS } from './partitions';
+
+export interface RawReading {
+  userId: string;
+  machineId: string;
+  atMs: number;
+  agentMs: number;
+  report: Report;
+}
+
+// One joined string costs a fraction of the driver's escaping of each element. JSON has no raw newline.
+function column<T>(
+  rows: T[],
+  type: string,
+  cell: (row: T) => string | number | null,
+): RawBuilder<unknown> {
+  const lines = rows.map((row) => cell(row) ?? 'null').join('\n');
+  return sql`string_to_array(${lines}, E'\n', 'null')::${sql.raw(type)}[]`;
+}
+
+// A `real` refuses a number that is too close to zero.
+const rounded = (value: number | null): number | null => value && Math.round(value * 1e6) / 1e6;
+
+export async function insertRaw(trx: Db, rows: RawReading[]): Promise<void> {
+  if (rows.length === 0) return;
+  await sql`
+    insert into raw_readings (machine_id, ts, agent_ms, hashrate, temp, power)
+    select id, to_timestamp(at / 1000), agent_ms, hashrate, temp, power from unnest(
+      ${column(rows, 'uuid', (row) => row.machineId)},
+      ${column(rows, 'float8', (row) => row.atMs)},
+      ${column(rows, 'int8', (row) => row.agentMs)},
+      ${column(rows, 'real', (row) => rounded(row.report.hashrateThs))},
+      ${column(rows, 'real', (row) => rounded(headlineTempC(row.report)))},
+      ${column(rows, 'real', (row) => rounded(row.report.powerW))}
+    ) as reading (id, at, agent_ms, hashrate, temp, power)`.execute(trx);
+
+  const buckets = new Map(rows.map((row) => [row.userId + Math.floor(row.atMs / BUCKET_MS), row]));
+  const marks = [...buckets.keys()].sort().map((key) => buckets.get(key) as RawReading);
+  // The row lock makes a rollup wait for this commit, so that it cannot miss these readings.
+  await sql`
+    insert into unrolled_buckets (ts, user_id)
+    select to_timestamp(start / 1000), user_id from unnest(
+      ${column(marks, 'float8', ({ atMs }) => atMs - (atMs % BUCKET_MS))},
+      ${column(marks, 'uuid', (row) => row.userId)}
+    ) as bucket (start, user_id)
+    on conflict (ts, user_id) do update set ts = excluded.ts where false`.execute(trx);
+}
+
+export async function upsertLatest(
+  trx: Db,
+  rows: (RawReading & { watch: object })[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const dated = ({ report, atMs }: RawReading): string =>
+    JSON.stringify({ ...report, ts: new Date(atMs).toISOString() });
+  await sql`
+    insert into latest_reports (machine_id, seen_at, mode, report, watch)
+    select id, to_timestamp(at / 1000), mode, report, watch from unnest(
+      ${column(rows, 'uuid', (row) => row.machineId)},
+      ${column(rows, 'float8', (row) => row.atMs)},
+      ${column(rows, 'text', (row) => row.report.mode)},
+      ${column(rows, 'json', dated)},
+      ${column(rows, 'json', (row) => JSON.stringify({ ...row.watch, agentMs: row.agentMs }))}
+    ) as latest (id, at, mode, report, watch)
+    on conflict (machine_id) do update set seen_at = excluded.seen_at, mode = excluded.mode,
+      report = excluded.report, watch = excluded.watch`.execute(trx);
+}
