@@ -20,6 +20,15 @@ export default defineConfig({
           globalSetup: 'apps/server/src/testing/postgres-setup.ts',
         },
       },
+      {
+        // Installing from git builds everything again.
+        test: {
+          ...shared,
+          name: 'packages',
+          include: ['e2e/packages/*.test.ts'],
+          testTimeout: 1_800_000,
+        },
+      },
     ],
   },
 });

@@ -1,4 +1,5 @@
 import { RemedyError, say } from '@rigdeck/cli-kit';
+import { revokeSessionsOf } from '../auth/host-remedies';
 import { releaseSerial } from '../machines/release-serial';
 import { createContext, reachDatabase } from '../open-context';
 import { readConfig } from '../platform/config';
@@ -37,4 +38,15 @@ export async function release(typedSerial: string): Promise<void> {
     );
   }
   console.log(say(`${serial} can be bound again.`, `${serial} pode ser vinculada de novo.`));
+}
+
+export async function revokeSessions(address: string): Promise<void> {
+  const ended = await withContext((ctx) => revokeSessionsOf(ctx, address));
+  if (ended === null) {
+    throw new RemedyError(
+      `No account has the address ${address}. Check its spelling.`,
+      `Nenhuma conta tem o endereço ${address}. Confira a grafia.`,
+    );
+  }
+  console.log(say(`Sessions ended: ${ended}`, `Sessões encerradas: ${ended}`));
 }

@@ -51,4 +51,21 @@ program
   )
   .action(async (serial) => (await import('./host-commands')).release(serial));
 
+program
+  .command('revoke-sessions <address>')
+  .description(say('sign an account out everywhere', 'encerra todas as sessões de uma conta'))
+  .action(async (address) => (await import('./host-commands')).revokeSessions(address));
+
+program
+  .command('backup <file>')
+  .description(
+    say('write all data and keys to one file', 'grava todos os dados e chaves em um arquivo'),
+  )
+  .action(async (file) => (await import('./backup')).backUp(file));
+
+program
+  .command('restore <file>')
+  .description(say('load a backup into an empty database', 'carrega um backup em um banco vazio'))
+  .action(async (file) => (await import('./backup')).restore(file));
+
 await runProgram(program);

@@ -16,9 +16,9 @@ const policy = {
   minVersion: 'TLSv1.2',
   honorCipherOrder: true,
   ciphers: [
-    'TLS_AES_128_GCM_SHA256:TLS_AES_256_GCM_SHA384:TLS_CHACHA20_POLY1305_SHA256',
-    'ECDHE-ECDSA-AES128-GCM-SHA256:ECDHE-ECDSA-AES256-GCM-SHA384:ECDHE-ECDSA-CHACHA20-POLY1305',
-    'ECDHE-RSA-AES128-GCM-SHA256:ECDHE-RSA-AES256-GCM-SHA384:ECDHE-RSA-CHACHA20-POLY1305',
+    'TLS_AES_256_GCM_SHA384:TLS_AES_128_GCM_SHA256:TLS_CHACHA20_POLY1305_SHA256',
+    'ECDHE-ECDSA-AES256-GCM-SHA384:ECDHE-ECDSA-AES128-GCM-SHA256:ECDHE-ECDSA-CHACHA20-POLY1305',
+    'ECDHE-RSA-AES256-GCM-SHA384:ECDHE-RSA-AES128-GCM-SHA256:ECDHE-RSA-CHACHA20-POLY1305',
   ].join(':'),
 } satisfies SecureContextOptions;
 
@@ -49,26 +49,35 @@ async function issue(
   return { cert: pems.cert, key: pems.private };
 }
 
-async function loadCa(config: Config): Promise<KeyPair> {
-  const keyFile = join(config.dataDir, 'tls', 'ca-key.pem');
-  if (!existsSync(caFileOf(config))) {
-    const ca = await issue(`Rigdeck CA ${randomBytes(4).toString('hex')}`, CA_LIFETIME_MS, {
-      extensions: [
-        { name: 'basicConstraints', cA: true, pathLenConstraint: 0, critical: true },
-        { name: 'keyUsage', keyCertSign: true, cRLSign: true, critical: true },
-      ],
-    });
-    await writeSecretFile(keyFile, ca.key);
-    await writeFile(caFileOf(config), ca.cert, { flush: true });
-  }
-  return { cert: await readFile(caFileOf(config), 'utf8'), key: await readFile(keyFile, 'utf8') };
+const caKeyFileOf = (config: Config): string => join(config.dataDir, 'tls', 'ca-key.pem');
+
+export async function readCa(config: Config): Promise<KeyPair | null> {
+  if (!existsSync(caFileOf(config))) return null;
+  const cert = await readFile(caFileOf(config), 'utf8');
+  return { cert, key: await readFile(caKeyFileOf(config), 'utf8') };
+}
+
+export async function writeCa(config: Config, ca: KeyPair): Promise<void> {
+  await writeSecretFile(caKeyFileOf(config), ca.key);
+  await writeFile(caFileOf(config), ca.cert, { flush: true });
+}
+
+async function createCa(config: Config): Promise<KeyPair> {
+  const ca = await issue(`Rigdeck CA ${randomBytes(4).toString('hex')}`, CA_LIFETIME_MS, {
+    extensions: [
+      { name: 'basicConstraints', cA: true, pathLenConstraint: 0, critical: true },
+      { name: 'keyUsage', keyCertSign: true, cRLSign: true, critical: true },
+    ],
+  });
+  await writeCa(config, ca);
+  return ca;
 }
 
 async function issueLeaf(config: Config): Promise<KeyPair> {
   const publicHost = config.publicUrl.hostname.replace(/^\[|\]$/g, '');
   const names = [...new Set([publicHost, 'localhost', '127.0.0.1'])];
   return issue('Rigdeck server', LEAF_LIFETIME_MS, {
-    ca: await loadCa(config),
+    ca: (await readCa(config)) ?? (await createCa(config)),
     extensions: [
       { name: 'basicConstraints', cA: false, critical: true },
       { name: 'keyUsage', digitalSignature: true, critical: true },
