@@ -19,6 +19,14 @@ program
   .action(async () => (await import('./serve')).serve());
 
 program
+  .command('demo')
+  .description(
+    say('serve a throwaway fleet of simulated miners', 'serve uma frota simulada e descartável'),
+  )
+  .option('--machines <count>', say('how many miners', 'quantas máquinas'), '12')
+  .action(async (options) => (await import('../demo/demo')).demo(options));
+
+program
   .command('mail <address>')
   .description(say('show the newest spooled mail', 'mostra o e-mail guardado mais recente'))
   .option('--code', say('show only the newest code', 'mostra só o código mais recente'))
