@@ -3,13 +3,11 @@ import { installAlerts } from './alerts/routes';
 import { installAuth } from './auth/routes';
 import { installCommands } from './commands/routes';
 import { installLive } from './live/routes';
-import { installCommands } from './commands/routes';
 import { installMachines } from './machines/routes';
 import type { Context } from './platform/context';
 import type { Api } from './platform/http/api';
 import { installPools } from './pools/routes';
 import { installTelemetry } from './telemetry/routes';
-import { installPools } from './pools/routes';
 import { installSchedules } from './schedules/routes';
 import { installWarranty } from './warranty/routes';
 
@@ -24,8 +22,6 @@ export const features: ((api: Api, ctx: Context) => void)[] = [
   installWarranty,
   installTelemetry,
   installAlerts,
-  installCommands,
-  installPools,
   installLive,
   // One line for each feature.
 ];

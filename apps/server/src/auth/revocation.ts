@@ -1,3 +1,4 @@
+import { cancelCommandsOfSessions } from '../commands/cancel';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { publish } from '../platform/events';
@@ -26,6 +27,7 @@ export async function revokeSessions(
   const ended = await query.returning(['id', 'device_label']).execute();
   if (ended.length === 0) return ended;
   const ids = ended.map(({ id }) => id);
+  if (forced) await cancelCommandsOfSessions(ctx, trx, ids);
   await publish(trx, 'sessions', userId, ids);
   return ended;
 }

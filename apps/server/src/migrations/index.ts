@@ -4,7 +4,6 @@ import { platform } from './0002-platform';
 import { machines } from './0003-machines';
 import { watching } from './0004-watching';
 import { switching } from './0005-switching';
-import { switching } from './0005-switching';
 import { warranty } from './0006-warranty';
 
 export const migrations: Migrations = {
@@ -12,7 +11,6 @@ export const migrations: Migrations = {
   '0002-platform': platform,
   '0003-machines': machines,
   '0004-watching': watching,
-  '0005-switching': switching,
   '0005-switching': switching,
   '0006-warranty': warranty,
 };

@@ -27,8 +27,6 @@ export type Topic =
   | 'alert_rules'
   // Scope: an agent, for whose server a command waits.
   | 'command_ready'
-  // Scope: an agent, for which a command is free to go.
-  | 'command_ready'
   // Scope: the kind of message that waits.
   | 'outbox';
 

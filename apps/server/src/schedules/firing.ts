@@ -1,0 +1,88 @@
+import type { Mode, ScheduleAction, ScheduleRule } from '@rigdeck/contract';
+import { sql } from 'kysely';
+import { atDesk, CHUNK, type Desk } from '../commands/desk';
+import { enqueue } from '../commands/intake';
+import { GRACE_MS } from '../commands/timing';
+import { after } from '../platform/clock';
+import type { Context } from '../platform/context';
+import { anyOf, jsonb } from '../platform/db/database';
+import { groupBy } from '../platform/group-by';
+import { runsAround, type Runs } from './runs';
+
+const modeAfter: Record<ScheduleAction, Mode> = {
+  powerOn: 'running',
+  wake: 'running',
+  powerOff: 'hibernating',
+  hibernate: 'hibernating',
+};
+
+interface DueRule extends Runs {
+  id: string;
+  machine_id: string;
+  rule: ScheduleRule;
+}
+
+/** Moves these machines' due rules on to their next runs. Under the lock, so only one server gets them. */
+async function takeDueRules({ trx, now, userIds }: Desk, machineIds: string[]): Promise<DueRule[]> {
+  const rows = await trx
+    .selectFrom('schedules')
+    .select(['id', 'machine_id', 'rule'])
+    .where('machine_id', '=', anyOf(machineIds))
+    .where('user_id', '=', anyOf(userIds))
+    .where('next_run_at', '<=', now)
+    .execute();
+  // A fleet's rules are mostly alike, and calendar arithmetic is slow.
+  const due = [...groupBy(rows, ({ rule }) => JSON.stringify(rule)).values()].flatMap((alike) => {
+    let runs: Runs | undefined;
+    return alike.map((row) => ({ ...row, ...(runs ??= runsAround(row.rule, now)) }));
+  });
+  await sql`update schedules set next_run_at = moved.next
+    from jsonb_to_recordset(${jsonb(due.map(({ id, next }) => ({ id, next })))})
+      as moved (id uuid, next timestamptz)
+    where schedules.id = moved.id`.execute(trx);
+  return due;
+}
+
+async function fire(desk: Desk, machineIds: string[]): Promise<void> {
+  const due = await takeDueRules(desk, machineIds);
+  // Times that daylight saving skips fall on one instant, and the later on the clock wins.
+  due.sort((a, b) => +a.last - +b.last || a.rule.time.localeCompare(b.rule.time));
+  const latest = new Map(due.map((each) => [each.machine_id, each]));
+  const lines = await desk.load([...latest.keys()]);
+  const byUser = groupBy(lines, (line) => line.machine.user_id);
+  for (const [machineId, { rule, last }] of latest) {
+    const line = desk.lines.get(machineId);
+    if (!line) continue;
+    const userId = line.machine.user_id;
+    const command = enqueue(desk, line, {
+      order: { type: 'setMode', payload: { mode: modeAfter[rule.action] } },
+      origin: {
+        user_id: userId,
+        session_id: null,
+        requested_by: null,
+        rule: { action: rule.action, time: rule.time },
+        batch_id: null,
+        group_size: byUser.get(userId)?.length ?? 1,
+      },
+    });
+    const refusal = line.refusalOf('setMode', 0);
+    if (after(last, GRACE_MS) <= desk.now) line.end(command, 'expired', 'not_started');
+    else if (refusal) line.end(command, 'failed', refusal);
+  }
+}
+
+export async function fireDueRules(ctx: Context): Promise<void> {
+  for (let found = CHUNK; found === CHUNK;) {
+    const due = await ctx.db
+      .selectFrom('schedules')
+      .select(['user_id', 'machine_id'])
+      .where('next_run_at', '<=', ctx.clock.now())
+      .limit(CHUNK)
+      .execute();
+    found = due.length;
+    if (found === 0) return;
+    const machineIds = due.map((row) => row.machine_id);
+    const userIds = due.map((row) => row.user_id);
+    await atDesk(ctx, userIds, (desk) => fire(desk, machineIds));
+  }
+}
