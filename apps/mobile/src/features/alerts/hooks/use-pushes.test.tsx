@@ -91,6 +91,16 @@ test('with no device token, the socket and the background check show each push o
   expect(useToast.getState().toast).toBeNull();
 });
 
+test('a push from a gap in the socket is fetched, but none when the app opens', async () => {
+  await startApp();
+  const missed = aPush();
+  const checks = answer(alertApi.listPushes, { items: [missed], next: null });
+  liveResync.emit();
+  liveResync.emit();
+  await waitFor(() => expect(shown()).toMatchObject([{ identifier: missed.id }]));
+  expect(checks).toHaveLength(1);
+});
+
 test('a device that real pushes reach registers its token, and hides their echoes', async () => {
   Notifications.getDevicePushTokenAsync.mockResolvedValue({ data: 'device-token' });
   const saved = answer(alertApi.savePushToken);

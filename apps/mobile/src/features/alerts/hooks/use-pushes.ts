@@ -1,13 +1,14 @@
 import { StackActions } from '@react-navigation/native';
 import { pushNoticeSchema } from '@rigdeck/contract';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { liveChanges, liveResync } from '@/lib/live-changes';
 import { onSignOut } from '@/lib/sign-out-hooks';
 import { navigationRef } from '@/navigation/navigation-ref';
+import { isOnline, useConnectivity } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
 import { backgroundCheck } from '../push/background-check';
-import { noteCaughtUp, showPushes } from '../push/delivery';
+import { noteCaughtUp, showMissedPushes, showPushes } from '../push/delivery';
 import { notifier } from '../push/notifier';
 import { askUnlessAskedBefore, usePermission } from '../push/permission';
 import { useClosedAppReach } from '../push/reach';
@@ -22,6 +23,24 @@ function openTapped(data: unknown): void {
 }
 
 const inBackground = (): boolean => AppState.currentState === 'background';
+
+/** Tells of gaps in the live socket. What came before the app was opened is on its screens. */
+function watchGaps(onGap: () => void): () => void {
+  let justOpened = true;
+  const leaving = AppState.addEventListener('change', (state) => {
+    justOpened ||= state === 'background';
+  });
+  const stopListening = liveResync.subscribe(() => {
+    if (inBackground() || !isOnline(useConnectivity.getState())) return;
+    if (justOpened) void noteCaughtUp();
+    else onGap();
+    justOpened = false;
+  });
+  return () => {
+    leaving.remove();
+    stopListening();
+  };
+}
 
 /** Turns the server's pushes into notifications for as long as the user is signed in. */
 export function usePushes(): void {
@@ -46,7 +65,11 @@ export function usePushes(): void {
     });
   }, [reach]);
 
-  useEffect(() => liveResync.subscribe(() => inBackground() || void noteCaughtUp()), []);
+  const fetchMissed = useEffectEvent(() => {
+    // A failed look is repeated at the next resync.
+    if (reach !== 'notAllowed' && reach !== 'asNotification') showMissedPushes().catch(() => {});
+  });
+  useEffect(() => watchGaps(() => fetchMissed()), []);
   useEffect(() => notifier.watchTaps(openTapped), []);
 }
 

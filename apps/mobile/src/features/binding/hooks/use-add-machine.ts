@@ -1,10 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { groupInFours, machineApi, type ClaimLabel, type Machine } from '@rigdeck/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { queryCache } from '@/lib/query-cache';
-import { queryKeys } from '@/lib/query-keys';
 import { useForm, type Form } from '@/shared/hooks/use-form';
-import { awaitBinding, requestBinding } from '../services/bind';
+import { awaitBinding, refreshRelays, requestBinding } from '../services/bind';
 import { useOpenBound } from './use-open-bound';
 
 export type BindStage =
@@ -31,7 +29,7 @@ export function useAddMachine(ownsRelay: boolean): AddMachineFlow {
 
   const follow = (claim: Machine): void => {
     if (claim.bindState === 'bound') return openBound(claim);
-    if (claim.agentId) void queryCache.invalidateQueries({ queryKey: queryKeys.relays });
+    if (claim.agentId) refreshRelays();
     setStage({ step: 3, claim });
   };
 

@@ -7,7 +7,8 @@ import {
   type Relay,
 } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
-import { liveResync } from '@/lib/live-changes';
+import { queryCache } from '@/lib/query-cache';
+import { queryKeys } from '@/lib/query-keys';
 
 const ASK_EVERY_MS = 1.5 * SECOND;
 
@@ -34,14 +35,18 @@ export async function fetchRelays(): Promise<Relay[]> {
   return (await callApi(machineApi.listAgents)).items;
 }
 
+export function refreshRelays(): void {
+  void queryCache.invalidateQueries({ queryKey: queryKeys.relays });
+}
+
 export async function bindAllOffered(relayId: string): Promise<number> {
   const { bound } = await callApi(machineApi.bindAll, { params: { id: relayId } });
-  liveResync.emit();
+  refreshRelays();
   return bound;
 }
 
 export async function moveToRelay(claimCode: string): Promise<number> {
   const { moved } = await callApi(machineApi.moveToAgent, { body: { claimCode } });
-  liveResync.emit();
+  refreshRelays();
   return moved;
 }
