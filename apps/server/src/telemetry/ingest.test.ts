@@ -1,0 +1,196 @@
+import { alertApi, DAY, historyApi, HOUR, machineApi, MINUTE, SECOND } from '@rigdeck/contract';
+import { sql } from 'kysely';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { newAgent, newFleet, newUser, startTestServer, until } from '../testing';
+
+const server = await startTestServer();
+server.clock.freeze();
+// Each test begins at the start of a bucket.
+beforeEach(() => server.clock.jumpTo(new Date(Math.ceil((+server.clock.now() + 1) / HOUR) * HOUR)));
+
+const at = (offsetMs = 0) => new Date(+server.clock.now() + offsetMs).toISOString();
+const countOf = async (from) =>
+  (await sql.raw(`select count(*)::int from ${from}`).execute(server.ctx.db)).rows[0].count;
+
+async function fleet(size = 1) {
+  const user = await newUser(server);
+  const made = await newFleet(server, user, size);
+  const params = made.machine;
+  return {
+    ...made,
+    user,
+    reading: (change) => ({ ...made.agent.readingOf(params.serial), ...change }),
+    read: () => user.call(machineApi.read, { params }),
+    curve: async () =>
+      (await user.call(historyApi.machine, { params })).points.map((point) => point.hashrateThs),
+    alerts: async () => (await user.call(alertApi.list)).items,
+  };
+}
+
+describe('the latest report', () => {
+  test('a machine that falls silent leaves the totals at 60 s, and is noticed when it returns', async () => {
+    const { user, agent, machines } = await fleet(2);
+    const totals = async () => (await user.call(machineApi.list)).totals;
+    expect(await totals()).toMatchObject({ offline: 2, hashrateThs: null });
+    await agent.report();
+    server.clock.jump(MINUTE - 1);
+    await agent.report([machines[1].serial]);
+    expect(await totals()).toMatchObject({
+      online: 2,
+      hashrateThs: 200,
+      powerW: 6500,
+      avgTempC: 62,
+    });
+    server.clock.jump(1);
+    expect(await totals()).toMatchObject({ online: 1, offline: 1, hashrateThs: 100 });
+    server.clock.jump(5 * HOUR);
+    await agent.report();
+    expect(await totals()).toMatchObject({ online: 2, hashrateThs: 200 });
+  });
+
+  test.each([0, null, -0.003])(
+    'an expected hashrate of %s is unknown',
+    async (expectedHashrateThs) => {
+      const { agent, reading, read } = await fleet();
+      await agent.sendReports([reading({ expectedHashrateThs, hashrateThs: 1e-60 })]);
+      expect((await read()).latest.expectedHashrateThs).toBeNull();
+    },
+  );
+
+  test("a bad report, or one for another's machine, costs the others nothing", async () => {
+    const [own, other] = [await fleet(), await fleet()];
+    const bad = [
+      null,
+      own.reading({ tempsC: Array(65).fill(1) }),
+      own.reading({ errorCodes: ['\0'] }),
+    ];
+    expect(await own.agent.sendReports([...bad, other.reading(), own.reading({ powerW: 7 })])).toBe(
+      true,
+    );
+    expect((await own.read()).latest.powerW).toBe(7);
+    expect((await other.read()).latest).toBeNull();
+  });
+
+  test('a machine that was unbound a moment ago costs the others nothing', async () => {
+    const { agent, machines, read } = await fleet(2);
+    await agent.report();
+    await server.ctx.db.deleteFrom('machines').where('id', '=', machines[1].id).execute();
+    agent.set(machines[0].serial, { powerW: 7 });
+    expect(await agent.report()).toBe(true);
+    expect((await read()).latest.powerW).toBe(7);
+  });
+});
+
+describe("the agent's clock", () => {
+  test.each([7 * HOUR, -7 * HOUR])('being %i ms wrong bends nothing', async (wrongBy) => {
+    for (const withSentAt of [true, false]) {
+      const { agent, reading, read, user, machine } = await fleet();
+      const sentAt = withSentAt ? at(wrongBy) : undefined;
+      await agent.sendReports([reading({ ts: at(wrongBy) })], { sentAt });
+      expect(await read()).toMatchObject({
+        status: 'online',
+        lastSeenAt: at(),
+        latest: { ts: at() },
+      });
+      expect((await user.call(historyApi.machine, { params: machine })).points[0].ts).toBe(at());
+    }
+  });
+
+  test('being put back does not make new reports look old', async () => {
+    const { agent, reading, read } = await fleet();
+    await agent.report();
+    server.clock.jump(15 * SECOND);
+    await agent.sendReports([reading({ ts: at(-HOUR), powerW: 7 })], { sentAt: at(-HOUR) });
+    expect((await read()).latest.powerW).toBe(7);
+  });
+
+  test('old reports, sent again or as backfill, change no status and raise nothing', async () => {
+    const { agent, reading, read, alerts } = await fleet();
+    const hot = reading({ tempsC: [99], errorCodes: ['110'] });
+    server.clock.jump(15 * SECOND);
+    await agent.report();
+    await agent.sendReports([hot]);
+    await agent.sendReports([hot], { sentAt: undefined });
+    expect((await read()).status).toBe('online');
+    server.clock.jump(2 * MINUTE);
+    await agent.sendReports([hot]);
+    await agent.sendReports([{ ...hot, ts: at() }], { backfill: true });
+    expect((await read()).status).toBe('offline');
+    expect(await alerts()).toEqual([]);
+  });
+});
+
+describe('history', () => {
+  test('a new machine and a new fleet have a line within a minute and a bit', async () => {
+    const { agent, user, curve } = await fleet(3);
+    for (let step = 0; step < 5; step++) {
+      await agent.report();
+      server.clock.jump(15 * SECOND);
+    }
+    expect(await curve()).toEqual([100, 100, 100, 100, 100]);
+    expect((await user.call(historyApi.fleet)).points.map((point) => point.hashrateThs)).toEqual([
+      300, 300,
+    ]);
+  });
+
+  test('a gap stays open until backfill fills it, and a report sent twice counts once', async () => {
+    const { agent, reading, user, curve } = await fleet();
+    const twice = reading({ hashrateThs: 40 });
+    await agent.sendReports([twice]);
+    server.clock.jump(15 * SECOND);
+    await agent.sendReports([twice], { backfill: true, sentAt: at(-300) });
+    await agent.report();
+    server.clock.jump(10 * MINUTE);
+    await agent.report();
+    await server.advance(6 * MINUTE);
+    expect(await curve()).toEqual([70, null, 100]);
+
+    await agent.sendReports([reading({ ts: at(-10 * MINUTE), hashrateThs: 55 })], {
+      backfill: true,
+    });
+    await server.advance(0);
+    expect(await curve()).toEqual([70, 55, 100]);
+    expect((await user.call(historyApi.fleet)).points.map((point) => point.hashrateThs)).toEqual([
+      70, 55, 100,
+    ]);
+  });
+
+  test('a new owner sees none, and what was stored is erased', async () => {
+    const { agent, user, machine } = await fleet();
+    await agent.report();
+    await server.advance(6 * MINUTE);
+    await user.call(machineApi.unbind, { params: machine });
+    const buyer = await newUser(server);
+    const { claimCode } = (await newAgent(server, [{ serial: machine.serial }])).agent;
+    const params = await buyer.call(machineApi.bind, {
+      body: { serial: machine.serial, claimCode },
+    });
+    expect((await buyer.call(historyApi.machine, { params })).points).toEqual([]);
+    await server.advance(0);
+    for (const table of ['raw_readings', 'machine_rollups']) {
+      expect(await countOf(`${table} where machine_id = '${machine.id}'`)).toBe(0);
+    }
+  });
+
+  test('raw readings go after their hour, and rollups after 30 days', async () => {
+    const { agent, curve } = await fleet();
+    await agent.report();
+    await server.advance(75 * MINUTE);
+    expect(await countOf('raw_readings')).toBe(0);
+    expect(await curve()).toEqual([100]);
+    await server.advance(29 * DAY);
+    expect(await countOf('machine_rollups')).toBeGreaterThan(0);
+    await server.advance(2 * DAY);
+    expect([await countOf('machine_rollups'), await countOf('fleet_rollups')]).toEqual([0, 0]);
+  });
+});
+
+test('reports that could not be stored are not acknowledged, and are taken later', async () => {
+  const { agent, read } = await fleet();
+  await sql`alter table unrolled_buckets rename to away`.execute(server.ctx.db);
+  expect(await agent.report()).toBe(false);
+  await sql`alter table away rename to unrolled_buckets`.execute(server.ctx.db);
+  expect((await read()).latest).toBeNull();
+  await until(() => agent.report());
+  expect((await read()).status).toBe('online');
+});

@@ -1,0 +1,28 @@
+import { once } from 'node:events';
+import type { LiveChanges, LiveFrame } from '@rigdeck/contract';
+import { WebSocket } from 'ws';
+
+/** A client of the live socket. Resolves once it is subscribed, or refused. */
+export async function openPhone(
+  { url, ca }: { url: string; ca: string },
+  accessToken: string,
+  headers = {},
+) {
+  const socket = new WebSocket(new URL('/live', url), { ca, headers });
+  const frames: LiveFrame[] = [];
+  socket.on('message', (data) => frames.push(JSON.parse(data.toString())));
+  const closed = new Promise<number>((resolve) => socket.once('close', resolve));
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ type: 'auth', accessToken }));
+  await Promise.race([once(socket, 'message'), closed]);
+  return {
+    socket,
+    frames,
+    /** Resolves with the close code. */
+    closed,
+    text: () => JSON.stringify(frames),
+    /** All of one kind of change so far, oldest first. */
+    all: <K extends keyof LiveChanges>(kind: K) =>
+      frames.flatMap((frame) => (frame.type === 'changes' ? (frame[kind] ?? []) : [])),
+  };
+}
