@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { commandApi, machineApi, MINUTE, SECOND } from '@rigdeck/contract';
-import { expect, test } from 'vitest';
-import { onPostgres, startSecondServer, startTestServer, until } from '../testing';
+import { expect, test, vi } from 'vitest';
+import { DatabaseUnavailable } from '../platform/db/database';
+import { newAgent, onPostgres, startSecondServer, startTestServer, until } from '../testing';
 import { hibernate, locate, newSite, restart, wake } from './testing/site';
 
 const server = await startTestServer();
@@ -102,4 +103,45 @@ test.runIf(onPostgres)('the phone may be on another server than the agent', asyn
   const body = { id: randomUUID(), ...restart };
   await site.reaches(await phone.call(commandApi.send, { params: site.machine, body }), 'done');
   expect(site.proceeded()).toEqual([body.id]);
+});
+
+test('after a move only the relay that acked is asked and heard', async () => {
+  const site = await newSite(server, 2);
+  site.agent.policy = 'hang';
+  const command = await site.reaches(await site.send(restart), 'acked');
+  const { agent: successor } = await newAgent(server, [{ serial: site.machine.serial }]);
+  await site.user.call(machineApi.moveToAgent, { body: { claimCode: successor.claimCode } });
+  await until(() => successor.bound.size);
+  await successor.disconnect();
+  await successor.connect();
+  successor.send({ type: 'result', id: command.id, ok: false, error: 'not_started' });
+  await site.reaches(await site.send(locate), 'done');
+  expect(successor.framesOf('ask')).toEqual([]);
+  site.agent.send({ type: 'result', id: command.id, ok: true });
+  await site.reaches(command, 'done');
+});
+
+test('a command of an unbound machine is dropped', async () => {
+  const site = await newSite(server, 2);
+  site.agent.policy = 'ignore';
+  const { id } = await site.send(wake);
+  await site.user.call(machineApi.unbind, { params: site.machine });
+  site.agent.send({ type: 'ack', id });
+  await until(() => site.agent.framesOf('drop').length);
+  expect(site.proceeded()).toEqual([]);
+});
+
+test('a result outlasts a database outage, even past the deadline', async () => {
+  const site = await newSite(server);
+  site.agent.policy = 'hang';
+  const command = await site.reaches(await site.send(locate), 'acked');
+  const outage = vi.spyOn(server.ctx.db, 'transaction').mockImplementation(() => {
+    throw new DatabaseUnavailable(new Error('a staged outage'));
+  });
+  site.agent.send({ type: 'result', id: command.id, ok: true });
+  await until(() => server.logs.some((line) => line.includes('"job":"command answers"')));
+  server.clock.jump(2 * MINUTE);
+  outage.mockRestore();
+  await server.advance(0);
+  expect((await site.read(command.id)).state).toBe('done');
 });

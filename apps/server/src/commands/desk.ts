@@ -56,7 +56,9 @@ export class Desk {
     if (missing.length > 0) {
       const machines = await loadTargets(this.trx, this.userIds, missing);
       const pending = groupBy(await loadPending(this.trx, missing), (row) => row.machine_id);
-      for (const machine of machines) {
+      const byId = new Map(machines.map((machine) => [machine.id, machine]));
+      // In the order asked for, which is the order in which they get places in a wave.
+      for (const machine of missing.flatMap((id) => byId.get(id) ?? [])) {
         const commands = pending.get(machine.id) ?? [];
         const line = new Line(machine, commands, this.now, this.isLinked(machine), this.ctx.keys);
         this.lines.set(machine.id, line);

@@ -1,11 +1,28 @@
-import { scheduleApi, SECOND } from '@rigdeck/contract';
+import {
+  scheduleApi,
+  SECOND,
+  type Locale,
+  type Localized,
+  type ScheduleRule,
+} from '@rigdeck/contract';
 import { lockBindings } from '../machines/binding';
 import { requireOwnMachine } from '../machines/owned';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
-import { notFound } from '../platform/http/api-error';
+import { ApiError, notFound } from '../platform/http/api-error';
 import { fireDueRules } from './firing';
 import { addToMany, readRules, saveRule } from './rules';
+import { hasCalendar } from './runs';
+
+const ZONE_ADVICE: Localized = {
+  en: 'Use a full time zone name, such as America/Los_Angeles.',
+  'pt-BR': 'Use o nome completo do fuso horário, como America/Sao_Paulo.',
+};
+
+function withKnownZone(rule: ScheduleRule, locale: Locale, field: string): ScheduleRule {
+  if (hasCalendar(rule.timezone)) return rule;
+  throw new ApiError('bad_request', { fields: { [field]: ZONE_ADVICE[locale] } });
+}
 
 export function installSchedules(api: Api, ctx: Context): void {
   api.serve(scheduleApi.list, async ({ caller, params }) => {
@@ -13,8 +30,12 @@ export function installSchedules(api: Api, ctx: Context): void {
     return { items: await readRules(ctx.db, caller.userId, [params.id]), next: null };
   });
 
-  api.serve(scheduleApi.save, ({ caller, params, body }) =>
-    saveRule(ctx, caller.userId, { id: params.scheduleId, machineId: params.id, ...body }),
+  api.serve(scheduleApi.save, ({ caller, params, body, locale }) =>
+    saveRule(ctx, caller.userId, {
+      id: params.scheduleId,
+      machineId: params.id,
+      ...withKnownZone(body, locale, 'timezone'),
+    }),
   );
 
   api.serve(scheduleApi.remove, ({ caller, params }) =>
@@ -30,8 +51,13 @@ export function installSchedules(api: Api, ctx: Context): void {
     }),
   );
 
-  api.serve(scheduleApi.addToMany, ({ caller, body }) =>
-    addToMany(ctx, caller.userId, body.machineIds, body.rule),
+  api.serve(scheduleApi.addToMany, ({ caller, body, locale }) =>
+    addToMany(
+      ctx,
+      caller.userId,
+      body.machineIds,
+      withKnownZone(body.rule, locale, 'rule.timezone'),
+    ),
   );
 
   ctx.jobs.every(SECOND, 'schedules', () => fireDueRules(ctx));

@@ -17,6 +17,16 @@ function runOn(date: Temporal.PlainDate, { time, timezone }: Timing): number {
   return ((exists ? null : run.getTimeZoneTransition('next')) ?? run).epochMilliseconds;
 }
 
+/** The form's check goes by `Intl`, which also knows old names, such as PST, that have no calendar here. */
+export function hasCalendar(timezone: string): boolean {
+  try {
+    Temporal.Instant.fromEpochMilliseconds(0).toZonedDateTimeISO(timezone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export function runsAround(timing: Timing, instant: Date): Runs {
   const now = instant.getTime();
   const zoned = Temporal.Instant.fromEpochMilliseconds(now).toZonedDateTimeISO(timing.timezone);

@@ -83,3 +83,10 @@ test('one rule is added to many machines, and fires once on each however many se
   const commands = server.ctx.db.selectFrom('commands').where('user_id', '=', site.user.userId);
   expect(await commands.select('id').execute()).toHaveLength(600);
 });
+
+test('a time zone with no calendar, and a rule past the limit, are refused', async () => {
+  const site = await scheduledSite(...Array(100).fill({ ...ruleIn(60, 'wake'), enabled: false }));
+  const { error } = await site.save({ ...ruleIn(30, 'wake'), timezone: 'PST' });
+  expect(error?.fields).toHaveProperty('timezone');
+  expect((await site.save(ruleIn(30, 'wake'))).error?.code).toBe('too_many_schedules');
+});

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { commandApi, type Order } from '@rigdeck/contract';
-import { sql } from 'kysely';
 import { newFleet, newUser, until } from '../../testing';
 import type { StandIn } from '../../testing/stand-in';
 
@@ -15,19 +14,13 @@ export async function newSite(server: StandIn, listed: Parameters<typeof newFlee
   const fleet = await newFleet(server, user, listed);
   const { agent, agentId, machine, machines } = fleet;
   const machineIds = machines.map(({ id }) => id);
-  const report = async () => {
-    await sql`insert into latest_reports (machine_id, seen_at, mode, report) select id, ${server.clock.now()}, 'running', ${JSON.stringify(agent.readingOf(machine.serial))} from unnest(${machineIds}::uuid[]) id on conflict (machine_id) do update set seen_at = excluded.seen_at`.execute(
-      server.ctx.db,
-    ); // TEMP
-  };
-  await report();
+  await agent.report();
   const read = (commandId: string, id = machine.id) =>
     user.call(commandApi.read, { params: { id, commandId } });
   return {
     ...fleet,
     user,
     machineIds,
-    report,
     read,
     attempt: (order: Order, id: string = randomUUID()) =>
       user.attempt(commandApi.send, { params: { id: machine.id }, body: { id, ...order } }),
@@ -50,7 +43,7 @@ export async function newSite(server: StandIn, listed: Parameters<typeof newFlee
     async pass(spanMs: number) {
       for (let left = spanMs; left > 0; left -= 50_000) {
         await server.advance(Math.min(left, 50_000));
-        await report();
+        await agent.report();
       }
     },
   };
