@@ -18,6 +18,7 @@ import { MachineActions } from './MachineActions';
 import { PowerButton } from './PowerButton';
 import { SelectionBar } from './SelectionBar';
 
+jest.mock('@/features/fleet/services/read-fleet');
 jest.mock('@/lib/crash-reports');
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -11,7 +11,7 @@ export function useBatch(id: string): UseQueryResult<Batch> {
     queryFn: () => fetchBatch(id),
     // Live frames can overtake the reply that started the batch.
     refetchOnMount: 'always',
-    refetchInterval: ({ state }) => state.data?.pending !== 0 && pollInterval(true),
+    refetchInterval: ({ state }) => Boolean(state.data?.pending) && pollInterval,
     // Comparing thousands of results on each frame costs more than it saves.
     structuralSharing: false,
   });
@@ -22,7 +22,7 @@ export function useActiveBatches(): BatchSummary[] {
   const { data } = useQuery({
     queryKey: queryKeys.batches,
     queryFn: fetchActiveBatches,
-    refetchInterval: ({ state }) => pollInterval(Boolean(state.data?.length)),
+    refetchInterval: ({ state }) => Boolean(state.data?.length) && pollInterval,
   });
   return data ?? [];
 }

@@ -31,7 +31,7 @@ export function useCommands(machineId: string): MachineCommands {
     queryFn: ({ pageParam }) => fetchCommands(machineId, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
-    refetchInterval: ({ state }) => pollInterval(withNews(state.data).some(isPending)),
+    refetchInterval: ({ state }) => withNews(state.data).some(isPending) && pollInterval,
   });
   return {
     commands: withNews(query.data),

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import type { RouteProps } from '@/navigation/routes';
-import { AppText, Button, Chip, EmptyState, Page, QueryView, TopBar } from '@/shared/components';
+import { Button, Chip, EmptyState, Page, QueryView, TopBar } from '@/shared/components';
 import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { useOnline } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
@@ -94,19 +94,15 @@ function BatchControls({
   return (
     <>
       {stoppable && (
-        <>
-          <AppText variant="caption" muted centered>
-            {t('stopAdvice')}
-          </AppText>
-          <Button
-            variant="danger"
-            icon="stop"
-            label={t('stop')}
-            busy={stopping.isPending}
-            disabled={!online}
-            onPress={() => stopping.mutate(batch.id)}
-          />
-        </>
+        <Button
+          compact
+          variant="danger"
+          icon="stop"
+          label={t('stop')}
+          busy={stopping.isPending}
+          disabled={!online}
+          onPress={() => stopping.mutate(batch.id)}
+        />
       )}
       {undoneIds.length > 0 && (
         <Button

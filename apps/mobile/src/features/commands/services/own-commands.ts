@@ -1,7 +1,9 @@
 import type { Command } from '@rigdeck/contract';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { readFleet } from '@/features/fleet/services/read-fleet';
 import { reportCommandFailure } from '@/lib/crash-reports';
 import { onSignOut } from '@/lib/sign-out-hooks';
+import { useConnectivity } from '@/stores/connectivity';
 import { isPending, type Progress } from '../rules/progress';
 import { wasCancelled } from '../rules/wording';
 
@@ -23,8 +25,10 @@ export function noticeEnds(commands: readonly Outcome[]): void {
     seen.add(end);
     const done = command.state === 'done';
     if (!done) reportCommandFailure(command);
-    if (!command.batchId)
-      void notificationAsync(NotificationFeedbackType[done ? 'Success' : 'Error']);
+    if (command.batchId) continue;
+    void notificationAsync(NotificationFeedbackType[done ? 'Success' : 'Error']);
+    // Or the old mode would stand beside "done" until the next poll.
+    if (done && !useConnectivity.getState().socketUp) void readFleet();
   }
 }
 

@@ -64,7 +64,7 @@ export function PoolFields({
       <TextField
         kind="url"
         label={t('url')}
-        placeholder="stratum+tcp://pool.example.com:3333"
+        placeholder="stratum+tcp://"
         value={draft.url}
         onChangeText={setUrl}
         error={urlProblem(draft.url, locale) ?? errorOf('url')}

@@ -46,9 +46,9 @@ export function PoolProfileCard({
             <AppText variant="label">{index + 1}</AppText>
           </View>
           <View style={styles.rest}>
-            <AppText>{url}</AppText>
+            <AppText>{url.split('://')[1]}</AppText>
             <AppText variant="caption" muted>
-              {worker}
+              {`${url.split('://')[0]} · ${worker}`}
             </AppText>
           </View>
         </View>

@@ -42,7 +42,7 @@ export function ScheduleRow({
               {wordRule(schedule, locale, 'rule')}
             </AppText>
             <AppText variant="caption" muted>
-              {`${wordDays(days, locale)} · ${timezone}`}
+              {`${wordDays(days, locale)}\n${timezone}`}
             </AppText>
           </View>
         </Tappable>
