@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { authApi, machineApi, poolApi, type Order, type PoolProfileInput } from '@rigdeck/contract';
+import {
+  alertApi,
+  authApi,
+  machineApi,
+  poolApi,
+  type Order,
+  type PoolProfileInput,
+} from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { newSite } from '../commands/testing/site';
 import { startTestServer, until } from '../testing';
+import { openPhone } from '../testing/phone';
 
 const server = await startTestServer();
 server.clock.freeze();
@@ -33,6 +41,7 @@ async function databaseDump() {
 
 test('a password reaches the agent and nothing else, even after its profile is gone', async () => {
   const site = await siteWithProfile();
+  const phone = await openPhone(server, await site.user.accessToken());
   site.agent.policy = 'ignore';
   const command = await site.send(site.apply);
   const seen = [site.saved, command, await site.user.call(poolApi.list), await databaseDump()];
@@ -53,7 +62,17 @@ test('a password reaches the agent and nothing else, even after its profile is g
   expect(machine.activePoolProfileId).toBe(site.params.id);
   const mail = await server.mailTo(site.user.email);
   expect(mail.filter(({ subject }) => subject.includes('pool profile'))).toHaveLength(3);
-  const everything = JSON.stringify([seen, machine, mail, server.logs, await databaseDump()]);
+  await until(() => phone.all('commands').some(({ state }) => state === 'done'));
+  const pushes = await site.user.call(alertApi.listPushes);
+  const everything = JSON.stringify([
+    phone.frames,
+    pushes,
+    seen,
+    machine,
+    mail,
+    server.logs,
+    await databaseDump(),
+  ]);
   expect(everything).toContain(main.url);
   expect(everything).not.toContain(MARKER);
   const stored = server.ctx.db.selectFrom('commands').where('id', '=', command.id);
