@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { AppProviders } from '@/AppProviders';
+import { endAbandonedSessions } from '@/lib/abandoned-sessions';
 import { fontAssets } from '@/lib/fonts';
 import { useLocale } from '@/lib/i18n';
 import { restoreSavedState } from '@/lib/restore';
@@ -14,6 +15,7 @@ import { linking } from '@/navigation/linking';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { RootStack } from '@/navigation/RootStack';
 import { SignedInEffects } from '@/navigation/SignedInEffects';
+import { useOnline } from '@/stores/connectivity';
 import { useSession } from '@/stores/session';
 
 void SplashScreen.preventAutoHideAsync();
@@ -28,6 +30,7 @@ export function App(): ReactElement | null {
   const [restored, setRestored] = useState(false);
   const signedIn = useSession((session) => session.phase === 'signedIn');
   const locale = useLocale();
+  const online = useOnline();
 
   useEffect(() => {
     void restoreSavedState().then(() => setRestored(true));
@@ -37,6 +40,10 @@ export function App(): ReactElement | null {
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = locale;
   }, [locale]);
+
+  useEffect(() => {
+    if (restored && online) void endAbandonedSessions();
+  }, [restored, online]);
 
   if (!restored || !(fontsLoaded || fontError)) return null;
   return (

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StepUpPrompt } from '@/features/auth/components/StepUpPrompt';
 import { queryCache } from '@/lib/query-cache';
+import { CrashBoundary } from '@/shared/components/CrashBoundary';
 import { OverlayProvider } from '@/shared/components/Overlays';
 import { Toast } from '@/shared/components/Toast';
 
@@ -21,7 +22,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
       <SafeAreaProvider>
         <KeyboardProvider>
           <QueryClientProvider client={queryCache}>
-            <OverlayProvider overlays={overlays}>{children}</OverlayProvider>
+            <CrashBoundary>
+              <OverlayProvider overlays={overlays}>{children}</OverlayProvider>
+            </CrashBoundary>
           </QueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

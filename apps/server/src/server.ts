@@ -44,6 +44,7 @@ function describeServer(api: Api, { config, db }: Context): void {
     push: config.pushWebhookUrl ? ('webhook' as const) : ('local' as const),
     registration: config.registration,
     privateCa: !config.ownCertificate,
+    crashReportDsn: config.crashReportDsn?.href,
   }));
   let document: object | undefined;
   api.app.get('/openapi.json', () => (document ??= openApiDocument(api.endpoints, version)));

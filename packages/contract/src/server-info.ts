@@ -10,6 +10,8 @@ export const serverInfoSchema = z.object({
   registration: z.enum(['open', 'closed']),
   /** True while the certificate comes from the server's own CA, which an agent must be given. */
   privateCa: z.boolean(),
+  /** Where the web app sends crash reports. A DSN is public by design. */
+  crashReportDsn: z.string().optional(),
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 

@@ -12,6 +12,7 @@ import {
   refuse,
   signInAsOwner,
 } from '@/testing/fake-server';
+import { endAbandonedSessions } from './abandoned-sessions';
 import { callApi } from './api';
 import { chooseServer, httpsOriginOf } from './server-address';
 import { restoreSession, signOut } from './session';
@@ -122,6 +123,17 @@ test('signing out with an expired token still ends the session on the server', a
   await signOut();
   expect(logouts[0].headers.Authorization).toBe(`Bearer ${next.accessToken}`);
   expect(await vault.read()).toEqual({});
+});
+
+test('a session signed out offline is ended once the server can be reached', async () => {
+  const { refreshToken } = await signInAsOwner();
+  await signOut();
+  const refreshes = answer(authApi.refresh, issueTokens());
+  const logouts = answer(authApi.logout);
+  await endAbandonedSessions();
+  await endAbandonedSessions();
+  expect(refreshes).toMatchObject([{ body: { refreshToken } }]);
+  expect([logouts.length, await vault.readAbandoned()]).toEqual([1, []]);
 });
 
 test('a refresh that lands after signing out stores nothing', async () => {

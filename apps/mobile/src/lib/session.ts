@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { authApi, errorCatalog, SECOND, type Tokens } from '@rigdeck/contract';
 import { randomUUID } from 'expo-crypto';
 import { jwtDecode } from 'jwt-decode';
+import { Platform } from 'react-native';
 import { useSession, type SignedInAccount, type SignedOutNotice } from '@/stores/session';
+import { abandonSession, endAbandonedSessions } from './abandoned-sessions';
 import { ApiError, failedWith } from './api-error';
 import { sendRequest } from './http';
 import { currentLocale } from './i18n';
@@ -84,9 +86,11 @@ export async function renewAccessToken(staleToken?: string): Promise<string> {
   const { account } = useSession.getState();
   if (!account) throw sessionEnded();
   if (renewal?.account !== account) {
-    const token = rotate(account, staleToken).finally(() => {
-      if (renewal?.token === token) renewal = null;
-    });
+    const token = vault
+      .exclusively(() => rotate(account, staleToken))
+      .finally(() => {
+        if (renewal?.token === token) renewal = null;
+      });
     renewal = { account, token };
   }
   return renewal.token;
@@ -113,24 +117,29 @@ export async function restoreSession(): Promise<void> {
   if (saved) useSession.setState({ phase: 'signedIn', account: JSON.parse(saved) });
 }
 
+async function dropFromMemory(notice: SignedOutNotice | null): Promise<void> {
+  useSession.setState({ phase: 'signedOut', account: null, pending: null, notice });
+  await Promise.allSettled([vault.clear(), runSignOutHooks()]);
+}
+
 /** Wipes this device's side of a session that the server has already ended. */
 export async function forgetSession(notice: SignedOutNotice | null = null): Promise<void> {
-  useSession.setState({ phase: 'signedOut', account: null, pending: null, notice });
-  await Promise.allSettled([
-    AsyncStorage.removeItem(ACCOUNT_ITEM),
-    vault.clear(),
-    runSignOutHooks(),
-  ]);
+  await Promise.allSettled([dropFromMemory(notice), AsyncStorage.removeItem(ACCOUNT_ITEM)]);
 }
 
-async function endOnServer(held: HeldTokens): Promise<void> {
-  const accessToken =
-    usableToken(held) ?? (await requestRotation(held, held.attemptId ?? randomUUID())).accessToken;
-  await sendRequest(authApi.logout, {}, accessToken);
-}
-
-/** Signs out here at once, also with no network, and tells the server if it can be reached. */
+/** Signs out here at once, also with no network. The server is told as soon as it can be reached. */
 export async function signOut(): Promise<void> {
-  const held = await vault.read().catch(() => ({}));
-  await Promise.allSettled([forgetSession(), endOnServer(held)]);
+  await Promise.allSettled([abandonSession()]);
+  await forgetSession();
+  await endAbandonedSessions();
+}
+
+/** A browser's tabs share one cookie, so a sign-in or a sign-out in one holds for all. */
+export function followOtherTabs(): void {
+  if (Platform.OS !== 'web') return;
+  window.addEventListener('storage', async ({ key }) => {
+    if (key !== ACCOUNT_ITEM) return;
+    await dropFromMemory(null);
+    await restoreSession();
+  });
 }

@@ -21,6 +21,9 @@ export const vault: Vault = {
   read: async () => JSON.parse((await load('tokens')) ?? '{}'),
   write: (tokens) => keep('tokens', JSON.stringify(tokens)),
   clear: async () => SecureStore.deleteItemAsync(await itemName('tokens'), access),
+  readAbandoned: async () => JSON.parse((await load('abandoned')) ?? '[]'),
+  writeAbandoned: (sessions) => keep('abandoned', JSON.stringify(sessions)),
+  exclusively: (work) => work(),
   readDeviceKey: async (email) => (await load(`device ${email}`)) ?? undefined,
   writeDeviceKey: (email, deviceKey) => keep(`device ${email}`, deviceKey),
 };

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useLanguageSync } from '@/features/account/hooks/use-language-sync';
 import { usePushes } from '@/features/alerts/hooks/use-pushes';
 import { useFollowCommands } from '@/features/commands/hooks/use-follow-commands';
 import { liveResync } from '@/lib/live-changes';
@@ -9,5 +10,6 @@ export function SignedInEffects(): null {
   useEffect(() => liveResync.subscribe(() => void queryCache.invalidateQueries()), []);
   useFollowCommands();
   usePushes();
+  useLanguageSync();
   return null;
 }

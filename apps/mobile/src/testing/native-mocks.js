@@ -23,8 +23,8 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
-  captureException: jest.fn(),
-  wrap: (component) => component,
+  captureEvent: jest.fn(),
+  ErrorBoundary: ({ children }) => children,
 }));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

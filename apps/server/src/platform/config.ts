@@ -20,6 +20,7 @@ export interface Config {
   trustedProxies: string[];
   registration: 'open' | 'closed';
   pushWebhookUrl: URL | null;
+  crashReportDsn: URL | null;
 }
 
 type Environment = Record<string, string | undefined>;
@@ -134,5 +135,6 @@ export function readConfig(env: Environment): Config {
     trustedProxies: proxiesSetting(env),
     registration: registrationSetting(env),
     pushWebhookUrl: webhookSetting(env),
+    crashReportDsn: urlSetting(env, 'EXPO_PUBLIC_SENTRY_DSN', ['https']),
   };
 }

@@ -3,9 +3,11 @@ import * as Sentry from '@sentry/react-native';
 import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import { allowedParts } from './allowed-parts';
+import { findDsn } from './find-dsn';
 
 /** With no DSN nothing is set up, and reporting does nothing. */
-export function startCrashReports(dsn: string | undefined): void {
+export async function startCrashReports(): Promise<void> {
+  const dsn = await findDsn();
   if (!dsn) return;
   Sentry.init({
     dsn,

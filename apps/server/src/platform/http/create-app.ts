@@ -49,8 +49,12 @@ export async function createApp({ config, log, jobs }: Context): Promise<Fastify
   );
 
   await app.register(websocket, { options: { maxPayload: limits.messageBytes } });
+  const connectable = ["'self'", config.crashReportDsn?.origin ?? []].flat();
   await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { ...contentPolicy, 'connect-src': connectable },
+    },
   });
   await app.register(cookie);
   await app.register(compress, {

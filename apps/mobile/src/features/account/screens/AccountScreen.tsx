@@ -1,10 +1,88 @@
-import type { ReactElement } from 'react';
-import { LoadingState, Page, TabTitle } from '@/shared/components';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WaveSettingsRow } from '@/features/commands/components/WaveSettingsRow';
+import { WaveSettingsRow } from '@/features/commands/components/WaveSettingsRow';
+import { useStrings } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import { Button, GroupRow, RowGroup, ScrollPage, TabTitle } from '@/shared/components';
+import { useOnline } from '@/stores/connectivity';
+import { DeletionSheet } from '../components/DeletionSheet';
+import { IdentityCard } from '../components/IdentityCard';
+import { LanguageChoice } from '../components/LanguageChoice';
+import { PasswordChangeSheet } from '../components/PasswordChangeSheet';
+import { SignOutSheet } from '../components/SignOutSheet';
+import { accountStrings } from '../strings';
 
 export function AccountScreen(): ReactElement {
+  const { t } = useStrings(accountStrings);
+  const { navigate } = useNavigation();
+  const online = useOnline();
+  const [sheet, setSheet] = useState<'password' | 'signOut' | 'deletion' | null>(null);
+  const close = (): void => setSheet(null);
   return (
-    <Page header={<TabTitle title="Account" />}>
-      <LoadingState />
-    </Page>
+    <ScrollPage header={<TabTitle title={t('title')} subtitle={t('subtitle')} />}>
+      <IdentityCard />
+      <RowGroup title={t('security')}>
+        <GroupRow
+          icon="phone-portrait-outline"
+          title={t('sessions')}
+          onPress={() => navigate('Sessions')}
+        />
+        <GroupRow
+          icon="key-outline"
+          title={t('changePassword')}
+          disabled={!online}
+          onPress={() => setSheet('password')}
+        />
+        <GroupRow
+          icon="shield-checkmark-outline"
+          title={t('activity')}
+          onPress={() => navigate('Activity')}
+        />
+      </RowGroup>
+      <LanguageChoice />
+      <RowGroup title={t('fleet')}>
+        <GroupRow
+          icon="notifications-outline"
+          title={t('alertSettings')}
+          onPress={() => navigate('AlertSettings')}
+        />
+        <WaveSettingsRow />
+        <WaveSettingsRow />
+        <GroupRow
+          icon="ribbon-outline"
+          title={t('warranty')}
+          onPress={() => navigate('Warranty')}
+        />
+        <GroupRow
+          icon="swap-horizontal-outline"
+          title={t('replaceRelay')}
+          onPress={() => navigate('ReplaceRelay')}
+        />
+      </RowGroup>
+      <Button
+        variant="secondary"
+        icon="log-out-outline"
+        label={t('signOut')}
+        onPress={() => setSheet('signOut')}
+      />
+      <View style={styles.apart}>
+        <RowGroup>
+          <GroupRow
+            danger
+            icon="trash-outline"
+            title={t('deleteData')}
+            disabled={!online}
+            onPress={() => setSheet('deletion')}
+          />
+        </RowGroup>
+      </View>
+      {sheet === 'password' && <PasswordChangeSheet onClose={close} />}
+      {sheet === 'signOut' && <SignOutSheet onClose={close} />}
+      {sheet === 'deletion' && <DeletionSheet onClose={close} />}
+    </ScrollPage>
   );
 }
+
+const styles = StyleSheet.create({ apart: { marginTop: space.xl } });

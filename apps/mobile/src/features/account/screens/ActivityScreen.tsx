@@ -1,10 +1,59 @@
 import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import { describeError } from '@/lib/api-error';
+import { useStrings } from '@/lib/i18n';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  QueryView,
+  RowGroup,
+  ScrollPage,
+  TopBar,
+} from '@/shared/components';
+import { LocationCredit } from '@/shared/components/LocationCredit';
+import { activityStrings } from '../activity-strings';
+import { ActivityLine } from '../components/ActivityLine';
+import { useActivity } from '../hooks/use-account-queries';
+import { accountStrings } from '../strings';
 
 export function ActivityScreen(): ReactElement {
+  const { t, locale } = useStrings(activityStrings);
+  const query = useActivity();
   return (
-    <Page header={<TopBar title="Activity" />}>
-      <LoadingState />
-    </Page>
+    <ScrollPage
+      header={<TopBar title={accountStrings[locale]('activity')} />}
+      onRefresh={query.refetch}
+      refreshing={query.isRefetching}
+    >
+      <QueryView query={query}>
+        {(activities) =>
+          activities.length === 0 ? (
+            <EmptyState
+              icon="shield-checkmark-outline"
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+            />
+          ) : (
+            <>
+              <RowGroup>
+                {activities.map((activity) => (
+                  <ActivityLine key={activity.id} activity={activity} />
+                ))}
+              </RowGroup>
+              <Banner message={query.error && describeError(query.error, locale)} />
+              {query.hasNextPage && (
+                <Button
+                  variant="secondary"
+                  label={t('showOlder')}
+                  busy={query.isFetchingNextPage}
+                  onPress={query.fetchNextPage}
+                />
+              )}
+              <LocationCredit />
+            </>
+          )
+        }
+      </QueryView>
+    </ScrollPage>
   );
 }

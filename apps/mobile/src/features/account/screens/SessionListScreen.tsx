@@ -1,10 +1,88 @@
-import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import type { DeviceSession } from '@rigdeck/contract';
+import { useState, type ReactElement } from 'react';
+import { describeError } from '@/lib/api-error';
+import { useStrings } from '@/lib/i18n';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  GroupRow,
+  QueryView,
+  ScrollPage,
+  TopBar,
+} from '@/shared/components';
+import { placeName } from '@/lib/place-name';
+import { LocationCredit } from '@/shared/components/LocationCredit';
+import { useOnline } from '@/stores/connectivity';
+import { showToast } from '@/stores/toast';
+import { SignedInDevice } from '../components/SignedInDevice';
+import { SignOutSheet } from '../components/SignOutSheet';
+import { useDeviceSessions } from '../hooks/use-account-queries';
+import { endEverySession, endOtherSession } from '../services/sessions';
+import { accountStrings } from '../strings';
 
 export function SessionListScreen(): ReactElement {
+  const { t, locale } = useStrings(accountStrings);
+  const online = useOnline();
+  const query = useDeviceSessions();
+  const [ending, setEnding] = useState<DeviceSession | null>(null);
+  const [endingAll, setEndingAll] = useState(false);
   return (
-    <Page header={<TopBar title="SessionList" />}>
-      <LoadingState />
-    </Page>
+    <ScrollPage
+      header={<TopBar title={t('sessions')} />}
+      footer={
+        <Button
+          variant="danger"
+          label={t('signOutAll')}
+          disabled={!online}
+          onPress={() => setEndingAll(true)}
+        />
+      }
+      onRefresh={query.refetch}
+      refreshing={query.isRefetching}
+    >
+      <QueryView query={query}>
+        {(sessions) => (
+          <>
+            <Banner message={query.error && describeError(query.error, locale)} />
+            {sessions.map((session) => (
+              <SignedInDevice
+                key={session.id}
+                session={session}
+                onSignOut={online || session.current ? () => setEnding(session) : undefined}
+              />
+            ))}
+            <LocationCredit />
+          </>
+        )}
+      </QueryView>
+      {ending?.current && <SignOutSheet onClose={() => setEnding(null)} />}
+      {ending && !ending.current && (
+        <ConfirmSheet
+          danger
+          title={t('endSessionTitle')}
+          message={t('endSessionMessage')}
+          confirmLabel={t('signOut')}
+          onConfirm={() => endOtherSession(ending.id).then(() => showToast(t('sessionEnded')))}
+          onClose={() => setEnding(null)}
+        >
+          <GroupRow
+            icon="phone-portrait-outline"
+            title={ending.deviceLabel}
+            subtitle={placeName(ending.location, locale)}
+          />
+        </ConfirmSheet>
+      )}
+      {endingAll && (
+        <ConfirmSheet
+          danger
+          title={t('signOutAllTitle')}
+          message={t('signOutAllMessage')}
+          confirmLabel={t('signOutAll')}
+          onConfirm={endEverySession}
+          onClose={() => setEndingAll(false)}
+        />
+      )}
+    </ScrollPage>
   );
 }

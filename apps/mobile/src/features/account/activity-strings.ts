@@ -1,0 +1,63 @@
+import { defineStrings } from '@/lib/i18n';
+
+/** Holds one phrase for each kind of activity, under the kind's own name. */
+export const activityStrings = defineStrings({
+  en: {
+    signed_in: 'Signed in',
+    sign_in_failed: 'Wrong password entered',
+    code_failed: 'Wrong code entered',
+    locked: 'New sign-ins locked',
+    signed_out: 'Signed out',
+    session_revoked: 'Session signed out remotely',
+    token_reused: 'Copied session ended',
+    not_me: 'Sign-in reported as “Not me”',
+    password_changed: 'Password changed',
+    password_reset: 'Password reset',
+    new_country: 'Used from a new country',
+    country_adopted: 'Home country recorded',
+    machines_bound: { one: 'Machine bound', other: '%{count} machines bound' },
+    machine_unbound: 'Machine unbound',
+    machines_moved: {
+      one: 'Machine moved to another relay',
+      other: '%{count} machines moved to another relay',
+    },
+    pool_saved: 'Pool profile saved',
+    pool_deleted: 'Pool profile deleted',
+    pool_applied: {
+      one: 'Pools applied to a machine',
+      other: 'Pools applied to %{count} machines',
+    },
+    emptyTitle: 'No activity yet',
+    emptyMessage: 'Sign-ins, bindings and pool changes will be listed here.',
+    showOlder: 'Show older',
+  },
+  'pt-BR': {
+    signed_in: 'Acesso à conta',
+    sign_in_failed: 'Senha incorreta digitada',
+    code_failed: 'Código incorreto digitado',
+    locked: 'Novos acessos bloqueados',
+    signed_out: 'Saída da conta',
+    session_revoked: 'Sessão encerrada remotamente',
+    token_reused: 'Sessão copiada encerrada',
+    not_me: 'Acesso marcado como “Não fui eu”',
+    password_changed: 'Senha alterada',
+    password_reset: 'Senha redefinida',
+    new_country: 'Uso a partir de um novo país',
+    country_adopted: 'País de origem registrado',
+    machines_bound: { one: 'Máquina vinculada', other: '%{count} máquinas vinculadas' },
+    machine_unbound: 'Máquina desvinculada',
+    machines_moved: {
+      one: 'Máquina movida para outro relay',
+      other: '%{count} máquinas movidas para outro relay',
+    },
+    pool_saved: 'Perfil de pool salvo',
+    pool_deleted: 'Perfil de pool excluído',
+    pool_applied: {
+      one: 'Pools aplicadas a uma máquina',
+      other: 'Pools aplicadas a %{count} máquinas',
+    },
+    emptyTitle: 'Nenhuma atividade ainda',
+    emptyMessage: 'Acessos, vínculos e mudanças de pool aparecem aqui.',
+    showOlder: 'Mostrar anteriores',
+  },
+});

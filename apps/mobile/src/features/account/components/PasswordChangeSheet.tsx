@@ -1,0 +1,48 @@
+import { authApi } from '@rigdeck/contract';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
+import { AppText, Button, Sheet, TextField } from '@/shared/components';
+import { FormFailure } from '@/shared/components/FormFailure';
+import { NewPasswordField } from '@/shared/components/NewPasswordField';
+import { useForm } from '@/shared/hooks/use-form';
+import { showToast } from '@/stores/toast';
+import { replacePassword } from '../services/account';
+import { accountStrings } from '../strings';
+
+export function PasswordChangeSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useStrings(accountStrings);
+  const common = useStrings(commonStrings).t;
+  const newPasswordInput = useRef<TextInput>(null);
+  const form = useForm({
+    schema: authApi.changePassword.body,
+    initial: { currentPassword: '', password: '' },
+    fieldOfError: { wrong_password: 'currentPassword' },
+    onSubmit: async (passwords) => {
+      await replacePassword(passwords);
+      onClose();
+      showToast(t('passwordChanged'));
+    },
+  });
+  return (
+    <Sheet title={t('changePassword')} dirty={form.dirty} onClose={onClose}>
+      <AppText muted>{t('changeEndsOthers')}</AppText>
+      <TextField
+        label={t('currentPassword')}
+        kind="password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => newPasswordInput.current?.focus()}
+        {...form.field('currentPassword')}
+      />
+      <NewPasswordField
+        ref={newPasswordInput}
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      <FormFailure form={form} />
+      <Button label={common('save')} busy={form.busy} onPress={form.submit} />
+    </Sheet>
+  );
+}

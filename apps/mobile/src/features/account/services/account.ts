@@ -1,0 +1,33 @@
+import {
+  accountApi,
+  authApi,
+  type Activity,
+  type Listing,
+  type Locale,
+  type User,
+} from '@rigdeck/contract';
+import { callApi } from '@/lib/api';
+import { queryCache } from '@/lib/query-cache';
+import { queryKeys } from '@/lib/query-keys';
+import { forgetSession } from '@/lib/session';
+
+export const readAccount = (): Promise<User> => callApi(accountApi.read);
+
+export const readActivity = (after: string | undefined): Promise<Listing<Activity>> =>
+  callApi(accountApi.listActivity, { query: { after } });
+
+export const saveLanguage = (locale: Locale): Promise<void> =>
+  callApi(accountApi.setLocale, { body: { locale } });
+
+export async function replacePassword(body: {
+  currentPassword: string;
+  password: string;
+}): Promise<void> {
+  await callApi(authApi.changePassword, { body });
+  void queryCache.invalidateQueries({ queryKey: queryKeys.sessions });
+}
+
+export async function eraseAccount(body: { password: string }): Promise<void> {
+  await callApi(accountApi.requestDeletion, { body });
+  await forgetSession('deleted');
+}

@@ -1,0 +1,29 @@
+import { ErrorBoundary } from '@sentry/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
+import { Page } from './Page';
+import { EmptyState } from './States';
+
+function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useStrings(commonStrings);
+  return (
+    <Page>
+      <EmptyState
+        icon="construct-outline"
+        title={t('crashTitle')}
+        message={t('crashMessage')}
+        action={{ label: t('retry'), onPress: onRetry }}
+      />
+    </Page>
+  );
+}
+
+/** A screen that throws gives way to a way back, and is reported if reports are on. */
+export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ErrorBoundary fallback={({ resetError }) => <Crashed onRetry={resetError} />}>
+      {children}
+    </ErrorBoundary>
+  );
+}
