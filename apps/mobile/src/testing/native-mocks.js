@@ -91,3 +91,4 @@ jest.mock('expo-background-task', () => ({
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+jest.mock('../features/fleet/components/SkiaTrace', () => ({ SkiaTrace: 'SkiaTrace' }));

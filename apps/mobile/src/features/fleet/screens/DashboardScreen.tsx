@@ -1,10 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { LoadingState, Page, TabTitle } from '@/shared/components';
+import { StyleSheet, View } from 'react-native';
+import { SelectionBar } from '@/features/commands/components/SelectionBar';
+import { useStrings } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  MinerDrawing,
+  Page,
+  RoundButton,
+} from '@/shared/components';
+import { useOnline } from '@/stores/connectivity';
+import { useFleet } from '@/stores/fleet';
+import { useSelection } from '@/stores/selection';
+import { FleetList } from '../components/FleetList';
+import { FleetTitle, StaleBanner } from '../components/Freshness';
+import { useRefresh } from '../hooks/use-refresh';
+import { fleetStrings } from '../strings';
+
+function NoMachines({ add }: { add: Parameters<typeof RoundButton>[0] }): ReactElement {
+  const { t } = useStrings(fleetStrings);
+  const known = useFleet((fleet) => fleet.totals !== null);
+  const failure = useFleet((fleet) => fleet.failure);
+  const { refreshing, onRefresh } = useRefresh();
+  if (!known) {
+    return failure && !refreshing ? (
+      <ErrorState error={failure} onRetry={onRefresh} />
+    ) : (
+      <LoadingState />
+    );
+  }
+  return (
+    <EmptyState
+      art={<MinerDrawing size={180} />}
+      title={t('noMachines')}
+      message={t('noMachinesHint')}
+      action={add}
+    />
+  );
+}
 
 export function DashboardScreen(): ReactElement {
+  const { t } = useStrings(fleetStrings);
+  const navigation = useNavigation();
+  const online = useOnline();
+  const hasMachines = useFleet((fleet) => fleet.totals !== null && fleet.machines.size > 0);
+  const selecting = useSelection((selection) => selection.selecting);
+  const add = {
+    icon: 'add',
+    label: t('addMachine'),
+    disabled: !online,
+    onPress: () => navigation.navigate('AddMachine'),
+  } as const;
   return (
-    <Page header={<TabTitle title="Dashboard" />}>
-      <LoadingState />
+    <Page
+      header={<FleetTitle action={hasMachines && <RoundButton {...add} />} />}
+      footer={selecting && <SelectionBar />}
+    >
+      <View style={styles.banner}>
+        <StaleBanner />
+      </View>
+      {hasMachines ? <FleetList /> : <NoMachines add={add} />}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: space.edge } });

@@ -1,10 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { LoadingState, Page, TopBar } from '@/shared/components';
+import { StyleSheet, View } from 'react-native';
+import { CommandStatus } from '@/features/commands/components/CommandStatus';
+import { MachineActions } from '@/features/commands/components/MachineActions';
+import { useStrings } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import type { RouteProps } from '@/navigation/routes';
+import { EmptyState, LoadingState, ScrollPage, TopBar } from '@/shared/components';
+import { useFleet, useMachine } from '@/stores/fleet';
+import { StaleBanner } from '../components/Freshness';
+import { MachineDayCard } from '../components/MachineDayCard';
+import { MachineFigures } from '../components/MachineFigures';
+import { MachineHero } from '../components/MachineHero';
+import { MachineFacts, MachineLinks } from '../components/MachineLinks';
+import { SensorsCard } from '../components/SensorsCard';
+import { detailStrings } from '../detail-strings';
+import { useRefresh } from '../hooks/use-refresh';
+import { currentReport } from '../rules/figures';
 
-export function MachineDetailScreen(): ReactElement {
+/** Only a list from the server can show that a machine is gone. */
+function MissingMachine(): ReactElement {
+  const { t } = useStrings(detailStrings);
+  const navigation = useNavigation();
+  const confirmed = useFleet((fleet) => fleet.confirmed);
+  const failed = useFleet((fleet) => fleet.failure !== null);
+  if (!confirmed && !failed) return <LoadingState />;
+  const reason = confirmed ? 'gone' : 'notSaved';
   return (
-    <Page header={<TopBar title="MachineDetail" />}>
-      <LoadingState />
-    </Page>
+    <EmptyState
+      icon={confirmed ? 'unlink-outline' : 'cloud-offline-outline'}
+      title={t(reason)}
+      message={t(`${reason}Hint`)}
+      action={{
+        label: t('backToFleet'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Fleet' }, { pop: true }),
+      }}
+    />
   );
 }
+
+export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): ReactElement {
+  const machine = useMachine(route.params.machineId);
+  const report = machine ? currentReport(machine) : null;
+  const refresh = useRefresh();
+  const header = (
+    <>
+      <TopBar title={machine?.name} />
+      <View style={styles.banner}>
+        <StaleBanner whileUpdating />
+      </View>
+    </>
+  );
+  return (
+    <ScrollPage header={header} {...refresh}>
+      {machine ? (
+        <>
+          <MachineHero machine={machine} />
+          <CommandStatus machine={machine} />
+          <MachineActions machine={machine} />
+          <MachineFigures report={report} />
+          <MachineDayCard machine={machine} />
+          {report && <SensorsCard report={report} />}
+          <MachineFacts machine={machine} />
+          <MachineLinks machine={machine} />
+        </>
+      ) : (
+        <MissingMachine />
+      )}
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: space.edge } });

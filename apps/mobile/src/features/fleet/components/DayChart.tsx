@@ -1,0 +1,97 @@
+import type { ReadingHistory } from '@rigdeck/contract';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStrings } from '@/lib/i18n';
+import { colors, space, tones } from '@/lib/theme';
+import { AppText } from '@/shared/components';
+import { detailStrings } from '../detail-strings';
+import { measureFormats, pointAt, seriesOf, spanOf } from '../rules/series';
+import { fleetStrings } from '../strings';
+import { SkiaTrace } from './SkiaTrace';
+
+const panels = {
+  hashrateThs: { name: 'hashrate', color: colors.chartLine },
+  tempC: { name: 'temperature', color: tones.info.text },
+} as const;
+
+interface PanelProps {
+  history: ReadingHistory;
+  measure: keyof typeof panels;
+  limitC?: number | null;
+  /** Where the finger is, from 0 to 1. */
+  fingerX: number | null;
+}
+
+function Panel({ history, measure, limitC = null, fingerX }: PanelProps): ReactElement | null {
+  const { t, locale, format } = useStrings(detailStrings);
+  const series = seriesOf(history, measure, limitC);
+  if (!series) return null;
+  const { name, color } = panels[measure];
+  const figure = format[measureFormats[measure]];
+  const range = { low: figure(series.lowest).text, high: figure(series.highest).text };
+  const limit = limitC === null ? '' : t('limit', { limit: figure(limitC).text });
+  const summary = `${t('chartSummary', { name: t(name), ...range })} ${limit}`.trim();
+  return (
+    <View accessible role="img" aria-label={summary} style={styles.panel}>
+      <View style={styles.ends}>
+        <AppText variant="label" color={color}>
+          {t(name)}
+        </AppText>
+        <AppText variant={fingerX === null ? 'caption' : 'label'} muted={fingerX === null} tabular>
+          {fingerX === null
+            ? fleetStrings[locale]('range', range)
+            : figure(pointAt(history, fingerX)[measure]).text}
+        </AppText>
+      </View>
+      {limit ? <AppText variant="caption" color={colors.danger}>{`- - ${limit}`}</AppText> : null}
+      <View style={styles.plot}>
+        <SkiaTrace series={series} color={color} />
+        {fingerX !== null && <View style={[styles.cursor, { left: `${fingerX * 100}%` }]} />}
+      </View>
+    </View>
+  );
+}
+
+export function DayChart(props: Pick<PanelProps, 'history' | 'limitC'>): ReactElement {
+  const { t, format } = useStrings(detailStrings);
+  const { history, limitC } = props;
+  const [width, setWidth] = useState(1);
+  const [fingerX, setFingerX] = useState<number | null>(null);
+  const follow = ({ x }: { x: number }): void => setFingerX(Math.min(1, Math.max(0, x / width)));
+  // Only a sideways drag is taken, so the page still scrolls under a finger on the chart.
+  const scrub = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-6, 6])
+    .failOffsetY([-10, 10])
+    .onBegin(follow)
+    .onUpdate(follow)
+    .onFinalize(() => setFingerX(null));
+  const { fromMs, toMs } = spanOf(history);
+  return (
+    <GestureDetector gesture={scrub} touchAction="pan-y">
+      <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <AppText variant="caption" muted={fingerX === null}>
+          {fingerX === null ? t('chartHint') : format.dateTime(pointAt(history, fingerX).ts)}
+        </AppText>
+        <Panel history={history} measure="hashrateThs" fingerX={fingerX} />
+        <Panel history={history} measure="tempC" limitC={limitC} fingerX={fingerX} />
+        <View style={styles.ends}>
+          {[fromMs, (fromMs + toMs) / 2, toMs].map((moment) => (
+            <AppText key={moment} variant="caption" muted tabular>
+              {format.clock(moment)}
+            </AppText>
+          ))}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: space.sm },
+  panel: { gap: space.xs },
+  ends: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  plot: { height: 96, borderBottomWidth: 1, borderColor: colors.outline, pointerEvents: 'none' },
+  cursor: { position: 'absolute', top: 0, bottom: 0, width: 1.5, backgroundColor: colors.ink },
+});

@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AdSlotView } from '@/features/ads/components/AdSlotView';
+import { useStrings } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import { EmptyState } from '@/shared/components';
+import { useFleetList } from '../hooks/use-fleet-list';
+import { useMaxTempC } from '../hooks/use-readings';
+import { useRefresh } from '../hooks/use-refresh';
+import { fleetStrings } from '../strings';
+import { FleetListHead } from './FleetListHead';
+import { MachineRow } from './MachineRow';
+
+export function FleetList(): ReactElement {
+  const { t } = useStrings(fleetStrings);
+  const { filter, changeFilter, matching, rows, hold, letGo } = useFleetList();
+  const maxTempC = useMaxTempC();
+  const refresh = useRefresh();
+  return (
+    <View style={styles.list} onTouchStart={hold} onTouchEnd={letGo} onTouchCancel={letGo}>
+      <FlashList
+        data={rows}
+        keyExtractor={(id) => id}
+        renderItem={({ item }) => <MachineRow id={item} maxTempC={maxTempC} />}
+        ListHeaderComponent={
+          <FleetListHead filter={filter} onChange={changeFilter} matching={matching} />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={t('noMatch')}
+            message={t('noMatchHint')}
+            action={{ label: t('showAll'), onPress: () => changeFilter() }}
+          />
+        }
+        ListFooterComponent={<AdSlotView />}
+        ListFooterComponentStyle={styles.foot}
+        // It would scroll the totals away to follow the first row when the order changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScrollBeginDrag={hold}
+        onScrollEndDrag={letGo}
+        onMomentumScrollEnd={letGo}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+        {...refresh}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingHorizontal: space.edge },
+  foot: { paddingTop: space.sm, paddingBottom: space.xl },
+});

@@ -1,0 +1,49 @@
+import { standingOf, type Machine } from '@rigdeck/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PowerButton } from '@/features/commands/components/PowerButton';
+import { useStrings } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import { AppText, Banner, MinerDrawing, StandingPill } from '@/shared/components';
+import { useServerNow } from '@/shared/hooks/use-server-now';
+import { detailStrings } from '../detail-strings';
+import { useMaxTempC } from '../hooks/use-readings';
+import { faultsOf } from '../rules/faults';
+import { clockOrDate, currentReport } from '../rules/figures';
+
+export function MachineHero({ machine }: { machine: Machine }): ReactElement {
+  const { t, locale, format } = useStrings(detailStrings);
+  const now = useServerNow();
+  const maxTempC = useMaxTempC();
+  const report = currentReport(machine);
+  const standing = standingOf(machine);
+  const { lastSeenAt } = machine;
+  const age = format.ago(lastSeenAt, now);
+  const silence = lastSeenAt
+    ? t('silent', { when: clockOrDate(lastSeenAt, now, format), age })
+    : t('neverReported');
+  return (
+    <>
+      <View style={styles.hero}>
+        <StandingPill standing={standing} />
+        {report && (
+          <AppText variant="caption" muted tabular>
+            {t('reported', { age })}
+          </AppText>
+        )}
+        <MinerDrawing standing={standing} size={164} />
+        <View style={styles.power}>
+          <PowerButton machine={machine} />
+        </View>
+      </View>
+      <Banner message={faultsOf(machine, maxTempC, locale).join('\n')} />
+      <Banner tone="neutral" message={report ? null : silence} />
+      <Banner tone="info" message={report?.starting ? t('startingUp') : null} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: space.xs },
+  power: { position: 'absolute', right: 0, bottom: 0 },
+});

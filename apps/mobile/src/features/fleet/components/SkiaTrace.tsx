@@ -1,0 +1,1 @@
+export { Trace as SkiaTrace } from './Trace';

@@ -1,0 +1,38 @@
+import { defineStrings } from '@/lib/i18n';
+
+export const faultStrings = defineStrings({
+  en: {
+    boardHeat: 'Too hot: a board at %{temp}, limit %{limit}',
+    chipHeat: 'Too hot: a chip at %{temp}, limit %{limit}',
+    heat: 'Too hot',
+    frozen: 'The firmware has frozen and no share is accepted. Try a restart',
+    unreadable: 'It has more faults than it can list',
+    fan: 'A fan has failed or runs at the wrong speed',
+    supply: 'The power supply reports a fault',
+    sensor: 'A temperature sensor does not answer',
+    overheated: 'It reports overheating',
+    board: 'A hashboard is missing or has failed',
+    ambient: 'The air around it is too hot',
+    pool: 'It cannot work with its pool',
+    slow: 'It reports a low hashrate',
+    withCode: '%{fault} (code %{code})',
+    unknown: 'The firmware reports: %{code}',
+  },
+  'pt-BR': {
+    boardHeat: 'Muito quente: placa a %{temp}, limite de %{limit}',
+    chipHeat: 'Muito quente: chip a %{temp}, limite de %{limit}',
+    heat: 'Muito quente',
+    frozen: 'O firmware travou e nenhum share é aceito. Tente reiniciar',
+    unreadable: 'Ela tem mais falhas do que consegue listar',
+    fan: 'Uma ventoinha parou ou gira na velocidade errada',
+    supply: 'A fonte informa uma falha',
+    sensor: 'Um sensor de temperatura não responde',
+    overheated: 'Ela informa superaquecimento',
+    board: 'Uma placa está ausente ou com defeito',
+    ambient: 'O ambiente está quente demais',
+    pool: 'Ela não consegue trabalhar com a pool',
+    slow: 'Ela informa hashrate baixo',
+    withCode: '%{fault} (código %{code})',
+    unknown: 'O firmware informa: %{code}',
+  },
+});

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { useSession } from '@/stores/session';
+import { keepSnapshot } from '../services/keep-snapshot';
+import { startLiveLink } from '../services/live-link';
+
+/** Fills the fleet store for as long as it is mounted: first from the phone, then from the server. */
+export function useLiveFleet(): void {
+  const userId = useSession((session) => session.account?.userId);
+  useEffect(() => (userId ? keepSnapshot(userId) : undefined), [userId]);
+  useEffect(() => (userId ? startLiveLink() : undefined), [userId]);
+}

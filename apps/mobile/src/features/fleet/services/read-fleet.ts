@@ -1,0 +1,38 @@
+import { machineApi, type FleetPage, type Machine } from '@rigdeck/contract';
+import { callApi } from '@/lib/api';
+import { noteServerTime, replaceFleet, useFleet } from '@/stores/fleet';
+import { useSession } from '@/stores/session';
+
+async function readAllPages(): Promise<void> {
+  const userId = useSession.getState().account?.userId;
+  try {
+    await replaceFleet(async () => {
+      const machines = new Map<string, Machine>();
+      let page: FleetPage | undefined;
+      do {
+        page = await callApi(machineApi.list, { query: { after: page?.next ?? undefined } });
+        for (const machine of page.items) machines.set(machine.id, machine);
+      } while (page.next);
+      noteServerTime(page.serverTime);
+      return { machines, totals: page.totals };
+    });
+  } catch (failure) {
+    if (useSession.getState().account?.userId !== userId) return;
+    useFleet.setState({ confirmed: false, failure });
+  }
+}
+
+let running: Promise<void> | undefined;
+let queued: Promise<void> | undefined;
+
+/**
+ * Reads the whole fleet into the store, where a failure lands too. Reads never overlap, so replies
+ * cannot cross. One that is under way may be too old for the caller, so one more follows it.
+ */
+export function readFleet(): Promise<void> {
+  if (!running) return (running = readAllPages().finally(() => (running = undefined)));
+  return (queued ??= running.then(() => {
+    queued = undefined;
+    return readFleet();
+  }));
+}

@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { standingOf, type Machine } from '@rigdeck/contract';
+import { randomUUID } from 'expo-crypto';
+import { onSignOut } from '@/lib/sign-out-hooks';
+import type { FleetPicture } from '@/stores/fleet';
+import { useSession } from '@/stores/session';
+import { byUrgency } from '../rules/listing';
+import { packMachines, unpackMachines } from './snapshot-packing';
+
+const PREFIX = 'rigdeck.snapshot.';
+/** The number changes with the packing, so that another release's snapshot is not misread. */
+const MANIFEST_ITEM = `${PREFIX}1`;
+/** Few enough to pack between two frames. */
+const MACHINES_PER_PART = 100;
+// Android's store holds 6 MB in all and 2 MB an entry, and the old snapshot stays until the new
+// one is whole. A browser's 5 MB also holds two.
+const BUDGET_BYTES = 2_000_000;
+
+/** Written last, and the only way to the parts: a snapshot that was cut short is never read. */
+interface Manifest extends Omit<FleetPicture, 'machines'> {
+  userId: string;
+  parts: string[];
+}
+
+let lastChore: Promise<unknown> = Promise.resolve();
+
+function inTurn<T>(chore: () => Promise<T>): Promise<T> {
+  const result = lastChore.then(chore);
+  lastChore = result.catch(() => undefined);
+  return result;
+}
+
+async function readManifest(): Promise<Manifest | null> {
+  try {
+    return JSON.parse((await AsyncStorage.getItem(MANIFEST_ITEM)) ?? 'null');
+  } catch {
+    return null;
+  }
+}
+
+async function removeAllBut(kept: readonly string[]): Promise<void> {
+  const items = await AsyncStorage.getAllKeys();
+  const unwanted = items.filter((item) => item.startsWith(PREFIX) && !kept.includes(item));
+  if (unwanted.length > 0) await AsyncStorage.multiRemove(unwanted);
+}
+
+function mostUrgentFirst(machines: FleetPicture['machines']): Machine[] {
+  const all = [...machines.values()];
+  return byUrgency.flatMap((standing) => all.filter((machine) => standingOf(machine) === standing));
+}
+
+/** A fleet that does not fit keeps its totals and the machines that most need attention. */
+export function saveSnapshot(userId: string, picture: FleetPicture): Promise<void> {
+  const signedOut = (): boolean => useSession.getState().account?.userId !== userId;
+  return inTurn(async () => {
+    await removeAllBut([MANIFEST_ITEM, ...((await readManifest())?.parts ?? [])]);
+    const machines = mostUrgentFirst(picture.machines);
+    const generation = randomUUID();
+    const parts: string[] = [];
+    let bytes = 0;
+    for (let from = 0; from < machines.length; from += MACHINES_PER_PART) {
+      // Lets touches and drawing in: a browser's storage would otherwise make this one long task.
+      await new Promise((resolve) => setTimeout(resolve));
+      const packed = packMachines(machines.slice(from, from + MACHINES_PER_PART));
+      bytes += new TextEncoder().encode(packed).length;
+      if (bytes > BUDGET_BYTES || signedOut()) break;
+      const part = `${PREFIX}${generation}.${from}`;
+      await AsyncStorage.setItem(part, packed);
+      parts.push(part);
+    }
+    if (signedOut()) return;
+    const { totals, lastUpdatedAt, clockOffsetMs } = picture;
+    const manifest: Manifest = { userId, parts, totals, lastUpdatedAt, clockOffsetMs };
+    await AsyncStorage.setItem(MANIFEST_ITEM, JSON.stringify(manifest));
+    await removeAllBut([MANIFEST_ITEM, ...parts]);
+  });
+}
+
+/** Null when this account has none, or when it is damaged. */
+export function loadSnapshot(userId: string): Promise<FleetPicture | null> {
+  return inTurn(async () => {
+    const manifest = await readManifest();
+    if (manifest?.userId !== userId) return null;
+    const { parts, totals, lastUpdatedAt, clockOffsetMs } = manifest;
+    const machines = new Map<string, Machine>();
+    for (const [, packed] of parts.length > 0 ? await AsyncStorage.multiGet(parts) : []) {
+      if (packed === null) return null;
+      for (const machine of unpackMachines(packed)) machines.set(machine.id, machine);
+    }
+    return { machines, totals, lastUpdatedAt, clockOffsetMs };
+  }).catch(() => null);
+}
+
+onSignOut(() => inTurn(() => removeAllBut([])));
