@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WaveSettingsRow } from '@/features/commands/components/WaveSettingsRow';
-import { WaveSettingsRow } from '@/features/commands/components/WaveSettingsRow';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { Button, GroupRow, RowGroup, ScrollPage, TabTitle } from '@/shared/components';
@@ -48,7 +47,6 @@ export function AccountScreen(): ReactElement {
           title={t('alertSettings')}
           onPress={() => navigate('AlertSettings')}
         />
-        <WaveSettingsRow />
         <WaveSettingsRow />
         <GroupRow
           icon="ribbon-outline"
