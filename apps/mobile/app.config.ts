@@ -1,6 +1,29 @@
 import type { ExpoConfig } from 'expo/config';
 
-const APP_ID = 'app.rigdeck.mobile';
+const APP_ID = process.env.RIGDECK_APP_ID || 'app.rigdeck.mobile';
+
+const permissionTexts = {
+  en: {
+    NSCameraUsageDescription: 'Rigdeck uses the camera to scan serial numbers and claim codes.',
+    NSLocalNetworkUsageDescription: 'Rigdeck connects to your server when it is on this network.',
+  },
+  'pt-BR': {
+    NSCameraUsageDescription:
+      'O Rigdeck usa a câmera para ler números de série e códigos de vínculo.',
+    NSLocalNetworkUsageDescription:
+      'O Rigdeck se conecta ao seu servidor quando ele está nesta rede.',
+  },
+};
+
+// Expo's template and its libraries ask for these, and the app uses none.
+const unusedPermissions = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'RECORD_AUDIO',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
 
 const config: ExpoConfig = {
   name: 'Rigdeck',
@@ -9,14 +32,40 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
-  web: { bundler: 'metro', output: 'single' },
+  icon: './assets/icon.png',
+  locales: { en: { ios: permissionTexts.en }, 'pt-BR': { ios: permissionTexts['pt-BR'] } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      ...permissionTexts.en,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#FFD500',
+    },
+    blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-font',
-    'expo-secure-store',
-    'expo-splash-screen',
+    'expo-background-task',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#9C7800' }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 96, backgroundColor: '#FDFBF5' },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    ['./plugins/with-private-ca', { caFile: process.env.RIGDECK_APP_CA }],
   ],
   experiments: { reactCompiler: true, baseUrl: '/app' },
 };

@@ -1,0 +1,43 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { rootCertificates } from 'node:tls';
+import { expect, test } from '@jest/globals';
+
+function introspect(env = {}) {
+  const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+  const output = execFileSync(process.execPath, command, {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
+  const { ios, android } = JSON.parse(String(output))._internal.modResults;
+  return { plist: ios.infoPlist, manifest: android.manifest.manifest };
+}
+
+test('cleartext and backup are off, and only the needed permissions are asked for', () => {
+  const { plist, manifest } = introspect();
+  expect(manifest.application[0].$).toMatchObject({
+    'android:usesCleartextTraffic': 'false',
+    'android:allowBackup': 'false',
+  });
+  expect(manifest.application[0].$['android:networkSecurityConfig']).toBeUndefined();
+  const asked = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  expect(asked.sort()).toEqual(['CAMERA', 'INTERNET', 'VIBRATE']);
+
+  expect(plist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: false,
+  });
+  expect(plist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+  const explained = Object.keys(plist).filter((key) => key.endsWith('UsageDescription'));
+  expect(explained.sort()).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
+});
+
+test('an Android build can be given a private CA', () => {
+  const caFile = join(mkdtempSync(join(tmpdir(), 'rigdeck-ca-')), 'ca.pem');
+  writeFileSync(caFile, rootCertificates[0]);
+  const { manifest } = introspect({ RIGDECK_APP_CA: caFile });
+  expect(manifest.application[0].$['android:networkSecurityConfig']).toBe('@xml/private_ca');
+});
