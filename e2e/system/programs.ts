@@ -16,6 +16,8 @@ type Env = Record<string, string>;
 const built = (name: string) => fileURLToPath(new URL(`../../dist/${name}.js`, import.meta.url));
 export const builtPrograms = { rigdeck: built('rigdeck'), agent: built('rigdeck-agent') };
 
+export const PASSWORD = 'amber turbine orchard 47';
+
 const cleanups: (() => Promise<unknown>)[] = [];
 
 /** Ends every process and removes every folder that this module made. */
@@ -87,7 +89,7 @@ export async function newHost(settings: Env = {}, program = builtPrograms.rigdec
 
 /** Registers as a newcomer does, with the code from `rigdeck mail`. */
 export async function register(host: Host, anonymous: ApiClient, email = 'owner@example.com') {
-  const body = { email, password: 'amber turbine orchard 47', deviceLabel: 'Test phone' };
+  const body = { email, password: PASSWORD, deviceLabel: 'Test phone' };
   const { challengeId } = await anonymous.call(authApi.register, { body });
   const code = await until(async () => (await host.run('mail', email, '--code')).stdout.trim());
   const tokens = await anonymous.call(authApi.verifyCode, { body: { challengeId, code } });

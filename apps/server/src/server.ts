@@ -68,9 +68,12 @@ export async function startServer(config: Config, options: ServerOptions): Promi
   };
   try {
     const ctx = await createContext(config, database.db, options.log, options.clock);
-    closers.unshift(await database.listen(ctx.events), () => ctx.jobs.stop());
+    closers.unshift(await database.listen(ctx.events));
     const app = await createApp(ctx);
-    closers.unshift(() => app.close());
+    closers.unshift(
+      () => ctx.jobs.stop(),
+      () => app.close(),
+    );
 
     const api = new Api(app, (request, access) => authenticate(ctx, request, access));
     describeServer(api, ctx);

@@ -28,6 +28,7 @@ export interface FakeAgentOptions {
   /** False leaves all reporting to calls of `report`. */
   reportsByItself?: boolean;
   now?: () => Date;
+  onFrame?: (frame: ServerFrame) => void;
 }
 
 export const randomSerial = (): string => randomBytes(8).toString('hex').toUpperCase();
@@ -115,7 +116,7 @@ export class FakeAgent {
   readingOf(serial: string): Report {
     const reading = { ...healthy, ...this.readings.get(serial) };
     const asleep = reading.mode === 'hibernating' && { hashrateThs: 0, powerW: 20 };
-    return { serial, ts: this.now(), ...reading, ...asleep };
+    return { ...reading, ...asleep, serial, ts: this.now() };
   }
 
   /** Reports these machines, by default all bound ones. Resolves with whether all were stored. */
@@ -144,6 +145,7 @@ export class FakeAgent {
 
   private handle(frame: ServerFrame): void {
     this.received.push(frame);
+    this.options.onFrame?.(frame);
     switch (frame.type) {
       case 'bound':
         return this.rebind(frame.serials, [...this.bound], frame.claimed);

@@ -9,6 +9,7 @@ export interface Job {
 export class Jobs {
   private readonly jobs: (Job & { intervalMs: number; idle(): Promise<void> })[] = [];
   private readonly timers: NodeJS.Timeout[] = [];
+  private readonly finishers: (() => Promise<void>)[] = [];
   private stopped = false;
 
   constructor(private readonly log: Logger) {}
@@ -33,6 +34,11 @@ export class Jobs {
     return { run };
   }
 
+  /** For work that must end before the sockets close. */
+  onStop(finish: () => Promise<void>): void {
+    this.finishers.push(finish);
+  }
+
   /** Runs each job once, in the order of their registration. */
   async runAll(): Promise<void> {
     for (const job of this.jobs) await job.run();
@@ -48,6 +54,7 @@ export class Jobs {
   async stop(): Promise<void> {
     this.stopped = true;
     this.timers.forEach(clearInterval);
+    await Promise.all(this.finishers.map((finish) => finish()));
     await Promise.all(this.jobs.map((job) => job.idle()));
   }
 }

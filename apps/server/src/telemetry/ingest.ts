@@ -28,6 +28,7 @@ export class Ingest {
   private readonly queue: QueuedFrame[] = [];
   private queuedWeight = 0;
   private draining?: Promise<void>;
+  private isFinishing = false;
   /** Also at the start, which ends the server's own outage. */
   private hasRefusedReports = true;
 
@@ -42,7 +43,7 @@ export class Ingest {
   receive(link: AgentLink, frame: AgentFrameOf<'reports'>): void {
     // History can wait, so it gives way first.
     const room = this.batchReports * (frame.backfill ? 2 : QUEUED_BATCHES);
-    if (this.queuedWeight >= room) {
+    if (this.queuedWeight >= room || this.isFinishing) {
       this.hasRefusedReports ||= !frame.backfill;
       return link.send({ type: 'busy', seq: frame.seq });
     }
@@ -71,6 +72,7 @@ export class Ingest {
   }
 
   async finish(): Promise<void> {
+    this.isFinishing = true;
     await this.draining;
   }
 

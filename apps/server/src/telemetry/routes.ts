@@ -16,7 +16,7 @@ export function installTelemetry(api: Api, ctx: Context): void {
   const tables = { raw: Partitions.ofRawReadings(), rollups: Partitions.ofRollups() };
   const ingest = new Ingest(ctx, tables.raw);
   ctx.agents.on('reports', (link, frame) => ingest.receive(link, frame));
-  api.app.addHook('preClose', () => ingest.finish());
+  ctx.jobs.onStop(() => ingest.finish());
 
   api.serve(machineApi.list, async ({ caller: { userId }, query }) => {
     const serverTime = ctx.clock.now().toISOString();

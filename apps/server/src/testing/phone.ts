@@ -22,7 +22,7 @@ export async function openPhone(
     closed,
     text: () => JSON.stringify(frames),
     /** All of one kind of change so far, oldest first. */
-    all: <K extends keyof LiveChanges>(kind: K) =>
-      frames.flatMap((frame) => (frame.type === 'changes' ? (frame[kind] ?? []) : [])),
+    all: (kind: keyof LiveChanges) =>
+      frames.flatMap((frame): unknown => (frame.type === 'changes' ? (frame[kind] ?? []) : [])),
   };
 }

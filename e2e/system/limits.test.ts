@@ -1,0 +1,90 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { limits, machineApi } from '@rigdeck/contract';
+import { FakeAgent, randomSerial } from '@rigdeck/simulator';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { databaseEnv, until } from '../../apps/server/src/testing';
+import { cleanUp, newHost, register, scratchFolder } from './programs';
+
+let host, server, owner;
+
+beforeAll(async () => {
+  host = await newHost({ ...(await databaseEnv()), NODE_OPTIONS: '--max-old-space-size=320' });
+  server = await host.serve();
+  owner = await register(host, await host.client());
+});
+afterAll(cleanUp);
+
+const listOf = (count) => Array.from({ length: count }, () => ({ serial: randomSerial() }));
+const connect = (machines) =>
+  new FakeAgent({ url: host.url, ca: owner.ca, machines, reportsByItself: false }).connect();
+const bindFirst = ({ options, claimCode }) =>
+  owner.attempt(machineApi.bind, { body: { serial: options.machines[0].serial, claimCode } });
+
+test('a body over 1 MiB is refused, and so is one that is not JSON', async () => {
+  const post = async (body) => {
+    const response = await owner.fetch('/machines/bind', {
+      method: 'POST',
+      body,
+      headers: { 'content-type': 'application/json' },
+    });
+    return [response.status, (await response.json()).error.code];
+  };
+  expect(await post(' '.repeat(limits.messageBytes + 1))).toEqual([413, 'body_too_large']);
+  expect(await post('{"serial":')).toEqual([400, 'malformed_body']);
+});
+
+test('too many reports or machines in frames are refused by name, and a huge frame ends the link', async () => {
+  const agent = await connect(listOf(1));
+  agent.send({ type: 'reports', seq: 1, reports: Array(limits.reportsPerFrame + 1).fill({}) });
+  const listed = (count) =>
+    listOf(count).map((machine) => ({ ...machine, model: '', capabilities: [] }));
+  agent.send({ type: 'hello', protocol: 1, machines: listed(limits.machinesPerAgent), more: true });
+  agent.send({ type: 'hello', protocol: 1, machines: listed(1) });
+  await until(() => agent.framesOf('error').length === 2);
+  expect(agent.framesOf('error').map(({ message }) => /\d{3,}/.exec(message)[0])).toEqual([
+    '500',
+    '5000',
+  ]);
+  expect(await agent.sendReports(['x'.repeat(limits.messageBytes)])).toBe(false);
+});
+
+test('an import over a million rows is refused', async () => {
+  const file = join(await scratchFolder(), 'huge.csv');
+  const rows = Array.from(
+    { length: limits.importRows + 1 },
+    (_, row) => `SERIAL00${row},S19,,2030-01-01`,
+  );
+  await writeFile(file, `serial,model,ship date,warranty end\n${rows.join('\n')}`);
+  expect(await host.run('warranty', 'import', file)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('1,000,000 rows'),
+  });
+}, 180_000);
+
+test('an account holds 25,000 machines and no more, and SIGTERM loses no acknowledged report', async () => {
+  const agents = [];
+  while (agents.length * limits.machinesPerAgent < limits.machinesPerAccount) {
+    agents.push(await connect(listOf(limits.machinesPerAgent)));
+    const { body } = await bindFirst(agents.at(-1));
+    await owner.call(machineApi.bindAll, { params: { id: body.agentId } });
+  }
+  expect((await bindFirst(await connect(listOf(1)))).error.code).toBe('too_many_machines');
+
+  const [agent] = agents;
+  await until(() => agent.bound.size === limits.machinesPerAgent);
+  const reported = agent.report();
+  // The answer to a broken frame shows that the reports before it have arrived.
+  agent.send({ type: 'nonsense' });
+  await until(() => agent.framesOf('error').length > 0);
+  expect(await server.stop('SIGTERM')).toBe(0);
+  expect(await reported).toBe(true);
+  await host.serve();
+  const { items, next, totals } = await owner.call(machineApi.list);
+  expect([items.length, next, totals.online + totals.offline]).toEqual([
+    5000,
+    items.at(-1).id,
+    25_000,
+  ]);
+  expect(totals.online).toBe(limits.machinesPerAgent);
+}, 180_000);
