@@ -5,7 +5,7 @@ import { AppText, IconTile, ScrollPage, TopBar } from '@/shared/components';
 import type { IconName } from '@/shared/components/Icon';
 
 interface AuthPageProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message: string;
   onBack?: () => void;
@@ -17,7 +17,7 @@ export function AuthPage({ icon, title, message, onBack, children }: AuthPagePro
   return (
     <ScrollPage plain header={<TopBar onBack={onBack} />} contentStyle={styles.content}>
       <View style={styles.heading}>
-        <IconTile name={icon} size={56} />
+        {icon && <IconTile name={icon} size={56} />}
         <AppText variant="title" centered>
           {title}
         </AppText>

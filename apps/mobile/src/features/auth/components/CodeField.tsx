@@ -87,5 +87,11 @@ const styles = StyleSheet.create({
   next: { borderColor: colors.ink, backgroundColor: colors.card },
   invalid: { borderColor: colors.danger },
   // iOS gives no touches to a view that is fully transparent.
-  input: { opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

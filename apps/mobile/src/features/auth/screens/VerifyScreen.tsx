@@ -21,7 +21,8 @@ function CodeEntry({ pending }: { pending: PendingChallenge }): ReactElement {
   const instruction = t('codeSent', { email });
   return (
     <AuthPage
-      icon={registering ? 'mail-outline' : 'shield-checkmark-outline'}
+      // With an icon, "Not me" would start below the edge of a small screen.
+      icon={registering ? 'mail-outline' : undefined}
       title={t(registering ? 'confirmEmail' : 'confirmSignIn')}
       message={
         registering
