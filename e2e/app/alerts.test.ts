@@ -68,6 +68,10 @@ test('2,000 alerts arrive live, page on and are acknowledged', async ({ page, se
   await expect(rows(page).first()).toContainText('Too hot');
   expect(await rows(page).count()).toBeLessThan(40);
 
+  agent.set(machines[0].serial, { errorCodes: ['FAN_LOST'] });
+  await agent.report([machines[0].serial]);
+  await expect(rows(page).filter({ hasText: 'FAN_LOST' })).toBeInViewport({ ratio: 0.99 });
+
   await page.reload();
   await rows(page).first().hover();
   const nextPage = page.waitForResponse(/\/alerts\?after=/);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { MachineAlert } from '@rigdeck/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
@@ -27,8 +27,9 @@ import { useAlertFeed } from '../hooks/use-alert-feed';
 import { acknowledgeUpTo } from '../services/alerts';
 import { alertStrings } from '../strings';
 
-/** New alerts come into view for a reader at the top, and leave one further down in place. */
-const followNewest = { autoscrollToTopThreshold: 40 };
+const NEAR_TOP = 40;
+/** The list's own anchoring would leave new alerts hidden above a reader who is at the top. */
+const unanchored = { disabled: true };
 
 const drawRow = ({ item }: { item: MachineAlert }): ReactElement => <AlertRow alert={item} />;
 const idOf = ({ id }: MachineAlert): string => id;
@@ -42,8 +43,15 @@ export function AlertsScreen(): ReactElement {
   const count = useFleet(({ totals }) => totals?.activeAlertCount);
   const acknowledgeAll = useMutation({ mutationFn: acknowledgeUpTo, onError: showErrorToast });
   const pull = useMutation({ mutationFn: () => feed.refetch() });
-  const newest = feed.data?.[0];
+  // While the reader is further down, newer alerts wait, so that no row moves under a finger.
+  const [heldAt, setHeldAt] = useState<string>();
+  const shown = heldAt ? feed.data?.filter(({ createdAt }) => createdAt <= heldAt) : feed.data;
+  const alertsInView = shown?.length ? shown : feed.data;
+  const newest = alertsInView?.[0];
   const loadMore = (): void => void feed.fetchNextPage({ cancelRefetch: false });
+
+  const noteScroll = (offset: number): void =>
+    setHeldAt(offset < NEAR_TOP ? undefined : newest?.createdAt);
 
   const header = (
     <TabTitle
@@ -88,10 +96,11 @@ export function AlertsScreen(): ReactElement {
           ) : (
             <FlashList
               role="list"
-              data={alerts}
+              onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
+              data={alertsInView}
               renderItem={drawRow}
               keyExtractor={idOf}
-              maintainVisibleContentPosition={followNewest}
+              maintainVisibleContentPosition={unanchored}
               refreshing={pull.isPending}
               onRefresh={() => pull.mutate()}
               onEndReached={feed.hasNextPage ? loadMore : undefined}
