@@ -96,7 +96,7 @@ test('a relay offers its machines singly, then all at once', async ({ page, serv
   await button(page, 'Add more').click();
   await button(page, 'Add all 1,999').click();
   await expect(page.getByText('1,999 machines added.')).toBeVisible();
-  await expect(page.getByRole('radio', { name: 'Offline 2,000' })).toBeVisible();
+  await expect(page.getByLabel('Offline 2,000', { exact: true })).toBeVisible();
   expect((await owner.call(machineApi.listAgents)).items).toMatchObject([{ offered: [] }]);
 });
 

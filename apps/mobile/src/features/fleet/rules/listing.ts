@@ -1,4 +1,5 @@
 import { standingOf, type Machine, type Standing } from '@rigdeck/contract';
+import { searchable } from '@/lib/searchable';
 
 export const byUrgency: readonly Standing[] = ['faulty', 'offline', 'online', 'hibernating'];
 
@@ -16,18 +17,12 @@ export interface ListFilter {
   standing: Standing | null;
 }
 
-const fold = (text: string): string =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-
 function listed(machine: Machine): Listed {
   const { id, name, serial } = machine;
   const standing = standingOf(machine);
-  const searchText = `${fold(name)}\n${serial.toLowerCase()}`;
+  const searchText = `${searchable(name)}\n${serial.toLowerCase()}`;
   // Padded so that Rack 2 comes before Rack 10. A collator is far too slow for thousands of names.
-  const nameKey = fold(name).replace(/\d+/g, (digits) => digits.padStart(10, '0'));
+  const nameKey = searchable(name).replace(/\d+/g, (digits) => digits.padStart(10, '0'));
   const sortKey = `${byUrgency.indexOf(standing)}${nameKey}\n${serial}`;
   return { id, name, standing, searchText, sortKey };
 }
@@ -51,7 +46,7 @@ export function relist(
 
 /** Every typed word must occur in the name or the serial. */
 export function matchingIds(listing: readonly Listed[], filter: ListFilter): string[] {
-  const words = fold(filter.search).split(/\s+/);
+  const words = searchable(filter.search).split(/\s+/);
   return listing
     .filter(({ standing }) => filter.standing === null || standing === filter.standing)
     .filter(({ searchText }) => words.every((word) => searchText.includes(word)))

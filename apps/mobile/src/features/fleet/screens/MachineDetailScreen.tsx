@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MoreMachinesBanner } from '@/features/binding/components/MoreMachinesBanner';
 import { CommandStatus } from '@/features/commands/components/CommandStatus';
 import { MachineActions } from '@/features/commands/components/MachineActions';
 import { useStrings } from '@/lib/i18n';
@@ -55,6 +56,7 @@ export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): Rea
     <ScrollPage header={header} {...refresh}>
       {machine ? (
         <>
+          <MoreMachinesBanner machine={machine} />
           <MachineHero machine={machine} />
           <CommandStatus machine={machine} />
           <MachineActions machine={machine} />
