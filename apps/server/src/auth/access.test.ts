@@ -12,7 +12,7 @@ import { newUser, startTestServer, until } from '../testing';
 import type { ApiClient } from '../testing/client';
 import { BEHIND_PROXY, BERLIN, callsTo, outcome, RIO } from './testing/accounts';
 import { furnishedAccount, LOCATE, NIGHTLY, order, PROFILE } from './testing/furnished-account';
-import { openPhone } from './testing/phone';
+import { openPhone } from '../testing/phone';
 
 const server = await startTestServer({ env: BEHIND_PROXY });
 

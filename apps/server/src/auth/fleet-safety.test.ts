@@ -27,7 +27,7 @@ import {
 import type { ApiClient } from '../testing/client';
 import { BEHIND_PROXY, BERLIN, callsTo, outcome, RIO, times } from './testing/accounts';
 import { HIBERNATE, LOCATE, NIGHTLY, order, PROFILE } from './testing/furnished-account';
-import { openPhone } from './testing/phone';
+import { openPhone } from '../testing/phone';
 
 const pushes: string[] = [];
 const webhook = createServer(async (request, response) => {
