@@ -24,7 +24,7 @@ function CountChip({
   const selected = standing === chosen;
   return (
     <Tappable
-      role="switch"
+      role="radio"
       aria-checked={selected}
       aria-label={`${t(standing)} ${count}`}
       onPress={() => onChoose(selected ? null : standing)}
@@ -46,7 +46,7 @@ function CountChip({
 /** The count stands over its word, so that all four fit one line in either language. */
 export function StandingChips(props: StandingChipsProps): ReactElement {
   return (
-    <View style={styles.chips}>
+    <View role="radiogroup" style={styles.chips}>
       {standings.map((standing) => (
         <CountChip key={standing} standing={standing} {...props} />
       ))}

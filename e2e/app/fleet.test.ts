@@ -1,0 +1,91 @@
+import { machineApi, MINUTE } from '@rigdeck/contract';
+import { expect, newFleet, test } from './harness';
+
+test('acceptance 1: Empty start', async ({ page, owner: _ }) => {
+  await page.goto('/app/');
+  await expect(page.getByText('No machines yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add machine' })).toBeEnabled();
+});
+
+test('acceptance 11: Offline phone', async ({ page, context, server, owner }) => {
+  const { agent } = await newFleet(server, owner, [{ name: 'Garage' }], true);
+  await agent.report();
+  await page.goto('/app/');
+  const row = page.getByRole('button', { name: /Garage/ });
+  await expect(row).toContainText('100 TH/s');
+  const banner = page
+    .getByText(/^Last updated \d\d:\d\d\. Controls are off/)
+    .filter({ visible: true });
+  const expectFrozen = async () => {
+    await expect(banner).toBeVisible();
+    await expect(page.getByText('Last known hashrate')).toBeVisible();
+    for (const name of ['Add machine', 'Select'])
+      await expect(page.getByRole('button', { name })).toBeDisabled();
+    await row.click();
+    for (const name of ['Hibernate', 'Locate', 'Restart', 'Rename', 'Unbind'])
+      await expect(page.getByRole('button', { name })).toBeDisabled();
+  };
+
+  await context.setOffline(true);
+  await expectFrozen();
+
+  // A cold start: the app's own files load, as they would on a phone, and nothing else does.
+  const api = (url: URL) => !url.pathname.startsWith('/app/');
+  await page.route(api, (route) => route.abort());
+  await page.routeWebSocket(/\/live$/, (socket) => socket.close());
+  await context.setOffline(false);
+  await page.goto('/app/');
+  await expectFrozen();
+
+  await page.unroute(api);
+  await expect(page.getByRole('button', { name: 'Hibernate' })).toBeEnabled();
+  await expect(banner).toBeHidden();
+});
+
+test('follows reports, and drops the figures of a machine that fell silent', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const markup = '<img src=x onerror=alert(1)>';
+  const { agent, machines } = await newFleet(server, owner, [{ name: markup }, { name: 'Galpão' }]);
+  const [first, second] = machines.map(({ serial }) => serial);
+  await agent.report();
+  await page.goto('/app/');
+  const rows = page.getByRole('button', { name: new RegExp(`${first}|${second}`) });
+  await expect(rows.first()).toContainText(markup);
+  await expect(page.locator('img[src=x]')).toHaveCount(0);
+
+  agent.set(second!, { tempsC: [90], hashrateThs: 0.6 });
+  await agent.report();
+  const shed = page.getByRole('button', { name: /Galpão/ });
+  await expect(shed).toContainText('Too hot: a board at 90 °C, limit 85 °C');
+  await expect(shed).toContainText('0.6 TH/s');
+
+  await page.getByLabel('Search by name or serial').fill('GALPAO');
+  await expect(rows).toHaveText([/Galpão/]);
+
+  await server.advance(2 * MINUTE);
+  await expect(shed).toContainText('Last seen');
+  await expect(shed).not.toContainText('TH/s');
+});
+
+test('polls while there is no socket, and notices an unbound machine', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { agent, machine } = await newFleet(server, owner, [{ name: 'Garage' }]);
+  await agent.report();
+  await page.routeWebSocket(/\/live$/, (socket) => socket.close());
+  await page.goto(`/app/machines/${machine.id}`);
+  await expect(page.getByText('100% of the expected 100 TH/s')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Hashrate: from/ }).locator('canvas')).toBeVisible();
+
+  agent.set(machine.serial, { expectedHashrateThs: 0 });
+  await agent.report();
+  await expect(page.getByText('It gives no expected hashrate')).toBeVisible();
+
+  await owner.call(machineApi.unbind, { params: { id: machine.id } });
+  await expect(page.getByText('This machine is not in your fleet')).toBeVisible();
+});
