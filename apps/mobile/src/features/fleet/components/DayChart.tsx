@@ -35,9 +35,7 @@ function Panel({ history, measure, limitC = null, fingerX }: PanelProps): ReactE
   return (
     <View accessible role="img" aria-label={summary} style={styles.panel}>
       <View style={styles.ends}>
-        <AppText variant="label" color={color}>
-          {t(name)}
-        </AppText>
+        <AppText variant="label">{t(name)}</AppText>
         <AppText variant={fingerX === null ? 'caption' : 'label'} muted={fingerX === null} tabular>
           {fingerX === null
             ? fleetStrings[locale]('range', range)
