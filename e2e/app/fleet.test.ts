@@ -1,7 +1,8 @@
 import { machineApi, MINUTE } from '@rigdeck/contract';
-import { expect, newFleet, test } from './harness';
+import { expect, newFleet, signUp, test } from './harness';
 
-test('acceptance 1: Empty start', async ({ page, owner: _ }) => {
+test('acceptance 1: Empty start', async ({ page, server }) => {
+  await signUp(page, server);
   await page.goto('/app/');
   await expect(page.getByText('No machines yet')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Add machine' })).toBeEnabled();
