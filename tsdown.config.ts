@@ -1,4 +1,5 @@
 import { defineConfig } from 'tsdown';
+import { licenceNotices } from './scripts/licence-notices.ts';
 
 // Everything goes inside but the package's `dependencies`, which carry binaries and data files.
 export default defineConfig({
@@ -11,6 +12,7 @@ export default defineConfig({
   fixedExtension: false,
   dts: false,
   shims: true,
+  plugins: [licenceNotices('rigdeck-licences.txt')],
   // The web build and the agent lie in the same folder.
   clean: ['dist/*.js'],
   deps: { onlyBundle: false, neverBundle: ['pg-native'] },

@@ -1,5 +1,5 @@
 // Installs and builds whatever is missing or out of date. The result is dist/.
-import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { root, run, unlessCurrent } from './steps.js';
@@ -14,7 +14,7 @@ function install() {
 function buildPrograms() {
   run('npx tsdown --log-level warn');
   run('npm run build -w apps/agent -- --log-level warn');
-  copyFileSync(join(root, 'apps/agent/dist/rigdeck-agent.js'), join(root, 'dist/rigdeck-agent.js'));
+  cpSync(join(root, 'apps/agent/dist'), join(root, 'dist'), { recursive: true });
 }
 
 function buildWebApp() {

@@ -1,4 +1,5 @@
 import { defineConfig } from 'tsdown';
+import { licenceNotices } from '../../scripts/licence-notices.ts';
 
 // One file with every library inside, so that a relay needs Node and nothing else.
 export default defineConfig({
@@ -7,6 +8,7 @@ export default defineConfig({
   target: 'node20.19',
   fixedExtension: false,
   dts: false,
+  plugins: [licenceNotices('rigdeck-agent-licences.txt')],
   deps: { onlyBundle: false },
   // Keeps ws from looking for its optional native add-ons.
   env: { WS_NO_BUFFER_UTIL: '1', WS_NO_UTF_8_VALIDATE: '1' },
