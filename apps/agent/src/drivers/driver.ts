@@ -64,6 +64,8 @@ export type WriteOutcome = 'accepted' | 'silent';
 export interface Controls {
   mode?: {
     write(mode: Mode, context: WriteContext): Promise<WriteOutcome>;
+    /** Whether a machine that still hashes has accepted sleep, and may yet obey. */
+    isSleepPending?(): Promise<boolean>;
     /** Waking is a reboot, and so is never repeated. */
     wakesByReboot: boolean;
   };

@@ -16,15 +16,15 @@ const UPTIME_SLACK_MS = 2 * SECOND;
 
 const showsMode =
   (mode: Mode): Check =>
-  ({ reading }) =>
-    reading.mode === mode;
+  async ({ reading }, controls) =>
+    reading.mode === mode && !(mode === 'running' && (await controls.mode?.isSleepPending?.()));
 
 export async function setMode(operation: Operation, mode: Mode): Promise<void> {
   const { wakesByReboot } = required(operation.controls.mode);
   // Waking a running machine could reboot it. Hibernating twice is harmless, and is urgent.
   if (mode === 'running') {
-    const before = await operation.look();
-    if (before.reading.mode === mode) return operation.report(before);
+    const before = await operation.look(showsMode(mode));
+    if (before.verdict) return operation.report(before);
   }
   const write: Write = (controls, context) => required(controls.mode).write(mode, context);
   await operation.write(write);

@@ -34,7 +34,8 @@ export class Machine {
   }
 
   get hashrateGhs(): number {
-    return this.asleep ? 0 : Math.round(this.varied(this.state.hashrateThs) * 1e5) / 100;
+    if (this.asleep && !this.faults.hashesAsleep) return 0;
+    return Math.round(this.varied(this.state.hashrateThs) * 1e5) / 100;
   }
 
   get expectedGhs(): number {

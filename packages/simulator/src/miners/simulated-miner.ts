@@ -41,6 +41,8 @@ export interface MinerFaults {
   ignoresWrites?: boolean;
   /** Carries a write out and drops the connection with no reply. */
   silentWrites?: boolean;
+  /** Goes on hashing with sleep in its configuration. */
+  hashesAsleep?: boolean;
   /** Its configuration reads back without pools. */
   booting?: boolean;
   /** Repeats one hashrate and gets no share accepted. */

@@ -81,7 +81,13 @@ export function antminerControls(web: HttpClient, generation: Generation | undef
 
   return {
     restart,
-    ...(sleepMode !== undefined && { mode: { write: writeMode, wakesByReboot: false } }),
+    ...(sleepMode !== undefined && {
+      mode: {
+        write: writeMode,
+        isSleepPending: async () => (await readSettings(web))?.workMode === sleepMode,
+        wakesByReboot: false,
+      },
+    }),
     light: {
       write(on, { attempt, startBy }) {
         const body = generation.blink(on, attempt);
