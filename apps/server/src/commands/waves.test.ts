@@ -115,3 +115,33 @@ test('a batch has a result for every machine that it named', async () => {
     'id_taken',
   );
 });
+
+test('2,000 machines wake twenty at a time, and none expires, through an outage in the middle', async () => {
+  const site = await newSite(server, 2000);
+  for (const { serial } of site.machines) site.agent.set(serial, { mode: 'hibernating' });
+  const startedAt: number[] = [];
+  site.agent.options.onFrame = ({ type }) =>
+    type === 'proceed' && startedAt.push(+server.clock.now());
+  const batch = await site.sendToAll(wake);
+  async function wakeUpTo(total: number) {
+    for (let count = total - 980; count <= total; count += 20) {
+      await until(() => startedAt.length >= count);
+      if (count === total) return until(async () => (await tally(site, batch)).done === total);
+      if (count % 80 === 0) await site.agent.report();
+      await server.advance(10 * SECOND);
+    }
+  }
+
+  await site.agent.report();
+  await wakeUpTo(1000);
+  await site.dropLink();
+  for (let step = 0; step < 30; step += 1) await server.advance(10 * SECOND);
+  expect(await tally(site, batch)).toEqual({ done: 1000, machine: 1000 });
+  await site.agent.connect();
+  await site.agent.report();
+  await wakeUpTo(2000);
+
+  const gaps = startedAt.slice(20).map((at, earlier) => at - startedAt[earlier]!);
+  expect(startedAt).toHaveLength(2000);
+  expect(Math.min(...gaps)).toBe(10 * SECOND);
+}, 240_000);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   alertApi,
   authApi,
+  limits,
   machineApi,
   poolApi,
   type Order,
@@ -105,4 +106,19 @@ test("a revoked session's pool change never reaches the agent", async () => {
   site.agent.send({ type: 'ack', id });
   await until(() => site.agent.framesOf('drop').length);
   expect(site.proceeded()).toEqual([]);
+});
+
+test('at the limit of profiles one more is refused, and editing and replacing still work', async () => {
+  const site = await siteWithProfile();
+  const body = { label: 'Spare', pools: [backup] };
+  const add = () => site.user.attempt(poolApi.save, { params: { id: randomUUID() }, body });
+  for (let count = 1; count < limits.poolProfilesPerAccount - 1; count += 1) await add();
+  const racing = await Promise.all([add(), add(), add()]);
+  expect(racing.flatMap(({ error }) => error?.code ?? [])).toEqual(
+    Array(2).fill('too_many_profiles'),
+  );
+  expect((await site.user.call(poolApi.list)).items).toHaveLength(200);
+  expect((await site.save([backup])).pools).toMatchObject([backup]);
+  await site.user.call(poolApi.remove, { params: site.params });
+  expect((await add()).status).toBe(200);
 });

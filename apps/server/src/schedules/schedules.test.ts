@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { alertApi, MINUTE, scheduleApi, type ScheduleRule } from '@rigdeck/contract';
 import { expect, test } from 'vitest';
-import { newSite } from '../commands/testing/site';
+import { hibernate, newSite } from '../commands/testing/site';
 import { onPostgres, startSecondServer, startTestServer, until } from '../testing';
 
 const server = await startTestServer();
@@ -89,4 +89,25 @@ test('a time zone with no calendar, and a rule past the limit, are refused', asy
   const { error } = await site.save({ ...ruleIn(30, 'wake'), timezone: 'PST' });
   expect(error?.fields).toHaveProperty('timezone');
   expect((await site.save(ruleIn(30, 'wake'))).error?.code).toBe('too_many_schedules');
+});
+
+test('a rule waits behind a pending setMode without expiring, and then runs', async () => {
+  const site = await scheduledSite(ruleIn(1, 'wake'));
+  site.agent.policy = 'hang';
+  const tap = await site.reaches(await site.send(hibernate), 'acked');
+  await site.pass(4 * MINUTE);
+  expect(await site.history()).toMatchObject([
+    { source: 'schedule', state: 'queued', waitingFor: 'turn' },
+    { id: tap.id, state: 'acked' },
+  ]);
+  site.agent.policy = 'obey';
+  site.agent.set(site.machine.serial, { mode: 'hibernating' });
+  await site.pass(1);
+  site.agent.send({ type: 'result', id: tap.id, ok: true });
+  await site.ran();
+  expect(site.agent.framesOf('proceed').map(({ payload }) => payload)).toEqual([
+    { mode: 'hibernating' },
+    { mode: 'running' },
+  ]);
+  expect(await site.missed()).toEqual([]);
 });
