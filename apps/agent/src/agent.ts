@@ -2,12 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { SECOND } from '@rigdeck/contract';
 import { sleep, type Clock } from './clock';
-import { readOrCreate } from './data-folder';
+import { holdDataFolder, readOrCreate } from './data-folder';
 import { recognise } from './drivers/recognise';
 import { Fleet } from './fleet/fleet';
 import type { ListingSet } from './fleet/listing';
 import { Roster } from './fleet/roster';
-import { lockFolder } from './folder-lock';
 import { Link } from './link/link';
 import { openJournalFile } from './switching/journal-file';
 import { Switchboard } from './switching/switchboard';
@@ -40,7 +39,7 @@ export interface Agent {
 /** Opens the data folder, and joins the fleet, the link and switching. */
 export async function openAgent(options: AgentOptions): Promise<Agent> {
   const { clock, dataDir, log } = options;
-  const unlock = await lockFolder(dataDir);
+  const lock = await holdDataFolder(dataDir);
   const secret = await readOrCreate(join(dataDir, 'secret'), () =>
     randomBytes(32).toString('base64url'),
   );
@@ -94,7 +93,7 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
       await waitUntil(() => !link.outbox.awaitsServer, DRAIN_REPORTS_MS);
       await link.stop();
       await Promise.all([roster.save(), journal.settled()]);
-      await unlock();
+      await lock.release();
     },
   };
 }
