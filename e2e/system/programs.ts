@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { authApi } from '@rigdeck/contract';
-import type { SimulatedMiner } from '@rigdeck/simulator';
+import { minersCsv, type SimulatedMiner } from '@rigdeck/simulator';
 import { ApiClient } from '../../apps/server/src/testing/client';
 import { freePort } from '../../apps/server/src/testing/free-port';
 import { until } from '../../apps/server/src/testing/until';
@@ -104,9 +104,8 @@ export async function launchAgent(
   { program = builtPrograms.agent, env = {} }: { program?: string; env?: Env } = {},
 ) {
   const folder = await scratchFolder();
-  const rows = miners.map(({ host, ports }) => [host, ports.http, ports.cgminer, ports.whatsminer]);
   const file = join(folder, 'miners.csv');
-  await writeFile(file, ['host,http_port,cgminer_port,whatsminer_port', ...rows].join('\n'));
+  await writeFile(file, minersCsv(miners));
   const link = ['--server', server.url, '--ca', server.caFile];
   const args = ['run', ...link, '--data-dir', folder, '--page-port', '0', '--miners', file];
   const agent = launch(program, args, env);
