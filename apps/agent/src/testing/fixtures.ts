@@ -1,0 +1,32 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startSimulatedMiner, type SimulatedMinerOptions } from '@rigdeck/simulator';
+import { onTestFinished, vi } from 'vitest';
+import type { Figures } from '../fleet/describe';
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'rigdeck-agent-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true, maxRetries: 5 }));
+  return folder;
+}
+
+export async function startMiner(options: SimulatedMinerOptions) {
+  const miner = await startSimulatedMiner({ rebootMs: 0, ...options });
+  onTestFinished(miner.stop);
+  return miner;
+}
+
+export const eventually = <T>(check: () => T | Promise<T>) =>
+  vi.waitFor(check, { timeout: 45_000, interval: 25 });
+
+export const someFigures: Figures = {
+  hashrateThs: 198.4,
+  expectedHashrateThs: 200,
+  tempsC: [61, 62, 60],
+  fanRpm: [4200, 4260],
+  powerW: 3500,
+  uptimeS: 600,
+  mode: 'running',
+  errorCodes: [],
+};
