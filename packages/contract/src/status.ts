@@ -52,7 +52,11 @@ export function standingOf({ status, mode }: Pick<Machine, 'status' | 'mode'>): 
 
 /** A figure that no reachable machine reports is null. */
 export function totalsOf(
-  machines: Iterable<Pick<Machine, 'status' | 'mode' | 'latest'>>,
+  machines: Iterable<
+    Pick<Machine, 'status' | 'mode'> & {
+      latest: (Temperatures & Pick<Report, 'hashrateThs' | 'powerW'>) | null;
+    }
+  >,
   activeAlertCount: number,
 ): Totals {
   const counts = { online: 0, offline: 0, faulty: 0, hibernating: 0 };

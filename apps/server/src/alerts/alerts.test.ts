@@ -23,14 +23,15 @@ const delivered = [];
 let gatewayStatus = 200;
 const gateway = createServer(async (request, response) => {
   const push = await json(request);
-  if (gatewayStatus === 200) delivered.push(push);
+  const isLoggedIn = request.headers.authorization === `Basic ${btoa('rigdeck:s3cret')}`;
+  if (gatewayStatus === 200 && isLoggedIn) delivered.push(push);
   response.writeHead(gatewayStatus).end();
 });
 await once(gateway.listen(0, '127.0.0.1'), 'listening');
 afterAll(() => void gateway.close());
 
 const server = await startTestServer({
-  env: { RIGDECK_PUSH_WEBHOOK_URL: `http://127.0.0.1:${gateway.address().port}` },
+  env: { RIGDECK_PUSH_WEBHOOK_URL: `http://rigdeck:s3cret@127.0.0.1:${gateway.address().port}` },
 });
 server.clock.freeze();
 await server.advance(0);
@@ -85,6 +86,7 @@ test('a push waits for a gateway that is down', async () => {
   gatewayStatus = 200;
   await server.advance(10 * SECOND);
   expect(delivered.filter(({ token }) => token === 'phone-2')).toHaveLength(1);
+  expect(server.logs.join()).not.toContain('s3cret');
 });
 
 test('after 30 minutes an acknowledged critical alert returns, and an acknowledged warning does not', async () => {

@@ -67,6 +67,13 @@ describe('overTemp', () => {
     },
   );
 
+  test('is not cleared when the hot board drops out', () => {
+    const { events } = machine()
+      .reports({ tempsC: [90, 60] })
+      .reports({ tempsC: [60] }, 10 * MINUTE);
+    expect(events).toEqual(['+overTemp 0']);
+  });
+
   test('is raised at most once in 30 minutes by a machine that hovers', () => {
     fc.assert(
       fc.property(
@@ -96,7 +103,7 @@ describe('lowHashrate', () => {
   test('counts afresh after a wake, a gap or a start', () => {
     const interruptions = [
       (one) => one.order((now) => ({ disturbed_at: now })),
-      (one) => one.silence(MINUTE),
+      (one) => one.silence(5 * MINUTE),
       (one) => one.reports({ ...low, starting: true }),
     ];
     for (const interrupt of interruptions) {
@@ -160,6 +167,12 @@ describe('unexpectedMode', () => {
       '+unexpectedMode 930',
       '-unexpectedMode 945',
     ]);
+  });
+
+  test('a command that failed excuses no change days later', () => {
+    const one = machine().reports({});
+    one.order(command('hibernating'));
+    expect(one.reports({}, 10 * MINUTE).reports(asleep).events).toEqual(['+unexpectedMode 615']);
   });
 
   test('a command for the new mode clears it', () => {

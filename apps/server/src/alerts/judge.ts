@@ -2,6 +2,7 @@
 import {
   MINUTE,
   OFFLINE_AFTER_MS,
+  resultDeadlineMs,
   worstHeat,
   type AlertCause,
   type AlertKind,
@@ -23,6 +24,8 @@ export interface Watch {
   lowSince?: number;
   fineSince?: number;
   coolSince?: number;
+  /** How many sensors it had when it overheated. */
+  hotSensors?: number;
   /** When each open alert was last raised. */
   open?: Partial<Record<AlertKind, number>>;
 }
@@ -52,10 +55,18 @@ const overTemp: Rule = (watch, { report, rules, now }) => {
   const heat = worstHeat(report, rules.maxTempC);
   // A machine that heat has stopped cools down too, and has not recovered.
   const isWorking = report.mode === 'hibernating' || (report.hashrateThs ?? 0) > 0;
-  const isCool = heat !== null && heat.tempC <= heat.limitC - COOL_MARGIN_C && isWorking;
+  const sensors = report.tempsC.length + (report.chipTempsC?.length ?? 0);
+  const isCool =
+    heat !== null &&
+    heat.tempC <= heat.limitC - COOL_MARGIN_C &&
+    isWorking &&
+    sensors >= (watch.hotSensors ?? 0);
   watch.coolSince =
     isCool && watch.open?.overTemp !== undefined ? (watch.coolSince ?? now) : undefined;
-  if (heat && heat.tempC >= heat.limitC) return { type: 'overTemp', params: heat };
+  if (heat && heat.tempC >= heat.limitC) {
+    watch.hotSensors = sensors;
+    return { type: 'overTemp', params: heat };
+  }
   return now - (watch.coolSince ?? now) >= COOL_FOR_MS ? 'clear' : undefined;
 };
 
@@ -68,7 +79,8 @@ const lowHashrate: Rule = (watch, { report, rules, orders, now }) => {
     watch.lowSince = watch.fineSince = undefined;
     return mode === 'hibernating' ? 'clear' : undefined;
   }
-  const percent = expected ? (hashrateThs * 100) / expected : null;
+  // Rounded, so that exactly 80% is not below 80% by a floating-point hair.
+  const percent = expected ? Math.round((hashrateThs / expected) * 1e9) / 1e7 : null;
   if (percent === null ? hashrateThs > 0 : percent >= rules.minHashratePct) {
     watch.lowSince = undefined;
     watch.fineSince = watch.open?.lowHashrate === undefined ? undefined : (watch.fineSince ?? now);
@@ -85,14 +97,18 @@ const unexpectedMode: Rule = (watch, { report: { mode }, orders, now }) => {
   const wasAskedFor = orders.commanded_mode === mode && commandedAt >= (watch.usual?.since ?? 0);
   if (!watch.usual || (wasAskedFor && watch.usual.mode !== mode))
     watch.usual = { mode, since: now };
+  // A command that the machine did not follow in its time excuses no later change.
+  const hasLapsed = orders.commanded_mode !== mode && now - commandedAt > resultDeadlineMs.setMode;
+  if (hasLapsed && commandedAt >= watch.usual.since) watch.usual = { ...watch.usual, since: now };
   return watch.usual.mode === mode ? 'clear' : { type: 'unexpectedMode', params: { mode } };
 };
 
 const hostAndPort = (url: string): string =>
   url.toLowerCase().replace(/^[a-z0-9+]+:\/\/|[/#].*$/g, '');
 
-const poolChanged: Rule = (_, { report: { pool }, orders: { applied_pools: applied } }) => {
-  if (!pool || !applied) return undefined;
+const poolChanged: Rule = (_, { report: { pool }, orders, now }) => {
+  const { applied_pools: applied, disturbed_at: appliedAt } = orders;
+  if (!pool || !applied || now < (appliedAt?.getTime() ?? 0)) return undefined;
   // Some firmware adds a suffix to the worker. What comes before the first dot decides who is paid.
   const isApplied = applied.some(
     ({ url, worker }) =>
@@ -119,9 +135,10 @@ export interface Judgement {
 
 export function judge(before: Watch, evidence: Evidence): Judgement {
   const { now, silentForMs } = evidence;
-  // Nothing is known of a gap, so no span of time runs through one.
-  const watch =
-    silentForMs < OFFLINE_AFTER_MS ? { ...before } : { usual: before.usual, open: before.open };
+  const watch = { ...before };
+  // Nothing recovers unseen. Trouble is taken to go on through a short gap, such as a restart.
+  if (silentForMs >= OFFLINE_AFTER_MS) watch.coolSince = watch.fineSince = undefined;
+  if (silentForMs >= LOW_FOR_MS) watch.lowSince = undefined;
   const judgement: Judgement = { watch, raise: [], clear: [] };
   for (const [type, rule] of rules) {
     const finding = rule(watch, evidence);

@@ -1,29 +1,33 @@
 import { SECOND, type PushNotice } from '@rigdeck/contract';
-import type { Context } from '../platform/context';
+import type { Logger } from 'pino';
 
+/** Throws to have the push tried again. */
 export interface PushSender {
   send(token: string, title: string, body: string, data: PushNotice['data']): Promise<void>;
 }
 
-function webhookSender(url: URL): PushSender {
+/** Phones get the push from the feed and the live socket, so this only leaves a record. */
+export function localSender(log: Logger): PushSender {
+  return { send: async (_token, title, body, data) => log.info({ title, body, data }, 'push') };
+}
+
+export function webhookSender(address: URL): PushSender {
+  // fetch refuses a URL with a password in it, and would repeat it in the error.
+  const url = Object.assign(new URL(address), { username: '', password: '' });
+  const login = decodeURIComponent(`${address.username}:${address.password}`);
+  const headers = new Headers({ 'content-type': 'application/json' });
+  if (login !== ':') headers.set('authorization', `Basic ${Buffer.from(login).toString('base64')}`);
   return {
     async send(token, title, body, data) {
       const response = await fetch(url, {
         method: 'POST',
-        headers: { 'content-type': 'application/json' },
+        headers,
         body: JSON.stringify({ token, title, body, data }),
-        // A redirect could lead off TLS.
         redirect: 'error',
         signal: AbortSignal.timeout(10 * SECOND),
       });
       await response.body?.cancel();
-      if (!response.ok) throw new Error(`the push gateway answered ${response.status}`);
+      if (!response.ok) throw new Error(`the push webhook answered ${response.status}`);
     },
   };
-}
-
-/** The local sender only logs. Every push is in the account's feed, whichever sender is used. */
-export function pushSenderOf({ config, log }: Context): PushSender {
-  if (config.pushWebhookUrl) return webhookSender(config.pushWebhookUrl);
-  return { send: async (_token, title, body, data) => log.info({ title, body, data }, 'push') };
 }

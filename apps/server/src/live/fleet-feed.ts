@@ -1,39 +1,33 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   OFFLINE_AFTER_MS,
-  totalsOf,
   type LiveChanges,
   type Locale,
-  type Machine,
   type MachineReading,
 } from '@rigdeck/contract';
 import { readPushes } from '../alerts/pushes';
 import { countActiveAlerts, readAlerts } from '../alerts/view';
 import { readCommands } from '../commands/view';
 import { readMachines } from '../machines/view';
-import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { FleetFigures } from './fleet-figures';
 
 export const changeKinds = ['machines', 'readings', 'commands', 'alerts', 'pushes'] as const;
 type ChangeKind = (typeof changeKinds)[number];
 
-const BATCH_GAP_MS = 100;
+const BATCH_GAP_MS = 50;
 /** Of each kind, which bounds a frame. */
 const IDS_PER_FRAME = 500;
-
-const readingOf = ({ id, status, mode, lastSeenAt, latest }: Machine): MachineReading => ({
-  id,
-  status,
-  mode,
-  lastSeenAt,
-  latest,
-});
+/** Adding up a large fleet is not worth doing for every frame: 5,000 machines get it once a second. */
+const TOTALS_GAP_MS_PER_MACHINE = 0.2;
 
 /** One account's changes, read once and batched for all of its phones on this server. */
 export class FleetFeed {
-  private readonly fleet = new Map<string, Machine>();
+  private fleet = new FleetFigures();
   private readonly waiting = new Map(changeKinds.map((kind) => [kind, new Set<string>()]));
   private activeAlertCount = 0;
+  private totalsSentAt = -Infinity;
+  private owesTotals = false;
   private locale: Locale = 'en';
   private mustReload = true;
   private isWorking = false;
@@ -46,9 +40,23 @@ export class FleetFeed {
     private readonly send: (changes: LiveChanges | 'resync') => void,
   ) {}
 
+  /** These rows changed, and are to be read. */
   note(kind: ChangeKind, ids: string[]): void {
     for (const id of ids) this.waiting.get(kind)?.add(id);
     void this.work();
+  }
+
+  /** Readings that this server has just stored need no reading back. */
+  pass(readings: MachineReading[]): void {
+    const [known, unknown] = [[] as MachineReading[], [] as string[]];
+    for (const reading of readings) {
+      if (!this.isReady || !this.fleet.has(reading.id)) unknown.push(reading.id);
+      else if (this.fleet.take(reading)) known.push(reading);
+    }
+    for (let from = 0; from < known.length; from += IDS_PER_FRAME) {
+      this.sendWithTotals({ readings: known.slice(from, from + IDS_PER_FRAME) });
+    }
+    if (unknown.length > 0) this.note('readings', unknown);
   }
 
   reload(): void {
@@ -58,27 +66,30 @@ export class FleetFeed {
 
   /** No event tells that a machine fell silent. It also takes up again after a failure. */
   tick(): void {
-    const cutoff = after(this.ctx.clock.now(), -OFFLINE_AFTER_MS).toISOString();
-    const silent: string[] = [];
-    for (const { id, status, lastSeenAt } of this.fleet.values()) {
-      if (status !== 'offline' && (lastSeenAt ?? '') <= cutoff) silent.push(id);
-    }
-    this.note('readings', silent);
+    if (this.owesTotals) this.sendWithTotals({}, true);
+    this.note(
+      'readings',
+      this.fleet.silentSince(this.ctx.clock.now().getTime() - OFFLINE_AFTER_MS),
+    );
   }
 
-  private get hasWaiting(): boolean {
-    return [...this.waiting.values()].some((ids) => ids.size > 0);
+  private sendWithTotals(changes: LiveChanges, isDue = false): void {
+    const now = performance.now();
+    this.owesTotals =
+      !isDue && now - this.totalsSentAt < this.fleet.size * TOTALS_GAP_MS_PER_MACHINE;
+    if (this.owesTotals) return this.send(changes);
+    this.totalsSentAt = now;
+    this.send({ ...changes, totals: this.fleet.totals(this.activeAlertCount) });
   }
 
   private async work(): Promise<void> {
     if (this.isWorking) return;
     this.isWorking = true;
     try {
-      while (this.mustReload || this.hasWaiting) {
-        const began = performance.now();
+      while (this.mustReload || [...this.waiting.values()].some((ids) => ids.size > 0)) {
         if (this.mustReload) await this.readAll();
         else if (await this.sendSome()) continue;
-        await sleep(Math.max(0, began + BATCH_GAP_MS - performance.now()));
+        await sleep(BATCH_GAP_MS);
       }
     } catch (err) {
       this.mustReload = true;
@@ -89,10 +100,10 @@ export class FleetFeed {
 
   private async readAll(): Promise<void> {
     const { db } = this.ctx;
-    this.mustReload = false;
-    const machines = await readMachines(this.ctx, this.userId);
-    this.fleet.clear();
-    for (const machine of machines) this.fleet.set(machine.id, machine);
+    this.mustReload = this.isReady = false;
+    const fleet = new FleetFigures();
+    for (const machine of await readMachines(this.ctx, this.userId)) fleet.take(machine);
+    this.fleet = fleet;
     this.activeAlertCount = await countActiveAlerts(db, this.userId);
     const user = await db
       .selectFrom('users')
@@ -114,29 +125,39 @@ export class FleetFeed {
     return ids;
   }
 
+  private async readMachineChanges(changed: string[], reported: string[]): Promise<LiveChanges> {
+    const read = await readMachines(this.ctx, this.userId, [...changed, ...reported]);
+    const removed = new Set(changed);
+    const changes = { machines: [] as typeof read, readings: [] as MachineReading[] };
+    for (const machine of read) {
+      const { id, status, mode, lastSeenAt, latest } = machine;
+      const wasChanged = removed.delete(id);
+      // A newer reading was passed on meanwhile, and this one must not undo it on the phone.
+      if (!this.fleet.take(machine)) this.note(wasChanged ? 'machines' : 'readings', [id]);
+      else if (wasChanged) changes.machines.push(machine);
+      else changes.readings.push({ id, status, mode, lastSeenAt, latest });
+    }
+    for (const id of removed) this.fleet.remove(id);
+    return { ...changes, removedMachineIds: [...removed] };
+  }
+
   /** Says whether the frame was full. */
   private async sendSome(): Promise<boolean> {
     const { ctx, userId } = this;
     const taken = changeKinds.map((kind) => this.take(kind));
     const [changed = [], reported = [], commands = [], alerts = [], pushes = []] = taken;
     const changes: LiveChanges = {};
-    if (changed.length + reported.length > 0) {
-      const read = await readMachines(ctx, userId, [...changed, ...reported]);
-      const changedIds = new Set(changed);
-      for (const id of changed) this.fleet.delete(id);
-      for (const machine of read) this.fleet.set(machine.id, machine);
-      changes.machines = read.filter(({ id }) => changedIds.has(id));
-      changes.readings = read.filter(({ id }) => !changedIds.has(id)).map(readingOf);
-      changes.removedMachineIds = changed.filter((id) => !this.fleet.has(id));
-    }
     if (commands.length > 0) changes.commands = await readCommands(ctx.db, userId, commands);
     if (alerts.length > 0) changes.alerts = await readAlerts(ctx.db, userId, this.locale, alerts);
     if (pushes.length > 0) changes.pushes = await readPushes(ctx.db, userId, { ids: pushes });
-    if (alerts.length > 0 || changes.removedMachineIds?.length) {
+    if (alerts.length + changed.length > 0) {
       this.activeAlertCount = await countActiveAlerts(ctx.db, userId);
     }
-    changes.totals = totalsOf(this.fleet.values(), this.activeAlertCount);
-    this.send(changes);
+    // Last, so that nothing is awaited between taking the machines in and sending them.
+    if (changed.length + reported.length > 0) {
+      Object.assign(changes, await this.readMachineChanges(changed, reported));
+    }
+    this.sendWithTotals(changes);
     return taken.some((ids) => ids.length === IDS_PER_FRAME);
   }
 }

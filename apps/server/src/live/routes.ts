@@ -96,6 +96,7 @@ export function installLive({ app }: Api, ctx: Context): void {
   const everyone = (): Audience[] => [...audiences.values()];
   for (const kind of changeKinds)
     ctx.events.on(kind, (userId, ids) => audiences.get(userId)?.feed.note(kind, ids));
+  ctx.agents.on('readingsStored', (userId, read) => audiences.get(userId)?.feed.pass(read()));
   ctx.events.on('alert_rules', (userId) => audiences.get(userId)?.feed.reload());
   ctx.events.on('sessions', (userId) => dropEndedSessions([audiences.get(userId) ?? []].flat()));
   ctx.jobs.every(SECOND, 'silent machines', async () =>

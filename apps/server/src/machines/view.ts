@@ -2,6 +2,7 @@ import { statusOf, type Machine } from '@rigdeck/contract';
 import { readAlertRules } from '../alerts/rules';
 import type { Context } from '../platform/context';
 import { anyOf } from '../platform/db/database';
+import { unpackReport } from '../telemetry/packed-report';
 
 /** An account's bound machines as the API shows them, in the order of their ids. */
 export async function readMachines(
@@ -20,21 +21,28 @@ export async function readMachines(
     .orderBy('id')
     .execute();
   const now = ctx.clock.now();
-  return rows.map((row) => ({
-    id: row.id,
-    userId,
-    agentId: row.agent_id,
-    serial: row.serial,
-    name: row.name,
-    model: row.model,
-    bindState: 'bound',
-    bindError: null,
-    status: statusOf(row.report, now.getTime() - (row.seen_at?.getTime() ?? 0), maxTempC),
-    mode: row.mode ?? 'running',
-    lastSeenAt: row.seen_at?.toISOString() ?? null,
-    activePoolProfileId: row.active_pool_profile_id,
-    locateUntil: row.locate_until && row.locate_until > now ? row.locate_until.toISOString() : null,
-    ...row.abilities,
-    latest: row.report,
-  }));
+  return rows.map((row) => {
+    const { serial, seen_at: seenAt, locate_until: locateUntil } = row;
+    const mode = row.mode ?? 'running';
+    const lastSeenAt = seenAt?.toISOString() ?? null;
+    const latest =
+      row.report && lastSeenAt ? unpackReport(row.report, { serial, ts: lastSeenAt, mode }) : null;
+    return {
+      id: row.id,
+      userId,
+      agentId: row.agent_id,
+      serial,
+      name: row.name,
+      model: row.model,
+      bindState: 'bound',
+      bindError: null,
+      status: statusOf(latest, now.getTime() - (seenAt?.getTime() ?? 0), maxTempC),
+      mode,
+      lastSeenAt,
+      activePoolProfileId: row.active_pool_profile_id,
+      locateUntil: locateUntil && locateUntil > now ? locateUntil.toISOString() : null,
+      ...row.abilities,
+      latest,
+    };
+  });
 }

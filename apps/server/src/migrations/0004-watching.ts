@@ -4,8 +4,9 @@ create table latest_reports (
   machine_id uuid primary key references machines on delete cascade,
   seen_at timestamptz not null,
   mode text not null,
-  report json not null,
-  watch json not null
+  report text not null,
+  agent_ms double precision not null,
+  watch text not null
 ) with (fillfactor = 50);
 
 create table raw_readings (
@@ -39,6 +40,7 @@ create table fleet_rollups (
 create table unrolled_buckets (
   ts timestamptz not null,
   user_id uuid not null,
+  marks integer not null default 1,
   primary key (ts, user_id)
 );
 

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { AgentFrameOf, ServerFrame } from '@rigdeck/contract';
+import type { AgentFrameOf, MachineReading, ServerFrame } from '@rigdeck/contract';
 
 /** An agent that is connected to this process and has said hello. */
 export interface AgentLink {
@@ -22,6 +22,8 @@ interface LinkEvents {
   reports: [link: AgentLink, frame: AgentFrameOf<'reports'>];
   ack: [link: AgentLink, frame: AgentFrameOf<'ack'>];
   result: [link: AgentLink, frame: AgentFrameOf<'result'>];
+  /** Reports that came over these links are now their machines' latest. Most have no audience. */
+  readingsStored: [userId: string, read: () => MachineReading[]];
 }
 
 /** Where features meet the agents' sockets. Frames are emitted in the order of their arrival. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
@@ -15,7 +16,7 @@ export type Topic =
   | 'agent_link'
   // Scope: the mailbox of an erased account, as the spool names it.
   | 'mailbox_erased'
-  // Scope: a user. Ids: machines with a new latest report.
+  // Scope: a user. Ids: machines with a new latest report, which another server stored.
   | 'readings'
   // Scope: an agent. Ids: its machines that were offline and have reported.
   | 'came_online'
@@ -50,20 +51,23 @@ export async function publishEach(
   db: Db,
   topic: Topic,
   idsByScope: Iterable<[string, string[]]>,
+  exceptServer = '',
 ): Promise<void> {
   const messages: string[] = [];
   for (const [scope, ids] of idsByScope) {
     for (let from = 0; from === 0 || from < ids.length; from += IDS_PER_MESSAGE) {
-      messages.push(JSON.stringify([topic, scope, ids.slice(from, from + IDS_PER_MESSAGE)]));
+      const event = [topic, scope, ids.slice(from, from + IDS_PER_MESSAGE)];
+      messages.push(`${exceptServer} ${JSON.stringify(event)}`);
     }
   }
   if (messages.length === 0) return;
   await sql`select pg_notify(${EVENT_CHANNEL}, message)
-    from unnest(${messages}::text[]) as message`.execute(db);
+    from string_to_table(${messages.join('\n')}, chr(10)) as message`.execute(db);
 }
 
 export class Events implements Listener {
   private readonly emitter = new EventEmitter();
+  private readonly serverName = randomUUID();
 
   constructor(private readonly log: Logger) {}
 
@@ -76,8 +80,15 @@ export class Events implements Listener {
     this.emitter.on('resync', this.guarded('resync', handler));
   }
 
+  /** For a change that this server passes on by itself. */
+  publishToOthers(db: Db, topic: Topic, idsByScope: Iterable<[string, string[]]>): Promise<void> {
+    return publishEach(db, topic, idsByScope, this.serverName);
+  }
+
   onMessage(payload: string): void {
-    const [topic, scope, ids] = JSON.parse(payload) as [Topic, string, string[]];
+    if (payload.startsWith(this.serverName)) return;
+    const event = payload.slice(payload.indexOf(' '));
+    const [topic, scope, ids] = JSON.parse(event) as [Topic, string, string[]];
     this.emitter.emit(topic, scope, ids);
   }
 

@@ -28,6 +28,22 @@ async function fleet(size = 1) {
 }
 
 describe('the latest report', () => {
+  test('reads back whole', async () => {
+    const { agent, reading, read } = await fleet();
+    const pool = { url: 'stratum+tcp://pool.example:3333', worker: 'null' };
+    const full = reading({
+      chipTempsC: [70.5],
+      chipLimitC: 95,
+      pool,
+      starting: true,
+      errorCodes: ['a"b'],
+    });
+    for (const report of [full, reading()]) {
+      await agent.sendReports([report]);
+      expect((await read()).latest).toEqual(report);
+    }
+  });
+
   test('a machine that falls silent leaves the totals at 60 s, and is noticed when it returns', async () => {
     const { user, agent, machines } = await fleet(2);
     const totals = async () => (await user.call(machineApi.list)).totals;

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { AgentFrameOf } from '@rigdeck/contract';
+import { limits, type AgentFrameOf } from '@rigdeck/contract';
+import { sql } from 'kysely';
 import { noteOutageEnded } from '../alerts/offline';
 import type { AgentLink } from '../platform/agent-links';
 import type { Context } from '../platform/context';
@@ -11,8 +12,10 @@ import { recordReports, type Delivery } from './record';
 /** Short enough that a command never waits long for the embedded database's one connection. */
 const BATCH_REPORTS = { embedded: 500, postgres: 2000 };
 const QUEUED_BATCHES = 20;
+/** One round of the largest site, so that a flooding agent cannot crowd out the others. */
+const QUEUED_PER_AGENT = limits.machinesPerAgent;
 /** Small frames from many agents share a commit. */
-const GATHER_MS = 25;
+const GATHER_MS = 100;
 
 interface QueuedFrame {
   link: AgentLink;
@@ -25,6 +28,7 @@ export class Ingest {
   private readonly known: KnownMachines;
   private readonly batchReports: number;
   private readonly skews = new WeakMap<AgentLink, number>();
+  private readonly queuedByLink = new WeakMap<AgentLink, number>();
   private readonly queue: QueuedFrame[] = [];
   private queuedWeight = 0;
   private draining?: Promise<void>;
@@ -47,6 +51,8 @@ export class Ingest {
       this.hasRefusedReports ||= !frame.backfill;
       return link.send({ type: 'busy', seq: frame.seq });
     }
+    if ((this.queuedByLink.get(link) ?? 0) >= QUEUED_PER_AGENT)
+      return link.send({ type: 'busy', seq: frame.seq });
     const now = this.ctx.clock.now().getTime();
     const { arrivals, skewMs } = readFrame(frame, now, this.skews.get(link) ?? 0);
     this.skews.set(link, skewMs);
@@ -56,24 +62,32 @@ export class Ingest {
     });
     if (deliveries.length === 0) return link.send({ type: 'stored', seq: frame.seq });
     this.queue.push({ link, seq: frame.seq, deliveries });
-    this.queuedWeight += deliveries.length;
+    this.count(link, deliveries.length);
     this.draining ??= this.drain();
   }
 
   /** Tells the offline rule when reports were last turned away. Call it before that rule runs. */
   async accountForOutage(): Promise<void> {
+    const { db, clock } = this.ctx;
     const hadRefused = this.hasRefusedReports;
-    // Stays set if the database is down, whether or not any report came meanwhile.
-    this.hasRefusedReports = true;
-    await (hadRefused
-      ? noteOutageEnded(this.ctx.db, this.ctx.clock.now())
-      : this.ctx.db.selectNoFrom((eb) => eb.lit(1).as('up')).execute());
     this.hasRefusedReports = false;
+    try {
+      await (hadRefused ? noteOutageEnded(db, clock.now()) : sql`select 1`.execute(db));
+    } catch (error) {
+      // The database is down, whether or not any report came meanwhile.
+      this.hasRefusedReports = true;
+      throw error;
+    }
   }
 
   async finish(): Promise<void> {
     this.isFinishing = true;
     await this.draining;
+  }
+
+  private count(link: AgentLink, reports: number): void {
+    this.queuedWeight += reports;
+    this.queuedByLink.set(link, (this.queuedByLink.get(link) ?? 0) + reports);
   }
 
   private async drain(): Promise<void> {
@@ -88,8 +102,10 @@ export class Ingest {
       // Once more, since a machine that was unbound meanwhile fails the whole batch.
       const stored = (await this.commit(deliveries)) || (await this.commit(deliveries));
       this.hasRefusedReports ||= !stored;
-      this.queuedWeight -= deliveries.length;
-      for (const { link, seq } of frames) link.send({ type: stored ? 'stored' : 'busy', seq });
+      for (const { link, seq, deliveries: own } of frames) {
+        this.count(link, -own.length);
+        link.send({ type: stored ? 'stored' : 'busy', seq });
+      }
       if (end < 0) await sleep(Math.max(0, began + GATHER_MS - performance.now()));
     }
     this.draining = undefined;

@@ -1,7 +1,14 @@
-import { defaultAlertRules, type AlertRules, type Mode } from '@rigdeck/contract';
+import { defaultAlertRules, type AlertRules, type Report } from '@rigdeck/contract';
 import type { Orders, Watch } from '../alerts/judge';
 import type { Context } from '../platform/context';
 import { anyOf, type Db } from '../platform/db/database';
+
+type Doing = Pick<Report, 'mode' | 'pool'>;
+
+export const isSameDoing = (before: Doing | undefined, now: Doing): boolean =>
+  before?.mode === now.mode &&
+  before.pool?.url === now.pool?.url &&
+  before.pool?.worker === now.pool?.worker;
 
 export interface KnownMachine {
   userId: string;
@@ -9,7 +16,8 @@ export interface KnownMachine {
   rules: AlertRules;
   orders: Orders;
   watch: Watch;
-  mode: Mode | null;
+  /** Its mode and pool at its last report here. */
+  doing?: Doing;
   agentMs: number;
   seenMs: number;
 }
@@ -40,33 +48,33 @@ export class KnownMachines {
   }
 
   /** Afterwards `get` knows those of these machines that are still bound. */
-  async load(db: Db, wanted: { machineId: string; mode: Mode }[]): Promise<void> {
+  async load(db: Db, wanted: { machineId: string; report: Report }[]): Promise<void> {
     this.dropOutdated();
-    // A new mode is judged against the commands as they are now, not as an event last told them.
-    const ids = wanted.flatMap(({ machineId, mode }) =>
-      this.byId.get(machineId)?.mode === mode ? [] : machineId,
-    );
+    // A new mode or pool is judged against the commands as they are now, not as an event last told them.
+    const ids = wanted
+      .filter(({ machineId, report }) => !isSameDoing(this.byId.get(machineId)?.doing, report))
+      .map(({ machineId }) => machineId);
     if (ids.length === 0) return;
     for (const id of ids) this.byId.set(id, undefined);
     const rows = await db
       .selectFrom('machines')
       .leftJoin('latest_reports', 'machine_id', 'id')
       .leftJoin('alert_rules', 'alert_rules.user_id', 'machines.user_id')
-      .select(['id', 'machines.user_id', 'agent_id', 'rules', 'watch', 'mode', 'seen_at'])
+      .select(['id', 'machines.user_id', 'agent_id', 'rules', 'watch', 'agent_ms', 'seen_at'])
       .select(['commanded_mode', 'commanded_mode_at', 'disturbed_at', 'applied_pools'])
       .where('id', '=', anyOf(ids))
       .execute();
     const rulesByUser = new Map(rows.map((row) => [row.user_id, row.rules]));
-    for (const { id, user_id, agent_id, watch, mode, seen_at, ...rest } of rows) {
+    for (const { id, user_id, agent_id, watch, agent_ms, seen_at, ...rest } of rows) {
       const { commanded_mode, commanded_mode_at, disturbed_at, applied_pools } = rest;
       this.byId.set(id, {
         userId: user_id,
         agentId: agent_id,
         rules: rulesByUser.get(user_id) ?? defaultAlertRules,
         orders: { commanded_mode, commanded_mode_at, disturbed_at, applied_pools },
-        watch: watch ?? {},
-        mode,
-        agentMs: watch?.agentMs ?? -Infinity,
+        watch: JSON.parse(watch ?? '{}') as Watch,
+        doing: undefined,
+        agentMs: agent_ms ?? -Infinity,
         seenMs: seen_at?.getTime() ?? -Infinity,
       });
     }

@@ -16,12 +16,19 @@ export class Partitions {
   static ofRawReadings = (): Partitions => new Partitions('raw_readings', BUCKET_MS);
   static ofRollups = (): Partitions => new Partitions('machine_rollups', DAY);
 
-  startOf(ms: number): number {
+  private startOf(ms: number): number {
     return ms - (ms % this.spanMs);
   }
 
-  nameAt(ms: number): string {
+  private nameAt(ms: number): string {
     return `${this.table}_${this.startOf(ms) / 1000}`;
+  }
+
+  /** The name of the partition for that time, unless retention has dropped it. */
+  async existingAt(db: Db, ms: number): Promise<string | undefined> {
+    const { rows } = await sql<{ name: string | null }>`
+      select to_regclass(${this.nameAt(ms)})::text as name`.execute(db);
+    return rows[0]?.name ?? undefined;
   }
 
   /** Call it outside a transaction, before writing rows at these times. */

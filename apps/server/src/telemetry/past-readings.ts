@@ -1,20 +1,21 @@
 import { sql } from 'kysely';
 import { jsonb, type Db } from '../platform/db/database';
 import { Partitions } from './partitions';
-import { storeRollups } from './rollups';
+import { storeFleetRollup, storeMachineRollups } from './rollups';
 import type { Figures } from './tables';
 
-export type PastReading = Figures & { machine_id: string; ts: Date };
-
-/** Gives machines a history, for the demo. Each `ts` starts five minutes, and comes with all of an account's machines. */
-export async function storePastReadings(db: Db, readings: PastReading[]): Promise<void> {
-  await Partitions.ofRollups().ensure(
+/** Gives an account's machines five minutes of history from `ts` on, for the demo. */
+export async function storePastReadings(
+  db: Db,
+  userId: string,
+  ts: Date,
+  readings: (Figures & { id: string })[],
+): Promise<void> {
+  await Partitions.ofRollups().ensure(db, [ts.getTime()]);
+  await storeMachineRollups(
     db,
-    readings.map(({ ts }) => ts.getTime()),
+    sql`select id, ${ts}, hashrate, temp, power from jsonb_to_recordset(${jsonb(readings)})
+      as past (id uuid, hashrate real, temp real, power real)`,
   );
-  await storeRollups(
-    db,
-    sql`select * from jsonb_to_recordset(${jsonb(readings)})
-      as past (machine_id uuid, ts timestamptz, hashrate real, temp real, power real)`,
-  );
+  await storeFleetRollup(db, userId, ts);
 }

@@ -1,17 +1,22 @@
-import type { AlertCause, AlertKind } from '@rigdeck/contract';
-import { OFFLINE_AFTER_MS } from '@rigdeck/contract';
+import {
+  OFFLINE_AFTER_MS,
+  statusOf,
+  type AlertCause,
+  type AlertKind,
+  type MachineReading,
+} from '@rigdeck/contract';
 import { judge } from '../alerts/judge';
 import { clearAlerts, raiseAlerts } from '../alerts/raise';
 import type { Context } from '../platform/context';
 import { publishEach } from '../platform/events';
 import { groupBy } from '../platform/group-by';
 import { isFresh, type Arrival } from './arrival';
-import type { KnownMachine, KnownMachines } from './known-machines';
+import { isSameDoing, type KnownMachine, type KnownMachines } from './known-machines';
 import { insertRaw, upsertLatest, type RawReading } from './store';
 
 export type Delivery = Arrival & { machineId: string; agentId: string };
 
-type Latest = RawReading & Pick<KnownMachine, 'watch' | 'agentId'>;
+type Latest = RawReading & Pick<KnownMachine, 'watch' | 'agentId' | 'rules'>;
 
 const machineIdsBy = (rows: Latest[], key: 'userId' | 'agentId'): [string, string[]][] =>
   [...groupBy(rows, (row) => row[key])].map(([scope, own]) => [
@@ -19,16 +24,19 @@ const machineIdsBy = (rows: Latest[], key: 'userId' | 'agentId'): [string, strin
     own.map((row) => row.machineId),
   ]);
 
+function readingOf({ machineId, report, atMs, rules }: Latest): MachineReading {
+  const ts = new Date(atMs).toISOString();
+  const status = statusOf(report, 0, rules.maxTempC);
+  return { id: machineId, status, mode: report.mode, lastSeenAt: ts, latest: { ...report, ts } };
+}
+
 /** Stores reports and the alerts that they cause, in one transaction. On a failure, forget `known`. */
 export async function recordReports(
   ctx: Context,
   known: KnownMachines,
   deliveries: Delivery[],
 ): Promise<void> {
-  await known.load(
-    ctx.db,
-    deliveries.map(({ machineId, report }) => ({ machineId, mode: report.mode })),
-  );
+  await known.load(ctx.db, deliveries);
   const raw: RawReading[] = [];
   const latest = new Map<string, Latest>();
   const cameOnline: Latest[] = [];
@@ -47,8 +55,12 @@ export async function recordReports(
     const silentForMs = now - machine.seenMs;
     const judgement = judge(machine.watch, { report, now, silentForMs, rules, orders });
     const { watch } = judgement;
-    Object.assign(machine, { watch, agentMs, seenMs: now, mode: report.mode });
-    const row = { userId, machineId, agentId, atMs: now, agentMs, report, watch };
+    machine.watch = watch;
+    machine.agentMs = agentMs;
+    machine.seenMs = now;
+    if (!isSameDoing(machine.doing, report))
+      machine.doing = { mode: report.mode, pool: report.pool };
+    const row = { userId, machineId, agentId, atMs: now, agentMs, report, watch, rules };
     latest.set(machineId, row);
     for (const cause of judgement.raise) raise.push({ userId, machineId, cause });
     for (const type of judgement.clear) clear.push({ machineId, type });
@@ -65,7 +77,10 @@ export async function recordReports(
     await insertRaw(trx, raw);
     await clearAlerts(ctx, trx, clear);
     await raiseAlerts(ctx, trx, raise.filter(isOpen));
-    await publishEach(trx, 'readings', machineIdsBy(rows, 'userId'));
+    await ctx.events.publishToOthers(trx, 'readings', machineIdsBy(rows, 'userId'));
     await publishEach(trx, 'came_online', machineIdsBy(cameOnline, 'agentId'));
   });
+  for (const [userId, own] of groupBy(rows, (row) => row.userId)) {
+    ctx.agents.emit('readingsStored', userId, () => own.map(readingOf));
+  }
 }

@@ -2,13 +2,14 @@ import { DAY, MINUTE, SECOND } from '@rigdeck/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { anyOf, type Db } from '../platform/db/database';
+import type { Db } from '../platform/db/database';
 import { OLDEST_REPORT_MS } from './arrival';
 import { BUCKET_MS, type Partitions } from './partitions';
 
 const ROLLUPS_KEPT_MS = 30 * DAY;
 /** A bucket's last reports are on their way for this long after its end. */
 const SETTLE_MS = 20 * SECOND;
+const ROLLED_AT_ONCE = 200;
 const ERASED_AT_ONCE = 20;
 
 export interface HistoryTables {
@@ -16,46 +17,46 @@ export interface HistoryTables {
   rollups: Partitions;
 }
 
-/**
- * Stores machines' rollups, from rows of (machine_id, ts, hashrate, temp, power) that hold all of an
- * account's for each time, and from them the accounts'.
- */
-export async function storeRollups(db: Db, rows: RawBuilder<unknown>): Promise<void> {
-  const replace = sql`do update set hashrate = excluded.hashrate, temp = excluded.temp, power = excluded.power`;
-  await sql`
-    with owned as (
-      select user_id, given.* from (${rows}) as given join machines on machines.id = machine_id),
-    each_machine as (
-      insert into machine_rollups (machine_id, ts, hashrate, temp, power)
-      select machine_id, ts, hashrate, temp, power from owned order by machine_id, ts
-      on conflict (machine_id, ts) ${replace})
-    insert into fleet_rollups (user_id, ts, hashrate, temp, power)
-    select user_id, ts, sum(hashrate::float8), avg(temp), sum(power::float8) from owned
-    group by user_id, ts
-    on conflict (user_id, ts) ${replace}`.execute(db);
+const replacing = sql`do update set
+  hashrate = excluded.hashrate, temp = excluded.temp, power = excluded.power`;
+
+/** `rows` are (machine_id, ts, hashrate, temp, power). */
+export async function storeMachineRollups(db: Db, rows: RawBuilder<unknown>): Promise<void> {
+  await sql`insert into machine_rollups (machine_id, ts, hashrate, temp, power) ${rows}
+    on conflict (machine_id, ts) ${replacing}`.execute(db);
 }
 
-/** One account's bucket at a time, so that no statement holds the embedded database for long. */
-function rollOne(ctx: Context, { raw }: HistoryTables, ts: Date, userIds: string[]): Promise<void> {
-  return ctx.db.transaction().execute(async (trx) => {
-    const taken = await trx
-      .deleteFrom('unrolled_buckets')
-      .where('ts', '=', ts)
-      .where('user_id', '=', anyOf(userIds))
-      .returning('user_id')
-      .execute();
-    if (taken.length === 0) return;
-    await storeRollups(
-      trx,
-      sql`select machines.id as machine_id, ${ts}::timestamptz as ts, figures.*
-        from machines, lateral (
-          select avg(hashrate) as hashrate, max(temp) as temp, avg(power) as power from (
-            select distinct agent_ms, hashrate, temp, power from ${sql.id(raw.nameAt(ts.getTime()))}
-            where machine_id = machines.id) as once_each
-          having count(*) > 0) as figures
-        where user_id = any(${taken.map(({ user_id }) => user_id)})`,
+/** Adds an account's machines up for one bucket. */
+export async function storeFleetRollup(db: Db, userId: string, ts: Date): Promise<void> {
+  await sql`
+    insert into fleet_rollups (user_id, ts, hashrate, temp, power)
+    select user_id, ${ts}, sum(hashrate::float8), avg(temp), sum(power::float8)
+    from machines, lateral (
+      select * from machine_rollups where machine_id = machines.id and ts = ${ts} limit 1) as rollup
+    where user_id = ${userId} group by user_id
+    on conflict (user_id, ts) ${replacing}`.execute(db);
+}
+
+/** In short statements, since the embedded database runs nothing beside them. */
+async function rollOne(db: Db, partition: string, userId: string, ts: Date): Promise<void> {
+  const machines = await db
+    .selectFrom('machines')
+    .select('id')
+    .where('user_id', '=', userId)
+    .orderBy('id')
+    .execute();
+  for (let from = 0; from < machines.length; from += ROLLED_AT_ONCE) {
+    const ids = machines.slice(from, from + ROLLED_AT_ONCE).map(({ id }) => id);
+    await storeMachineRollups(
+      db,
+      sql`select id, ${ts}, figures.* from unnest(${ids}::uuid[]) as id, lateral (
+        select avg(hashrate), max(temp), avg(power) from (
+          select distinct agent_ms, hashrate, temp, power from ${sql.id(partition)}
+          where machine_id = id) as once_each
+        having count(*) > 0) as figures`,
     );
-  });
+  }
+  await storeFleetRollup(db, userId, ts);
 }
 
 export async function rollUp(ctx: Context, tables: HistoryTables): Promise<void> {
@@ -69,7 +70,16 @@ export async function rollUp(ctx: Context, tables: HistoryTables): Promise<void>
     ctx.db,
     due.map(({ ts }) => ts.getTime()),
   );
-  for (const { ts, user_id } of due) await rollOne(ctx, tables, ts, [user_id]);
+  for (const { ts, user_id, marks } of due) {
+    const partition = await tables.raw.existingAt(ctx.db, ts.getTime());
+    if (partition) await rollOne(ctx.db, partition, user_id, ts);
+    await ctx.db
+      .deleteFrom('unrolled_buckets')
+      .where('ts', '=', ts)
+      .where('user_id', '=', user_id)
+      .where('marks', '=', marks)
+      .execute();
+  }
 }
 
 /** Call it after `rollUp`, since raw readings that were not rolled up would be lost. */

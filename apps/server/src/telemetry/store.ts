@@ -1,6 +1,8 @@
 import { headlineTempC, type Report } from '@rigdeck/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../platform/db/database';
+import { groupBy } from '../platform/group-by';
+import { packReport } from './packed-report';
 import { BUCKET_MS } from './partitions';
 
 export interface RawReading {
@@ -37,16 +39,18 @@ export async function insertRaw(trx: Db, rows: RawReading[]): Promise<void> {
       ${column(rows, 'real', (row) => rounded(row.report.powerW))}
     ) as reading (id, at, agent_ms, hashrate, temp, power)`.execute(trx);
 
-  const buckets = new Map(rows.map((row) => [row.userId + Math.floor(row.atMs / BUCKET_MS), row]));
-  const marks = [...buckets.keys()].sort().map((key) => buckets.get(key) as RawReading);
-  // The row lock makes a rollup wait for this commit, so that it cannot miss these readings.
+  const buckets = groupBy(rows, ({ atMs }) => atMs - (atMs % BUCKET_MS));
+  const marks = [...buckets].flatMap(([start, own]) =>
+    [...new Set(own.map(({ userId }) => userId))].map((userId) => ({ start, userId })),
+  );
+  // The count tells a rollup that is under way that it may have missed these readings.
   await sql`
     insert into unrolled_buckets (ts, user_id)
     select to_timestamp(start / 1000), user_id from unnest(
-      ${column(marks, 'float8', ({ atMs }) => atMs - (atMs % BUCKET_MS))},
+      ${column(marks, 'float8', (row) => row.start)},
       ${column(marks, 'uuid', (row) => row.userId)}
-    ) as bucket (start, user_id)
-    on conflict (ts, user_id) do update set ts = excluded.ts where false`.execute(trx);
+    ) as bucket (start, user_id) order by 1, 2
+    on conflict (ts, user_id) do update set marks = unrolled_buckets.marks + 1`.execute(trx);
 }
 
 export async function upsertLatest(
@@ -54,17 +58,16 @@ export async function upsertLatest(
   rows: (RawReading & { watch: object })[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const dated = ({ report, atMs }: RawReading): string =>
-    JSON.stringify({ ...report, ts: new Date(atMs).toISOString() });
   await sql`
-    insert into latest_reports (machine_id, seen_at, mode, report, watch)
-    select id, to_timestamp(at / 1000), mode, report, watch from unnest(
+    insert into latest_reports (machine_id, seen_at, mode, report, agent_ms, watch)
+    select id, to_timestamp(at / 1000), mode, report, agent_ms, watch from unnest(
       ${column(rows, 'uuid', (row) => row.machineId)},
       ${column(rows, 'float8', (row) => row.atMs)},
       ${column(rows, 'text', (row) => row.report.mode)},
-      ${column(rows, 'json', dated)},
-      ${column(rows, 'json', (row) => JSON.stringify({ ...row.watch, agentMs: row.agentMs }))}
-    ) as latest (id, at, mode, report, watch)
+      ${column(rows, 'text', (row) => packReport(row.report))},
+      ${column(rows, 'float8', (row) => row.agentMs)},
+      ${column(rows, 'text', (row) => JSON.stringify(row.watch))}
+    ) as latest (id, at, mode, report, agent_ms, watch)
     on conflict (machine_id) do update set seen_at = excluded.seen_at, mode = excluded.mode,
-      report = excluded.report, watch = excluded.watch`.execute(trx);
+      report = excluded.report, agent_ms = excluded.agent_ms, watch = excluded.watch`.execute(trx);
 }

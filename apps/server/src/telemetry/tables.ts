@@ -1,5 +1,4 @@
-import type { Mode, Report } from '@rigdeck/contract';
-import type { Watch } from '../alerts/judge';
+import type { Mode } from '@rigdeck/contract';
 
 /** What the chart keeps of a report, or of five minutes of them. */
 export interface Figures {
@@ -15,15 +14,18 @@ declare module '../platform/db/database' {
       /** When its last fresh report was made, by the server's clock. */
       seen_at: Date;
       mode: Mode;
-      report: Report;
-      /** With `agentMs`, that report's time by the agent's own clock. */
-      watch: Watch & { agentMs: number };
+      /** See `packReport`. */
+      report: string;
+      /** That report's time by the agent's own clock. */
+      agent_ms: number;
+      /** The JSON of the alert rules' `Watch`. */
+      watch: string;
     };
     raw_readings: Figures & { machine_id: string; ts: Date; agent_ms: string };
     machine_rollups: Figures & { machine_id: string; ts: Date };
     fleet_rollups: Figures & { user_id: string; ts: Date };
     /** Five minutes in which an account got readings that its rollups lack. */
-    unrolled_buckets: { ts: Date; user_id: string };
+    unrolled_buckets: { ts: Date; user_id: string; marks: number };
     /** Their history is still to be erased. */
     unbound_machines: { id: string };
   }
