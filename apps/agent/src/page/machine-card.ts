@@ -44,11 +44,13 @@ export function machineCard(row: FleetRow, claimCode: string | undefined, locale
       <h3>${title}</h3>
       <span class="pill ${state}">${words[state]}</span>
       ${figures && html`<p class="rate">${rate ? `${rate} TH/s` : '–'}</p>`}
+    </div>
+    ${serial && qrCode(writeClaimLabel({ serial, claimCode }), words.qrFor(serial))}
+    <div class="ids">
       ${serial && html`<p class="serial">${serial}</p>`}
       <p class="muted">${details.join(' · ')}</p>
     </div>
-    ${serial && qrCode(writeClaimLabel({ serial, claimCode }), words.qrFor(serial))}
-    ${faults && html`<p class="note">${words.faults}: ${faults}</p>`}
+    ${faults && html`<p class="note faulty">${words.faults}: ${faults}</p>`}
     ${trouble && html`<p class="note">${troubleWording[trouble][locale]}</p>`}
   </li>`;
 }
