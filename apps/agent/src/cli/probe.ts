@@ -22,7 +22,8 @@ export async function probe(host: string, details: ListingDetails): Promise<void
     const identity = await miner.identify();
     const { serial, mac } = marksOf(identity);
     const report = { serial: serial ?? mac, ts: new Date().toISOString(), ...figures };
-    const description = { ...describeMiner(miner, identity), firmware: miner.firmware, mac };
+    const { firmware } = miner;
+    const description = { ...describeMiner(miner, identity), model: identity.model, firmware, mac };
     console.log(JSON.stringify({ ...report, ...description }, null, 2));
   } catch (error) {
     if (!(error instanceof MinerError)) throw error;

@@ -5,7 +5,7 @@ import type { Miner, Reading } from '../drivers/driver';
 import type { SwitchTarget } from '../switching/ports';
 import { describeMiner, figuresOf, type Figures } from './describe';
 import { FreezeWatch } from './freeze-watch';
-import { whoAnswered } from './identify';
+import { identityOf, whoAnswered } from './identify';
 import { marksMatch, marksOf } from './identity';
 import { addressLabel, type ListingSet } from './listing';
 import { PollRota } from './poll-rota';
@@ -182,7 +182,7 @@ export class Fleet {
   }
 
   private async identify(station: Station, miner: Miner): Promise<KnownMachine | undefined> {
-    const identity = await miner.identify();
+    const identity = await identityOf(miner);
     const marks = marksOf(identity);
     const now = this.options.clock.monotonicMs();
     if (this.stations.get(station.key) !== station) return undefined;

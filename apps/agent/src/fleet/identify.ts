@@ -1,5 +1,5 @@
 import { limits, MINUTE } from '@rigdeck/contract';
-import type { Miner } from '../drivers/driver';
+import { MinerError, type Identity, type Miner } from '../drivers/driver';
 import { hasMarks, marksMatch, marksOf, type Marks } from './identity';
 import type { KnownMachine, Roster } from './roster';
 import type { Station, StationProblem } from './station';
@@ -12,6 +12,17 @@ export interface Surroundings {
   stations: ReadonlyMap<string, Station>;
   listedCount(): number;
   isListed(machine: KnownMachine): boolean;
+}
+
+/** A miner that hides its marks behind a password can still be watched, by its address. */
+export async function identityOf(miner: Miner): Promise<Identity> {
+  try {
+    return await miner.identify();
+  } catch (error) {
+    if (!(error instanceof MinerError) || error.code !== 'wrong_password') throw error;
+    miner.limitation = error.code;
+    return { model: null, serial: null, mac: null };
+  }
 }
 
 /** Decides which machine has answered at a station with these marks, or why none can be named. */
