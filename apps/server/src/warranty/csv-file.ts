@@ -64,7 +64,7 @@ async function readEntries(path: string): Promise<{ entries: Entry[]; dates: Wri
     entries.push({
       row,
       serial,
-      model: cells.model.replace(/[\s\p{Cc}]+/gu, ' ') || null,
+      model: cells.model.replace(/[\s\p{Cc}]+/gu, ' ').trim() || null,
       shipDate: cells.shipDate ? dateAt(row, cells.shipDate) : null,
       warrantyEnd: dateAt(row, cells.warrantyEnd),
     });
