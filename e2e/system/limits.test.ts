@@ -87,4 +87,11 @@ test('an account holds 25,000 machines and no more, and SIGTERM loses no acknowl
     25_000,
   ]);
   expect(totals.online).toBe(limits.machinesPerAgent);
+  const ids = new Set(items.map(({ id }) => id));
+  for (let after = next; after;) {
+    const page = await owner.call(machineApi.list, { query: { after } });
+    for (const { id } of page.items) ids.add(id);
+    after = page.next;
+  }
+  expect(ids.size).toBe(limits.machinesPerAccount);
 }, 180_000);

@@ -14,7 +14,7 @@ export async function carryOut(owner, machineId, order) {
   }, 90_000);
 }
 
-export async function bindAndAwaitReport(owner, { serial, claimCode }) {
+async function bindAndAwaitReport(owner, { serial, claimCode }) {
   const { id } = await owner.call(machineApi.bind, { body: { serial, claimCode } });
   return until(async () => {
     const machine = await owner.call(machineApi.read, { params: { id } });

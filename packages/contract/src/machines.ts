@@ -78,7 +78,8 @@ export const totalsSchema = z.object({
 export type Totals = z.infer<typeof totalsSchema>;
 
 export const fleetPageSchema = listOf(machineSchema).extend({
-  totals: totalsSchema,
+  /** Of the whole fleet, on the first page only. */
+  totals: totalsSchema.optional(),
   /** So that a phone with a wrong clock still tells the age of a reading. */
   serverTime: instantSchema,
 });
@@ -98,7 +99,7 @@ export const machineApi = {
   list: {
     method: 'GET',
     path: '/machines',
-    summary: "List the bound machines, 5,000 a page, with the whole fleet's totals.",
+    summary: "List the bound machines, 5,000 a page. The first page has the whole fleet's totals.",
     access: 'session',
     query: pageQuery,
     replies: { 200: fleetPageSchema },

@@ -126,7 +126,7 @@ export class FleetFeed {
   }
 
   private async readMachineChanges(changed: string[], reported: string[]): Promise<LiveChanges> {
-    const read = await readMachines(this.ctx, this.userId, [...changed, ...reported]);
+    const read = await readMachines(this.ctx, this.userId, { ids: [...changed, ...reported] });
     const removed = new Set(changed);
     const changes = { machines: [] as typeof read, readings: [] as MachineReading[] };
     for (const machine of read) {

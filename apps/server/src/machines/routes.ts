@@ -13,7 +13,7 @@ export function installMachines(api: Api, ctx: Context): void {
   async function readMachine(userId: string, id: string): Promise<Machine> {
     // The claim first: it may turn into the machine between the two reads, but never back.
     const claim = await readClaim(ctx, userId, id);
-    const machine = claim ?? (await readMachines(ctx, userId, [id]))[0];
+    const machine = claim ?? (await readMachines(ctx, userId, { ids: [id] }))[0];
     if (!machine) throw notFound();
     return machine;
   }

@@ -8,18 +8,19 @@ import { unpackReport } from '../telemetry/packed-report';
 export async function readMachines(
   ctx: Context,
   userId: string,
-  ids?: string[],
+  only?: { ids: string[] } | { after: string; limit: number },
 ): Promise<Machine[]> {
   const { maxTempC } = await readAlertRules(ctx.db, userId);
-  const rows = await ctx.db
+  let query = ctx.db
     .selectFrom('machines')
     .leftJoin('latest_reports', 'machine_id', 'id')
     .select(['id', 'agent_id', 'serial', 'name', 'model', 'abilities'])
     .select(['active_pool_profile_id', 'locate_until', 'seen_at', 'mode', 'report'])
     .where('user_id', '=', userId)
-    .$if(ids !== undefined, (query) => query.where('id', '=', anyOf(ids ?? [])))
-    .orderBy('id')
-    .execute();
+    .orderBy('id');
+  if (only && 'ids' in only) query = query.where('id', '=', anyOf(only.ids));
+  else if (only) query = query.where('id', '>', only.after).limit(only.limit);
+  const rows = await query.execute();
   const now = ctx.clock.now();
   return rows.map((row) => {
     const { serial, seen_at: seenAt, locate_until: locateUntil } = row;

@@ -158,17 +158,21 @@ describe('history', () => {
     await agent.report();
     server.clock.jump(10 * MINUTE);
     await agent.report();
+    const fleetCurve = async () =>
+      (await user.call(historyApi.fleet)).points.map((point) => point.hashrateThs);
+    expect(await fleetCurve()).toContain(null);
     await server.advance(6 * MINUTE);
-    expect(await curve()).toEqual([70, null, 100]);
+    expect([await curve(), await fleetCurve()]).toEqual([
+      [70, null, 100],
+      [70, null, 100],
+    ]);
 
     await agent.sendReports([reading({ ts: at(-10 * MINUTE), hashrateThs: 55 })], {
       backfill: true,
     });
     await server.advance(0);
     expect(await curve()).toEqual([70, 55, 100]);
-    expect((await user.call(historyApi.fleet)).points.map((point) => point.hashrateThs)).toEqual([
-      70, 55, 100,
-    ]);
+    expect(await fleetCurve()).toEqual([70, 55, 100]);
   });
 
   test('a new owner sees none, and what was stored is erased', async () => {

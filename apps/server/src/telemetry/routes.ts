@@ -20,13 +20,14 @@ export function installTelemetry(api: Api, ctx: Context): void {
 
   api.serve(machineApi.list, async ({ caller: { userId }, query }) => {
     const serverTime = ctx.clock.now().toISOString();
-    const machines = await readMachines(ctx, userId);
-    const rest = machines.filter(({ id }) => id > (query.after ?? ''));
-    const items = rest.slice(0, PAGE_SIZE);
+    // The first page reads every machine, for the totals.
+    const later = query.after ? { after: query.after, limit: PAGE_SIZE + 1 } : undefined;
+    const machines = await readMachines(ctx, userId, later);
+    const items = machines.slice(0, PAGE_SIZE);
     return {
       items,
-      next: rest.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null,
-      totals: totalsOf(machines, await countActiveAlerts(ctx.db, userId)),
+      next: machines.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null,
+      totals: later ? undefined : totalsOf(machines, await countActiveAlerts(ctx.db, userId)),
       serverTime,
     };
   });

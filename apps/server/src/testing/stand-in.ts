@@ -11,7 +11,7 @@ import { ApiClient } from './client';
 import { freePort } from './free-port';
 
 /** Real time plus an offset or, once frozen, only what `jump` adds. */
-export function movableClock() {
+function movableClock() {
   let offsetMs = 0;
   let frozenAt: number | undefined;
   const now = () => new Date((frozenAt ?? Date.now()) + offsetMs);

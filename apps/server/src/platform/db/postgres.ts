@@ -13,7 +13,8 @@ import {
 /** A database on another computer is reached over verified TLS, whatever the URL says. */
 export function securedUrl(databaseUrl: URL): string {
   const url = new URL(databaseUrl);
-  const host = url.searchParams.get('host') ?? decodeURIComponent(url.hostname);
+  // The driver's own reading, since a query or PGHOST can name the host too.
+  const { host } = new pg.Client(url.href);
   if (!host.startsWith('/') && !isThisHost(host)) {
     url.searchParams.delete('ssl');
     url.searchParams.set('sslmode', 'verify-full');

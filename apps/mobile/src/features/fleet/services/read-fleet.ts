@@ -1,5 +1,6 @@
 import { machineApi, type FleetPage, type Machine } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
+import { liveResync } from '@/lib/live-changes';
 import { noteServerTime, replaceFleet, useFleet } from '@/stores/fleet';
 import { useSession } from '@/stores/session';
 
@@ -9,12 +10,14 @@ async function readAllPages(): Promise<void> {
     await replaceFleet(async () => {
       const machines = new Map<string, Machine>();
       let page: FleetPage | undefined;
+      let totals: FleetPage['totals'];
       do {
         page = await callApi(machineApi.list, { query: { after: page?.next ?? undefined } });
+        totals ??= page.totals;
         for (const machine of page.items) machines.set(machine.id, machine);
       } while (page.next);
       noteServerTime(page.serverTime);
-      return { machines, totals: page.totals };
+      return { machines, totals: totals ?? null };
     });
   } catch (failure) {
     if (useSession.getState().account?.userId !== userId) return;
@@ -35,4 +38,10 @@ export function readFleet(): Promise<void> {
     queued = undefined;
     return readFleet();
   }));
+}
+
+/** The fleet, and whatever else the open screens show. */
+export function refreshAll(): Promise<void> {
+  liveResync.emit();
+  return readFleet();
 }
