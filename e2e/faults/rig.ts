@@ -66,11 +66,12 @@ export class Rig {
     };
   }
 
-  /** Falls into a fault for a while, or trades addresses with a neighbour. */
+  /** Falls into a fault or off the network for a while, or trades addresses with a neighbour. */
   misbehave(neighbour: Rig) {
     const { world } = this;
     const spanMs = world.between(20, 200) * SECOND;
-    if (world.chance(0.8)) {
+    if (world.strikes('miner left the network', 0.15)) this.goDown(spanMs);
+    else if (world.chance(0.8)) {
       this.temper = world.pick(['deaf', 'deaf', 'mute', 'slow'] as const);
       world.timeline.after(spanMs, () => (this.temper = 'sound'));
     } else if (this.atItsAddress === this && neighbour.atItsAddress === neighbour) {
