@@ -36,6 +36,8 @@ export interface TimeLimits {
   startBy: number;
   /** No later write begins after this. */
   lastWriteBy: number;
+  /** Reading back begins no sooner. */
+  readBackFrom?: number;
   /** Reading back ends here. */
   giveUpAt: number;
 }
@@ -124,6 +126,8 @@ export class Operation {
    */
   async confirm(check: Check, roundMs: number, repeat?: Write): Promise<void> {
     const { clock } = this.ports;
+    const holdMs = (this.limits.readBackFrom ?? -Infinity) - clock.monotonicMs() - FIRST_LOOK_MS;
+    if (holdMs > 0) await sleep(clock, holdMs);
     let round = 1;
     let roundEndsAt = clock.monotonicMs() + roundMs;
     for (let pauseMs = FIRST_LOOK_MS; ; pauseMs = Math.min(pauseMs * 1.5, SLOWEST_LOOK_MS)) {

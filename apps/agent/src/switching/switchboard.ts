@@ -21,6 +21,8 @@ const CONTACT_PAUSE_MS = 2 * SECOND;
 /** Leaves the result time to reach the server before its own deadline. */
 const RESULT_MARGIN_MS = 5 * SECOND;
 const RECOVERY_MS = 60 * SECOND;
+/** When many start together, reading back the first would hold up the writes to the last. */
+const WRITES_FIRST = { msACommand: 2.5, atMostMs: 5 * SECOND };
 
 export type CommandFrame = Extract<ServerFrame, { type: 'command' | 'proceed' | 'drop' | 'ask' }>;
 
@@ -111,8 +113,10 @@ export class Switchboard {
 
     // The server's deadline counts from its receipt of an ack, which cannot precede the first.
     const deadlineMs = resultDeadlineMs[type];
+    const crowd = this.offers.size + this.running.size;
     const operation = new Operation(this.ports, serial, {
       startBy: now + START_WINDOW_MS,
+      readBackFrom: now + Math.min(crowd * WRITES_FIRST.msACommand, WRITES_FIRST.atMostMs),
       lastWriteBy: firstAckAt + deadlineMs / 2,
       giveUpAt: firstAckAt + deadlineMs - RESULT_MARGIN_MS,
     });
