@@ -10,7 +10,7 @@ import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
 import type { AgentLink } from '../platform/agent-links';
 import type { Context } from '../platform/context';
-import { publish } from '../platform/events';
+
 import { findAgent, forgetIfUnclaimed, recordHello } from './agents';
 
 const MAX_UNSENT_BYTES = 8 * limits.messageBytes;
@@ -122,19 +122,18 @@ export class AgentConnection implements AgentLink {
       claimCode,
       machines: listed,
     });
-    if (agentId !== this.agentId) await this.register(agentId);
+    if (agentId !== this.agentId) this.register(agentId);
     await this.readBinding();
     this.send({ type: 'bound', serials: [...this.machineIds.keys()], claimed: !!this.userId });
     this.ctx.agents.emit(isFirst ? 'opened' : 'rebound', this);
   }
 
-  private async register(agentId: string): Promise<void> {
+  private register(agentId: string): void {
     const { byAgentId } = this.ctx.agents;
     byAgentId.delete(this.agentId);
     byAgentId.get(agentId)?.close();
     byAgentId.set(agentId, this);
     this.agentId = agentId;
-    await publish(this.ctx.db, 'agent_link', agentId, [String(this.openedAt)]);
   }
 
   private async readBinding(): Promise<void> {

@@ -59,7 +59,17 @@ export function serveAgentSocket(app: FastifyInstance, ctx: Context): void {
     ctx.agents.byAgentId.get(agentId) as AgentConnection | undefined;
 
   ctx.events.on('binding', (agentId) => connectionOf(agentId)?.refresh());
-  // The agent moved to another server, and commands must not go down its dead socket here.
+  // Commands must not go down the dead socket of an agent that has moved to another server.
+  const newLinks = new Map<string, string[]>();
+  const announcement = ctx.jobs.every(SECOND, 'new agent links', async () => {
+    const links = [...newLinks];
+    newLinks.clear();
+    await ctx.events.publishToOthers(ctx.db, 'agent_link', links);
+  });
+  ctx.agents.on('opened', ({ agentId }) => {
+    newLinks.set(agentId, [String(connectionOf(agentId)?.openedAt)]);
+    void announcement.run();
+  });
   ctx.events.on('agent_link', (agentId, [openedAt]) => {
     const connection = connectionOf(agentId);
     if (connection && connection.openedAt < Number(openedAt)) connection.close();
