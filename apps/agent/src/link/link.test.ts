@@ -6,7 +6,7 @@ import { ManualClock } from '../testing/manual-clock';
 import { Link } from './link';
 import { agentSocketUrl } from './server-address';
 
-async function linked(access = {}) {
+async function linked(access = {}, options = {}) {
   const server = await startFrameServer();
   const clock = new ManualClock();
   const machines = [];
@@ -19,6 +19,7 @@ async function linked(access = {}) {
     onCommand: () => {},
     onChange: () => {},
     log: () => {},
+    ...options,
   });
   onTestFinished(server.stop);
   link.start();
@@ -60,6 +61,18 @@ test('has a claim code only while it belongs to nobody, and a new one after rele
   server.send({ type: 'boundChange', added: [], removed: ['SERIAL0001'], claimed: false });
   expect((await hello(2)).claimCode).toBe(link.claimCode);
   expect(link.claimCode).not.toBe(claimCode);
+});
+
+test('a machine that is bound anew starts afresh', async () => {
+  const boundCounts = [];
+  const { server, hello } = await linked(
+    {},
+    { onBound: (serials) => boundCounts.push(serials.size) },
+  );
+  await hello(1);
+  for (const _ of [1, 2])
+    server.send({ type: 'boundChange', added: ['SERIAL0001'], removed: [], claimed: true });
+  await eventually(() => expect(boundCounts.slice(-3)).toEqual([1, 0, 1]));
 });
 
 test('renews the code every 30 minutes', async () => {

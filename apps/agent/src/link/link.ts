@@ -91,7 +91,10 @@ export class Link {
         this.bound = new Set(frame.serials);
         return this.applyBinding(frame.claimed);
       case 'boundChange':
-        for (const serial of frame.removed) this.bound.delete(serial);
+        // One that is added while bound was unbound meanwhile, and starts afresh for its new owner.
+        for (const serial of [...frame.removed, ...frame.added]) this.bound.delete(serial);
+        this.outbox.setBound(this.bound);
+        this.options.onBound(this.bound);
         for (const serial of frame.added) this.bound.add(serial);
         return this.applyBinding(frame.claimed);
       case 'stored':

@@ -8,9 +8,7 @@ import { groupBy } from '../platform/group-by';
 import { REPEAT_AFTER_MS } from './judge';
 import { notifyOf, type RaisedAlert } from './notify';
 
-export const warningTypes = alertTypeSchema.options.filter(
-  (type) => severityOf[type] === 'warning',
-);
+const warningTypes = alertTypeSchema.options.filter((type) => severityOf[type] === 'warning');
 
 export async function announceAlerts(
   db: Db,
