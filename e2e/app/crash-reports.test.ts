@@ -5,12 +5,16 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import type { Page } from '@playwright/test';
 import { SECOND } from '@rigdeck/contract';
 import { readConfig } from '../../apps/server/src/platform/config';
 import { loadTls } from '../../apps/server/src/platform/tls';
-import { test as base, expect, newFleet, PASSWORD } from './harness';
+import { button } from './control-steps';
+import { test as base, expect, mailedCode, newFleet, PASSWORD } from './harness';
 
-const test = base.extend<{ sentry: { dsn: string; envelopes: string[] } }>({
+const POOL_PASSWORD = 'pool-secret-marker';
+
+const test = base.extend<{ sentry: { dsn: string; envelopes: string[]; stop: () => void } }>({
   // eslint-disable-next-line no-empty-pattern
   sentry: async ({}, use) => {
     const dataDir = await mkdtemp(join(tmpdir(), 'rigdeck-sentry-'));
@@ -22,14 +26,28 @@ const test = base.extend<{ sentry: { dsn: string; envelopes: string[] } }>({
     });
     await once(standIn.listen(0, '127.0.0.1'), 'listening');
     const { port } = standIn.address() as AddressInfo;
-    await use({ dsn: `https://public@127.0.0.1:${port}/1`, envelopes });
-    standIn.close().closeAllConnections();
+    const stop = () => standIn.close().closeAllConnections();
+    await use({ dsn: `https://public@127.0.0.1:${port}/1`, envelopes, stop });
+    stop();
     await rm(dataDir, { recursive: true });
   },
   serverEnv: ({ sentry }, use) => use({ EXPO_PUBLIC_SENTRY_DSN: sentry.dsn }),
 });
 
-test('Sentry gets a failed command and a crash, and no secret', async ({
+/** Logs the secret and throws it, as careless code would. */
+const crash = (page: Page, type: 'RangeError' | 'SyntaxError' | 'TypeError', secret: string) =>
+  page.evaluate(
+    (thrown) => {
+      console.log(thrown.secret);
+      setTimeout(() => {
+        throw new globalThis[thrown.type](`Could not use ${thrown.secret}`);
+      });
+    },
+    { type, secret },
+  );
+
+test('Sentry gets failures and no secret, and the app carries on without it', async ({
+  browser,
   context,
   server,
   owner,
@@ -46,15 +64,39 @@ test('Sentry gets a failed command and a crash, and no secret', async ({
   await server.advance(61 * SECOND);
   await expect.poll(() => sentry.envelopes.join()).toContain('Command locate expired: no_ack');
 
-  await page.evaluate((secret) => {
-    console.log(secret);
-    setTimeout(() => {
-      throw new RangeError(`Could not use ${secret}`);
-    });
-  }, PASSWORD);
+  await page.goto('/app/pools');
+  await button(page, 'Add profile').click();
+  await page.getByLabel('Pool password').fill(POOL_PASSWORD);
+  await crash(page, 'RangeError', POOL_PASSWORD);
   await expect.poll(() => sentry.envelopes.join()).toContain('RangeError');
   const cookies = (await context.cookies()).map(({ value }) => value);
-  for (const secret of [PASSWORD, owner.email, 'eyJ', ...cookies]) {
+
+  const newcomer = await browser.newPage();
+  await newcomer.goto(`${server.url}/app/`);
+  await newcomer.getByLabel('Email').fill(owner.email);
+  await newcomer.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(newcomer, 'Sign in').click();
+  await expect(newcomer.getByLabel('Verification code')).toBeVisible();
+  const code = await mailedCode(server, owner.email);
+  await newcomer.getByLabel('Verification code').fill(code);
+  await crash(newcomer, 'SyntaxError', `${PASSWORD} ${code}`);
+  await expect.poll(() => sentry.envelopes.join()).toContain('SyntaxError');
+
+  for (const secret of [PASSWORD, POOL_PASSWORD, owner.email, 'eyJ', ...cookies]) {
     expect(sentry.envelopes.join()).not.toContain(secret);
   }
+  // Alone and not a column, since ids, times and stack frames hold runs of digits.
+  expect(sentry.envelopes.join()).not.toMatch(
+    new RegExp(`(?<![\\da-f]|"colno":)${code}(?![\\da-f])`),
+  );
+
+  sentry.stop();
+  const lostReport = newcomer.waitForEvent('requestfailed', (request) =>
+    request.url().includes('/envelope/'),
+  );
+  await crash(newcomer, 'TypeError', 'anything');
+  await lostReport;
+  await button(newcomer, 'Verify').click();
+  await expect(newcomer.getByRole('tab', { name: 'Account' })).toBeVisible();
+  await newcomer.close();
 });

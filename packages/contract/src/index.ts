@@ -16,7 +16,6 @@ export * from './primitives';
 export * from './problems';
 export * from './refusal';
 export * from './reports';
-export * from './schedule-conflicts';
 export * from './schedules';
 export * from './server-info';
 export * from './status';

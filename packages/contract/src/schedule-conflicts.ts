@@ -1,3 +1,4 @@
+// Not in the index: Metro bundles every re-export, and the app has no use for the polyfill.
 import { Temporal } from 'temporal-polyfill';
 import type { Schedule, ScheduleConflict, ScheduleRule } from './schedules';
 

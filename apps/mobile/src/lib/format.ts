@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND, type Locale, type Localized } from '@rigdeck
 export const DASH = '–';
 
 /** A figure and its unit, apart for layout and together as `text`. Unknown is a dash with no unit. */
-export interface Quantity {
+interface Quantity {
   value: string;
   unit: string;
   text: string;

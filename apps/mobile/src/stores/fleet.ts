@@ -38,8 +38,6 @@ export const useFleet = create<Fleet>(() => ({
 export const useMachine = (id: string): Machine | undefined =>
   useFleet((fleet) => fleet.machines.get(id));
 
-export const useTotals = (): Totals | null => useFleet((fleet) => fleet.totals);
-
 export const serverNow = (): number => Date.now() + useFleet.getState().clockOffsetMs;
 
 export const fleetSize = ({ online, offline, faulty, hibernating }: Totals): number =>

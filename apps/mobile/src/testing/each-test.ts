@@ -1,5 +1,6 @@
 import { beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 import { chooseLocale } from '@/lib/i18n';
 import { queryCache } from '@/lib/query-cache';
 import { useServerAddress } from '@/lib/server-address';
@@ -7,6 +8,8 @@ import { forgetSession } from '@/lib/session';
 import { useConnectivity } from '@/stores/connectivity';
 import { useToast } from '@/stores/toast';
 import { resetFakeServer } from './fake-server';
+
+configure({ asyncUtilTimeout: 20_000 });
 
 // The cache's clean-up timers would keep Jest running.
 const { queries, mutations } = queryCache.getDefaultOptions();

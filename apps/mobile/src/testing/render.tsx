@@ -1,9 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { configure, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { AppProviders } from '@/AppProviders';
-
-configure({ asyncUtilTimeout: 20_000 });
 
 const Stack = createNativeStackNavigator();
 

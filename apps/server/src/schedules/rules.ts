@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   limits,
-  scheduleConflictOf,
   type EndpointReply,
   type Schedule,
   type scheduleApi,
   type ScheduleRule,
 } from '@rigdeck/contract';
+import { scheduleConflictOf } from '@rigdeck/contract/schedule-conflicts';
 import { sql } from 'kysely';
 import { CHUNK } from '../commands/desk';
 import { refuseTakenId } from '../commands/store';

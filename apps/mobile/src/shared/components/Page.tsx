@@ -5,6 +5,7 @@ import { RefreshControl, StyleSheet, View, type StyleProp, type ViewStyle } from
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, columnLook, gradients, sizes, space } from '@/lib/theme';
+import { usePull } from '../hooks/use-pull';
 
 interface PageProps {
   /** Stays at the top while the content scrolls. */
@@ -42,28 +43,25 @@ export function Page({ header, footer, plain, children }: PageProps): ReactEleme
 }
 
 interface ScrollPageProps extends PageProps {
-  onRefresh?: () => void;
-  refreshing?: boolean;
+  onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
 /** Scrolls, spaces its children and keeps the focused field above the keyboard. */
 export function ScrollPage({
   onRefresh,
-  refreshing = false,
   contentStyle,
   children,
   ...page
 }: ScrollPageProps): ReactElement {
+  const pull = usePull(onRefresh);
   return (
     <Page {...page}>
       <KeyboardAwareScrollView
         bottomOffset={sizes.control + space.xl}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        refreshControl={
-          onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
-        }
+        refreshControl={onRefresh && <RefreshControl {...pull} />}
         contentContainerStyle={styles.scrolled}
       >
         <View style={[styles.content, contentStyle]}>{children}</View>

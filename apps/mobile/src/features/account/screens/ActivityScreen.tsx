@@ -23,7 +23,6 @@ export function ActivityScreen(): ReactElement {
     <ScrollPage
       header={<TopBar title={accountStrings[locale]('activity')} />}
       onRefresh={query.refetch}
-      refreshing={query.isRefetching}
     >
       <QueryView query={query}>
         {(activities) =>

@@ -39,7 +39,6 @@ export function SessionListScreen(): ReactElement {
         />
       }
       onRefresh={query.refetch}
-      refreshing={query.isRefetching}
     >
       <QueryView query={query}>
         {(sessions) => (

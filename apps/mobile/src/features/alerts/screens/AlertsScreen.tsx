@@ -18,6 +18,7 @@ import {
   RoundButton,
   TabTitle,
 } from '@/shared/components';
+import { usePull } from '@/shared/hooks/use-pull';
 import { useOnline } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
 import { showErrorToast } from '@/stores/toast';
@@ -42,7 +43,7 @@ export function AlertsScreen(): ReactElement {
   const feed = useAlertFeed();
   const count = useFleet(({ totals }) => totals?.activeAlertCount);
   const acknowledgeAll = useMutation({ mutationFn: acknowledgeUpTo, onError: showErrorToast });
-  const pull = useMutation({ mutationFn: () => feed.refetch() });
+  const pull = usePull(feed.refetch);
   // While the reader is further down, newer alerts wait, so that no row moves under a finger.
   const [heldAt, setHeldAt] = useState<string>();
   const shown = heldAt ? feed.data?.filter(({ createdAt }) => createdAt <= heldAt) : feed.data;
@@ -101,8 +102,7 @@ export function AlertsScreen(): ReactElement {
               renderItem={drawRow}
               keyExtractor={idOf}
               maintainVisibleContentPosition={unanchored}
-              refreshing={pull.isPending}
-              onRefresh={() => pull.mutate()}
+              {...pull}
               onEndReached={feed.hasNextPage ? loadMore : undefined}
               onEndReachedThreshold={2}
               ListFooterComponent={feed.hasNextPage ? listEnd : null}

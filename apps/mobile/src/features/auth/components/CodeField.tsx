@@ -56,7 +56,6 @@ export function CodeField({
           accessibilityHint={error}
           inputMode="numeric"
           autoComplete="one-time-code"
-          caretHidden
           value={value}
           onChangeText={take}
           onSubmitEditing={onSubmitEditing}
@@ -86,7 +85,8 @@ const styles = StyleSheet.create({
   },
   next: { borderColor: colors.ink, backgroundColor: colors.card },
   invalid: { borderColor: colors.danger },
-  // iOS gives no touches to a view that is fully transparent.
+  // iOS gives no touches to a view that is fully transparent, and Android offers no Paste
+  // in a field with `caretHidden`.
   input: {
     opacity: 0.02,
     color: 'transparent',

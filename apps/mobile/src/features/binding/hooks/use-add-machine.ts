@@ -5,7 +5,7 @@ import { useForm, type Form } from '@/shared/hooks/use-form';
 import { awaitBinding, refreshRelays, requestBinding } from '../services/bind';
 import { useOpenBound } from './use-open-bound';
 
-export type BindStage =
+type BindStage =
   | { step: 1 }
   /** `scanned`: the code came from a relay's page, so that relay is set up already. */
   | { step: 2; scanned?: boolean }

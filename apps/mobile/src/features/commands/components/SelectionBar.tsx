@@ -6,6 +6,7 @@ import { ScheduleManySheet } from '@/features/schedules/components/ScheduleManyS
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Button, Card, GroupRow, RoundButton, Sheet } from '@/shared/components';
+import { useAndroidBack } from '@/shared/hooks/use-android-back';
 import { useOnline } from '@/stores/connectivity';
 import { stopSelecting, useSelection } from '@/stores/selection';
 import { batchStrings } from '../batch-strings';
@@ -23,6 +24,7 @@ export function SelectionBar(): ReactElement {
   const [open, setOpen] = useState<Order | 'more' | 'schedule' | null>(null);
   const close = (): void => setOpen(null);
   const machineIds = [...ids];
+  useAndroidBack(stopSelecting);
 
   return (
     <Card style={styles.bar}>

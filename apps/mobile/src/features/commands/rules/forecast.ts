@@ -2,7 +2,7 @@ import { SECOND, type Machine, type Order, type WaveSettings } from '@rigdeck/co
 import { obstacleTo, type Obstacle } from './wording';
 
 /** The sum over the `known` machines, of the `affected` ones whose draw will change. */
-export interface LoadChange {
+interface LoadChange {
   watts: number;
   known: number;
   affected: number;

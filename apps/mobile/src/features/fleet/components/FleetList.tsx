@@ -5,9 +5,10 @@ import { AdSlotView } from '@/features/ads/components/AdSlotView';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { EmptyState } from '@/shared/components';
+import { usePull } from '@/shared/hooks/use-pull';
 import { useFleetList } from '../hooks/use-fleet-list';
 import { useMaxTempC } from '../hooks/use-readings';
-import { useRefresh } from '../hooks/use-refresh';
+import { refreshAll } from '../services/read-fleet';
 import { fleetStrings } from '../strings';
 import { FleetListHead } from './FleetListHead';
 import { MachineRow } from './MachineRow';
@@ -16,7 +17,7 @@ export function FleetList(): ReactElement {
   const { t } = useStrings(fleetStrings);
   const { filter, changeFilter, matching, rows, hold, letGo } = useFleetList();
   const maxTempC = useMaxTempC();
-  const refresh = useRefresh();
+  const refresh = usePull(refreshAll);
   return (
     <View style={styles.list} onTouchStart={hold} onTouchEnd={letGo} onTouchCancel={letGo}>
       <FlashList

@@ -12,19 +12,20 @@ import {
   Page,
   RoundButton,
 } from '@/shared/components';
+import { usePull } from '@/shared/hooks/use-pull';
 import { useOnline } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
 import { useSelection } from '@/stores/selection';
 import { FleetList } from '../components/FleetList';
 import { FleetTitle, StaleBanner } from '../components/Freshness';
-import { useRefresh } from '../hooks/use-refresh';
+import { refreshAll } from '../services/read-fleet';
 import { fleetStrings } from '../strings';
 
 function NoMachines({ add }: { add: Parameters<typeof RoundButton>[0] }): ReactElement {
   const { t } = useStrings(fleetStrings);
   const known = useFleet((fleet) => fleet.totals !== null);
   const failure = useFleet((fleet) => fleet.failure);
-  const { refreshing, onRefresh } = useRefresh();
+  const { refreshing, onRefresh } = usePull(refreshAll);
   if (!known) {
     return failure && !refreshing ? (
       <ErrorState error={failure} onRetry={onRefresh} />

@@ -16,8 +16,8 @@ import { MachineHero } from '../components/MachineHero';
 import { MachineFacts, MachineLinks } from '../components/MachineLinks';
 import { SensorsCard } from '../components/SensorsCard';
 import { detailStrings } from '../detail-strings';
-import { useRefresh } from '../hooks/use-refresh';
 import { currentReport } from '../rules/figures';
+import { refreshAll } from '../services/read-fleet';
 
 /** Only a list from the server can show that a machine is gone. */
 function MissingMachine(): ReactElement {
@@ -43,7 +43,6 @@ function MissingMachine(): ReactElement {
 export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): ReactElement {
   const machine = useMachine(route.params.machineId);
   const report = machine ? currentReport(machine) : null;
-  const refresh = useRefresh();
   const header = (
     <>
       <TopBar title={machine?.name} />
@@ -53,7 +52,7 @@ export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): Rea
     </>
   );
   return (
-    <ScrollPage header={header} {...refresh}>
+    <ScrollPage header={header} onRefresh={refreshAll}>
       {machine ? (
         <>
           <MoreMachinesBanner machine={machine} />
