@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { authApi, MINUTE } from '@rigdeck/contract';
+import { WRONG_CODES_TO_LOCK } from '../../apps/server/src/auth/code-lock';
 import type { StandIn } from '../../apps/server/src/testing/stand-in';
 import { expect, mailedCode, PASSWORD, test } from './harness';
 
@@ -14,8 +15,8 @@ const fill = (page: Page, label: string, text: string) =>
 const signInButton = (page: Page) => page.getByRole('button', { name: 'Sign in', exact: true });
 const accountTab = (page: Page) => page.getByRole('tab', { name: 'Account' });
 
-async function signIn(page: Page, password: string) {
-  await fill(page, 'Email', EMAIL);
+async function signIn(page: Page, password: string, email = EMAIL) {
+  await fill(page, 'Email', email);
   await fill(page, 'Password', password);
   await press(page, 'Sign in');
 }
@@ -34,6 +35,20 @@ async function register(page: Page, server: StandIn) {
   await fill(page, 'Password', PASSWORD);
   await press(page, 'Create account');
   await enterCode(page, server);
+}
+
+async function signInElsewhere(
+  server: StandIn,
+  email: string,
+  password: string,
+  deviceLabel: string,
+) {
+  const body = { email, password, deviceLabel };
+  const { challengeId } = (await server.anonymous.call(authApi.login, { body })) as {
+    challengeId: string;
+  };
+  const code = await mailedCode(server, email);
+  return server.anonymous.call(authApi.verifyCode, { body: { challengeId, code } });
 }
 
 test('acceptance 10: New-country sign-in', async ({ page, browser, server }) => {
@@ -74,12 +89,7 @@ test('a device label stays text, and step-up resumes ending its session', async 
   owner,
 }) => {
   const deviceLabel = '<img src=x onerror=alert(1)><b>Phone</b>';
-  const body = { email: owner.email, password: PASSWORD, deviceLabel };
-  const { challengeId } = (await server.anonymous.call(authApi.login, { body })) as {
-    challengeId: string;
-  };
-  const code = await mailedCode(server, owner.email);
-  await server.anonymous.call(authApi.verifyCode, { body: { challengeId, code } });
+  await signInElsewhere(server, owner.email, PASSWORD, deviceLabel);
   await server.advance(11 * MINUTE);
 
   await page.goto('/app/account/sessions');
@@ -145,4 +155,78 @@ test('an offline sign-out reaches the other tab at once and the server later', a
   expect(await status()).toBe(200);
   await context.setOffline(false);
   await expect.poll(status).toBe(401);
+});
+
+test('a session in a new country waits for a code, which can be sent again', async ({
+  page,
+  server,
+}) => {
+  await page.clock.install();
+  await page.setExtraHTTPHeaders(RIO);
+  await register(page, server);
+  await page.setExtraHTTPHeaders(BERLIN);
+  await accountTab(page).click();
+  await expect(page.getByText('This device is in a new country.')).toBeVisible();
+  await expect(page.getByText('Berlin, Germany')).toBeVisible();
+  await expect(accountTab(page)).toBeHidden();
+  const firstCode = await mailedCode(server, EMAIL);
+
+  await expect(page.getByText(/^New code in/)).toBeVisible();
+  await server.advance(MINUTE);
+  await page.clock.fastForward(MINUTE);
+  await press(page, 'Send a new code');
+  await expect(page.getByText('A new code is on its way.')).toBeVisible();
+  await fill(page, 'Verification code', firstCode);
+  await press(page, 'Verify');
+  await expect(page.getByText('That code is wrong')).toBeVisible();
+  await enterCode(page, server);
+});
+
+test('wrong codes lock the sign-in, and the form tells the time left', async ({
+  browser,
+  server,
+  owner,
+}) => {
+  const stranger = await browser.newPage();
+  await stranger.goto(`${server.url}/app/`);
+  await signIn(stranger, PASSWORD, owner.email);
+  await expect(stranger.getByLabel('Verification code')).toBeVisible();
+  const code = await mailedCode(server, owner.email);
+  await fill(stranger, 'Verification code', code === '000000' ? '111111' : '000000');
+  for (let tries = 0; tries <= WRONG_CODES_TO_LOCK; tries += 1) {
+    await Promise.all([stranger.waitForResponse('**/verify-code'), press(stranger, 'Verify')]);
+  }
+  await expect(stranger.getByRole('alert')).toContainText(/locked.* Try again in 1[345] min\./);
+  await stranger.close();
+});
+
+test('a changed password ends the other sessions, and "everywhere" this one too', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await signInElsewhere(server, owner.email, PASSWORD, 'Old phone');
+  const newPassword = 'violet gasket harbour 82';
+  await page.goto('/app/account');
+  await press(page, 'Change password');
+  await fill(page, 'Current password', PASSWORD);
+  await fill(page, 'New password', newPassword);
+  await press(page, 'Save');
+  await expect(page.getByText('Password changed')).toBeVisible();
+  expect((await owner.call(authApi.listSessions)).items).toMatchObject([{ current: true }]);
+
+  const { refreshToken, deviceKey } = await signInElsewhere(
+    server,
+    owner.email,
+    newPassword,
+    'Tab',
+  );
+  await press(page, 'Active sessions');
+  await press(page, 'Sign out everywhere');
+  await expect(page.getByText('Sign out everywhere?')).toBeVisible();
+  await press(page, 'Sign out everywhere');
+  await expect(signInButton(page)).toBeVisible();
+  expect((await owner.attempt(authApi.listSessions)).status).toBe(401);
+  const body = { refreshToken, deviceKey, attemptId: crypto.randomUUID() };
+  expect((await server.anonymous.attempt(authApi.refresh, { body })).status).toBe(401);
 });

@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, writeFileSync } from 'node:fs';
+import { generateKeyPairSync, X509Certificate } from 'node:crypto';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { rootCertificates } from 'node:tls';
 import { expect, test } from '@jest/globals';
+import withPrivateCa from '../plugins/with-private-ca';
 
 function introspect(env = {}) {
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
@@ -35,9 +37,22 @@ test('cleartext and backup are off, and only the needed permissions are asked fo
   expect(explained.sort()).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
 });
 
-test('an Android build can be given a private CA', () => {
-  const caFile = join(mkdtempSync(join(tmpdir(), 'rigdeck-ca-')), 'ca.pem');
-  writeFileSync(caFile, rootCertificates[0]);
+test('an Android build is given a private CA, and never the key beside it', async () => {
+  const root = mkdtempSync(join(tmpdir(), 'rigdeck-ca-'));
+  const caFile = join(root, 'ca.pem');
+  const { privateKey } = generateKeyPairSync('ed25519');
+  writeFileSync(
+    caFile,
+    `${privateKey.export({ type: 'pkcs8', format: 'pem' })}${rootCertificates[0]}`,
+  );
   const { manifest } = introspect({ RIGDECK_APP_CA: caFile });
   expect(manifest.application[0].$['android:networkSecurityConfig']).toBe('@xml/private_ca');
+
+  // Introspection skips the steps that write files.
+  const { mods } = withPrivateCa({}, { caFile });
+  await mods.android.dangerous({ modRequest: { platformProjectRoot: root } });
+  const written = (name) => readFileSync(join(root, 'app/src/main/res', name), 'utf8');
+  expect(written('raw/private_ca.pem')).toBe(new X509Certificate(rootCertificates[0]).toString());
+  expect(written('xml/private_ca.xml')).toMatch(/Permitted="false".*"system".*"@raw\/private_ca"/s);
+  rmSync(root, { recursive: true });
 });
