@@ -3,7 +3,7 @@ import type { Locale, Localized } from './locale';
 import { scheduleActionNames } from './schedules';
 
 export const alertTitles: Record<AlertKind, Localized> = {
-  overTemp: { en: 'Too hot', 'pt-BR': 'Superaquecimento' },
+  overTemp: { en: 'Too hot', 'pt-BR': 'Muito quente' },
   lowHashrate: { en: 'Low hashrate', 'pt-BR': 'Hashrate baixo' },
   offline: { en: 'Offline', 'pt-BR': 'Sem conexão' },
   hardwareFault: { en: 'Hardware fault', 'pt-BR': 'Falha de hardware' },

@@ -2,6 +2,7 @@ import {
   endpointUrl,
   errorBodySchema,
   SECOND,
+  serverApi,
   type Endpoint,
   type EndpointReply,
 } from '@rigdeck/contract';
@@ -19,7 +20,12 @@ export interface RequestParts {
   body?: unknown;
 }
 
+/** Coming back online reads everything again, so one dead route among live ones must not loop. */
+const OFFLINE_AT_LEAST_MS = 2 * SECOND;
+let failedAt = -Infinity;
+
 function noAnswer(): ApiError {
+  failedAt = performance.now();
   useConnectivity.setState({ serverAnswers: false });
   return new ApiError(null, { code: 'network', message: 'The server did not answer.' });
 }
@@ -51,7 +57,9 @@ export async function sendRequest<E extends Endpoint>(
   const refusal = succeeded ? undefined : errorBodySchema.safeParse(data).data?.error;
   // A proxy's error page or a Wi-Fi portal is not our server answering.
   if (!succeeded && !refusal) throw noAnswer();
-  useConnectivity.setState({ serverAnswers: true });
+  if (endpoint === serverApi.health || performance.now() - failedAt > OFFLINE_AT_LEAST_MS) {
+    useConnectivity.setState({ serverAnswers: true });
+  }
   if (refusal) throw new ApiError(status, refusal);
   return status === 204 ? (undefined as EndpointReply<E>) : data;
 }

@@ -39,6 +39,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               onPress={open}
               style={styles.tab}
             >
+              <AppText
+                variant={active ? 'label' : 'caption'}
+                muted={!active}
+                maxFontSizeMultiplier={1.3}
+              >
+                {t(word)}
+              </AppText>
               <View style={[styles.square, active && styles.active]}>
                 <Icon
                   name={active ? icon : `${icon}-outline`}
@@ -53,13 +60,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   </View>
                 )}
               </View>
-              <AppText
-                variant={active ? 'label' : 'caption'}
-                muted={!active}
-                maxFontSizeMultiplier={1.3}
-              >
-                {t(word)}
-              </AppText>
             </Tappable>
           );
         })}
@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   tabs: { ...columnLook, flexDirection: 'row', paddingHorizontal: space.sm },
-  tab: { flex: 1, alignItems: 'center', gap: 2 },
+  // The word is read before the count, and drawn below it.
+  tab: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center', gap: 2 },
   square: {
     width: 48,
     height: 42,

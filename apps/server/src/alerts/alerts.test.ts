@@ -70,7 +70,7 @@ test('90 degrees raises a critical alert, a push and a mail, in the language of 
   ]);
   expect(await until(() => delivered.find(({ token }) => token === 'phone-1'))).toEqual({
     token: 'phone-1',
-    title: 'Superaquecimento: <b>Shed</b>',
+    title: 'Muito quente: <b>Shed</b>',
     body: 'Uma placa chegou a 90,5 °C. O limite é 85 °C.',
     data: { type: 'overTemp', count: 1, machineId: machine.id },
   });

@@ -103,7 +103,7 @@ test('a token carried to a new country sees and switches nothing until verified,
   const atHome = await openPhone(server, tokens.accessToken, { 'x-forwarded-for': RIO });
 
   const abroad = await openPhone(server, tokens.accessToken, { 'x-forwarded-for': BERLIN });
-  expect([await abroad.closed, abroad.text()]).toEqual([liveCloseCodes.verificationRequired, '']);
+  expect([await abroad.closed, abroad.frames]).toEqual([liveCloseCodes.verificationRequired, []]);
   expect(await atHome.closed).toBe(liveCloseCodes.verificationRequired);
   await expect(order(berlin.as(tokens), machine.id, HIBERNATE)).rejects.toThrow(
     'verification_required',

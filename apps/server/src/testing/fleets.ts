@@ -2,7 +2,7 @@ import { machineApi } from '@rigdeck/contract';
 import { FakeAgent, randomSerial, type FakeAgentOptions } from '@rigdeck/simulator';
 import type { StandIn } from './stand-in';
 import { until } from './until';
-import type { TestUser } from './users';
+import type { ApiClient } from './client';
 
 type Machines = number | Partial<FakeAgentOptions['machines'][number]>[];
 
@@ -20,7 +20,7 @@ export async function newAgent(server: StandIn, machines: Machines = 1, reportsB
 /** The same with every machine bound to the user. None has reported yet. */
 export async function newFleet(
   server: StandIn,
-  user: TestUser,
+  user: ApiClient,
   machines: Machines = 1,
   reportsByItself = false,
 ) {

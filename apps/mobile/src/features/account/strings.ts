@@ -49,7 +49,7 @@ export const accountStrings = defineStrings({
     changePassword: 'Alterar senha',
     activity: 'Atividade de segurança',
     fleet: 'Frota',
-    alertSettings: 'Configurações de alertas',
+    alertSettings: 'Configurar alertas',
     warranty: 'Consultar garantia',
     replaceRelay: 'Substituir um relay',
     language: 'Idioma',

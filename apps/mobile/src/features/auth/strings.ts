@@ -72,7 +72,7 @@ export const authStrings = defineStrings({
     register: 'Criar conta',
     registrationClosed: 'Cadastro fechado',
     registrationClosedMessage: 'Este servidor não aceita novas contas. Fale com quem o administra.',
-    backToSignIn: 'Voltar para entrar',
+    backToSignIn: 'Voltar para o login',
     confirmEmail: 'Confirme seu e-mail',
     confirmSignIn: 'É você?',
     codeSent: 'Digite o código de seis dígitos que enviamos para %{email}.',

@@ -100,7 +100,8 @@ export const bindingStrings = defineStrings({
     typeInstead: 'Prefiro digitar',
 
     connectTitle: 'Conecte a máquina',
-    connectIntro: 'O relay, um pequeno programa em um computador perto dela, a liga ao Rigdeck.',
+    connectIntro:
+      'O relay é um pequeno programa que roda em um computador perto da máquina e a conecta ao Rigdeck.',
     scannedIntro: 'O número de série e o código de vínculo foram lidos do seu relay.',
     networkTask: 'Coloque a máquina na sua rede',
     ethernet: 'Cabo de rede',

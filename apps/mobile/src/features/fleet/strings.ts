@@ -67,7 +67,7 @@ export const fleetStrings = defineStrings({
       one: 'Selecionar a única da lista',
       other: 'Selecionar as %{count} da lista',
     },
-    search: 'Buscar por nome ou nº de série',
+    search: 'Nome ou nº de série',
     endSearch: 'Encerrar busca',
     noMatch: 'Nenhuma máquina encontrada',
     noMatchHint: 'Tente outro nome, número de série ou status.',

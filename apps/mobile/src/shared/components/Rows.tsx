@@ -141,5 +141,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md - 2,
   },
   text: { flex: 1, gap: 2 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -68,16 +68,14 @@ export const MachineRow = memo(function MachineRow({
       <IconTile name="hardware-chip-outline" tone={tone} size={40} />
       <View style={styles.words}>
         <View style={styles.headline}>
-          <View style={styles.words}>
-            <AppText variant="strong" numberOfLines={1}>
-              {machine.name}
-            </AppText>
-            <AppText variant="caption" muted numberOfLines={1}>
-              {machine.serial}
-            </AppText>
-          </View>
+          <AppText variant="strong" numberOfLines={2} style={styles.words}>
+            {machine.name}
+          </AppText>
           <StandingPill standing={standing} />
         </View>
+        <AppText variant="caption" muted numberOfLines={1}>
+          {machine.serial}
+        </AppText>
         <AppText variant="label" tabular muted={!live || standing === 'offline'}>
           {figuresLine(machine, locale)}
         </AppText>
@@ -111,5 +109,5 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   words: { flex: 1, gap: 1 },
-  headline: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
