@@ -1,0 +1,149 @@
+// Furnishes an account, and visits every screen and sheet in whichever language the app is in.
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { commandApi, machineApi, MINUTE, poolApi, scheduleApi } from '@rigdeck/contract';
+import { inventHistory, inventWarranties } from '../../apps/server/src/demo/past';
+import { expect, newFleet, PASSWORD, until } from './harness';
+
+export type Stop = (name: string) => Promise<unknown>;
+
+export async function furnish(server, owner) {
+  const names = ['Rack 1 · 1', 'Rack 1 · 2', 'Rack 1 · 3', 'Rack 2 · 1', 'Rack 2 · 2'];
+  const listed = names.map((name, index) => ({
+    name,
+    serial: `S21RACK000${index + 1}`,
+    model: 'Antminer S21',
+  }));
+  const { agent, machines } = await newFleet(server, owner, listed);
+  const [healthy, hot, asleep, , silent] = machines;
+  const pool = { url: 'stratum+tcp://pool.example.com:3333', worker: 'owner.rig' };
+  for (const [index, { serial }] of machines.entries()) {
+    const figures = { hashrateThs: 201.4 - index * 1.7, expectedHashrateThs: 200, powerW: 3510 };
+    agent.set(serial, { ...figures, chipTempsC: [74, 76, 75], chipLimitC: 95, pool });
+  }
+  // From here on it reports by itself.
+  await agent.disconnect();
+  agent.options.reportsByItself = true;
+  await (await agent.connect()).report();
+  const { items } = await owner.call(machineApi.list);
+  await inventHistory(
+    server.ctx,
+    items.filter(({ id }) => id !== silent.id),
+  );
+  await inventWarranties(server.ctx, [items.find(({ id }) => id === healthy.id)]);
+  await owner.call(poolApi.save, {
+    params: { id: randomUUID() },
+    body: { label: 'P1', pools: [pool] },
+  });
+  await owner.call(scheduleApi.save, {
+    params: { id: healthy.id, scheduleId: randomUUID() },
+    body: {
+      action: 'hibernate',
+      days: [1, 2, 3, 4, 5],
+      time: '18:00',
+      timezone: 'UTC',
+      enabled: true,
+    },
+  });
+  const batch = { id: randomUUID() };
+  const hibernate = { type: 'setMode', payload: { mode: 'hibernating' } };
+  await owner.call(commandApi.sendBatch, {
+    body: { ...batch, ...hibernate, machineIds: [asleep.id] },
+  });
+  await until(
+    async () => (await owner.call(commandApi.readBatch, { params: batch })).pending === 0,
+  );
+
+  agent.bound.delete(silent.serial);
+  agent.set(hot.serial, { tempsC: [71, 89, 74] });
+  server.clock.jump(2 * MINUTE);
+  await agent.report();
+  return { healthy, hot, asleep, batch, email: owner.email };
+}
+
+const press = (page: Page, name: RegExp) => page.getByRole('button', { name }).last().click();
+
+export async function settled(page: Page) {
+  await expect(page.getByRole('heading').filter({ visible: true }).first()).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await expect(
+    page
+      .getByRole('progressbar')
+      .filter({ visible: true })
+      .filter({ has: page.locator('svg circle') }),
+  ).toHaveCount(0);
+}
+
+function visitor(page: Page, stop: Stop) {
+  return {
+    async screen(name: string, path: string) {
+      await page.goto(`/app/${path}`);
+      await settled(page);
+      await stop(name);
+    },
+    async sheet(name: string, opener: RegExp) {
+      await press(page, opener);
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await stop(name);
+      await page.keyboard.press('Escape');
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+  };
+}
+
+export async function walkSignedIn(page: Page, { healthy, hot, asleep, batch }, stop: Stop) {
+  const { screen, sheet } = visitor(page, stop);
+  await screen('fleet', '');
+  await press(page, /^(Select|Selecionar)$/);
+  for (const name of ['Rack 1 · 1', 'Rack 2 · 2'])
+    await page.getByRole('checkbox', { name }).click();
+  await stop('selection');
+  await sheet('hibernate many', /^Hiberna(te|r)$/);
+
+  await screen('hot machine', `machines/${hot.id}`);
+  await screen('sleeping machine', `machines/${asleep.id}`);
+  await screen('machine', `machines/${healthy.id}`);
+  await sheet('restart', /^(Restart|Reiniciar)$/);
+  await sheet('rename', /^(Rename|Renomear)/);
+  await sheet('unbind', /^(Unbind|Desvincular)/);
+  await press(page, /^Pools/);
+  await expect(page.getByText('P1')).toBeVisible();
+  await stop('apply pools');
+  await screen('command history', `machines/${asleep.id}/commands`);
+  await screen('batch', `batches/${batch.id}`);
+  await screen('schedules', `machines/${healthy.id}/schedules`);
+  await sheet('schedule form', /^(Add a rule|Adicionar regra)$/);
+  await screen('warranty', `warranty?serial=${healthy.serial}`);
+  await screen('replace relay', 'replace-relay');
+  await screen('add machine', 'add-machine');
+  await page.getByLabel(/^(Serial number|Número de série)$/).fill('S21RACK0009');
+  await press(page, /^Continu(e|ar)$/);
+  await expect(page.getByText('rigdeck-agent run')).toBeVisible();
+  await stop('connect machine');
+
+  await screen('alerts', 'alerts');
+  await screen('alert settings', 'alerts/settings');
+  await screen('pools', 'pools');
+  await sheet('pool form', /^(Add profile|Adicionar perfil)$/);
+  await screen('sessions', 'account/sessions');
+  await screen('activity', 'account/activity');
+  await screen('account', 'account');
+  await sheet('waves', /^(Start in waves|Partida em ondas)/);
+  await sheet('password', /^(Change password|Alterar senha)/);
+  await sheet('deletion', /^(Delete my data|Excluir meus dados)/);
+}
+
+/** For a page of a browser that the account does not know. */
+export async function walkSignedOut(page: Page, { email }, stop: Stop) {
+  const { screen, sheet } = visitor(page, stop);
+  await screen('register', 'register');
+  await screen('forgot password', 'forgot-password');
+  await screen('reset password', 'reset-password');
+  await screen('sign-in', 'sign-in');
+  await page.getByLabel(/^E-?mail$/).fill(email);
+  await page.getByLabel(/^(Password|Senha)$/).fill(PASSWORD);
+  await press(page, /^(Sign in|Entrar)$/);
+  await expect(page.getByText('rigdeck mail')).toBeVisible();
+  await stop('verify');
+  await sheet('not me', /^(Not me|Não fui eu)$/);
+}
