@@ -70,8 +70,9 @@ test('a machine that is bound anew starts afresh', async () => {
     { onBound: (serials) => boundCounts.push(serials.size) },
   );
   await hello(1);
-  for (const _ of [1, 2])
-    server.send({ type: 'boundChange', added: ['SERIAL0001'], removed: [], claimed: true });
+  const added = { type: 'boundChange', added: ['SERIAL0001'], removed: [], claimed: true };
+  server.send(added);
+  server.send(added);
   await eventually(() => expect(boundCounts.slice(-3)).toEqual([1, 0, 1]));
 });
 
