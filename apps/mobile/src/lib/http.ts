@@ -57,7 +57,10 @@ export async function sendRequest<E extends Endpoint>(
   const refusal = succeeded ? undefined : errorBodySchema.safeParse(data).data?.error;
   // A proxy's error page or a Wi-Fi portal is not our server answering.
   if (!succeeded && !refusal) throw noAnswer();
-  if (endpoint === serverApi.health || performance.now() - failedAt > OFFLINE_AT_LEAST_MS) {
+  if (
+    endpoint.path === serverApi.health.path ||
+    performance.now() - failedAt > OFFLINE_AT_LEAST_MS
+  ) {
     useConnectivity.setState({ serverAnswers: true });
   }
   if (refusal) throw new ApiError(status, refusal);
