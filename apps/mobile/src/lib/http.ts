@@ -20,12 +20,20 @@ export interface RequestParts {
   body?: unknown;
 }
 
-/** Coming back online reads everything again, so one dead route among live ones must not loop. */
-const OFFLINE_AT_LEAST_MS = 2 * SECOND;
-let failedAt = -Infinity;
+// Coming back online reads everything again, so one dead route among live ones would loop. While a
+// route keeps failing, only the periodic health probe brings the app back.
+const missesByPath = new Map<string, number>();
 
-function noAnswer(): ApiError {
-  failedAt = performance.now();
+function noteAnswer({ path }: Endpoint): void {
+  if (path === serverApi.health.path) missesByPath.clear();
+  missesByPath.delete(path);
+  if ([...missesByPath.values()].every((misses) => misses < 2)) {
+    useConnectivity.setState({ serverAnswers: true });
+  }
+}
+
+function noAnswer({ path }: Endpoint): ApiError {
+  missesByPath.set(path, (missesByPath.get(path) ?? 0) + 1);
   useConnectivity.setState({ serverAnswers: false });
   return new ApiError(null, { code: 'network', message: 'The server did not answer.' });
 }
@@ -37,7 +45,7 @@ export async function sendRequest<E extends Endpoint>(
   accessToken?: string,
 ): Promise<EndpointReply<E>> {
   const origin = serverOrigin();
-  if (!origin) throw noAnswer();
+  if (!origin) throw noAnswer(endpoint);
   const { status, data } = await httpClient
     .request({
       method: endpoint.method,
@@ -51,18 +59,13 @@ export async function sendRequest<E extends Endpoint>(
         Authorization: accessToken && `Bearer ${accessToken}`,
       },
     })
-    .catch(() => Promise.reject(noAnswer()));
+    .catch(() => Promise.reject(noAnswer(endpoint)));
 
   const succeeded = status === 204 || (status < 300 && typeof data === 'object');
   const refusal = succeeded ? undefined : errorBodySchema.safeParse(data).data?.error;
   // A proxy's error page or a Wi-Fi portal is not our server answering.
-  if (!succeeded && !refusal) throw noAnswer();
-  if (
-    endpoint.path === serverApi.health.path ||
-    performance.now() - failedAt > OFFLINE_AT_LEAST_MS
-  ) {
-    useConnectivity.setState({ serverAnswers: true });
-  }
+  if (!succeeded && !refusal) throw noAnswer(endpoint);
+  noteAnswer(endpoint);
   if (refusal) throw new ApiError(status, refusal);
   return status === 204 ? (undefined as EndpointReply<E>) : data;
 }
