@@ -165,7 +165,8 @@ test('a session in a new country waits for a code, which can be sent again', asy
   await page.setExtraHTTPHeaders(RIO);
   await register(page, server);
   await page.setExtraHTTPHeaders(BERLIN);
-  await accountTab(page).click();
+  // Not a tap: a request under way may bring the verification screen up first.
+  await page.reload();
   await expect(page.getByText('This device is in a new country.')).toBeVisible();
   await expect(page.getByText('Berlin, Germany')).toBeVisible();
   await expect(accountTab(page)).toBeHidden();
