@@ -14,10 +14,12 @@ test.runIf(onPostgres)(
     const database = await databaseEnv();
     const first = await newHost(database);
     const doomed = await first.serve();
+    // While it is alone, since either server might spool the code.
+    const { tokens } = await register(first, await first.client());
     const keyFile = join(first.env.RIGDECK_DATA_DIR, 'master.key');
     const second = await newHost({ ...database, RIGDECK_MASTER_KEY_FILE: keyFile });
     await second.serve();
-    const owner = await register(second, await second.client());
+    const owner = (await second.client()).with({ authorization: `Bearer ${tokens.accessToken}` });
 
     const serial = 'TWOSERVERS1';
     const { url, ca } = await first.client();

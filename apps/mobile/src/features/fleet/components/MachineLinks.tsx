@@ -19,7 +19,7 @@ export function MachineFacts({ machine }: { machine: Machine }): ReactElement {
       <GroupRow title={t('activePool')} subtitle={report?.pool?.url ?? DASH} />
       {report?.pool?.worker ? <GroupRow title={t('worker')} subtitle={report.pool.worker} /> : null}
       <GroupRow title={t('model')} value={machine.model} />
-      <GroupRow title={t('serial')} value={machine.serial} />
+      <GroupRow title={t('serial')} subtitle={machine.serial} />
     </RowGroup>
   );
 }
