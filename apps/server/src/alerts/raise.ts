@@ -3,24 +3,11 @@ import { sql } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { jsonb, type Db } from '../platform/db/database';
-import { publishEach } from '../platform/events';
-import { groupBy } from '../platform/group-by';
+import { publishToOwners } from '../platform/events';
 import { REPEAT_AFTER_MS } from './judge';
 import { notifyOf, type RaisedAlert } from './notify';
 
 const warningTypes = alertTypeSchema.options.filter((type) => severityOf[type] === 'warning');
-
-export async function announceAlerts(
-  db: Db,
-  alerts: { id: string; user_id: string }[],
-): Promise<void> {
-  const byUser = [...groupBy(alerts, (alert) => alert.user_id)];
-  await publishEach(
-    db,
-    'alerts',
-    byUser.map(([user, own]) => [user, own.map(({ id }) => id)]),
-  );
-}
 
 /** Raises each, unless its type is switched off or it is open and not yet due again. */
 export async function raiseAlerts(
@@ -51,7 +38,7 @@ export async function raiseAlerts(
       select from alerts where machine_id = raised.machine_id and type = raised.type
         and created_at > ${dueSince} and not acknowledged) as is_news
     from raised`.execute(trx);
-  await announceAlerts(trx, rows);
+  await publishToOwners(trx, 'alerts', rows);
   await notifyOf(
     ctx,
     trx,
@@ -70,5 +57,5 @@ export async function clearAlerts(
     from jsonb_to_recordset(${jsonb(alerts)}) as over_ ("machineId" uuid, type text)
     where machine_id = "machineId" and alerts.type = over_.type and cleared_at is null
     returning id, user_id`.execute(trx);
-  await announceAlerts(trx, rows);
+  await publishToOwners(trx, 'alerts', rows);
 }

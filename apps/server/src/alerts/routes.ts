@@ -2,11 +2,11 @@ import { alertApi, DAY, HOUR, SECOND } from '@rigdeck/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
+import { publishToOwners } from '../platform/events';
 import type { Api } from '../platform/http/api';
 import { notFound } from '../platform/http/api-error';
 import { releaseHeldGroups } from './notify';
 import { deliverPushes, readPushes, savePushToken } from './pushes';
-import { announceAlerts } from './raise';
 import { readAlertRules, saveAlertRules } from './rules';
 import { listAlerts } from './view';
 
@@ -27,7 +27,7 @@ function acknowledge(ctx: Context, userId: string, which: RawBuilder<boolean>): 
       .where(which)
       .returning(['id', 'user_id'])
       .execute();
-    await announceAlerts(trx, alerts);
+    await publishToOwners(trx, 'alerts', alerts);
     return alerts.length;
   });
 }

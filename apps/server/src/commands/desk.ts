@@ -3,7 +3,7 @@ import { raiseAlerts } from '../alerts/raise';
 import { lockBindings } from '../machines/binding';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
-import { publishEach } from '../platform/events';
+import { publishEach, publishToOwners } from '../platform/events';
 import { groupBy } from '../platform/group-by';
 import { Line, type Target } from './line';
 import { insertCommands, loadPending, loadTargets, updateCommands, updateTraces } from './store';
@@ -19,9 +19,6 @@ export interface MachineRef {
 }
 
 type Change = { line: Line; command: CommandRow };
-
-const idsByUser = (rows: { id: string; user_id: string }[]): [string, string[]][] =>
-  [...groupBy(rows, (row) => row.user_id)].map(([user, own]) => [user, own.map(({ id }) => id)]);
 
 /**
  * One transaction's work on the commands of some accounts. It holds their locks, which binding and
@@ -89,8 +86,8 @@ export class Desk {
     await insertCommands(trx, [...this.added]);
     await updateTraces(trx, machines);
     await this.reportMissedRules(commands);
-    await publishEach(trx, 'commands', idsByUser(commands));
-    await publishEach(trx, 'machines', idsByUser(machines));
+    await publishToOwners(trx, 'commands', commands);
+    await publishToOwners(trx, 'machines', machines);
     await this.offer(changes);
     this.lines.clear();
     this.added.clear();

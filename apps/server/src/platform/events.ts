@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { EVENT_CHANNEL, type Db, type Listener } from './db/database';
+import { groupBy } from './group-by';
 
 /** What changed. An event names rows and carries no data: its receivers read them. */
 export type Topic =
@@ -105,4 +106,18 @@ export class Events implements Listener {
       }
     };
   }
+}
+
+/** Tells each account which of its rows changed. */
+export function publishToOwners(
+  db: Db,
+  topic: Topic,
+  rows: { id: string; user_id: string }[],
+): Promise<void> {
+  const byOwner = [...groupBy(rows, (row) => row.user_id)];
+  return publishEach(
+    db,
+    topic,
+    byOwner.map(([userId, own]) => [userId, own.map(({ id }) => id)]),
+  );
 }
