@@ -35,6 +35,7 @@ export const limitationSchema = z.enum([
   'no_identity',
   'wrong_password',
   'write_api_off',
+  'one_time_codes',
 ]);
 export type Limitation = z.infer<typeof limitationSchema>;
 

@@ -17,10 +17,8 @@ export function describeMiner(
   identity: Identity,
 ): Omit<ListedMachine, 'serial' | 'name' | 'address'> {
   const isIdentified = hasMarks(marksOf(identity));
-  // The firmware's text could otherwise spoil the hello of every machine.
-  const model = (identity.model ?? '').slice(0, 80).replace(/[\p{Cc}\p{Cs}]/gu, ' ');
   return {
-    model: model.trim() || miner.firmware,
+    model: identity.model || miner.firmware,
     ...abilitiesOf(isIdentified ? miner.controls : {}),
     limitation: miner.limitation ?? (isIdentified ? undefined : 'no_identity'),
   };

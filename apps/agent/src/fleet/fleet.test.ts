@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { FROZEN_FIRMWARE_CODE, MINUTE, REPORT_INTERVAL_MS, serialPattern } from '@rigdeck/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { recognise } from '../drivers/recognise';
+import { answering } from '../drivers/testing/miners';
 import { scratchFolder, someFigures, startMiner } from '../testing/fixtures';
 import { ManualClock } from '../testing/manual-clock';
 import { Fleet } from './fleet';
@@ -175,6 +176,24 @@ test('a bound miner that is down stays listed, gets no report, and is noticed on
   expect(await nextRound()).toHaveLength(1);
 });
 
+test('a bound miner whose address has left the list is not said to give no answer', async () => {
+  const { fleet } = await watching(at(await startMiner({ family: 'bitaxe' })));
+  fleet.watch(new ListingSet());
+  expect(fleet.rows()).toMatchObject([{ machine: { bound: true }, problem: 'no_address' }]);
+});
+
+test('a miner that hides its model in its sleep keeps it', async () => {
+  const replies = {
+    'tcp status': { Msg: { mineroff: 'false' } },
+    'tcp get_miner_info': { Msg: { mac: '02:00:00:00:00:01' } },
+    'tcp devdetails': { DEVDETAILS: [{ Model: 'M30S' }] },
+  };
+  const { fleet, nextRound } = await watching(at(await answering(replies)));
+  Object.assign(replies, { 'tcp status': { Msg: { mineroff: 'true' } }, 'tcp devdetails': {} });
+  expect((await nextRound()).at(-1).mode).toBe('hibernating');
+  expect(fleet.list()).toMatchObject([{ model: 'M30S' }]);
+});
+
 test('recognises a miner again after a firmware change', async () => {
   const miner = await startMiner({ family: 'bitaxe' });
   const { fleet, ids, nextRound } = await watching(at(miner));
@@ -228,6 +247,16 @@ test('calls firmware frozen after five minutes of one hashrate with no share', a
   expect((await nextRound()).at(-1).errorCodes).toEqual([FROZEN_FIRMWARE_CODE]);
   miner.state.mode = 'hibernating';
   expect((await nextRound(6 * MINUTE)).flatMap(({ errorCodes }) => errorCodes)).toEqual([]);
+});
+
+test('a frozen miner with a full list of faults still gives a valid report', async () => {
+  const miner = await startMiner({ family: 'antminer' });
+  const { fleet, nextRound } = await watching(at(miner));
+  const reports = await nextRound(0);
+  const errorCodes = Array.from({ length: 64 }, (_, code) => `${code}`);
+  const reading = { ...someFigures, errorCodes, acceptedShares: 1 };
+  for (const beganAt of [MINUTE, 7 * MINUTE]) fleet.report(miner.state.serial, reading, beganAt);
+  expect(reports.at(-1).errorCodes).toEqual([FROZEN_FIRMWARE_CODE, ...errorCodes.slice(0, 63)]);
 });
 
 test('a poll begun before a write is not reported after the confirming report', async () => {

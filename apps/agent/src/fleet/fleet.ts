@@ -1,5 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { FROZEN_FIRMWARE_CODE, MINUTE, SECOND, type ListedMachine } from '@rigdeck/contract';
+import {
+  FROZEN_FIRMWARE_CODE,
+  limits,
+  MINUTE,
+  SECOND,
+  type ListedMachine,
+} from '@rigdeck/contract';
 import { coalesced, every, type Clock } from '../clock';
 import type { Miner, Reading } from '../drivers/driver';
 import type { SwitchTarget } from '../switching/ports';
@@ -24,6 +30,8 @@ export interface FleetOptions {
   log(message: string): void;
 }
 
+export type RowProblem = StationProblem | 'no_address';
+
 /** A machine, or a listed address where none could be read. */
 export interface FleetRow {
   machine?: KnownMachine;
@@ -31,7 +39,7 @@ export interface FleetRow {
   address?: string;
   /** Only while it answers. */
   figures?: Figures;
-  problem?: StationProblem;
+  problem?: RowProblem;
 }
 
 interface Latest {
@@ -123,7 +131,10 @@ export class Fleet {
     const freeze = earlier?.freeze ?? new FreezeWatch();
     const figures = figuresOf(reading);
     if (freeze.isFrozen(reading, beganAt)) {
-      figures.errorCodes = [FROZEN_FIRMWARE_CODE, ...figures.errorCodes];
+      figures.errorCodes = [FROZEN_FIRMWARE_CODE, ...figures.errorCodes].slice(
+        0,
+        limits.readingsPerList,
+      );
     }
     this.latest.set(machine, { figures, beganAt, freeze });
     if (machine.bound) this.options.onReport(serial, figures);
@@ -135,7 +146,7 @@ export class Fleet {
       const station = this.stationOf(machine);
       return station?.machine === machine
         ? { machine, name, address, figures: this.latest.get(machine)?.figures }
-        : { machine, name, address, problem: station ? station.problem : 'unreachable' };
+        : { machine, name, address, problem: station ? station.problem : 'no_address' };
     });
     for (const { key, listing, problem } of this.stations.values()) {
       const resident = this.roster.at(key);
@@ -190,10 +201,11 @@ export class Fleet {
     if (typeof machine === 'string') return void station.noteProblem(machine);
 
     const { name, address } = station.listing;
-    const { serial } = machine.listed;
+    const { serial, model } = machine.listed;
     const listed = {
       serial,
-      ...describeMiner(miner, identity),
+      // Some name their model only while they mine.
+      ...describeMiner(miner, { ...identity, model: identity.model ?? model }),
       name,
       address: addressLabel(address),
     };

@@ -5,8 +5,8 @@ import { addressKey, type Listing } from './listing';
 import type { KnownMachine } from './roster';
 
 const RECOGNISE_EVERY_MS = 30 * MINUTE;
-/** A booting or locked miner shows only part of what it can do. */
-const UNSETTLED_RECOGNISE_MS = MINUTE;
+/** A booting miner shows only part of what it can do. */
+const BOOTING_RECOGNISE_MS = MINUTE;
 const BOOTING_MS = 5 * MINUTE;
 
 export type Recognise = (address: MinerAddress) => Promise<Miner>;
@@ -51,10 +51,8 @@ export class Station {
       const hidesItself = error instanceof MinerError && error.code === 'unknown_firmware';
       if (!this.miner || !hidesItself) throw error;
     }
-    const { limitation } = this.miner;
-    const isLocked = limitation === 'wrong_password' || limitation === 'write_api_off';
     const isBooting = !!this.uptimeS && this.uptimeS * SECOND < BOOTING_MS;
-    const waitMs = isLocked || isBooting ? UNSETTLED_RECOGNISE_MS : RECOGNISE_EVERY_MS;
+    const waitMs = isBooting ? BOOTING_RECOGNISE_MS : RECOGNISE_EVERY_MS;
     this.recogniseAt = now + waitMs * (1 + Math.random());
     return this.miner;
   }

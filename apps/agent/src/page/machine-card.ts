@@ -9,7 +9,7 @@ type RowState = 'running' | 'hibernating' | 'faulty' | 'offline' | 'unreadable' 
 function stateOf({ figures, problem }: FleetRow): RowState {
   if (figures) return figures.errorCodes.length > 0 ? 'faulty' : figures.mode;
   if (!problem) return 'looking';
-  return problem === 'unreachable' ? 'offline' : 'unreadable';
+  return problem === 'unreachable' || problem === 'no_address' ? 'offline' : 'unreadable';
 }
 
 export function needsAttention(row: FleetRow): boolean {

@@ -1,5 +1,5 @@
 import type { Limitation, Locale, Localized } from '@rigdeck/contract';
-import type { StationProblem } from '../fleet/station';
+import type { RowProblem } from '../fleet/fleet';
 
 /** Each gives the cause and then the remedy. */
 export const troubleWording = {
@@ -41,6 +41,11 @@ export const troubleWording = {
     'pt-BR':
       'Ela deixou de informar o número de série e o MAC, então pode ser outra máquina. Espere terminar de iniciar ou reinicie-a.',
   },
+  no_address: {
+    en: 'Its last address is no longer listed, or now belongs to another machine. List its present address, or unbind it in the app.',
+    'pt-BR':
+      'O último endereço dela saiu da lista ou agora é de outra máquina. Inclua o endereço atual na lista ou desvincule a máquina no app.',
+  },
   over_limit: {
     en: 'This relay already serves 5,000 machines. Move some to another relay.',
     'pt-BR': 'Este relay já atende 5.000 máquinas. Passe algumas para outro relay.',
@@ -50,12 +55,17 @@ export const troubleWording = {
     'pt-BR':
       'Ela não tem número de série nem MAC, então o relay não tem como garantir que comandaria a máquina certa. Atualize o firmware ou use a página da própria máquina.',
   },
+  one_time_codes: {
+    en: 'It asks for a one-time code with each command, which the relay cannot give. To switch it from Rigdeck, turn OTP off on its own page.',
+    'pt-BR':
+      'Ela pede um código de uso único a cada comando, e o relay não tem como fornecê-lo. Para comandá-la pelo Rigdeck, desative o OTP na página da própria máquina.',
+  },
   watch_only_firmware: {
     en: 'Rigdeck watches this firmware but does not switch it. Switch it on its own page.',
     'pt-BR':
       'O Rigdeck acompanha este firmware, mas não envia comandos a ele. Use a página da própria máquina.',
   },
-} satisfies Record<StationProblem | Limitation, Localized>;
+} satisfies Record<RowProblem | Limitation, Localized>;
 
 const en = {
   title: 'Rigdeck relay',

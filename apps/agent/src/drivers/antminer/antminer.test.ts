@@ -14,6 +14,12 @@ describe.each(['antminer', 'antminer-17'] as const)('a simulated %s', (family) =
     expect(machine.writes).toEqual([]);
   });
 
+  it('takes its first pool when it has none, and keeps its power profile', async () => {
+    const { machine, miner } = await simulated({ family, state: { pools: [], lowPower: true } });
+    expect(await miner.controls.pools!.write([pool], writeContext())).toBe('accepted');
+    expect(machine.state).toMatchObject({ pools: [pool], lowPower: true });
+  });
+
   it('sleeps on through a change of pools', async () => {
     const { machine, miner } = await simulated({ family, state: { mode: 'hibernating' } });
     await miner.controls.pools!.write([pool], writeContext());
@@ -44,6 +50,28 @@ it('tells a stopped machine from a sleeping one', async () => {
   expect(await miner.read()).toMatchObject({ mode: 'running', hashrateThs: 0 });
 });
 
+it.each([
+  ['Antminer S9', undefined, 'running'],
+  ['Antminer S17', '0', 'running'],
+  ['Antminer S17', '254', 'hibernating'],
+  ['Antminer S21', '0', 'running'],
+])('an %s with its mining process down, in work mode %s, hashes 0', async (type, work, mode) => {
+  const served = await answering({
+    'GET /cgi-bin/get_system_info.cgi': { minertype: type },
+    'GET /cgi-bin/get_miner_conf.cgi': { pools: [{ url: 'a:1' }], 'bitmain-work-mode': work },
+  });
+  expect(await (await recognise(served)).read()).toMatchObject({ mode, hashrateThs: 0 });
+});
+
+it('has no known hashrate when its figures arrive cut short', async () => {
+  const served = await answering({
+    'tcp stats': '{"STATS":[{"Ty',
+    'GET /cgi-bin/get_system_info.cgi': { minertype: 'Antminer S9' },
+    'GET /cgi-bin/get_miner_conf.cgi': { pools: [{ url: 'a:1' }] },
+  });
+  expect((await (await recognise(served)).read()).hashrateThs).toBeNull();
+});
+
 it('is running for as long as it hashes, even with sleep in its settings', async () => {
   const served = await answering({
     'tcp stats': stats('Antminer S19j Pro', { 'GHS 5s': 99000 }),
@@ -70,4 +98,15 @@ it.each([
 ])('offers on an %s only %j', async (model, controls) => {
   const miner = await recognise(await answering({ 'tcp stats': stats(model, {}) }));
   expect(Object.keys(miner.controls).sort()).toEqual(controls);
+});
+
+it.each([
+  ['KH/s', 2e-7],
+  ['MH/s', 2e-4],
+  ['GH/s', 0.2],
+  ['TH/s', 200],
+])('reads a rate of 200 %s as %d TH/s', async (rate_unit, ths) => {
+  const reply = stats('Antminer X5', { rate_5s: 200, rate_unit });
+  const miner = await recognise(await answering({ 'tcp stats': reply }));
+  expect((await miner.read()).hashrateThs).toBe(ths);
 });

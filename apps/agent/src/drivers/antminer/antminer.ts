@@ -3,7 +3,7 @@ import { cgminerPoolReading } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
 import { dig, fieldsOf, firstRow, numberOf, rowsOf, textOf, type Fields } from '../parsing/values';
 import { cgminerClient } from '../transport/cgminer';
-import { orNothing } from '../transport/connection';
+import { NoReply, orNothing } from '../transport/connection';
 import { withDigest } from '../transport/digest';
 import { getJson, httpClient, type HttpClient } from '../transport/http';
 import { antminerControls, hasPools, readSettings } from './controls';
@@ -43,14 +43,19 @@ export function antminer(address: MinerAddress, model: string): Miner {
     });
   }
 
-  /** Undefined when the mining process is down and the web pages still show this machine. */
+  /** Undefined when no figures came and the web pages still show this machine. */
   async function readStats(): Promise<Stats | undefined> {
-    const reply = await orNothing(cgminer({ command: 'stats', new_api: true }));
+    const reply = await cgminer({ command: 'stats', new_api: true }).catch((error: unknown) =>
+      error instanceof NoReply ? undefined : {},
+    );
     if (reply && thirdPartyIn(reply)) throw new MinerError('unknown_firmware');
     checkStillTheSame(modelIn(reply));
     const stats = parseStats(reply) ?? parseStats(await getJson(web, '/cgi-bin/stats.cgi'));
-    if (!stats && !(await systemInfo(web)).minertype) throw new MinerError('unknown_firmware');
-    return stats;
+    if (stats) return stats;
+    if (!(await systemInfo(web)).minertype) throw new MinerError('unknown_firmware');
+    // A lost reply proves nothing. A port that is closed, or has no figures, is a dead process.
+    const isMiningDown = reply !== undefined && (await readSettings(web)) !== undefined;
+    return isMiningDown ? { fields: {}, reading: { hashrateThs: 0 } } : undefined;
   }
 
   /** A web server that misses one turn must not clear a fault, so the last list then stands. */
@@ -72,7 +77,7 @@ export function antminer(address: MinerAddress, model: string): Miner {
   async function isAsleep(stats: Stats | undefined): Promise<boolean> {
     // Some accept sleep and hash on. They are running, whatever their settings say.
     if (stats?.reading.hashrateThs || generation?.sleepMode === undefined) return false;
-    if (stats && generation.sleepMode === FLAT_SLEEP_MODE) {
+    if (stats && 'Mode' in stats.fields && generation.sleepMode === FLAT_SLEEP_MODE) {
       return numberOf(stats.fields.Mode) === FLAT_SLEEP_MODE;
     }
     const settings = await readSettings(web);

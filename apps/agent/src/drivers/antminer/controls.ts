@@ -53,6 +53,16 @@ export function antminerControls(web: HttpClient, generation: Generation | undef
     return settings;
   }
 
+  // A blank machine shows empty slots among whole settings, and has no pools to lose.
+  async function settingsToGivePools(): Promise<Settings> {
+    const settings = await readSettings(web);
+    if (!settings) throw new MinerError('not_ready');
+    const showsSlots = rowsOf(settings.config.pools).length > 0;
+    const showsMode = sleepMode === undefined || settings.workMode !== null;
+    if (hasPools(settings) || (showsSlots && showsMode)) return settings;
+    throw new MinerError('not_ready');
+  }
+
   const save = (settings: Settings, { attempt, startBy }: WriteContext): Promise<WriteOutcome> =>
     outcomeOf(
       web({
@@ -106,10 +116,10 @@ export function antminerControls(web: HttpClient, generation: Generation | undef
       async write(wanted, context) {
         if (forbidden) rejectFields(wanted, forbidden);
         const pools = fillSlots(wanted, SLOTS, emptySlot);
-        return save({ ...(await settledSettings()), pools }, context);
+        return save({ ...(await settingsToGivePools()), pools }, context);
       },
       async read() {
-        const { pools } = await settledSettings();
+        const { pools } = await settingsToGivePools();
         return pools.map(({ url, worker }) => poolOf(url, worker)).filter(({ url }) => url);
       },
       needsReboot: false,

@@ -46,3 +46,16 @@ it('only watches a model whose commands are not known', async () => {
   expect([miner.controls, miner.limitation]).toEqual([{}, 'watch_only_firmware']);
   expect((await miner.read()).hashrateThs).toBe(37.5);
 });
+
+it.each([
+  ['1246-83', 'hashpower'],
+  ['1346-110', 'softoff'],
+  ['15-194', 'softoff'],
+])('puts an A%s to sleep with %s', async (model, option) => {
+  const served = await answering({
+    'tcp stats': { STATS: [{ 'MM ID0': `Ver[${model}-25010101_a]` }] },
+    [`tcp ascset ${option}`]: { STATUS: [{ STATUS: 'S' }] },
+  });
+  const { controls } = await recognise(served);
+  expect(await controls.mode!.write('hibernating', writeContext())).toBe('accepted');
+});

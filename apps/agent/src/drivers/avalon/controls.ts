@@ -8,7 +8,7 @@ import { fillSlots, followUp, outcomeOf, rejectFields } from '../transport/write
 import { modelOf, type Ask, type AvalonReport } from './report';
 
 const SLOTS = 3;
-/** Separators of the command, which no escape protects, and fields longer than it takes. */
+/** Separators of the command, which no escape protects. */
 const NOT_IN_A_FIELD = /[,\\|]/;
 const MAX_FIELD_BYTES = 128;
 const SWITCH_LEAD_S = 5;
@@ -57,8 +57,10 @@ function poolsControl(
     slots: SLOTS,
     async write(pools, { startBy }) {
       rejectFields(pools, NOT_IN_A_FIELD);
-      const lengths = pools.flatMap((pool) => [pool.worker, pool.password].map(byteLength));
-      if (Math.max(...lengths) > MAX_FIELD_BYTES) throw new MinerError('pool_field_rejected');
+      const fields = pools.flatMap((pool) => [pool.worker, pool.password]);
+      if (fields.some((field) => Buffer.byteLength(field) > MAX_FIELD_BYTES)) {
+        throw new MinerError('pool_field_rejected');
+      }
       if (NOT_IN_A_FIELD.test(username + password)) throw new MinerError('wrong_password');
       const outcomes: WriteOutcome[] = [];
       for (const [slot, pool] of fillSlots(pools, SLOTS).entries()) {
@@ -72,10 +74,9 @@ function poolsControl(
   };
 }
 
-const byteLength = (text: string): number => Buffer.byteLength(text);
-
 export function aSeriesControls(link: Link, report: AvalonReport): Controls {
-  const isA13OrLater = parseInt(modelOf(report)) >= 1300;
+  // The first two digits are the series, in `1346-110` as in `15-194`.
+  const isA13OrLater = parseInt(modelOf(report).slice(0, 2)) >= 13;
   const restart = restartControl(link);
   const dialect = { command: 'ascset', prefix: '0,setpool,', factoryLogin: 'root' };
   return {

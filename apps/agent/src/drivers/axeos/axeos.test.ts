@@ -9,10 +9,15 @@ it.each([
   [{ version: 'v2.4.5' }, ['pools', 'restart']],
   [{ version: 'v2.12.0' }, ['light', 'pools', 'restart']],
   [{ version: 'v2.14.1', miningPaused: false }, ['light', 'mode', 'pools', 'restart']],
-  [{ deviceModel: 'NerdQAxe++', shutdown: false, otp: true }, []],
 ])('offers for %j only %j', async (info, controls) => {
   const served = await answering({ 'GET /api/system/info': { ASICModel: 'BM1370', ...info } });
   expect(Object.keys((await recognise(served)).controls).sort()).toEqual(controls);
+});
+
+it('offers nothing on a NerdQAxe that wants one-time codes, and says why', async () => {
+  const info = { ASICModel: 'BM1370', deviceModel: 'NerdQAxe++', shutdown: false, otp: true };
+  const miner = await recognise(await answering({ 'GET /api/system/info': info }));
+  expect([miner.controls, miner.limitation]).toEqual([{}, 'one_time_codes']);
 });
 
 it('does not send an encrypted pool to firmware that would use it in the clear', () => {

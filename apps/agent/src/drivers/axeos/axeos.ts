@@ -66,7 +66,10 @@ export async function axeos(address: MinerAddress, first: Fields): Promise<Miner
 
   return {
     firmware: isNerd(known) ? 'nerdqaxe' : 'bitaxe',
-    controls: axeosControls(web, known, readInfo),
+    // A restart would need the owner's one-time code, and so a shutdown could not be undone.
+    ...(flagOf(first.otp)
+      ? { controls: {}, limitation: 'one_time_codes' }
+      : { controls: axeosControls(web, known, readInfo) }),
     async identify() {
       const info = await readInfo();
       return toIdentity({ model: modelOf(info), mac: info.macAddr });

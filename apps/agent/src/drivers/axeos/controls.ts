@@ -1,5 +1,5 @@
 import type { Controls, WriteContext, WriteOutcome } from '../driver';
-import { flagOf, textOf, type Fields } from '../parsing/values';
+import { textOf, type Fields } from '../parsing/values';
 import { judgeStatus, type HttpClient } from '../transport/http';
 import { followUp, outcomeOf } from '../transport/write';
 import { configuredPools, poolsPatch, SLOTS } from './pools';
@@ -19,9 +19,6 @@ export function axeosControls(
   info: Fields,
   readInfo: () => Promise<Fields>,
 ): Controls {
-  // A restart would need the owner's one-time code, and so a shutdown could not be undone.
-  if (flagOf(info.otp)) return {};
-
   const post = (action: string, { startBy }: WriteContext): Promise<WriteOutcome> =>
     outcomeOf(web({ method: 'POST', path: `/api/system/${action}`, startBy }), judgeStatus);
 

@@ -45,7 +45,7 @@ export function numbered(fields: Fields, prefix: string): unknown[] {
   );
 }
 
-const unitsPerTh: Record<string, number> = { M: 1e6, G: 1e3, T: 1, P: 1e-3 };
+const unitsPerTh: Record<string, number> = { H: 1e12, K: 1e9, M: 1e6, G: 1e3, T: 1, P: 1e-3 };
 
 /** `unit` is the firmware's own, such as `GH` or `TH/s`. GH/s when it names none. */
 export function terahashes(rate: unknown, unit: unknown = 'GH'): number | null {

@@ -59,9 +59,13 @@ export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
   const [firstStatus, firstInfo] = await Promise.all([ask('status'), message('get_miner_info')]);
 
   async function identify(): Promise<Identity> {
-    const [info, details] = await Promise.all([message('get_miner_info'), ask('devdetails')]);
+    // The mining process answers `devdetails`. A machine that sleeps must be known without it.
+    const [info, details] = await Promise.all([
+      message('get_miner_info'),
+      orNothing(ask('devdetails')),
+    ]);
     return toIdentity({
-      model: firstRow(details.DEVDETAILS).Model ?? (await message('get_version')).miner_type,
+      model: firstRow(details?.DEVDETAILS).Model ?? (await message('get_version')).miner_type,
       serial: info.minersn,
       mac: info.mac ?? summaryIn(await ask('summary')).MAC,
     });

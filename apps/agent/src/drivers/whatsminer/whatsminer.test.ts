@@ -61,3 +61,16 @@ it('is not offered a sleep in which it could not be identified', async () => {
   const miner = await recognise(await answering({ 'tcp status': status, 'tcp summary': summary }));
   expect(Object.keys(miner.controls).sort()).toEqual(['pools', 'restart']);
 });
+
+it('is known and read in its sleep when it hangs up on the mining commands', async () => {
+  const miner = await recognise(
+    await answering({
+      'tcp status': { ...status, Msg: { mineroff: 'true' } },
+      'tcp get_miner_info': { Msg: { mac: '02:00:00:00:00:01' } },
+      'tcp devdetails': '',
+      'tcp summary': '',
+    }),
+  );
+  expect((await miner.identify()).mac).toBe('02:00:00:00:00:01');
+  expect(await miner.read()).toMatchObject({ mode: 'hibernating', hashrateThs: 0 });
+});

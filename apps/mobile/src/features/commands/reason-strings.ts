@@ -27,6 +27,7 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
     pool_field_rejected: 'The machine cannot store this URL, worker or password. Edit the profile.',
     refused: 'The machine refused it. Look at its own web page for the cause.',
     not_applied: 'The machine said yes and did not change. Retry, or restart it.',
+    one_time_codes: 'The machine asks for one-time codes. Turn OTP off on its own web page.',
     watch_only_firmware: 'This firmware can be watched but not switched.',
     no_identity:
       'The machine gives no serial number or MAC address, so it can be watched but not safely switched.',
@@ -55,6 +56,7 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
       'A máquina não aceita essa URL, esse worker ou essa senha. Edite o perfil.',
     refused: 'A máquina recusou. Veja a causa na página web dela.',
     not_applied: 'A máquina aceitou, mas nada mudou. Repita ou reinicie a máquina.',
+    one_time_codes: 'A máquina pede códigos de uso único. Desative o OTP na página web dela.',
     watch_only_firmware: 'Este firmware pode ser monitorado, mas não controlado.',
     no_identity:
       'A máquina não informa número de série nem MAC, então pode ser monitorada, mas não controlada com segurança.',
