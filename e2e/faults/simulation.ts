@@ -6,7 +6,7 @@ import type { StandIn } from '../../apps/server/src/testing/stand-in';
 import { until } from '../../apps/server/src/testing/until';
 import { breachesIn, outcomesOf, type Case } from './audit';
 import { Owner, poolsOf } from './owner';
-import type { Sabotage } from './relay';
+import { crashPoints, type Sabotage } from './relay';
 import { Timeline } from './timeline';
 import { World } from './world';
 
@@ -20,6 +20,7 @@ const LONGEST_CALM_MS = 60 * MINUTE;
 
 export interface Plan {
   seed: number;
+  /** At least. The storm also lasts until a relay has crashed at every step. */
   commands: number;
   accounts: number;
   relaysPerAccount: number;
@@ -99,7 +100,9 @@ export async function simulate(server: StandIn, plan: Plan) {
   }
 
   const given = () => owners.reduce((sum, owner) => sum + owner.given, 0);
-  while (given() < plan.commands) await step(STEP_MS.stormy);
+  const hasCrashedEverywhere = () =>
+    crashPoints.every((point) => `relay crashed ${point}` in world.faults);
+  while (given() < plan.commands || !hasCrashedEverywhere()) await step(STEP_MS.stormy);
   world.isStormy = false;
   const giveUpAt = timeline.now + LONGEST_CALM_MS;
   while (timeline.now < giveUpAt && (await pending().limit(1).executeTakeFirst())) {

@@ -11,7 +11,7 @@ import {
   warrantyApi,
 } from '@rigdeck/contract';
 import { FakeAgent } from '@rigdeck/simulator';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { databaseEnv, until } from '../../apps/server/src/testing';
 import { carryOut } from './main-job';
 import { cleanUp, newHost, register, runToEnd, builtPrograms, scratchFolder } from './programs';
@@ -107,9 +107,15 @@ test('a backup of the running server restores whole, pool passwords included', a
     warranty: await client.call(warrantyApi.lookUp, { params: { serial: SERIAL } }),
     firstPoint: (await client.call(historyApi.machine, { params: machine })).points[0],
   });
-  const original = await everything(owner);
-  expect(original.firstPoint).toBeDefined();
-  expect(await everything(restored)).toEqual(original);
+  // When five minutes have just ended, one server rolls them up some seconds before the other.
+  await vi.waitFor(
+    async () => {
+      const original = await everything(owner);
+      expect(original.firstPoint).toBeDefined();
+      expect(await everything(restored)).toEqual(original);
+    },
+    { timeout: 60_000, interval: 1000 },
+  );
 
   agent.options.url = target.url;
   await (await agent.connect()).report();

@@ -10,6 +10,7 @@ import { newAgent, newUser, startTestServer, until } from '../testing';
 import type { TestUser } from '../testing/users';
 
 const server = await startTestServer();
+server.clock.freeze();
 const home = callsTo(server);
 
 const requestDeletion = (user: TestUser, password = user.password) =>
