@@ -1,6 +1,11 @@
 // Runs every check and test, and goes on after a failure so that one run shows them all.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { findChromium, findOnPath, findPostgresBin } from './programs.js';
-import { run, succeeds } from './steps.js';
+import { root, run, succeeds } from './steps.js';
+
+/** Of a failed step, shown again at the end, where a long log is read. */
+const REPEATED_LINES = 100;
 
 const needs = {
   postgresql: {
@@ -47,7 +52,19 @@ const steps = [
 run('node scripts/build.js');
 installMissingPrograms();
 
-const outcomes = steps.map(({ name, command, need }) => {
+/** Shows a step's output as it comes, and gives the end of it if the step fails. */
+async function failureOf(command) {
+  const child = spawn(command, { cwd: root, shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (text) => (output += text));
+    stream.pipe(process.stdout, { end: false });
+  }
+  const [code] = await once(child, 'close');
+  return code === 0 ? null : output.split('\n').slice(-REPEATED_LINES).join('\n');
+}
+
+async function runStep({ name, command, need }) {
   console.log(`\n== ${name}`);
   if (need && !needs[need].find()) {
     return {
@@ -56,10 +73,17 @@ const outcomes = steps.map(({ name, command, need }) => {
     };
   }
   const began = Date.now();
-  const outcome = succeeds(command) ? 'passed' : 'failed';
-  return { outcome, name: `${name} (${Math.round((Date.now() - began) / 1000)} s)` };
-});
+  const failure = await failureOf(command);
+  const outcome = failure === null ? 'passed' : 'failed';
+  return { outcome, failure, name: `${name} (${Math.round((Date.now() - began) / 1000)} s)` };
+}
 
+const outcomes = [];
+for (const step of steps) outcomes.push(await runStep(step));
+
+for (const { failure, name } of outcomes) {
+  if (failure) console.log(`\n== failed: ${name}\n${failure}`);
+}
 console.log();
 for (const { outcome, name } of outcomes) console.log(`${outcome.padEnd(8)}${name}`);
 const count = (wanted) => outcomes.filter(({ outcome }) => outcome === wanted).length;
