@@ -23,5 +23,4 @@ export const features: ((api: Api, ctx: Context) => void)[] = [
   installTelemetry,
   installAlerts,
   installLive,
-  // One line for each feature.
 ];

@@ -4,6 +4,7 @@ import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import type { Caller } from '../platform/http/api';
+import { olderThan, readPage } from '../platform/http/paging';
 
 const PAGE_SIZE = 50;
 const KEPT_FOR_MS = 180 * DAY;
@@ -30,28 +31,26 @@ export async function recordActivity(
     .execute();
 }
 
-export async function listActivity(
-  db: Db,
-  userId: string,
-  afterId?: string,
-): Promise<Listing<Activity>> {
-  const own = db.selectFrom('activity').where('user_id', '=', userId);
-  const older = afterId ? own.where('seq', '<', own.select('seq').where('id', '=', afterId)) : own;
-  const rows = await older
-    .selectAll()
-    .orderBy('seq', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  const items = rows.slice(0, PAGE_SIZE).map((row) => ({
-    id: row.id,
-    kind: row.kind,
-    subject: row.subject,
-    count: row.count,
-    deviceLabel: row.device_label,
-    location: row.place,
-    createdAt: row.created_at.toISOString(),
-  }));
-  return { items, next: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+export function listActivity(db: Db, userId: string, afterId?: string): Promise<Listing<Activity>> {
+  return readPage(PAGE_SIZE, async (limit) => {
+    const rows = await db
+      .selectFrom('activity')
+      .selectAll()
+      .where('user_id', '=', userId)
+      .where(olderThan('activity', ['user_id', userId], afterId))
+      .orderBy('seq', 'desc')
+      .limit(limit)
+      .execute();
+    return rows.map((row) => ({
+      id: row.id,
+      kind: row.kind,
+      subject: row.subject,
+      count: row.count,
+      deviceLabel: row.device_label,
+      location: row.place,
+      createdAt: row.created_at.toISOString(),
+    }));
+  });
 }
 
 /** The cap is for each kind, so that a stranger's failed sign-ins cannot push out the rest. */

@@ -1,4 +1,5 @@
 import { defaultAlertRules, MINUTE } from '@rigdeck/contract';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -38,13 +39,11 @@ export async function raiseOfflineAlerts(ctx: Context): Promise<void> {
         select from alerts where machine_id = silent.id and type = 'offline' and cleared_at is null
           and (acknowledged or created_at > ${after(now, -REPEAT_AFTER_MS)}))
     order by user_id, id`.execute(ctx.db);
-  for (let from = 0; from < rows.length; from += ALERTS_PER_TRANSACTION) {
-    const alerts = rows
-      .slice(from, from + ALERTS_PER_TRANSACTION)
-      .map(({ minutes, ...machine }) => ({
-        ...machine,
-        cause: { type: 'offline' as const, params: { minutes } },
-      }));
+  for (const some of chunk(rows, ALERTS_PER_TRANSACTION)) {
+    const alerts = some.map(({ minutes, ...machine }) => ({
+      ...machine,
+      cause: { type: 'offline' as const, params: { minutes } },
+    }));
     await ctx.db.transaction().execute((trx) => raiseAlerts(ctx, trx, alerts));
   }
 }

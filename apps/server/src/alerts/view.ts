@@ -8,6 +8,7 @@ import {
 } from '@rigdeck/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf, type Db } from '../platform/db/database';
+import { olderThan, readPage } from '../platform/http/paging';
 
 const PAGE_SIZE = 100;
 
@@ -54,18 +55,15 @@ export function readAlerts(
   return selectAlerts(db, userId, locale, sql`alerts.id = ${anyOf(ids)}`, ids.length);
 }
 
-export async function listAlerts(
+export function listAlerts(
   db: Db,
   userId: string,
   locale: Locale,
   afterId?: string,
 ): Promise<Listing<MachineAlert>> {
-  const older = afterId
-    ? sql<boolean>`seq < (select seq from alerts where id = ${afterId} and user_id = ${userId})`
-    : sql<boolean>`true`;
-  const alerts = await selectAlerts(db, userId, locale, older, PAGE_SIZE + 1);
-  const items = alerts.slice(0, PAGE_SIZE);
-  return { items, next: alerts.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  return readPage(PAGE_SIZE, (limit) =>
+    selectAlerts(db, userId, locale, olderThan('alerts', ['user_id', userId], afterId), limit),
+  );
 }
 
 export async function countActiveAlerts(db: Db, userId: string): Promise<number> {

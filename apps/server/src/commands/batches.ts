@@ -11,13 +11,13 @@ import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import { jsonb, type Db } from '../platform/db/database';
 import type { Caller } from '../platform/http/api';
-import { ApiError, notFound } from '../platform/http/api-error';
+import { ApiError, notFound, refuseTakenId } from '../platform/http/api-error';
+import { olderThan, readPage } from '../platform/http/paging';
 import { cancelWhere } from './cancel';
 import { atDesk } from './desk';
 import { atCallersDesk, placeOrder } from './intake';
-import { refuseTakenId } from './store';
 import { isPending } from './tables';
-import { orderOf, PAGE_LIMIT, pageOf } from './view';
+import { orderOf, PAGE_SIZE } from './view';
 
 export async function readBatch(db: Db, userId: string, id: string): Promise<Batch> {
   const batch = await db
@@ -53,30 +53,30 @@ export async function readBatch(db: Db, userId: string, id: string): Promise<Bat
   };
 }
 
-export async function listBatches(
+export function listBatches(
   db: Db,
   userId: string,
   afterId: string | undefined,
 ): Promise<Listing<BatchSummary>> {
-  const own = db.selectFrom('batches').where('user_id', '=', userId);
   const pendingCount = sql<number>`(
     select count(*)::int from commands where batch_id = batches.id and ${isPending})`;
-  const rows = await (
-    afterId ? own.where('seq', '<', own.select('seq').where('id', '=', afterId)) : own
-  )
-    .select(['id', 'type', 'payload', 'created_at', 'total', pendingCount.as('pending')])
-    .orderBy('seq', 'desc')
-    .limit(PAGE_LIMIT)
-    .execute();
-  return pageOf(
-    rows.map(({ id, total, pending, created_at, ...order }) => ({
+  return readPage(PAGE_SIZE, async (limit) => {
+    const rows = await db
+      .selectFrom('batches')
+      .select(['id', 'type', 'payload', 'created_at', 'total', pendingCount.as('pending')])
+      .where('user_id', '=', userId)
+      .where(olderThan('batches', ['user_id', userId], afterId))
+      .orderBy('seq', 'desc')
+      .limit(limit)
+      .execute();
+    return rows.map(({ id, total, pending, created_at, ...order }) => ({
       id,
       ...orderOf(order),
       createdAt: created_at.toISOString(),
       total,
       pending,
-    })),
-  );
+    }));
+  });
 }
 
 export async function sendBatch(

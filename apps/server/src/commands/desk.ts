@@ -1,6 +1,7 @@
 import type { ServerFrame } from '@rigdeck/contract';
+import { chunk } from 'es-toolkit';
 import { raiseAlerts } from '../alerts/raise';
-import { lockBindings } from '../machines/binding';
+import { lockFleets } from '../machines/fleet-lock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { publishEach, publishToOwners } from '../platform/events';
@@ -42,7 +43,7 @@ export class Desk {
   /** Without `canSend`, commands that become free to go are left for the next desk to send. */
   static async open(ctx: Context, trx: Db, userIds: string[], canSend: boolean): Promise<Desk> {
     const accounts = [...new Set(userIds)];
-    await lockBindings(trx, ...accounts);
+    await lockFleets(trx, ...accounts);
     return new Desk(ctx, trx, accounts, ctx.clock.now(), canSend);
   }
 
@@ -143,8 +144,7 @@ export async function revisit(
   machines: MachineRef[],
   step?: (line: Line) => void,
 ): Promise<void> {
-  for (let from = 0; from < machines.length; from += CHUNK) {
-    const some = machines.slice(from, from + CHUNK);
+  for (const some of chunk(machines, CHUNK)) {
     const userIds = some.map((each) => each.user_id);
     await atDesk(ctx, userIds, async (desk) => {
       for (const line of await desk.load(some.map((each) => each.machine_id))) step?.(line);

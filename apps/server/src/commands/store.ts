@@ -1,12 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf, jsonb, type Db } from '../platform/db/database';
-import { ApiError } from '../platform/http/api-error';
+import { refuseTakenId } from '../platform/http/api-error';
 import { traceColumns } from './effects';
 import type { Target } from './line';
 import { isPending, type CommandRow, type Progress } from './tables';
 import { selectCommands } from './view';
-
-const UNIQUE_VIOLATION = '23505';
 
 const progressColumns = [
   'state',
@@ -25,11 +23,6 @@ const progressColumns = [
 
 const listed = (columns: readonly string[], prefix = ''): RawBuilder<unknown> =>
   sql.join(columns.map((column) => sql.ref(prefix + column)));
-
-/** For an id that the caller picked, and that a row out of its sight already has. */
-export function refuseTakenId(error: unknown): never {
-  throw (error as { code?: string }).code === UNIQUE_VIOLATION ? new ApiError('id_taken') : error;
-}
 
 export function loadTargets(db: Db, userIds: string[], machineIds: string[]): Promise<Target[]> {
   return db

@@ -1,9 +1,7 @@
-import { goesInWaves, MINUTE, SECOND, type Order } from '@rigdeck/contract';
+import { goesInWaves, SECOND, type Order } from '@rigdeck/contract';
 import type { Origin } from './tables';
 
-export const ACK_WINDOW_MS = 60 * SECOND;
-/** How late unattended work may be: after an outage of the machine, or of the server. */
-export const GRACE_MS = 10 * MINUTE;
+export { ACK_WINDOW_MS, GRACE_MS } from '@rigdeck/contract';
 /** A command that no server has sent by then has no link to go through. */
 export const HANDOVER_MS = 5 * SECOND;
 

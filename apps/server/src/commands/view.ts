@@ -1,9 +1,10 @@
 import type { Command, Listing, Order } from '@rigdeck/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { anyOf, type Db, type Tables } from '../platform/db/database';
+import { olderThan, readPage } from '../platform/http/paging';
 import type { CommandRow } from './tables';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 
 export function orderOf({ type, payload }: Pick<Tables['commands'], keyof Order>): Order {
   return { type, payload } as Order;
@@ -39,23 +40,18 @@ export async function readCommands(db: Db, userId: string, ids: string[]): Promi
   return rows.map(commandOf);
 }
 
-/** A page out of a query that was limited to `PAGE_LIMIT` rows. */
-export function pageOf<T extends { id: string }>(rows: T[]): Listing<T> {
-  const items = rows.slice(0, PAGE_SIZE);
-  return { items, next: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
-}
-export const PAGE_LIMIT = PAGE_SIZE + 1;
-
-export async function readHistory(
+export function readHistory(
   db: Db,
   machineId: string,
   afterId: string | undefined,
 ): Promise<Listing<Command>> {
-  let query = selectCommands(db).where('machine_id', '=', machineId);
-  if (afterId) {
-    const last = db.selectFrom('commands').select('seq').where('id', '=', afterId);
-    query = query.where('seq', '<', last.where('machine_id', '=', machineId));
-  }
-  const rows = await query.orderBy('seq', 'desc').limit(PAGE_LIMIT).execute();
-  return pageOf(rows.map(commandOf));
+  return readPage(PAGE_SIZE, async (limit) => {
+    const rows = await selectCommands(db)
+      .where('machine_id', '=', machineId)
+      .where(olderThan('commands', ['machine_id', machineId], afterId))
+      .orderBy('seq', 'desc')
+      .limit(limit)
+      .execute();
+    return rows.map(commandOf);
+  });
 }

@@ -5,6 +5,7 @@ import {
   type Locale,
   type MachineReading,
 } from '@rigdeck/contract';
+import { chunk } from 'es-toolkit';
 import { readPushes } from '../alerts/pushes';
 import { countActiveAlerts, readAlerts } from '../alerts/view';
 import { readCommands } from '../commands/view';
@@ -53,9 +54,7 @@ export class FleetFeed {
       if (!this.isReady || !this.fleet.has(reading.id)) unknown.push(reading.id);
       else if (this.fleet.take(reading)) known.push(reading);
     }
-    for (let from = 0; from < known.length; from += IDS_PER_FRAME) {
-      this.sendWithTotals({ readings: known.slice(from, from + IDS_PER_FRAME) });
-    }
+    for (const some of chunk(known, IDS_PER_FRAME)) this.sendWithTotals({ readings: some });
     if (unknown.length > 0) this.note('readings', unknown);
   }
 

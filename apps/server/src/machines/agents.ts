@@ -8,8 +8,9 @@ import { publish } from '../platform/events';
 import type { Caller } from '../platform/http/api';
 import { ApiError, notFound } from '../platform/http/api-error';
 import { refundAttempt, spendAttempt } from '../platform/throttle';
-import { applyListing, bindListed, lockBindings, releaseEmptyAgents } from './binding';
+import { applyListing, bindListed, releaseEmptyAgents } from './binding';
 import { claimAgent, claimHash, claimThrottle, settleWaitingClaims } from './claims';
+import { lockFleets } from './fleet-lock';
 
 export const sha256 = (text: string): string =>
   createHash('sha256').update(text).digest('base64url');
@@ -91,7 +92,7 @@ export async function listRelays(ctx: Context, userId: string): Promise<Relay[]>
 
 export function bindAll(ctx: Context, caller: Caller, agentId: string): Promise<number> {
   return ctx.db.transaction().execute(async (trx) => {
-    await lockBindings(trx, caller.userId);
+    await lockFleets(trx, caller.userId);
     const agent = await trx
       .selectFrom('agents')
       .select(['id', 'listing'])
@@ -111,7 +112,7 @@ export async function moveToAgent(
   const { userId } = caller;
   await spendAttempt(ctx, claimThrottle(userId));
   return ctx.db.transaction().execute(async (trx) => {
-    await lockBindings(trx, userId);
+    await lockFleets(trx, userId);
     const agent = await claimAgent(ctx, trx, userId, claimHash(ctx, claimCode));
     if (!agent) throw new ApiError('claim_code_unknown');
     const moving = await trx

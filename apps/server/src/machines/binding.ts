@@ -6,17 +6,12 @@ import type { Context } from '../platform/context';
 import { anyOf, jsonb, type Db } from '../platform/db/database';
 import { publish, publishEach } from '../platform/events';
 import { ApiError } from '../platform/http/api-error';
+import { lockFleets } from './fleet-lock';
 import type { Abilities } from './tables';
 
 export interface OwnedAgent {
   id: string;
   listing: ListedMachine[];
-}
-
-/** Changes to an account's bindings, commands, pools and schedules take turns, in a fixed order. */
-export async function lockBindings(trx: Db, ...userIds: string[]): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('bindings ' || id, 0))
-    from unnest(${userIds.toSorted()}::text[]) as id`.execute(trx);
 }
 
 function abilitiesOf(listed: ListedMachine): Abilities {
@@ -38,7 +33,7 @@ async function withoutBound(db: Db, listing: ListedMachine[]): Promise<ListedMac
   return listing.filter(({ serial }) => !taken.has(serial));
 }
 
-/** Binds those of the listed machines that nobody has, and says how many. Needs `lockBindings`. */
+/** Binds those of the listed machines that nobody has, and says how many. Needs `lockFleets`. */
 export async function bindListed(
   ctx: Context,
   trx: Db,
@@ -116,7 +111,7 @@ export async function unbindMachines(
   actor: Actor,
   machineId?: string,
 ): Promise<number> {
-  await lockBindings(trx, actor.userId);
+  await lockFleets(trx, actor.userId);
   const gone = await trx
     .deleteFrom('machines')
     .where('user_id', '=', actor.userId)

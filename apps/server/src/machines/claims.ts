@@ -7,7 +7,8 @@ import { publish } from '../platform/events';
 import type { Caller } from '../platform/http/api';
 import { ApiError } from '../platform/http/api-error';
 import { refundAttempt, spendAttempt, type Throttle } from '../platform/throttle';
-import { bindListed, lockBindings, releaseEmptyAgents, type OwnedAgent } from './binding';
+import { bindListed, releaseEmptyAgents, type OwnedAgent } from './binding';
+import { lockFleets } from './fleet-lock';
 
 type Claim = Selectable<Tables['claims']>;
 
@@ -82,7 +83,7 @@ export async function openClaim(
 ): Promise<string> {
   await spendAttempt(ctx, claimThrottle(userId));
   return ctx.db.transaction().execute(async (trx) => {
-    await lockBindings(trx, userId);
+    await lockFleets(trx, userId);
     const bound = await trx
       .selectFrom('machines')
       .select(['id', 'user_id'])
@@ -128,7 +129,7 @@ export async function settleWaitingClaims(
     await ctx.db
       .transaction()
       .execute(async (trx) => {
-        await lockBindings(trx, user_id);
+        await lockFleets(trx, user_id);
         const [claim] = await trx.selectFrom('claims').selectAll().where('id', '=', id).execute();
         if (claim) await settle(ctx, trx, claim);
       })
@@ -189,7 +190,7 @@ export async function tidyClaims(ctx: Context): Promise<void> {
     .execute();
   for (const { id, user_id } of unused) {
     await ctx.db.transaction().execute(async (trx) => {
-      await lockBindings(trx, user_id ?? '');
+      await lockFleets(trx, user_id ?? '');
       await releaseEmptyAgents(ctx, trx, [id]);
     });
   }

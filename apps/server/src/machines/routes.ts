@@ -7,7 +7,7 @@ import { serveAgentSocket } from './agent-socket';
 import { bindAll, listRelays, moveToAgent } from './agents';
 import { unbindMachines } from './binding';
 import { openClaim, readClaim, tidyClaims } from './claims';
-import { readMachines } from './view';
+import { listMachines, readMachines } from './view';
 
 export function installMachines(api: Api, ctx: Context): void {
   async function readMachine(userId: string, id: string): Promise<Machine> {
@@ -17,6 +17,8 @@ export function installMachines(api: Api, ctx: Context): void {
     if (!machine) throw notFound();
     return machine;
   }
+
+  api.serve(machineApi.list, ({ caller, query }) => listMachines(ctx, caller.userId, query.after));
 
   api.serve(machineApi.read, ({ caller, params }) => readMachine(caller.userId, params.id));
 

@@ -1,8 +1,12 @@
-import { statusOf, type Machine } from '@rigdeck/contract';
+import { statusOf, totalsOf, type FleetPage, type Machine } from '@rigdeck/contract';
 import { readAlertRules } from '../alerts/rules';
+import { countActiveAlerts } from '../alerts/view';
 import type { Context } from '../platform/context';
 import { anyOf } from '../platform/db/database';
+import { pageOf, readPage } from '../platform/http/paging';
 import { unpackReport } from '../telemetry/packed-report';
+
+const PAGE_SIZE = 5000;
 
 /** An account's bound machines as the API shows them, in the order of their ids. */
 export async function readMachines(
@@ -46,4 +50,20 @@ export async function readMachines(
       latest,
     };
   });
+}
+
+export async function listMachines(
+  ctx: Context,
+  userId: string,
+  after: string | undefined,
+): Promise<FleetPage> {
+  const serverTime = ctx.clock.now().toISOString();
+  if (after) {
+    const page = await readPage(PAGE_SIZE, (limit) => readMachines(ctx, userId, { after, limit }));
+    return { ...page, serverTime };
+  }
+  // The first page reads every machine, for the totals.
+  const machines = await readMachines(ctx, userId);
+  const totals = totalsOf(machines, await countActiveAlerts(ctx.db, userId));
+  return { ...pageOf(machines, PAGE_SIZE), totals, serverTime };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { EVENT_CHANNEL, type Db, type Listener } from './db/database';
@@ -51,19 +52,38 @@ export async function publish(
 export async function publishEach(
   db: Db,
   topic: Topic,
-  idsByScope: Iterable<[string, string[]]>,
+  changes: Iterable<[string, string[]]>,
   exceptServer = '',
 ): Promise<void> {
-  const messages: string[] = [];
-  for (const [scope, ids] of idsByScope) {
-    for (let from = 0; from === 0 || from < ids.length; from += IDS_PER_MESSAGE) {
-      const event = [topic, scope, ids.slice(from, from + IDS_PER_MESSAGE)];
-      messages.push(`${exceptServer} ${JSON.stringify(event)}`);
-    }
-  }
+  const messages = [...changes].flatMap(([scope, ids]) =>
+    (ids.length > 0 ? chunk(ids, IDS_PER_MESSAGE) : [[]]).map(
+      (some) => `${exceptServer} ${JSON.stringify([topic, scope, some])}`,
+    ),
+  );
   if (messages.length === 0) return;
   await sql`select pg_notify(${EVENT_CHANNEL}, message)
     from string_to_table(${messages.join('\n')}, chr(10)) as message`.execute(db);
+}
+
+/** What `publishEach` takes, out of rows. */
+export function idsByScope<Row extends { id: string }>(
+  rows: Row[],
+  scopeOf: (row: Row) => string,
+): [string, string[]][] {
+  return [...groupBy(rows, scopeOf)].map(([scope, own]) => [scope, own.map(({ id }) => id)]);
+}
+
+/** Tells each account which of its rows changed. */
+export function publishToOwners(
+  db: Db,
+  topic: Topic,
+  rows: { id: string; user_id: string }[],
+): Promise<void> {
+  return publishEach(
+    db,
+    topic,
+    idsByScope(rows, (row) => row.user_id),
+  );
 }
 
 export class Events implements Listener {
@@ -82,8 +102,8 @@ export class Events implements Listener {
   }
 
   /** For a change that this server passes on by itself. */
-  publishToOthers(db: Db, topic: Topic, idsByScope: Iterable<[string, string[]]>): Promise<void> {
-    return publishEach(db, topic, idsByScope, this.serverName);
+  publishToOthers(db: Db, topic: Topic, changes: Iterable<[string, string[]]>): Promise<void> {
+    return publishEach(db, topic, changes, this.serverName);
   }
 
   onMessage(payload: string): void {
@@ -106,18 +126,4 @@ export class Events implements Listener {
       }
     };
   }
-}
-
-/** Tells each account which of its rows changed. */
-export function publishToOwners(
-  db: Db,
-  topic: Topic,
-  rows: { id: string; user_id: string }[],
-): Promise<void> {
-  const byOwner = [...groupBy(rows, (row) => row.user_id)];
-  return publishEach(
-    db,
-    topic,
-    byOwner.map(([userId, own]) => [userId, own.map(({ id }) => id)]),
-  );
 }

@@ -1,6 +1,6 @@
 import { limits, type PoolProfile, type PoolProfileInput, type PoolSlot } from '@rigdeck/contract';
 import { recordActivity } from '../account/activity';
-import { lockBindings } from '../machines/binding';
+import { lockFleets } from '../machines/fleet-lock';
 import type { Context } from '../platform/context';
 import { jsonb, type Db } from '../platform/db/database';
 import type { Caller } from '../platform/http/api';
@@ -41,7 +41,7 @@ export function saveProfile(
 ): Promise<PoolProfile> {
   const { userId } = caller;
   return ctx.db.transaction().execute(async (trx) => {
-    await lockBindings(trx, userId);
+    await lockFleets(trx, userId);
     const own = await listProfiles(trx, userId);
     const isEdit = own.some((profile) => profile.id === id);
     if (!isEdit && own.length >= limits.poolProfilesPerAccount) {

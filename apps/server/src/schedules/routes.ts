@@ -5,7 +5,7 @@ import {
   type Localized,
   type ScheduleRule,
 } from '@rigdeck/contract';
-import { lockBindings } from '../machines/binding';
+import { lockFleets } from '../machines/fleet-lock';
 import { requireOwnMachine } from '../machines/owned';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
@@ -40,7 +40,7 @@ export function installSchedules(api: Api, ctx: Context): void {
 
   api.serve(scheduleApi.remove, ({ caller, params }) =>
     ctx.db.transaction().execute(async (trx) => {
-      await lockBindings(trx, caller.userId);
+      await lockFleets(trx, caller.userId);
       await trx
         .deleteFrom('schedules')
         .where('id', '=', params.scheduleId)

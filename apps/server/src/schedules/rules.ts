@@ -7,14 +7,14 @@ import {
   type ScheduleRule,
 } from '@rigdeck/contract';
 import { scheduleConflictOf } from '@rigdeck/contract/schedule-conflicts';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { CHUNK } from '../commands/desk';
-import { refuseTakenId } from '../commands/store';
-import { lockBindings } from '../machines/binding';
+import { lockFleets } from '../machines/fleet-lock';
 import type { Context } from '../platform/context';
 import { anyOf, jsonb, type Db } from '../platform/db/database';
 import { groupBy } from '../platform/group-by';
-import { ApiError } from '../platform/http/api-error';
+import { ApiError, refuseTakenId } from '../platform/http/api-error';
 import { runsAround } from './runs';
 
 type Outcome = EndpointReply<typeof scheduleApi.addToMany>;
@@ -43,7 +43,7 @@ async function lockTimetables(
   userId: string,
   machineIds: string[],
 ): Promise<Map<string, Timetable>> {
-  await lockBindings(trx, userId);
+  await lockFleets(trx, userId);
   const machines = await trx
     .selectFrom('machines')
     .select(['id', 'abilities'])
@@ -109,8 +109,7 @@ export async function addToMany(
 ): Promise<Outcome> {
   const machineIds = [...new Set(named)];
   const skipped: Outcome['skipped'] = [];
-  for (let from = 0; from < machineIds.length; from += CHUNK) {
-    const some = machineIds.slice(from, from + CHUNK);
+  for (const some of chunk(machineIds, CHUNK)) {
     await ctx.db.transaction().execute(async (trx) => {
       const timetables = await lockTimetables(trx, userId, some);
       const now = ctx.clock.now();

@@ -8,7 +8,7 @@ import {
 import { judge } from '../alerts/judge';
 import { clearAlerts, raiseAlerts } from '../alerts/raise';
 import type { Context } from '../platform/context';
-import { publishEach } from '../platform/events';
+import { idsByScope, publishEach } from '../platform/events';
 import { groupBy } from '../platform/group-by';
 import { isFresh, type Arrival } from './arrival';
 import { isSameDoing, type KnownMachine, type KnownMachines } from './known-machines';
@@ -16,13 +16,7 @@ import { insertRaw, upsertLatest, type RawReading } from './store';
 
 export type Delivery = Arrival & { machineId: string; agentId: string };
 
-type Latest = RawReading & Pick<KnownMachine, 'watch' | 'agentId' | 'rules'>;
-
-const machineIdsBy = (rows: Latest[], key: 'userId' | 'agentId'): [string, string[]][] =>
-  [...groupBy(rows, (row) => row[key])].map(([scope, own]) => [
-    scope,
-    own.map((row) => row.machineId),
-  ]);
+type Latest = RawReading & { id: string } & Pick<KnownMachine, 'watch' | 'agentId' | 'rules'>;
 
 function readingOf({ machineId, report, atMs, rules }: Latest): MachineReading {
   const ts = new Date(atMs).toISOString();
@@ -60,7 +54,17 @@ export async function recordReports(
     machine.seenMs = now;
     if (!isSameDoing(machine.doing, report))
       machine.doing = { mode: report.mode, pool: report.pool };
-    const row = { userId, machineId, agentId, atMs: now, agentMs, report, watch, rules };
+    const row = {
+      id: machineId,
+      userId,
+      machineId,
+      agentId,
+      atMs: now,
+      agentMs,
+      report,
+      watch,
+      rules,
+    };
     latest.set(machineId, row);
     for (const cause of judgement.raise) raise.push({ userId, machineId, cause });
     for (const type of judgement.clear) clear.push({ machineId, type });
@@ -77,8 +81,16 @@ export async function recordReports(
     await insertRaw(trx, raw);
     await clearAlerts(ctx, trx, clear);
     await raiseAlerts(ctx, trx, raise.filter(isOpen));
-    await ctx.events.publishToOthers(trx, 'readings', machineIdsBy(rows, 'userId'));
-    await publishEach(trx, 'came_online', machineIdsBy(cameOnline, 'agentId'));
+    await ctx.events.publishToOthers(
+      trx,
+      'readings',
+      idsByScope(rows, (row) => row.userId),
+    );
+    await publishEach(
+      trx,
+      'came_online',
+      idsByScope(cameOnline, (row) => row.agentId),
+    );
   });
   for (const [userId, own] of groupBy(rows, (row) => row.userId)) {
     ctx.agents.emit('readingsStored', userId, () => own.map(readingOf));

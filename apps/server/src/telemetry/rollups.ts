@@ -1,4 +1,5 @@
 import { DAY, MINUTE, SECOND } from '@rigdeck/contract';
+import { chunk } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -45,8 +46,8 @@ async function rollOne(db: Db, partition: string, userId: string, ts: Date): Pro
     .where('user_id', '=', userId)
     .orderBy('id')
     .execute();
-  for (let from = 0; from < machines.length; from += ROLLED_AT_ONCE) {
-    const ids = machines.slice(from, from + ROLLED_AT_ONCE).map(({ id }) => id);
+  for (const some of chunk(machines, ROLLED_AT_ONCE)) {
+    const ids = some.map(({ id }) => id);
     await storeMachineRollups(
       db,
       sql`select id, ${ts}, figures.* from unnest(${ids}::uuid[]) as id, lateral (

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { jsonb, type Db } from '../platform/db/database';
 import type { WarrantyFacts } from './tables';
@@ -32,10 +33,10 @@ export function importedWarranties(db: Db): WarrantySource {
 /** Adds the rows or replaces those of the same serial, all or none. */
 export function storeWarranties(db: Db, rows: WarrantyRow[]): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    for (let from = 0; from < rows.length; from += ROWS_PER_STATEMENT) {
+    for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
       await sql`
         insert into warranty_records (serial, model, ship_date, warranty_end)
-        select * from jsonb_to_recordset(${jsonb(rows.slice(from, from + ROWS_PER_STATEMENT))})
+        select * from jsonb_to_recordset(${jsonb(some)})
           as row (serial text, model text, "shipDate" date, "warrantyEnd" date)
         on conflict (serial) do update set model = excluded.model,
           ship_date = excluded.ship_date, warranty_end = excluded.warranty_end`.execute(trx);

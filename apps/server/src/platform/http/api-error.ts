@@ -14,3 +14,10 @@ export class ApiError extends Error {
 
 /** For `executeTakeFirstOrThrow`. Another account's row is as absent as one that never was. */
 export const notFound = (): ApiError => new ApiError('not_found');
+
+const UNIQUE_VIOLATION = '23505';
+
+/** For an id that the caller picked, and that a row out of its sight already has. */
+export function refuseTakenId(error: unknown): never {
+  throw (error as { code?: string }).code === UNIQUE_VIOLATION ? new ApiError('id_taken') : error;
+}
