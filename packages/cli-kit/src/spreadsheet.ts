@@ -13,7 +13,7 @@ export interface SpreadsheetLayout<Column extends string> {
   /** The header is the first row that has all of these. */
   required: readonly NoInfer<Column>[];
   maxRows: number;
-  /** Lets a file with no header be a plain list of this column. */
+  /** Lets a file with no header be a plain list of this column, in which `#` starts a remark. */
   plainListOf?: NoInfer<Column>;
 }
 
@@ -25,7 +25,8 @@ export interface SpreadsheetRow<Column extends string> {
 }
 
 interface Header<Column> {
-  separator: string;
+  separator: string | string[];
+  /** 0 for a plain list. */
   rowNumber: number;
   /** What stands at each position. Undefined for a column that nobody asked for. */
   columns: (Column | undefined)[];
@@ -44,6 +45,7 @@ export async function* readSpreadsheet<Column extends string>(
     for await (const record of recordsOf(path, header.separator)) {
       number += 1;
       if (number <= header.rowNumber || !record.some(Boolean)) continue;
+      if (header.rowNumber === 0 && record[0]?.startsWith('#')) continue;
       if (++count > layout.maxRows) throw tooManyRows(path, layout.maxRows);
       if (record.slice(header.columns.length).some(Boolean)) throw tooManyCells(path, number);
       const cells = { ...blank } as Record<Column, string>;
@@ -68,7 +70,11 @@ async function* decode(chunks: AsyncIterable<Buffer>): AsyncGenerator<string> {
   yield decoder.decode();
 }
 
-function recordsOf(path: string, separator: string, to?: number): AsyncIterable<string[]> {
+function recordsOf(
+  path: string,
+  separator: string | string[],
+  to?: number,
+): AsyncIterable<string[]> {
   const parser = parse({
     delimiter: separator,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -117,7 +123,7 @@ async function findHeader<Column extends string>(
     }
   }
   if (!best) {
-    if (plainListOf) return { separator: ',', rowNumber: 0, columns: [plainListOf] };
+    if (plainListOf) return { separator: SEPARATORS, rowNumber: 0, columns: [plainListOf] };
     const names = required.map((column) => columns[column][0]).join(', ');
     throw new RemedyError(
       `${path} has no header in its first ${HEADER_WITHIN_ROWS} rows. Add a row that names these columns: ${names}.`,

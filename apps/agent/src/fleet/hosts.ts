@@ -14,12 +14,13 @@ export interface HostList {
 
 const NAME = /^(?=.{1,253}$)(?![\d.-]+$)(?!0x)\w[\w-]*(\.\w[\w-]*)*\.?$/;
 
+/** The error does not quote the text: in a row with a stray comma, it is part of a password. */
 export function parsePort(text: string): number {
   const port = /^\d{1,5}$/.test(text) ? Number(text) : 0;
   if (port >= 1 && port <= 65_535) return port;
   throw new RemedyError(
-    `"${text}" is not a port. Use a whole number from 1 to 65535.`,
-    `"${text}" não é uma porta. Use um número inteiro de 1 a 65535.`,
+    'A port is a whole number from 1 to 65535.',
+    'Uma porta é um número inteiro de 1 a 65535.',
   );
 }
 
@@ -37,9 +38,11 @@ export function parseHosts(typed: string): HostList {
   if (isIP(host) || NAME.test(host)) return { hosts: [host], isRange: false, httpPort };
   const [first, last] = rangeEnds(host) ?? [];
   if (first === undefined || last === undefined || last < first) {
+    // The local page shows this error, and what follows the address may be a login.
+    const shown = typed.replace(/(?<=\S)[\s,;|].*/s, '…');
     throw new RemedyError(
-      `"${typed}" is not an address, a name or a range. Write it like 192.168.1.50, 192.168.1.0/24 or 192.168.1.50-99.`,
-      `"${typed}" não é um endereço, um nome nem uma faixa. Escreva como 192.168.1.50, 192.168.1.0/24 ou 192.168.1.50-99.`,
+      `"${shown}" is not an address, a name or a range. Write it like 192.168.1.50, 192.168.1.0/24 or 192.168.1.50-99.`,
+      `"${shown}" não é um endereço, um nome nem uma faixa. Escreva como 192.168.1.50, 192.168.1.0/24 ou 192.168.1.50-99.`,
     );
   }
   if (last - first >= MAX_ADDRESSES) throw tooManyAddresses();

@@ -57,7 +57,7 @@ test('reads a sheet as Excel saves it in Brazil', async () => {
 });
 
 test('reads a plain list of addresses', async () => {
-  const listings = await read('# garage\n127.0.0.5\n\n127.0.0.6:8080\n127.0.0.5\n');
+  const listings = await read('# garage, top shelf\n127.0.0.5\n\n127.0.0.6:8080\n127.0.0.5\n');
   expect(listings.map(({ address }) => [address.host, address.ports.http])).toEqual([
     ['127.0.0.5', 80],
     ['127.0.0.6', 8080],
@@ -76,13 +76,25 @@ test('a row of its own wins over a range, in either order', async () => {
 test.each([
   ['host\n127.0.0.5\n\n127.0.0.500\n', /row 4: "127.0.0.500" is not an address/],
   ['host,name\n,Rig\n', /row 2: "" is not an address/],
-  ['host,http_port\n127.0.0.5,70000\n', /row 2: "70000" is not a port/],
+  ['host,http_port\n127.0.0.5,70000\n', /row 2: A port is a whole number/],
   [`host,name\n127.0.0.5,${'x'.repeat(41)}\n`, /row 2: a name has at most 40/],
   ['host,name\n127.0.0.5,A\n127.0.0.5,B\n', /row 3: .* also in row 2/],
   ['host\n127.0.0.0/8\n', /row 2: .* at most 16,384 addresses/],
   ['host\n127.0.0.0/18\n127.1.0.0/24\n', /row 3: .* at most 16,384 addresses/],
   ['127.0.0.5,Rig,root,secret\n', /row 1: .* header row/],
+  ['127.0.0.5;root;secret\n', /row 1: .* header row/],
   ['host,name\n', /lists no miner/],
 ])('names the row and the cause in %j', async (text, message) => {
   await expect(read(text)).rejects.toThrow(message);
+});
+
+test.each([
+  '127.0.0.5;root;MARKER',
+  '127.0.0.5\troot\tMARKER',
+  '127.0.0.5 root MARKER',
+  'http://root:MARKER@127.0.0.5/',
+  'host,name\n127.0.0.5;Rig;root;MARKER',
+  'host,password,port\n127.0.0.5,with,MARKER',
+])('does not quote the password in %j', async (text) => {
+  await expect(read(text)).rejects.toThrow(/^(?!.*MARKER).*row \d/is);
 });
