@@ -5,7 +5,7 @@ import { groupInFours, reportSchema } from '@rigdeck/contract';
 import { minersCsv } from '@rigdeck/simulator';
 import { expect, onTestFinished, test } from 'vitest';
 import { spawnAgent } from '../testing/agent-process';
-import { eventually, scratchFolder, startMiner } from '../testing/fixtures';
+import { eventually, ownHost, scratchFolder, startMiner } from '../testing/fixtures';
 import { startFrameServer } from '../testing/frame-server';
 import { readPage } from '../testing/read-page';
 
@@ -74,6 +74,7 @@ test('one relay a folder; a kill leaves it free; SIGTERM lets a command end', as
 test('probe prints a report, and names the cause when it cannot', async () => {
   const { host, ports, state, stop } = await startMiner({
     family: 'antminer',
+    host: ownHost(),
     state: { password: 'own' },
   });
   const others = ['--cgminer-port', `${ports.cgminer}`, '--whatsminer-port', `${ports.whatsminer}`];

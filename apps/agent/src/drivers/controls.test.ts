@@ -1,6 +1,7 @@
 import type { PoolSlot } from '@rigdeck/contract';
 import type { SimulatedFamily } from '@rigdeck/simulator';
 import { describe, expect, it } from 'vitest';
+import { ownHost } from '../testing/fixtures';
 import type { Controls, WriteContext } from './driver';
 import { recognise } from './recognise';
 import { families, simulated, writeContext } from './testing/miners';
@@ -144,7 +145,7 @@ describe.each(families)('a simulated %s', (family) => {
   });
 
   it('fails for certain when nothing listens', async () => {
-    const { machine, miner, address } = await simulated({ family });
+    const { machine, miner, address } = await simulated({ family, host: ownHost() });
     await machine.stop();
     for (const write of everyWrite(miner.controls)) {
       await expect(write(writeContext())).rejects.toThrow('unreachable');

@@ -3,7 +3,7 @@ import { FROZEN_FIRMWARE_CODE, MINUTE, REPORT_INTERVAL_MS, serialPattern } from 
 import { expect, onTestFinished, test } from 'vitest';
 import { recognise } from '../drivers/recognise';
 import { answering } from '../drivers/testing/miners';
-import { scratchFolder, someFigures, startMiner } from '../testing/fixtures';
+import { ownHost, scratchFolder, someFigures, startMiner } from '../testing/fixtures';
 import { ManualClock } from '../testing/manual-clock';
 import { Fleet } from './fleet';
 import { ListingSet, listingsOf } from './listing';
@@ -164,7 +164,7 @@ test.runIf(process.platform === 'linux')(
 );
 
 test('a bound miner that is down stays listed, gets no report, and is noticed on its return', async () => {
-  const miner = await startMiner({ family: 'bitaxe' });
+  const miner = await startMiner({ family: 'bitaxe', host: ownHost() });
   const first = await watching(at(miner));
   await first.roster.save();
   await miner.stop();
@@ -172,7 +172,7 @@ test('a bound miner that is down stays listed, gets no report, and is noticed on
   expect(await nextRound(20 * MINUTE)).toEqual([]);
   expect(fleet.list()).toEqual(first.fleet.list());
   expect(fleet.rows()).toMatchObject([{ problem: 'unreachable' }]);
-  await startMiner({ family: 'bitaxe', ports: { http: miner.ports.http }, state: miner.state });
+  await startMiner({ ...miner, family: 'bitaxe' });
   expect(await nextRound()).toHaveLength(1);
 });
 
@@ -195,13 +195,13 @@ test('a miner that hides its model in its sleep keeps it', async () => {
 });
 
 test('recognises a miner again after a firmware change', async () => {
-  const miner = await startMiner({ family: 'bitaxe' });
+  const miner = await startMiner({ family: 'bitaxe', host: ownHost() });
   const { fleet, ids, nextRound } = await watching(at(miner));
   const [id] = ids();
   await nextRound();
   await miner.stop();
   const state = { mac: miner.state.mac, bootedAt: Date.now() };
-  await startMiner({ family: 'nerdqaxe', ports: { http: miner.ports.http }, state });
+  await startMiner({ ...miner, family: 'nerdqaxe', state });
   await nextRound(2 * REPORT_INTERVAL_MS);
   expect(fleet.list()).toMatchObject([
     { serial: id, capabilities: ['setMode', 'restart', 'setPools'] },

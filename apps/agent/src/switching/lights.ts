@@ -1,6 +1,6 @@
 import { LOCATE_SECONDS, SECOND } from '@rigdeck/contract';
 import type { Cancel } from '../clock';
-import { Lanes } from './lanes';
+import { Lanes } from '../lanes';
 import { CommandFailure, Operation, required, type Write } from './operation';
 import type { SwitchingPorts } from './ports';
 

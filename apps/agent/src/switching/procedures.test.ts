@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { abilitiesOf } from '../abilities';
 import { families } from '../drivers/testing/miners';
-import { eventually } from '../testing/fixtures';
+import { eventually, ownHost } from '../testing/fixtures';
 import { switchingRig } from '../testing/switching-rig';
 
 const hibernate = { mode: 'hibernating' };
@@ -140,7 +140,7 @@ test.each([
 });
 
 test('a miner that is switched off is unreachable', async () => {
-  const rig = await switchingRig({ family: 'antminer' });
+  const rig = await switchingRig({ family: 'antminer', host: ownHost() });
   await rig.machine.stop();
   expect(await rig.command('setMode', hibernate)).toBe('unreachable');
 });

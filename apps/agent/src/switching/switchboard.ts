@@ -10,7 +10,7 @@ import {
   type ServerFrame,
 } from '@rigdeck/contract';
 import { sleep, type Cancel } from '../clock';
-import { Lanes } from './lanes';
+import { Lanes } from '../lanes';
 import { Lights } from './lights';
 import { failureCodeOf, Operation } from './operation';
 import type { SwitchingPorts } from './ports';

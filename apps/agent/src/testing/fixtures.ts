@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -16,6 +17,15 @@ export async function startMiner(options: SimulatedMinerOptions) {
   onTestFinished(miner.stop);
   return miner;
 }
+
+/**
+ * For a miner that a test stops. Its ports are then free, and on the usual address another test's
+ * server could get them. Only Linux has more loopback addresses than one.
+ */
+export const ownHost = () =>
+  process.platform === 'linux'
+    ? `127.${randomInt(1, 255)}.${randomInt(256)}.${randomInt(1, 255)}`
+    : '127.0.0.1';
 
 export const eventually = <T>(check: () => T | Promise<T>) =>
   vi.waitFor(check, { timeout: 45_000, interval: 25 });

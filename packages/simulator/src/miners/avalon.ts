@@ -1,5 +1,5 @@
 import type { PoolSlot } from '@rigdeck/contract';
-import { invalidCommand, numbered, parseCommand, poolsReply, reply, unixTime } from './cgminer';
+import { invalidCommand, numbered, parseCommand, poolsReply, reply } from './cgminer';
 import type { Machine } from './machine';
 import type { Protocols } from './servers';
 
@@ -117,14 +117,14 @@ export function avalonA(machine: Machine): Protocols {
   });
 }
 
-/** It switches at the time that the command names. */
+/** It switches at the time that the command names, or at once if that has passed. */
 export function avalonQ(machine: Machine): Protocols {
   const { state } = machine;
   const timed =
     (name: 'softon' | 'softoff'): Option =>
     (value) => {
       const at = Number(/^1:(\d+)$/.exec(value)?.[1]);
-      if (!(at >= unixTime())) return setInfo(`${name} time err`);
+      if (!at) return setInfo(`${name} time err`);
       const mode = name === 'softon' ? 'running' : 'hibernating';
       machine.write(name === 'softon' ? 'wake' : 'sleep', () =>
         setTimeout(() => (state.mode = mode), at * 1000 - Date.now()).unref(),

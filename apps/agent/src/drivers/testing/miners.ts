@@ -1,11 +1,11 @@
 import {
   serveReplies,
-  startSimulatedMiner,
   type Replies,
   type SimulatedFamily,
   type SimulatedMinerOptions,
 } from '@rigdeck/simulator';
 import { onTestFinished } from 'vitest';
+import { startMiner } from '../../testing/fixtures';
 import type { MinerAddress, WriteContext } from '../driver';
 import { recognise } from '../recognise';
 
@@ -22,8 +22,7 @@ export const families: SimulatedFamily[] = [
 ];
 
 export async function simulated(options: SimulatedMinerOptions, login: Partial<MinerAddress> = {}) {
-  const machine = await startSimulatedMiner({ rebootMs: 50, ...options });
-  onTestFinished(machine.stop);
+  const machine = await startMiner({ rebootMs: 50, ...options });
   const address = { host: machine.host, ports: machine.ports, ...login };
   return { machine, address, miner: await recognise(address) };
 }

@@ -1,3 +1,4 @@
+import { Lanes } from '../../lanes';
 import type { MinerAddress } from '../driver';
 import { parseCgminerReply } from '../parsing/cgminer-reply';
 import type { Fields } from '../parsing/values';
@@ -18,17 +19,11 @@ export function cgminerClient({ host, ports }: MinerAddress): CgminerClient {
   };
 }
 
-const lastInLine = new Map<string, Promise<unknown>>();
+const lines = new Lanes();
 
 /** For firmware that takes one connection at a time. All such clients of an address share a line. */
 export function queuedCgminerClient(address: MinerAddress): CgminerClient {
   const client = cgminerClient(address);
   const line = `${address.host} ${address.ports.cgminer}`;
-  return (request, bounds) => {
-    const reply = Promise.resolve(lastInLine.get(line)).then(() => client(request, bounds));
-    const leave = (): boolean => lastInLine.get(line) === turn && lastInLine.delete(line);
-    const turn: Promise<unknown> = reply.then(leave, leave);
-    lastInLine.set(line, turn);
-    return reply;
-  };
+  return (request, bounds) => lines.run(line, () => client(request, bounds));
 }

@@ -2,6 +2,8 @@ import { connect, type Socket } from 'node:net';
 import { MinerError } from '../driver';
 
 const REPLY_TIMEOUT_MS = 5_000;
+/** Time is counted in steps, so that a stall of the relay is not taken for the miners' silence. */
+const TIMEOUT_STEPS = 10;
 const MAX_REPLY_BYTES = 512 * 1024;
 
 /** The request left, so the miner may have acted on it, and nothing usable came back. */
@@ -33,7 +35,9 @@ export function converse<T>(host: string, port: number, bounds: Bounds, talk: Ta
   return new Promise<T>((resolve, reject) => {
     let sent = false;
     const giveUp = (): void => reject(sent ? new ReplyTimeout() : new MinerError('unreachable'));
-    timer = setTimeout(giveUp, bounds.timeoutMs ?? REPLY_TIMEOUT_MS);
+    const stepMs = (bounds.timeoutMs ?? REPLY_TIMEOUT_MS) / TIMEOUT_STEPS;
+    let steps = 0;
+    timer = setInterval(() => ++steps === TIMEOUT_STEPS && giveUp(), stepMs);
     // Once connected, `talk` sees the close that follows an error, and keeps what came before it.
     socket.on('error', () => sent || giveUp());
     socket.once('connect', () => {
@@ -43,7 +47,7 @@ export function converse<T>(host: string, port: number, bounds: Bounds, talk: Ta
       talk(socket, resolve, reject);
     });
   }).finally(() => {
-    clearTimeout(timer);
+    clearInterval(timer);
     socket.destroy();
   });
 }
