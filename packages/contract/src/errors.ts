@@ -132,7 +132,7 @@ export const errorBodySchema = z.object({
     /** In the language of Accept-Language. */
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
-    /** With 429, as in the Retry-After header. */
+    /** With 429, and with the wrong code that brings a lock. Also in the Retry-After header. */
     retryAfterS: z.int().optional(),
     /** With `verification_required`. */
     challenge: challengeSchema.optional(),

@@ -24,9 +24,15 @@ export const lockedUntil = (ctx: Context, end: Date): ApiError =>
   new ApiError('account_locked', { retryAfterS: secondsUntil(ctx, end) });
 
 /** For new sign-ins only. */
-export function refuseIfLocked(ctx: Context, { sign_in_closed, locked_until }: UserRow): void {
-  if (sign_in_closed) throw new ApiError('password_reset_required');
-  if (locked_until && locked_until > ctx.clock.now()) throw lockedUntil(ctx, locked_until);
+export function lockOn(ctx: Context, user: UserRow): ApiError | undefined {
+  if (user.sign_in_closed) return new ApiError('password_reset_required');
+  const { locked_until: end } = user;
+  return end && end > ctx.clock.now() ? lockedUntil(ctx, end) : undefined;
+}
+
+export function refuseIfLocked(ctx: Context, user: UserRow): void {
+  const lock = lockOn(ctx, user);
+  if (lock) throw lock;
 }
 
 /** Needs `lockUser`. */

@@ -72,10 +72,13 @@ describe('the lock', () => {
     server.clock.jump(MINUTE);
     await home.resend(challenge);
     const code = await home.codeFor(email);
-    await home.verify(challenge, otherThan(code));
+    expect((await home.verify(challenge, otherThan(code))).error.retryAfterS).toBeUndefined();
     await server.restart();
     const calls = callsTo(server);
-    expect(await outcome(calls.verify(challenge, otherThan(code)))).toBe('wrong_code');
+    expect((await calls.verify(challenge, otherThan(code))).error).toMatchObject({
+      code: 'wrong_code',
+      retryAfterS: expect.closeTo(900, -2),
+    });
 
     const { error } = await calls.verify(challenge, code);
     expect(error).toMatchObject({ code: 'account_locked', retryAfterS: expect.closeTo(900, -2) });

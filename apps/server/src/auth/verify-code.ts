@@ -5,7 +5,7 @@ import type { Db } from '../platform/db/database';
 import type { Api } from '../platform/http/api';
 import { ApiError } from '../platform/http/api-error';
 import { codeFits, hasLiveCode, lockChallenge } from './challenges';
-import { countWrongCode, lockedUntil, refuseIfLocked, WRONG_CODES_TO_LOCK } from './code-lock';
+import { countWrongCode, lockedUntil, lockOn, WRONG_CODES_TO_LOCK } from './code-lock';
 import { insertUser } from './create-account';
 import { addDevice } from './devices';
 import { handOver } from './handover';
@@ -16,13 +16,10 @@ import { actorOf, openSession, type Grant } from './sessions';
 import type { ChallengeRow, UserRow } from './tables';
 
 /** The account's lock spares a session that waits in a new country: it has five tries of its own. */
-function refuseIfBarred(ctx: Context, challenge: ChallengeRow, user?: UserRow): void {
-  if (challenge.registration) {
-    refuseIfRegistrationClosed(ctx);
-    if (challenge.wrong_codes >= WRONG_CODES_TO_LOCK) throw lockedUntil(ctx, challenge.expires_at);
-  } else if (user && !challenge.session_id) {
-    refuseIfLocked(ctx, user);
-  }
+function barOn(ctx: Context, challenge: ChallengeRow, user?: UserRow): ApiError | undefined {
+  if (!challenge.registration) return user && !challenge.session_id ? lockOn(ctx, user) : undefined;
+  const isSpent = challenge.wrong_codes >= WRONG_CODES_TO_LOCK;
+  return isSpent ? lockedUntil(ctx, challenge.expires_at) : undefined;
 }
 
 async function reject(
@@ -63,19 +60,29 @@ async function accept(
   });
 }
 
+/** A wrong code's refusal is returned, not thrown, so that its count is committed. */
+async function judgeCode(
+  ctx: Context,
+  trx: Db,
+  { challengeId, code }: { challengeId: string; code: string },
+): Promise<Grant | ApiError | undefined> {
+  const { challenge, user } = await lockChallenge(ctx, trx, challengeId);
+  if (!challenge) return undefined;
+  if (challenge.registration) refuseIfRegistrationClosed(ctx);
+  const bar = barOn(ctx, challenge, user);
+  if (bar || !hasLiveCode(ctx, challenge)) return bar;
+  if (codeFits(ctx, challenge, code)) return accept(ctx, trx, challenge, user);
+  await reject(ctx, trx, challenge, user);
+  // The code that brings the lock also tells how long it lasts.
+  const counted = await lockChallenge(ctx, trx, challengeId);
+  const newBar = counted.challenge && barOn(ctx, counted.challenge, counted.user);
+  return new ApiError('wrong_code', newBar?.details);
+}
+
 export function serveVerifyCode(api: Api, ctx: Context): void {
   api.serve(authApi.verifyCode, async ({ body, reply }) => {
-    // A wrong code is refused after the transaction, which must commit its count.
-    const grant = await ctx.db.transaction().execute(async (trx) => {
-      const { challenge, user } = await lockChallenge(ctx, trx, body.challengeId);
-      if (!challenge) return undefined;
-      refuseIfBarred(ctx, challenge, user);
-      if (!hasLiveCode(ctx, challenge)) return undefined;
-      if (codeFits(ctx, challenge, body.code)) return accept(ctx, trx, challenge, user);
-      await reject(ctx, trx, challenge, user);
-      return undefined;
-    });
-    if (!grant) throw new ApiError('wrong_code');
-    return handOver(ctx, reply, grant);
+    const outcome = await ctx.db.transaction().execute((trx) => judgeCode(ctx, trx, body));
+    if (!outcome || outcome instanceof ApiError) throw outcome ?? new ApiError('wrong_code');
+    return handOver(ctx, reply, outcome);
   });
 }
