@@ -90,6 +90,8 @@ export const alertRulesSchema = z.object({
 });
 export type AlertRules = z.infer<typeof alertRulesSchema>;
 
+const ownAlertRulesSchema = alertRulesSchema.extend({ userId: idSchema });
+
 export const defaultAlertRules: AlertRules = {
   maxTempC: 85,
   minHashratePct: 80,
@@ -145,7 +147,7 @@ export const alertApi = {
     path: '/alert-rules',
     summary: 'Read the thresholds and toggles.',
     access: 'session',
-    replies: { 200: alertRulesSchema },
+    replies: { 200: ownAlertRulesSchema },
   },
   saveRules: {
     method: 'PUT',
@@ -153,7 +155,7 @@ export const alertApi = {
     summary: 'Set the thresholds and toggles. A type left out of `enabled` stays as it is.',
     access: 'session',
     body: alertRulesSchema.extend({ enabled: z.partialRecord(alertTypeSchema, z.boolean()) }),
-    replies: { 200: alertRulesSchema },
+    replies: { 200: ownAlertRulesSchema },
   },
   savePushToken: {
     method: 'POST',

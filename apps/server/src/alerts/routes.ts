@@ -53,8 +53,14 @@ export function installAlerts(api: Api, ctx: Context): void {
       sql`not acknowledged and created_at <= ${new Date(body.upTo)}`,
     );
   });
-  api.serve(alertApi.readRules, ({ caller }) => readAlertRules(db, caller.userId));
-  api.serve(alertApi.saveRules, ({ caller, body }) => saveAlertRules(db, caller.userId, body));
+  api.serve(alertApi.readRules, async ({ caller: { userId } }) => ({
+    userId,
+    ...(await readAlertRules(db, userId)),
+  }));
+  api.serve(alertApi.saveRules, async ({ caller: { userId }, body }) => ({
+    userId,
+    ...(await saveAlertRules(db, userId, body)),
+  }));
   api.serve(alertApi.savePushToken, ({ caller, body }) => savePushToken(db, caller, body));
   api.serve(alertApi.listPushes, async ({ caller, query }) => ({
     items: await readPushes(db, caller.userId, query),
