@@ -1,5 +1,5 @@
 const untranspiled =
-  'react-native|@react-native|@react-navigation|expo|@expo|@sentry|@shopify|standard-navigation|victory-native|d3-|internmap';
+  'react-native|@react-native|@react-navigation|expo|@expo|@sentry|@shopify|standard-navigation|victory-native|d3-|internmap|p-limit|yocto-queue';
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

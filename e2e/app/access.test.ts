@@ -22,7 +22,7 @@ async function signIn(page: Page, password: string, email = EMAIL) {
 }
 
 async function enterCode(page: Page, server: StandIn) {
-  await expect(page.getByText(`rigdeck mail ${EMAIL} --code`)).toBeVisible();
+  await expect(page.getByText(`rigdeck mail --code ${EMAIL}`)).toBeVisible();
   await fill(page, 'Verification code', await mailedCode(server, EMAIL));
   await press(page, 'Verify');
   await expect(accountTab(page)).toBeVisible();

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { BIND_TIMEOUT_MS, machineApi, MINUTE } from '@rigdeck/contract';
 import { FakeAgent } from '@rigdeck/simulator';
-import { expect, newAgent, newFleet, newUser, PASSWORD, test } from './harness';
+import { button } from './control-steps';
+import { expect, newAgent, newFleet, newUser, PASSWORD, signUp, test } from './harness';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 async function enterSerial(page: Page, serial: string) {
@@ -24,6 +24,7 @@ test('acceptance 2: Binding', async ({ page, server, owner }) => {
   await button(page, 'Add machine').last().click();
   await enterSerial(page, ` ${serial.toLowerCase()}`);
 
+  await expect(page.getByLabel('Claim code')).toBeInViewport();
   await page.getByRole('radio', { name: 'Wi-Fi' }).click();
   await expect(page.getByText(/2.4 GHz/)).toBeVisible();
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -116,6 +117,23 @@ test('a new relay takes over the machines of a dead one', async ({ page, server,
   await button(page, 'Move my machines').click();
   await expect(page.getByText('2 machines moved to the new relay.')).toBeVisible();
   await expect.poll(() => agent.bound.size).toBe(2);
+});
+
+test('typed text is not left behind without a question', async ({ page, server }) => {
+  await signUp(page, server);
+  for (const [path, label] of [
+    ['add-machine', 'Serial number'],
+    ['replace-relay', 'Claim code'],
+  ]) {
+    await page.goto(`/app/${path}`);
+    await page.getByLabel(label).fill('RACK');
+    await button(page, 'Back').click();
+    await button(page, 'Keep editing').click();
+    await expect(page.getByLabel(label)).toHaveValue('RACK');
+    await button(page, 'Back').click();
+    await button(page, 'Discard').click();
+    await expect(page.getByText('No machines yet')).toBeVisible();
+  }
 });
 
 test('a machine is renamed, and unbound with the password', async ({ page, server, owner }) => {

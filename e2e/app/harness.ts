@@ -4,13 +4,12 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { signAccessToken } from '../../apps/server/src/auth/access-token';
 import { ApiClient } from '../../apps/server/src/testing/client';
 import { startStandIn, type StandIn } from '../../apps/server/src/testing/stand-in';
+import { PASSWORD } from '../../apps/server/src/testing/users';
 
 export { newAgent, newFleet } from '../../apps/server/src/testing/fleets';
 export { until } from '../../apps/server/src/testing/until';
 export { newUser } from '../../apps/server/src/testing/users';
-export { expect };
-
-export const PASSWORD = 'amber turbine orchard 47';
+export { expect, PASSWORD };
 
 /** The newest code that was mailed to this address. */
 export async function mailedCode(server: StandIn, email: string) {

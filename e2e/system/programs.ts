@@ -10,13 +10,14 @@ import { minersCsv, type SimulatedMiner } from '@rigdeck/simulator';
 import { ApiClient } from '../../apps/server/src/testing/client';
 import { freePort } from '../../apps/server/src/testing/free-port';
 import { until } from '../../apps/server/src/testing/until';
+import { PASSWORD } from '../../apps/server/src/testing/users';
+
+export { PASSWORD };
 
 type Env = Record<string, string>;
 
 const built = (name: string) => fileURLToPath(new URL(`../../dist/${name}.js`, import.meta.url));
 export const builtPrograms = { rigdeck: built('rigdeck'), agent: built('rigdeck-agent') };
-
-export const PASSWORD = 'amber turbine orchard 47';
 
 const cleanups: (() => Promise<unknown>)[] = [];
 

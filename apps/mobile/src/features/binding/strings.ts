@@ -23,7 +23,10 @@ export const bindingStrings = defineStrings({
     typeInstead: 'Type it instead',
 
     connectTitle: 'Connect it',
-    connectIntro: 'A relay, a small program on a computer near the machine, links it to Rigdeck.',
+    setupIntro: 'A relay, a small program on a computer near the machine, links it to Rigdeck.',
+    codeIntro:
+      'A relay, a small program near the machine, links it to Rigdeck. If none is running yet, see the steps below.',
+    noRelayYet: 'No relay yet?',
     scannedIntro: 'The serial and the claim code were read from your relay.',
     networkTask: 'Put the machine on your network',
     ethernet: 'Ethernet',
@@ -32,16 +35,6 @@ export const bindingStrings = defineStrings({
       'Plug it into your router or switch and turn it on. Then find its address in the router’s list of devices.',
     wifiHow:
       'Turn it on, join the Wi-Fi network that it opens (or use its maker’s app) and give it your 2.4 GHz network. Its screen or your router then shows its address.',
-    relayTask: 'Start the relay',
-    relayHow:
-      'Install rigdeck-agent on a computer that stays on in the same network, and run this with the machine’s address in place of %{placeholder}.',
-    addressPlaceholder: 'MINER_ADDRESS',
-    copy: 'Copy command',
-    copied: 'Command copied.',
-    copyFailed: 'Could not copy. Select the command and copy it by hand.',
-    caHow:
-      'First copy ca.pem to that folder. It is tls/ca.pem in the server’s data folder (usually ~/.rigdeck), or ask whoever runs the server.',
-    localOnly: 'This server’s address works only on its own computer, so run the relay there.',
     claimTask: 'Enter the claim code',
     confirmTask: 'Check and bind',
     claimHow:
@@ -100,8 +93,11 @@ export const bindingStrings = defineStrings({
     typeInstead: 'Prefiro digitar',
 
     connectTitle: 'Conecte a máquina',
-    connectIntro:
+    setupIntro:
       'O relay é um pequeno programa que roda em um computador perto da máquina e a conecta ao Rigdeck.',
+    codeIntro:
+      'O relay, um pequeno programa perto da máquina, a conecta ao Rigdeck. Se ainda não há um em execução, veja os passos abaixo.',
+    noRelayYet: 'Ainda sem relay?',
     scannedIntro: 'O número de série e o código de vínculo foram lidos do seu relay.',
     networkTask: 'Coloque a máquina na sua rede',
     ethernet: 'Cabo de rede',
@@ -110,17 +106,6 @@ export const bindingStrings = defineStrings({
       'Conecte o cabo ao roteador ou switch e ligue a máquina. Depois procure o endereço dela na lista de dispositivos do roteador.',
     wifiHow:
       'Ligue a máquina, entre na rede Wi-Fi que ela cria (ou use o app do fabricante) e informe sua rede de 2,4 GHz. O endereço aparece na tela dela ou no roteador.',
-    relayTask: 'Inicie o relay',
-    relayHow:
-      'Instale o rigdeck-agent em um computador que fique ligado na mesma rede e execute isto, com o endereço da máquina no lugar de %{placeholder}.',
-    addressPlaceholder: 'IP_DA_MAQUINA',
-    copy: 'Copiar comando',
-    copied: 'Comando copiado.',
-    copyFailed: 'Não foi possível copiar. Selecione o comando e copie manualmente.',
-    caHow:
-      'Antes, copie o ca.pem para essa pasta. Ele fica em tls/ca.pem, na pasta de dados do servidor (em geral ~/.rigdeck), ou peça a quem o administra.',
-    localOnly:
-      'O endereço deste servidor só funciona no próprio computador dele, então execute o relay lá.',
     claimTask: 'Digite o código de vínculo',
     confirmTask: 'Confira e vincule',
     claimHow:

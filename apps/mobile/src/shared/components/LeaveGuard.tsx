@@ -2,15 +2,28 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
-import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { DiscardAnswers, Sheet } from './Sheet';
+
+interface LeaveGuardProps {
+  dirty: boolean;
+  /** Given while the screen has an earlier step, which Back then leads to. */
+  onStepBack?: () => void;
+}
+
+const GOING_BACK = ['GO_BACK', 'POP'];
+/** How a screen moves on by itself once its job is done. */
+const MOVING_ON = ['REPLACE', 'POP_TO'];
 
 /** Asks before its screen is left with unsaved changes. */
-export function LeaveGuard({ dirty }: { dirty: boolean }): ReactElement | null {
+export function LeaveGuard({ dirty, onStepBack }: LeaveGuardProps): ReactElement | null {
   const { t } = useStrings(commonStrings);
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
-  usePreventRemove(dirty, ({ data }) => setHeld(data.action));
+  usePreventRemove(dirty || onStepBack !== undefined, ({ data: { action } }) => {
+    if (onStepBack && GOING_BACK.includes(action.type)) onStepBack();
+    else if (dirty && !MOVING_ON.includes(action.type)) setHeld(action);
+    else navigation.dispatch(action);
+  });
   if (!held) return null;
   const stay = (): void => setHeld(null);
   const leave = (): void => {
@@ -19,8 +32,7 @@ export function LeaveGuard({ dirty }: { dirty: boolean }): ReactElement | null {
   };
   return (
     <Sheet title={t('discardTitle')} onClose={stay}>
-      <Button label={t('keepEditing')} onPress={stay} />
-      <Button variant="danger" label={t('discard')} onPress={leave} />
+      <DiscardAnswers onKeep={stay} onDiscard={leave} />
     </Sheet>
   );
 }

@@ -15,6 +15,19 @@ interface SheetProps {
   children: ReactNode;
 }
 
+export function DiscardAnswers({
+  onKeep,
+  onDiscard,
+}: Record<'onKeep' | 'onDiscard', () => void>): ReactElement {
+  const { t } = useStrings(commonStrings);
+  return (
+    <View style={styles.answers}>
+      <Button label={t('keepEditing')} onPress={onKeep} />
+      <Button variant="danger" label={t('discard')} onPress={onDiscard} />
+    </View>
+  );
+}
+
 /** Open for as long as it is mounted. A sheet that opens above this one must be its child. */
 export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactElement {
   const { t } = useStrings(commonStrings);
@@ -31,12 +44,7 @@ export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactEle
       above={<OverlayOutlet />}
     >
       <View style={asking ? styles.hidden : styles.content}>{children}</View>
-      {asking && (
-        <View style={styles.answers}>
-          <Button label={t('keepEditing')} onPress={() => setAsking(false)} />
-          <Button variant="danger" label={t('discard')} onPress={onClose} />
-        </View>
-      )}
+      {asking && <DiscardAnswers onKeep={() => setAsking(false)} onDiscard={onClose} />}
     </SheetFrame>
   );
 }

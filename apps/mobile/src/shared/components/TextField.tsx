@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref, type RefObject } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
@@ -16,7 +16,6 @@ const kinds = {
   email: { ...verbatim, inputMode: 'email', autoComplete: 'email', textContentType: 'username' },
   password: { ...verbatim, autoComplete: 'current-password' },
   newPassword: { ...verbatim, autoComplete: 'new-password' },
-  oneTimeCode: { ...verbatim, inputMode: 'numeric', autoComplete: 'one-time-code' },
   capitals: { ...verbatim, autoCapitalize: 'characters', autoComplete: 'off' },
   url: { ...verbatim, inputMode: 'url' },
   integer: { inputMode: 'numeric' },
@@ -34,6 +33,8 @@ interface TextFieldProps extends TextInputProps {
   icon?: IconName;
   /** A unit or a button, inside the field at its end. */
   trailing?: ReactNode;
+  /** The field that the return key leads to. */
+  next?: RefObject<TextInput | null>;
   ref?: Ref<TextInput>;
 }
 
@@ -45,6 +46,7 @@ export function TextField({
   hint,
   icon,
   trailing,
+  next,
   style,
   onFocus,
   onBlur,
@@ -78,6 +80,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           secureTextEntry={secret && !revealed}
           {...kinds[kind]}
+          {...(next && { returnKeyType: 'next', submitBehavior: 'submit' })}
+          onSubmitEditing={() => next?.current?.focus()}
           {...input}
           style={[styles.input, style]}
           onFocus={(event) => {

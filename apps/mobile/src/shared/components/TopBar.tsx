@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
@@ -21,7 +21,7 @@ export function TopBar({ title, action, onBack }: TopBarProps): ReactElement {
   const navigation = useNavigation();
   const home = useSession((session) => (session.phase === 'signedIn' ? 'Tabs' : 'SignIn'));
   const goBack = (): void =>
-    navigation.canGoBack() ? navigation.goBack() : navigation.dispatch(StackActions.replace(home));
+    navigation.canGoBack() ? navigation.goBack() : navigation.reset({ routes: [{ name: home }] });
   return (
     <View style={styles.bar}>
       <RoundButton icon="chevron-back" label={t('back')} onPress={onBack ?? goBack} />

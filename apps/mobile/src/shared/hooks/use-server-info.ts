@@ -1,14 +1,16 @@
 import { serverApi, type ServerInfo } from '@rigdeck/contract';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '@/lib/api';
 import { queryKeys } from '@/lib/query-keys';
 import { useServerAddress } from '@/lib/server-address';
 
-/** Undefined until the chosen server has answered. */
-export function useServerInfo(): ServerInfo | undefined {
+export function useServerInfoQuery(): UseQueryResult<ServerInfo> {
   const { origin } = useServerAddress();
   return useQuery({
     queryKey: [...queryKeys.serverInfo, origin],
     queryFn: () => callApi(serverApi.info),
-  }).data;
+  });
 }
+
+/** Undefined until the chosen server has answered. */
+export const useServerInfo = (): ServerInfo | undefined => useServerInfoQuery().data;

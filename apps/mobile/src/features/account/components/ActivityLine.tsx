@@ -2,8 +2,7 @@ import type { Activity, ActivityKind } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { placeName } from '@/lib/place-name';
-import { GroupRow } from '@/shared/components';
-import type { IconName } from '@/shared/components/Icon';
+import { GroupRow, type IconName } from '@/shared/components';
 import { activityStrings } from '../activity-strings';
 
 const looks: Record<ActivityKind, { icon: IconName; danger?: true }> = {

@@ -3,9 +3,14 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
-import { AppText, Button, Sheet, TextField } from '@/shared/components';
-import { FormFailure } from '@/shared/components/FormFailure';
-import { NewPasswordField } from '@/shared/components/NewPasswordField';
+import {
+  AppText,
+  Button,
+  FormFailure,
+  NewPasswordField,
+  Sheet,
+  TextField,
+} from '@/shared/components';
 import { useForm } from '@/shared/hooks/use-form';
 import { showToast } from '@/stores/toast';
 import { replacePassword } from '../services/account';
@@ -31,9 +36,7 @@ export function PasswordChangeSheet({ onClose }: { onClose: () => void }): React
       <TextField
         label={t('currentPassword')}
         kind="password"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => newPasswordInput.current?.focus()}
+        next={newPasswordInput}
         {...form.field('currentPassword')}
       />
       <NewPasswordField

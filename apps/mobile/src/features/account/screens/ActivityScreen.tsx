@@ -5,12 +5,12 @@ import {
   Banner,
   Button,
   EmptyState,
+  LocationCredit,
   QueryView,
   RowGroup,
   ScrollPage,
   TopBar,
 } from '@/shared/components';
-import { LocationCredit } from '@/shared/components/LocationCredit';
 import { activityStrings } from '../activity-strings';
 import { ActivityLine } from '../components/ActivityLine';
 import { useActivity } from '../hooks/use-account-queries';

@@ -7,12 +7,12 @@ import {
   Button,
   ConfirmSheet,
   GroupRow,
+  LocationCredit,
   QueryView,
   ScrollPage,
   TopBar,
 } from '@/shared/components';
 import { placeName } from '@/lib/place-name';
-import { LocationCredit } from '@/shared/components/LocationCredit';
 import { useOnline } from '@/stores/connectivity';
 import { showToast } from '@/stores/toast';
 import { SignedInDevice } from '../components/SignedInDevice';

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
-import { AppText, IconTile, ScrollPage, TopBar } from '@/shared/components';
-import type { IconName } from '@/shared/components/Icon';
+import { AppText, IconTile, ScrollPage, TopBar, type IconName } from '@/shared/components';
 
 interface AuthPageProps {
   icon?: IconName;

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/lib/i18n';
 import { placeName } from '@/lib/place-name';
 import { colors, radius, space } from '@/lib/theme';
-import { GroupRow } from '@/shared/components';
-import { LocationCredit } from '@/shared/components/LocationCredit';
+import { GroupRow, LocationCredit } from '@/shared/components';
 
 /** Where the sign-in seems to come from, and on what. */
 export function ChallengeOrigin({ challenge }: { challenge: Challenge }): ReactElement {

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import { Button, ConfirmSheet } from '@/shared/components';
-import { Consequences } from '@/shared/components/Consequences';
+import { Button, ConfirmSheet, Consequences } from '@/shared/components';
 import type { PendingChallenge } from '@/stores/session';
 import { disownChallenge } from '../services/challenge';
 import { authStrings } from '../strings';

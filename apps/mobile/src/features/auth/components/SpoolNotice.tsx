@@ -15,8 +15,9 @@ export function SpoolNotice({ email }: { email: string }): ReactElement | null {
       <AppText variant="caption" color={tones.info.text}>
         {t('spooled')}
       </AppText>
+      {/* The flag comes first, where no line ends. */}
       <AppText selectable variant="label" color={tones.info.text}>
-        {`rigdeck mail ${email} --code`}
+        {`rigdeck mail --code ${email}`}
       </AppText>
     </View>
   );

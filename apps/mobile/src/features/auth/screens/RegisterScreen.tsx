@@ -2,9 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
-import { Button, TextField } from '@/shared/components';
-import { FormFailure } from '@/shared/components/FormFailure';
-import { NewPasswordField } from '@/shared/components/NewPasswordField';
+import { Button, FormFailure, NewPasswordField, TextField } from '@/shared/components';
 import { useServerInfo } from '@/shared/hooks/use-server-info';
 import { AuthPage } from '../components/AuthPage';
 import { useRegistration } from '../hooks/use-registration';
@@ -33,14 +31,7 @@ export function RegisterScreen(): ReactElement {
   }
   return (
     <AuthPage icon="person-add-outline" title={t('registerTitle')} message={t('registerMessage')}>
-      <TextField
-        label={t('email')}
-        kind="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordInput.current?.focus()}
-        {...form.field('email')}
-      />
+      <TextField label={t('email')} kind="email" next={passwordInput} {...form.field('email')} />
       <NewPasswordField
         ref={passwordInput}
         label={t('password')}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import { Banner, Button, TextField } from '@/shared/components';
-import { FormFailure } from '@/shared/components/FormFailure';
+import { Banner, Button, FormFailure, TextField } from '@/shared/components';
 import { carryEmail, useSession } from '@/stores/session';
 import { AuthPage } from '../components/AuthPage';
 import { useResetRequest } from '../hooks/use-password-reset';

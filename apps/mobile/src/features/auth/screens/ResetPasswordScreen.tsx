@@ -1,9 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
-import { AppText, Button, TextField } from '@/shared/components';
-import { FormFailure } from '@/shared/components/FormFailure';
-import { NewPasswordField } from '@/shared/components/NewPasswordField';
+import { AppText, Button, FormFailure, NewPasswordField, TextField } from '@/shared/components';
 import { AuthPage } from '../components/AuthPage';
 import { SpoolNotice } from '../components/SpoolNotice';
 import { useNewPassword } from '../hooks/use-password-reset';
@@ -21,9 +19,7 @@ export function ResetPasswordScreen(): ReactElement {
         label={t('resetCode')}
         kind="capitals"
         placeholder="XXXX-XXXX-XXXX-XXXX"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordInput.current?.focus()}
+        next={passwordInput}
         {...form.field('code')}
       />
       <NewPasswordField

@@ -4,8 +4,15 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { failedWith } from '@/lib/api-error';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { AppText, Banner, BrandMark, Button, ScrollPage, TextField } from '@/shared/components';
-import { FormFailure } from '@/shared/components/FormFailure';
+import {
+  AppText,
+  Banner,
+  BrandMark,
+  Button,
+  FormFailure,
+  ScrollPage,
+  TextField,
+} from '@/shared/components';
 import { carryEmail, useSession } from '@/stores/session';
 import { SignInFooter } from '../components/SignInFooter';
 import { useSignIn } from '../hooks/use-sign-in';
@@ -35,14 +42,7 @@ export function SignInScreen(): ReactElement {
           </AppText>
         </View>
         {notice && !form.formError && <Banner tone="info" message={t(notice)} />}
-        <TextField
-          label={t('email')}
-          kind="email"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => passwordInput.current?.focus()}
-          {...form.field('email')}
-        />
+        <TextField label={t('email')} kind="email" next={passwordInput} {...form.field('email')} />
         <View>
           <TextField
             ref={passwordInput}

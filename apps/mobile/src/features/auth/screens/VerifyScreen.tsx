@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { signOut } from '@/lib/session';
-import { Button } from '@/shared/components';
-import { FormFailure } from '@/shared/components/FormFailure';
+import { Button, FormFailure } from '@/shared/components';
 import { useSession, type PendingChallenge } from '@/stores/session';
 import { AuthPage } from '../components/AuthPage';
 import { ChallengeOrigin } from '../components/ChallengeOrigin';

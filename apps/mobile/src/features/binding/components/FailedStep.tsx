@@ -61,7 +61,7 @@ export function FailedStep({ flow, claim, relays }: FailedStepProps): ReactEleme
           onPress={flow.form.submit}
         />
       )}
-      <Button variant="secondary" label={t('edit')} onPress={flow.showSetup} />
+      <Button variant="secondary" label={t('edit')} onPress={() => flow.connect('code')} />
     </>
   );
 }

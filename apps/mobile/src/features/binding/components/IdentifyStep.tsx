@@ -5,8 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { space } from '@/lib/theme';
-import { Button, Card, GroupRow, RowGroup, TextField } from '@/shared/components';
-import { FormFailure } from '@/shared/components/FormFailure';
+import { Button, Card, FormFailure, GroupRow, RowGroup, TextField } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import type { AddMachineFlow } from '../hooks/use-add-machine';
 import { bindingStrings } from '../strings';
@@ -54,7 +53,7 @@ export function IdentifyStep({ flow, relays }: IdentifyStepProps): ReactElement 
           icon="compass-outline"
           title={t(relays.length > 0 ? 'anotherRelay' : 'noRelay')}
           subtitle={t('noRelayHint')}
-          onPress={flow.showSetup}
+          onPress={() => flow.connect('setup')}
         />
         {relays.length > 0 && (
           <GroupRow

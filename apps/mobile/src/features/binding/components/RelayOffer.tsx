@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Relay } from '@rigdeck/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -36,7 +36,7 @@ export function RelayOffer({ relay }: { relay: Relay }): ReactElement | null {
     mutationFn: () => bindAllOffered(relay.id),
     onSuccess: (count) => {
       showToast(t('added', { count }));
-      navigation.navigate('Tabs', { screen: 'Fleet' }, { pop: true });
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Fleet' }));
     },
     onError: showErrorToast,
   });

@@ -1,57 +1,43 @@
+import type { ServerInfo } from '@rigdeck/contract';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
-import { colors, fonts, radius, space } from '@/lib/theme';
-import { AppText, Banner, Button, LoadingState } from '@/shared/components';
-import { useServerInfo } from '@/shared/hooks/use-server-info';
+import { AppText, Banner, Button, QueryView } from '@/shared/components';
+import { useServerInfoQuery } from '@/shared/hooks/use-server-info';
 import { showToast } from '@/stores/toast';
-import { agentCommand, servesOnlyItself } from '../services/agent-command';
-import { bindingStrings } from '../strings';
+import { agentCommand, INSTALL_COMMAND, servesOnlyItself } from '../services/agent-command';
+import { relayStrings } from '../relay-strings';
+import { ShellCommand } from './ShellCommand';
 import { TaskCard } from './TaskCard';
 
-export function StartRelayCard(): ReactElement {
-  const { t } = useStrings(bindingStrings);
-  const info = useServerInfo();
+function Instructions({ server }: { server: ServerInfo }): ReactElement {
+  const { t } = useStrings(relayStrings);
   const placeholder = t('addressPlaceholder');
-
-  const copy = async (command: string): Promise<void> => {
-    const copied = await setStringAsync(command);
+  const command = agentCommand(server, placeholder);
+  const copy = async (): Promise<void> => {
+    const copied = await setStringAsync(command.join(' '));
     showToast(t(copied ? 'copied' : 'copyFailed'), { failed: !copied });
   };
-
   return (
-    <TaskCard icon="terminal-outline" title={t('relayTask')}>
-      <AppText muted>{t('relayHow', { placeholder })}</AppText>
-      {info ? (
-        <>
-          <View style={styles.terminal}>
-            <AppText selectable color={colors.card} style={styles.command}>
-              {agentCommand(info, placeholder)}
-            </AppText>
-          </View>
-          <Button
-            compact
-            variant="secondary"
-            icon="copy-outline"
-            label={t('copy')}
-            onPress={() => copy(agentCommand(info, placeholder))}
-          />
-          {info.privateCa && (
-            <AppText variant="caption" muted>
-              {t('caHow')}
-            </AppText>
-          )}
-          {servesOnlyItself(info) && <Banner tone="accent" message={t('localOnly')} />}
-        </>
-      ) : (
-        <LoadingState />
-      )}
-    </TaskCard>
+    <>
+      {servesOnlyItself(server) && <Banner tone="accent" message={t('localOnly')} />}
+      <AppText muted>{t('install')}</AppText>
+      <ShellCommand parts={INSTALL_COMMAND} />
+      {server.privateCa && <AppText muted>{t('copyCa')}</AppText>}
+      <AppText muted>{t('run', { placeholder })}</AppText>
+      <ShellCommand parts={command} />
+      <Button compact variant="secondary" icon="copy-outline" label={t('copy')} onPress={copy} />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  terminal: { padding: space.lg, borderRadius: radius.tile, backgroundColor: colors.ink },
-  command: { fontFamily: fonts.code, fontSize: 13 },
-});
+export function StartRelayCard(): ReactElement {
+  const { t } = useStrings(relayStrings);
+  return (
+    <TaskCard icon="terminal-outline" title={t('title')}>
+      <QueryView query={useServerInfoQuery()}>
+        {(server) => <Instructions server={server} />}
+      </QueryView>
+    </TaskCard>
+  );
+}

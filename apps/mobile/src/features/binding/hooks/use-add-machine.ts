@@ -1,31 +1,29 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { groupInFours, machineApi, type ClaimLabel, type Machine } from '@rigdeck/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type Form } from '@/shared/hooks/use-form';
 import { awaitBinding, refreshRelays, requestBinding } from '../services/bind';
 import { useOpenBound } from './use-open-bound';
 
-type BindStage =
-  | { step: 1 }
-  /** `scanned`: the code came from a relay's page, so that relay is set up already. */
-  | { step: 2; scanned?: boolean }
-  | { step: 3; claim: Machine };
+/** What step 2 opens with: setting a relay up, typing its code, or checking a scanned one. */
+export type ConnectLead = 'setup' | 'code' | 'scanned';
+
+type BindStage = { step: 1 } | { step: 2; lead: ConnectLead } | { step: 3; claim: Machine };
 
 export interface AddMachineFlow {
   stage: BindStage;
   form: Form<Required<ClaimLabel>>;
   takeLabel: (label: ClaimLabel) => void;
-  showSetup: () => void;
-  stepBack: () => void;
+  connect: (lead: ConnectLead) => void;
+  /** Undefined on the first step. */
+  stepBack: (() => void) | undefined;
 }
 
 export function useAddMachine(ownsRelay: boolean): AddMachineFlow {
-  const navigation = useNavigation();
   const openBound = useOpenBound();
   const [stage, setStage] = useState<BindStage>({ step: 1 });
   const [triedSerial, setTriedSerial] = useState<string>();
-  const showSetup = (): void => setStage({ step: 2 });
-  const stepBack = (): void => setStage({ step: stage.step === 3 ? 2 : 1 });
+  const connect = (lead: ConnectLead): void => setStage({ step: 2, lead });
+  const stepBack = (): void => (stage.step === 3 ? connect('code') : setStage({ step: 1 }));
 
   const follow = (claim: Machine): void => {
     if (claim.bindState === 'bound') return openBound(claim);
@@ -39,12 +37,12 @@ export function useAddMachine(ownsRelay: boolean): AddMachineFlow {
     const machine = serial === triedSerial ? null : await requestBinding({ serial });
     if (machine?.bindState === 'bound') return openBound(machine);
     setTriedSerial(serial);
-    showSetup();
+    connect('code');
   };
 
   const claim = (label: ClaimLabel): Promise<void> =>
     requestBinding(label).then(follow, (error: unknown) => {
-      if (stage.step === 3) showSetup();
+      if (stage.step === 3) connect('code');
       throw error;
     });
 
@@ -68,18 +66,12 @@ export function useAddMachine(ownsRelay: boolean): AddMachineFlow {
     return () => waiting.abort();
   }, [pending]);
 
-  // The phone's own Back goes one step back, and keeps what was typed.
-  usePreventRemove(stage.step > 1, ({ data: { action } }) => {
-    if (action.type !== 'GO_BACK' && action.type !== 'POP') return navigation.dispatch(action);
-    stepBack();
-  });
-
   const takeLabel = ({ serial, claimCode }: ClaimLabel): void => {
     form.set('serial', serial);
     if (!claimCode) return;
     form.set('claimCode', groupInFours(claimCode));
-    setStage({ step: 2, scanned: true });
+    connect('scanned');
   };
 
-  return { stage, form, takeLabel, showSetup, stepBack };
+  return { stage, form, takeLabel, connect, stepBack: stage.step > 1 ? stepBack : undefined };
 }

@@ -54,7 +54,7 @@ test('the wait outlasts lost replies, but not its 120 s', async () => {
 
 test('a server with a public certificate needs no CA file and no warning', () => {
   const server = { publicUrl: 'https://fleet.example.com/', privateCa: false };
-  expect(agentCommand(server, 'HOST')).toBe(
+  expect(agentCommand(server, 'HOST').join(' ')).toBe(
     'rigdeck-agent run --server https://fleet.example.com --page-host 0.0.0.0 --miner HOST',
   );
   expect(servesOnlyItself(server)).toBe(false);

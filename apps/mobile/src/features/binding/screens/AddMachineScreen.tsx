@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import { OfflineNotice, ScrollPage, TopBar } from '@/shared/components';
+import { LeaveGuard, OfflineNotice, ScrollPage, TopBar } from '@/shared/components';
 import { ConnectStep } from '../components/ConnectStep';
 import { FailedStep } from '../components/FailedStep';
 import { IdentifyStep } from '../components/IdentifyStep';
@@ -17,21 +17,17 @@ export function AddMachineScreen(): ReactElement {
   const { stage } = flow;
   return (
     // The key starts each step at its top.
-    <ScrollPage
-      key={stage.step}
-      header={<TopBar title={t('title')} onBack={stage.step > 1 ? flow.stepBack : undefined} />}
-    >
+    <ScrollPage key={stage.step} header={<TopBar title={t('title')} onBack={flow.stepBack} />}>
       <OfflineNotice />
       {stage.step === 1 && <IdentifyStep flow={flow} relays={relays} />}
-      {stage.step === 2 && (
-        <ConnectStep flow={flow} scanned={stage.scanned} ownsRelay={ownsRelay} />
-      )}
+      {stage.step === 2 && <ConnectStep flow={flow} lead={stage.lead} ownsRelay={ownsRelay} />}
       {stage.step === 3 &&
         (stage.claim.bindState === 'pending' ? (
           <WaitStep serial={stage.claim.serial} />
         ) : (
           <FailedStep flow={flow} claim={stage.claim} relays={relays} />
         ))}
+      <LeaveGuard dirty={flow.form.dirty} onStepBack={flow.stepBack} />
     </ScrollPage>
   );
 }

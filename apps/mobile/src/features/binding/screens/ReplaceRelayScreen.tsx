@@ -2,8 +2,15 @@ import { groupInFours, machineApi, type ClaimLabel } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import type { RouteProps } from '@/navigation/routes';
-import { AppText, Button, OfflineNotice, ScrollPage, TopBar } from '@/shared/components';
-import { FormFailure } from '@/shared/components/FormFailure';
+import {
+  AppText,
+  Button,
+  FormFailure,
+  LeaveGuard,
+  OfflineNotice,
+  ScrollPage,
+  TopBar,
+} from '@/shared/components';
 import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
 import { showToast } from '@/stores/toast';
@@ -43,6 +50,7 @@ export function ReplaceRelayScreen({ navigation }: RouteProps<'ReplaceRelay'>): 
         <FormFailure form={form} />
         <Button label={t('move')} busy={form.busy} disabled={!online} onPress={form.submit} />
       </TaskCard>
+      <LeaveGuard dirty={form.dirty} />
     </ScrollPage>
   );
 }

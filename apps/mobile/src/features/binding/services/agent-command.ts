@@ -1,12 +1,19 @@
 import type { ServerInfo } from '@rigdeck/contract';
 
-/** Opens the relay's page to the LAN, so that a phone can reach it. */
-export function agentCommand({ publicUrl, privateCa }: ServerInfo, minerAddress: string): string {
+export const INSTALL_COMMAND = ['npm install -g', './rigdeck-agent-*.tgz'];
+
+/** The program, then each option. It opens the relay's page to the LAN, for a phone to reach. */
+export function agentCommand({ publicUrl, privateCa }: ServerInfo, minerAddress: string): string[] {
   const { origin } = new URL(publicUrl);
   // A shell would take the brackets of an IPv6 address for a pattern.
   const server = origin.includes('[') ? `"${origin}"` : origin;
-  const ca = privateCa ? ' --ca ca.pem' : '';
-  return `rigdeck-agent run --server ${server}${ca} --page-host 0.0.0.0 --miner ${minerAddress}`;
+  return [
+    'rigdeck-agent run',
+    `--server ${server}`,
+    ...(privateCa ? ['--ca ca.pem'] : []),
+    '--page-host 0.0.0.0',
+    `--miner ${minerAddress}`,
+  ];
 }
 
 export function servesOnlyItself({ publicUrl }: ServerInfo): boolean {

@@ -1,0 +1,31 @@
+import { defineStrings } from '@/lib/i18n';
+
+export const relayStrings = defineStrings({
+  en: {
+    title: 'Start the relay',
+    localOnly: 'This server’s address works only on its own computer, so run the relay there.',
+    install:
+      'Use a computer with Node.js that stays on in the machine’s network. Get the relay’s package from whoever runs the server (“npm pack -w apps/agent” makes it), and install it:',
+    copyCa:
+      'Copy ca.pem to the same folder. It is tls/ca.pem in the server’s data folder, usually ~/.rigdeck.',
+    run: 'Then run this, with the machine’s address in place of %{placeholder}:',
+    addressPlaceholder: 'MINER_ADDRESS',
+    copy: 'Copy command',
+    copied: 'Command copied.',
+    copyFailed: 'Could not copy. Select the command and copy it by hand.',
+  },
+  'pt-BR': {
+    title: 'Inicie o relay',
+    localOnly:
+      'O endereço deste servidor só funciona no próprio computador dele, então execute o relay lá.',
+    install:
+      'Use um computador com Node.js que fique ligado na rede da máquina. Peça o pacote do relay a quem administra o servidor (ele é gerado com “npm pack -w apps/agent”) e instale-o:',
+    copyCa:
+      'Copie o ca.pem para a mesma pasta. Ele fica em tls/ca.pem, na pasta de dados do servidor, em geral ~/.rigdeck.',
+    run: 'Depois execute isto, com o endereço da máquina no lugar de %{placeholder}:',
+    addressPlaceholder: 'IP_DA_MAQUINA',
+    copy: 'Copiar comando',
+    copied: 'Comando copiado.',
+    copyFailed: 'Não foi possível copiar. Selecione o comando e copie manualmente.',
+  },
+});
