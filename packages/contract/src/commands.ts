@@ -4,8 +4,12 @@ import { limits } from './limits';
 import { idParams, idSchema, instantSchema, listOf, pageQuery } from './primitives';
 import { problem } from './problems';
 import { modeSchema } from './reports';
+import { MINUTE, SECOND } from './time';
 
 export const LOCATE_SECONDS = 300;
+export const ACK_WINDOW_MS = 60 * SECOND;
+/** How late unattended work may be: after an outage of the machine, or of the server. */
+export const GRACE_MS = 10 * MINUTE;
 
 export const commandTypeSchema = z.enum(['setMode', 'locate', 'restart', 'setPools']);
 export type CommandType = z.infer<typeof commandTypeSchema>;
