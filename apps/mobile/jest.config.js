@@ -7,7 +7,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/src'],
   // The same compiler as in the shipped bundle, so that tests notice stale memoised values.
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         presets: ['expo/internal/babel-preset'],

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { alertApi } from '@rigdeck/contract';
+import { button } from './control-steps';
 import { expect, newFleet, test } from './harness';
 
 const rows = (page: Page) => page.getByRole('listitem');
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Resolves once the live socket is up, so that what follows is not found by a fetch. */
 async function openAlerts(page: Page) {

@@ -1,4 +1,5 @@
 import { machineApi, MINUTE } from '@rigdeck/contract';
+import { button } from './control-steps';
 import { expect, newFleet, signUp, test } from './harness';
 
 test('acceptance 1: Empty start', async ({ page, server }) => {
@@ -41,6 +42,16 @@ test('acceptance 11: Offline phone', async ({ page, context, server, owner }) =>
   await page.unroute(api);
   await expect(page.getByRole('button', { name: 'Hibernate' })).toBeEnabled();
   await expect(banner).toBeHidden();
+});
+
+test('a tap on its tab brings a long list back to the top', async ({ page, server, owner }) => {
+  await newFleet(server, owner, 100);
+  await page.goto('/app/');
+  await page.getByText('No report yet').first().hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(button(page, 'Select')).not.toBeInViewport();
+  await page.getByRole('tab', { name: 'Fleet' }).click();
+  await expect(page.getByText('Total hashrate')).toBeInViewport();
 });
 
 test('follows reports, and drops the figures of a machine that fell silent', async ({

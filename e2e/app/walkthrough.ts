@@ -1,9 +1,9 @@
 // Furnishes an account, and visits every screen and sheet in whichever language the app is in.
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { commandApi, machineApi, MINUTE, poolApi, scheduleApi } from '@rigdeck/contract';
+import { authApi, commandApi, machineApi, MINUTE, poolApi, scheduleApi } from '@rigdeck/contract';
 import { inventHistory, inventWarranties } from '../../apps/server/src/demo/past';
-import { expect, newFleet, PASSWORD, until } from './harness';
+import { expect, mailedCode, newFleet, PASSWORD, until } from './harness';
 
 export type Stop = (name: string) => Promise<unknown>;
 
@@ -54,11 +54,21 @@ export async function furnish(server, owner) {
     async () => (await owner.call(commandApi.readBatch, { params: batch })).pending === 0,
   );
 
+  const login = { email: owner.email, password: PASSWORD, deviceLabel: 'Pixel' };
+  const { challengeId } = await server.anonymous.call(authApi.login, { body: login });
+  const code = await mailedCode(server, owner.email);
+  await server.anonymous.call(authApi.verifyCode, { body: { challengeId, code } });
+  // So that unbinding asks for the password.
+  await server.ctx.db
+    .updateTable('sessions')
+    .set({ password_given_at: new Date(0) })
+    .execute();
+
   agent.bound.delete(silent.serial);
   agent.set(hot.serial, { tempsC: [71, 89, 74] });
   server.clock.jump(2 * MINUTE);
   await agent.report();
-  return { healthy, hot, asleep, batch, email: owner.email };
+  return { healthy, hot, asleep, silent, batch, email: owner.email };
 }
 
 const press = (page: Page, name: RegExp) => page.getByRole('button', { name }).last().click();
@@ -81,17 +91,24 @@ function visitor(page: Page, stop: Stop) {
       await settled(page);
       await stop(name);
     },
-    async sheet(name: string, opener: RegExp) {
+    /** `inside` may open more sheets above it, and must close them. */
+    async sheet(name: string, opener: RegExp, inside?: () => Promise<unknown>) {
+      // Only the top one has the role of a dialog.
+      const sheets = page.locator('[aria-modal=true]');
+      const below = await sheets.count();
       await press(page, opener);
+      await expect(sheets).toHaveCount(below + 1);
       await expect(page.getByRole('dialog')).toBeVisible();
       await stop(name);
-      await page.keyboard.press('Escape');
-      await expect(page.getByRole('dialog')).toBeHidden();
+      await inside?.();
+      await press(page, /^(Close|Fechar)$/);
+      await expect(sheets).toHaveCount(below);
     },
   };
 }
 
-export async function walkSignedIn(page: Page, { healthy, hot, asleep, batch }, stop: Stop) {
+export async function walkSignedIn(page: Page, account, stop: Stop) {
+  const { healthy, hot, asleep, silent, batch } = account;
   const { screen, sheet } = visitor(page, stop);
   await screen('fleet', '');
   await press(page, /^(Select|Selecionar)$/);
@@ -99,13 +116,20 @@ export async function walkSignedIn(page: Page, { healthy, hot, asleep, batch }, 
     await page.getByRole('checkbox', { name }).click();
   await stop('selection');
   await sheet('hibernate many', /^Hiberna(te|r)$/);
+  await sheet('more actions', /^(More actions|Mais ações)$/, async () => {
+    await press(page, /^(Add a schedule|Adicionar agendamento)/);
+    await expect(page.getByRole('switch')).toBeVisible();
+    await stop('schedule many');
+  });
 
   await screen('hot machine', `machines/${hot.id}`);
+  await screen('offline machine', `machines/${silent.id}`);
   await screen('sleeping machine', `machines/${asleep.id}`);
   await screen('machine', `machines/${healthy.id}`);
   await sheet('restart', /^(Restart|Reiniciar)$/);
   await sheet('rename', /^(Rename|Renomear)/);
-  await sheet('unbind', /^(Unbind|Desvincular)/);
+  const unbind = /^(Unbind|Desvincular)/;
+  await sheet('unbind', unbind, () => sheet('step-up', unbind));
   await press(page, /^Pools/);
   await expect(page.getByText('P1')).toBeVisible();
   await stop('apply pools');
@@ -113,6 +137,7 @@ export async function walkSignedIn(page: Page, { healthy, hot, asleep, batch }, 
   await screen('batch', `batches/${batch.id}`);
   await screen('schedules', `machines/${healthy.id}/schedules`);
   await sheet('schedule form', /^(Add a rule|Adicionar regra)$/);
+  await sheet('edit rule', /18:00/, () => sheet('delete rule', /^(Delete rule|Excluir regra)$/));
   await screen('warranty', `warranty?serial=${healthy.serial}`);
   await screen('replace relay', 'replace-relay');
   await screen('add machine', 'add-machine');
@@ -125,11 +150,24 @@ export async function walkSignedIn(page: Page, { healthy, hot, asleep, batch }, 
   await screen('alert settings', 'alerts/settings');
   await screen('pools', 'pools');
   await sheet('pool form', /^(Add profile|Adicionar perfil)$/);
+  await sheet('edit profile', /^Edit(ar)? P1$/, async () => {
+    await sheet('delete profile', /^(Delete profile|Excluir perfil)$/);
+    const label = page.getByLabel(/^(Profile name|Nome do perfil)$/);
+    await label.fill('P2');
+    await press(page, /^(Close|Fechar)$/);
+    await expect(label).toBeHidden();
+    await stop('discard');
+    await press(page, /^(Keep editing|Continuar editando)$/);
+    await label.fill('P1');
+  });
   await screen('sessions', 'account/sessions');
+  await sheet('end session', /Pixel$/);
+  await sheet('end all sessions', /^(Sign out everywhere|Sair de todos os aparelhos)$/);
   await screen('activity', 'account/activity');
   await screen('account', 'account');
   await sheet('waves', /^(Start in waves|Partida em ondas)/);
   await sheet('password', /^(Change password|Alterar senha)/);
+  await sheet('sign-out', /^(Sign out|Sair)$/);
   await sheet('deletion', /^(Delete my data|Excluir meus dados)/);
 }
 

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Fleet: undefined;
-  Alerts: undefined;
+  Alerts: { show?: 'all' | 'active' | 'critical' } | undefined;
   Pools: undefined;
   Account: undefined;
 };

@@ -7,10 +7,16 @@ import {
 } from '@rigdeck/contract';
 import { create } from 'zustand';
 import { onSignOut } from '@/lib/sign-out-hooks';
+import { useOnline } from './connectivity';
+
+export interface HeldMachine extends Machine {
+  /** What it drew when this phone last saw it hashing. A sleeping machine does not tell. */
+  runningW?: number;
+}
 
 export interface FleetPicture {
   /** The bound machines by id. A snapshot of a very large fleet holds only some of them. */
-  machines: ReadonlyMap<string, Machine>;
+  machines: ReadonlyMap<string, HeldMachine>;
   /** Null until the first snapshot. */
   totals: Totals | null;
   /** When the server last confirmed this picture, in milliseconds by the phone's clock. */
@@ -38,6 +44,12 @@ export const useFleet = create<Fleet>(() => ({
 export const useMachine = (id: string): Machine | undefined =>
   useFleet((fleet) => fleet.machines.get(id));
 
+/** Nothing is switched on the strength of a saved picture: the machines may have changed since. */
+export function useCanSwitch(): boolean {
+  const confirmed = useFleet((fleet) => fleet.confirmed);
+  return useOnline() && confirmed;
+}
+
 export const serverNow = (): number => Date.now() + useFleet.getState().clockOffsetMs;
 
 export const fleetSize = ({ online, offline, faulty, hibernating }: Totals): number =>
@@ -51,20 +63,33 @@ const overtaking = new Set<LiveChanges[]>();
 const isOlder = (reading: MachineReading, held: Machine): boolean =>
   (reading.lastSeenAt ?? '') < (held.lastSeenAt ?? '');
 
-function withChanges(fleet: WholeFleet, batch: readonly LiveChanges[]): WholeFleet {
+const drawIfHashing = ({ latest }: Machine): number | null =>
+  latest?.mode === 'running' && latest.hashrateThs && !latest.starting ? latest.powerW : null;
+
+function withRunningDraw(machine: Machine, held: HeldMachine | undefined): HeldMachine {
+  const runningW = held && !drawIfHashing(machine) && (drawIfHashing(held) || held.runningW);
+  return runningW ? { ...machine, runningW } : machine;
+}
+
+function withChanges(
+  fleet: WholeFleet,
+  batch: readonly LiveChanges[],
+): WholeFleet & { machines: Map<string, HeldMachine> } {
   const machines = new Map(fleet.machines);
+  const hold = (machine: Machine): unknown =>
+    machines.set(machine.id, withRunningDraw(machine, machines.get(machine.id)));
   let { totals } = fleet;
   for (const changes of batch) {
     for (const machine of changes.machines ?? []) {
       const held = machines.get(machine.id);
       if (held && isOlder(machine, held)) {
         const { status, mode, lastSeenAt, latest } = held;
-        machines.set(machine.id, { ...machine, status, mode, lastSeenAt, latest });
-      } else machines.set(machine.id, machine);
+        hold({ ...machine, status, mode, lastSeenAt, latest });
+      } else hold(machine);
     }
     for (const reading of changes.readings ?? []) {
       const held = machines.get(reading.id);
-      if (held && !isOlder(reading, held)) machines.set(reading.id, { ...held, ...reading });
+      if (held && !isOlder(reading, held)) hold({ ...held, ...reading });
     }
     for (const id of changes.removedMachineIds ?? []) machines.delete(id);
     // Totals with no list behind them would show as a fleet that has been read.
@@ -88,8 +113,17 @@ export async function replaceFleet(read: () => Promise<WholeFleet>): Promise<voi
   const changes: LiveChanges[] = [];
   overtaking.add(changes);
   try {
-    const whole = withChanges(await read(), changes);
-    useFleet.setState({ ...whole, lastUpdatedAt: Date.now(), confirmed: true, failure: null });
+    const { machines, totals } = withChanges(await read(), changes);
+    const before = useFleet.getState().machines;
+    for (const [id, machine] of machines)
+      machines.set(id, withRunningDraw(machine, before.get(id)));
+    useFleet.setState({
+      machines,
+      totals,
+      lastUpdatedAt: Date.now(),
+      confirmed: true,
+      failure: null,
+    });
   } finally {
     overtaking.delete(changes);
   }

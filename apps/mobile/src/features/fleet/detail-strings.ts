@@ -3,8 +3,11 @@ import { defineStrings } from '@/lib/i18n';
 export const detailStrings = defineStrings({
   en: {
     reported: 'Reported %{age}',
-    silent: 'Last seen %{when}, %{age}. Check its power, its network and its relay.',
-    neverReported: 'It has not reported yet. Check its power, its network and its relay.',
+    silent: 'Last seen %{when}, %{age}.',
+    neverReported: 'It has not reported yet.',
+    checkMachine: 'Check its power, its network and its relay.',
+    checkRelay:
+      'All %{count} machines on its relay are offline. Check the relay, and the power and internet link of its site.',
     startingUp: 'It is starting or tuning, so its hashrate may be low for a while.',
     hashrate: 'Hashrate',
     ofExpected: '%{percent} of the expected %{expected}',
@@ -20,7 +23,6 @@ export const detailStrings = defineStrings({
     chip: 'Sensor %{number}',
     fan: 'Fan %{number}',
     limit: 'Limit %{limit}',
-    chartSummary: '%{name}: from %{low} to %{high}.',
     chartHint: 'Slide a finger across the chart to read it',
     chartFailed: 'The chart could not be drawn',
     about: 'About this machine',
@@ -45,8 +47,11 @@ export const detailStrings = defineStrings({
   },
   'pt-BR': {
     reported: 'Dados recebidos %{age}',
-    silent: 'Último contato: %{when}, %{age}. Confira a energia, a rede e o relay.',
-    neverReported: 'Ela ainda não enviou dados. Confira a energia, a rede e o relay.',
+    silent: 'Último contato: %{when}, %{age}.',
+    neverReported: 'Ela ainda não enviou dados.',
+    checkMachine: 'Confira a energia, a rede e o relay.',
+    checkRelay:
+      'Todas as %{count} máquinas do relay dela estão sem conexão. Confira o relay, a energia e a internet do local.',
     startingUp: 'Ela está iniciando ou calibrando, e o hashrate pode ficar baixo por um tempo.',
     hashrate: 'Hashrate',
     ofExpected: '%{percent} dos %{expected} esperados',
@@ -62,7 +67,6 @@ export const detailStrings = defineStrings({
     chip: 'Sensor %{number}',
     fan: 'Ventoinha %{number}',
     limit: 'Limite de %{limit}',
-    chartSummary: '%{name}: de %{low} a %{high}.',
     chartHint: 'Deslize o dedo pelo gráfico para ver os valores',
     chartFailed: 'Não foi possível desenhar o gráfico',
     about: 'Sobre esta máquina',

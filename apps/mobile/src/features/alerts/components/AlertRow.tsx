@@ -9,8 +9,8 @@ import { AppText, Card, IconTile, Pill, RoundButton, Tappable } from '@/shared/c
 import { useOnline } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
 import { showErrorToast } from '@/stores/toast';
+import { stateOf } from '../rules/feed';
 import { acknowledgeOne } from '../services/alerts';
-import { stateOf } from '../services/feed';
 import { alertStrings } from '../strings';
 import { alertIcons } from './alert-icons';
 import { SwipeToAcknowledge } from './SwipeToAcknowledge';

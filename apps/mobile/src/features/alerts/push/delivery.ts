@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { alertApi, type PushNotice } from '@rigdeck/contract';
+import pLimit from 'p-limit';
 import { callApi } from '@/lib/api';
 import { onSignOut } from '@/lib/sign-out-hooks';
 import { serverNow } from '@/stores/fleet';
@@ -17,17 +18,14 @@ interface Ledger {
   shownIds: string[];
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+/** So that the socket and the background check never both find a push new. */
+const inTurn = pLimit(1);
 
-/** One at a time, so that the socket and the background check never both find a push new. */
-function withLedger<T>(work: (ledger: Ledger) => Promise<T>): Promise<T> {
-  const turn = lastTurn.then(async () => {
+const withLedger = <T>(work: (ledger: Ledger) => Promise<T>): Promise<T> =>
+  inTurn(async () => {
     const saved = await AsyncStorage.getItem(LEDGER_ITEM);
     return work(saved ? JSON.parse(saved) : { shownIds: [] });
   });
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
 
 const save = (ledger: Ledger): Promise<void> =>
   AsyncStorage.setItem(LEDGER_ITEM, JSON.stringify(ledger));
@@ -58,4 +56,4 @@ export async function showMissedPushes(): Promise<void> {
 const forget = (): Promise<unknown> =>
   Promise.all([AsyncStorage.removeItem(LEDGER_ITEM), notifier.withdrawAll()]);
 
-onSignOut(() => withLedger(forget));
+onSignOut(() => inTurn(forget));

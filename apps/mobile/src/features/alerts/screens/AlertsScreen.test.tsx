@@ -3,11 +3,14 @@ import { alertApi } from '@rigdeck/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { settle } from '@/features/fleet/testing/settle';
 import { chooseLocale } from '@/lib/i18n';
 import { liveChanges } from '@/lib/live-changes';
+import { useFleet } from '@/stores/fleet';
 import { answer, refuse, signInAsOwner } from '@/testing/fake-server';
 import { renderScreen } from '@/testing/render';
-import { alertsOf, withChanges } from '../services/feed';
+import { alertsOf, withChanges } from '../rules/feed';
 import { AlertsScreen } from './AlertsScreen';
 
 const anAlert = (minute: number, rest = {}) => ({
@@ -57,7 +60,45 @@ test('an acknowledgement that fails says so, and the alert stays active', async 
   renderScreen(AlertsScreen);
   fireEvent.press(await screen.findByRole('button', { name: 'Acknowledge: Too hot, Rig 1' }));
   expect(await screen.findByText('Something went wrong on the server.')).toBeOnTheScreen();
-  expect(screen.getByText('Active')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Acknowledge: Too hot, Rig 1' })).toBeEnabled();
+});
+
+test('a swipe acknowledges the alert that it began on, and no other', async () => {
+  await signInAsOwner();
+  answer(alertApi.list, { items: [anAlert(1)], next: null });
+  const sent = answer(alertApi.acknowledge);
+  renderScreen(AlertsScreen);
+  await screen.findByText('Rig 1');
+  const row = () => screen.UNSAFE_getByType(Swipeable).props;
+
+  act(() => row().onSwipeableOpenStartDrag());
+  act(() => liveChanges.emit({ alerts: [anAlert(2)], removedMachineIds: ['machine-1'] }));
+  await screen.findByText('Rig 2');
+  act(() => row().onSwipeableWillOpen());
+  await settle();
+  expect(sent).toEqual([]);
+
+  act(() => row().onSwipeableOpenStartDrag());
+  act(() => row().onSwipeableWillOpen());
+  await screen.findByText('Acknowledged');
+  expect(sent).toMatchObject([{ params: { id: 'alert-2' } }]);
+  expect(row().enabled).toBe(false);
+});
+
+test('a critical alert is found under pages of warnings, and no older page is read', async () => {
+  await signInAsOwner();
+  useFleet.setState({ totals: { activeAlertCount: 3 } });
+  const pages = answer(alertApi.list, ({ query: { after = 9 } }) => {
+    const minute = after - 1;
+    const severity = minute === 6 ? 'critical' : 'warning';
+    return { items: [anAlert(minute, { severity })], next: String(minute) };
+  });
+  renderScreen(AlertsScreen, { show: 'critical' });
+  await screen.findByText('Rig 6');
+  await settle();
+  expect(screen.getAllByText(/^Rig/)).toHaveLength(1);
+  expect(pages).toHaveLength(3);
+  expect(screen.queryByRole('button', { name: 'Acknowledge all' })).toBeNull();
 });
 
 test('with notifications off a banner asks, and then opens the settings', async () => {

@@ -9,7 +9,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { callApi } from '@/lib/api';
 import { queryCache } from '@/lib/query-cache';
 import { queryKeys } from '@/lib/query-keys';
-import { withAcknowledged, withChanges } from './feed';
+import { withAcknowledged, withChanges } from '../rules/feed';
 
 type AlertPage = Listing<MachineAlert>;
 

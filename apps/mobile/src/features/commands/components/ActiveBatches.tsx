@@ -4,7 +4,7 @@ import { useStrings } from '@/lib/i18n';
 import { Banner } from '@/shared/components';
 import { batchStrings } from '../batch-strings';
 import { useActiveBatches } from '../hooks/use-batches';
-import { nameOfOrder } from '../rules/wording';
+import { nameOfOrder } from '../rules/orders';
 import { commandStrings } from '../strings';
 
 /** A banner for each batch that is under way, whichever phone started it. */

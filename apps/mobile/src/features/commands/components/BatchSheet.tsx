@@ -1,16 +1,20 @@
-import { goesInWaves, type Order, type PoolProfile } from '@rigdeck/contract';
+import {
+  ACK_WINDOW_MS,
+  goesInWaves,
+  GRACE_MS,
+  type Order,
+  type PoolProfile,
+} from '@rigdeck/contract';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { ConfirmSheet } from '@/shared/components';
-import { useOnline } from '@/stores/connectivity';
-import { useFleet } from '@/stores/fleet';
+import { useCanSwitch, useFleet } from '@/stores/fleet';
 import { batchStrings } from '../batch-strings';
 import { reasonStrings } from '../reason-strings';
 import { forecastOf } from '../rules/forecast';
-import { nameOfOrder } from '../rules/wording';
+import { nameOfOrder } from '../rules/orders';
 import { startBatch } from '../services/batches';
-import { runningDraws } from '../services/running-draws';
 import { commandStrings } from '../strings';
 import { ForecastCard } from './ForecastCard';
 import { MachineNames } from './MachineNames';
@@ -32,13 +36,13 @@ export function BatchSheet({
   onStarted,
   onClose,
 }: BatchSheetProps): ReactElement {
-  const { t, locale } = useStrings(batchStrings);
-  const online = useOnline();
+  const { t, locale, format } = useStrings(batchStrings);
+  const canSwitch = useCanSwitch();
   const fleet = useFleet((state) => state.machines);
   // Fixed while the sheet is open, so that confirming again after a lost reply is the same batch.
   const [batch] = useState(() => ({ id: randomUUID(), machineIds }));
   const machines = batch.machineIds.flatMap((id) => fleet.get(id) ?? []);
-  const forecast = forecastOf(machines, order, runningDraws, profile?.pools.length);
+  const forecast = forecastOf(machines, order, profile?.pools.length);
   const { ready, offline, unable } = forecast;
   const name = nameOfOrder(order);
   return (
@@ -47,19 +51,28 @@ export function BatchSheet({
       confirmLabel={
         profile ? t('applyProfile', { label: profile.label }) : commandStrings[locale](name)
       }
-      disabled={!online || ready.length + offline.length === 0}
+      disabled={!canSwitch || ready.length + offline.length === 0}
       onConfirm={() =>
         startBatch(batch.id, batch.machineIds, order).then(() => onStarted(batch.id))
       }
       onClose={onClose}
     >
       <ForecastCard order={order} forecast={forecast} />
+      {ready.length > 0 && (
+        <MachineNames
+          tone="good"
+          title={t('readyGroup', { count: ready.length })}
+          names={ready.map((machine) => machine.name)}
+        />
+      )}
       {offline.length > 0 && (
         <MachineNames
           tone="neutral"
           title={t('offlineGroup', { count: offline.length })}
           names={offline.map((machine) => machine.name)}
-          reason={t(goesInWaves(order) ? 'offlineWaitsLong' : 'offlineWaits')}
+          reason={t('offlineWaits', {
+            wait: format.duration(goesInWaves(order) ? GRACE_MS : ACK_WINDOW_MS),
+          })}
         />
       )}
       {[...unable].map(([obstacle, group]) => (

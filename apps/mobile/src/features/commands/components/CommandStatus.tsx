@@ -14,16 +14,18 @@ import { space } from '@/lib/theme';
 import { Button, RowGroup } from '@/shared/components';
 import { useServerNow } from '@/shared/hooks/use-server-now';
 import { useOnline } from '@/stores/connectivity';
+import { useCanSwitch } from '@/stores/fleet';
 import { showErrorToast } from '@/stores/toast';
 import { useCommands } from '../hooks/use-commands';
-import { endedUndone, isCancellable, isPending, worthShowing } from '../rules/progress';
+import { nameOfOrder, obstacleTo } from '../rules/orders';
 import {
-  nameOfOrder,
-  obstacleTo,
+  endedUndone,
+  isCancellable,
+  isPending,
   wasCancelled,
-  wordProgress,
-  type ProgressWords,
-} from '../rules/wording';
+  worthShowing,
+} from '../rules/progress';
+import { wordProgress, type ProgressWords } from '../rules/wording';
 import {
   cancelCommand,
   dismissOutcome,
@@ -42,14 +44,14 @@ interface RetryProps {
 
 function RetryButtons({ machine, order, dismissId }: RetryProps): ReactElement {
   const { t } = useStrings(commandStrings);
-  const online = useOnline();
+  const canSwitch = useCanSwitch();
   return (
     <View style={styles.buttons}>
       <Button
         compact
         icon="refresh"
         label={t('retry')}
-        disabled={!online || obstacleTo(machine, order.type) !== null}
+        disabled={!canSwitch || obstacleTo(machine, order.type) !== null}
         onPress={() => sendOrder(machine.id, order)}
       />
       {dismissId && (

@@ -41,7 +41,6 @@ export function ForecastCard({
   return (
     <FigureCard style={styles.card}>
       <View style={styles.figures}>
-        <Figure value={format.number(ready.length)} label={t('ready')} />
         {order.type !== 'locate' && (
           <Figure
             value={unknown ? DASH : sign + format.number(kilowatts, kilowatts < 1 ? 3 : 1)}
@@ -68,7 +67,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: space.md,
+    columnGap: 2 * space.xl,
+    rowGap: space.md,
   },
 });

@@ -5,11 +5,11 @@ import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { Banner, Button, ConfirmSheet } from '@/shared/components';
 import { useServerNow } from '@/shared/hooks/use-server-now';
-import { useOnline } from '@/stores/connectivity';
+import { useCanSwitch } from '@/stores/fleet';
 import { useCommands } from '../hooks/use-commands';
 import { reasonStrings } from '../reason-strings';
+import { obstacleTo, plainOrders } from '../rules/orders';
 import { isPending } from '../rules/progress';
-import { obstacleTo, plainOrders } from '../rules/wording';
 import { sendOrder } from '../services/commands';
 import { commandStrings } from '../strings';
 
@@ -67,12 +67,12 @@ function Obstacles({ machine }: { machine: Machine }): ReactElement[] {
 
 export function MachineActions({ machine }: { machine: Machine }): ReactElement {
   const { t } = useStrings(commandStrings);
-  const online = useOnline();
+  const canSwitch = useCanSwitch();
   const { commands, sending } = useCommands(machine.id);
   const [confirming, setConfirming] = useState(false);
   const stateOf = (type: 'locate' | 'restart'): Omit<LocateProps, 'machine'> => ({
     busy: commands.some((command) => command.type === type && isPending(command)),
-    disabled: !online || sending || obstacleTo(machine, type) !== null,
+    disabled: !canSwitch || sending || obstacleTo(machine, type) !== null,
   });
   return (
     <View style={styles.actions}>

@@ -1,38 +1,51 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { radius, space, tones, type Tone } from '@/lib/theme';
-import { AppText } from '@/shared/components';
+import { AppText, Button } from '@/shared/components';
 import { batchStrings } from '../batch-strings';
 
-const NAMES_SHOWN = 8;
+const NAMES_AT_FIRST = 4;
+/** One text of thousands of names would stall a phone. */
+const NAMES_PER_TAP = 200;
 
 interface MachineNamesProps {
   title: string;
   names: string[];
-  reason: string;
+  reason?: string;
   tone: Tone;
 }
 
-/** Machines that an order will not reach as asked, and why. */
+/** Machines that fare alike under an order, and why. */
 export function MachineNames({ title, names, reason, tone }: MachineNamesProps): ReactElement {
   const { t } = useStrings(batchStrings);
   const { text, fill } = tones[tone];
-  const first = names.slice(0, NAMES_SHOWN).join(', ');
-  const rest = names.length - NAMES_SHOWN;
+  const [shown, setShown] = useState(NAMES_AT_FIRST);
+  const rest = names.length - shown;
   return (
     <View style={[styles.group, { backgroundColor: fill }]}>
       <AppText variant="strong" color={text}>
         {title}
       </AppText>
-      <AppText>{rest > 0 ? t('andMore', { names: first, count: rest }) : first}</AppText>
-      <AppText variant="caption" color={text}>
-        {reason}
-      </AppText>
+      <AppText>{names.slice(0, shown).join(', ') + (rest > 0 ? '…' : '')}</AppText>
+      {reason ? (
+        <AppText variant="caption" color={text}>
+          {reason}
+        </AppText>
+      ) : null}
+      {rest > 0 && (
+        <Button
+          variant="plain"
+          label={t('moreNames', { count: rest })}
+          onPress={() => setShown(shown + NAMES_PER_TAP)}
+          style={styles.more}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: 2, padding: space.md, borderRadius: radius.cell },
+  more: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -space.md },
 });

@@ -4,17 +4,17 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import { AppText, Icon, Tappable } from '@/shared/components';
-import { useOnline } from '@/stores/connectivity';
+import { useCanSwitch } from '@/stores/fleet';
 import { useCommands } from '../hooks/use-commands';
+import { obstacleTo, orderIcons, plainOrders } from '../rules/orders';
 import { powerChoice } from '../rules/progress';
-import { obstacleTo, orderIcons, plainOrders } from '../rules/wording';
 import { sendOrder } from '../services/commands';
 import { commandStrings } from '../strings';
 
 /** One tap and no dialog. It offers the opposite of the mode that the machine last reported. */
 export function PowerButton({ machine }: { machine: Machine }): ReactElement {
   const { t } = useStrings(commandStrings);
-  const online = useOnline();
+  const canSwitch = useCanSwitch();
   const { commands, attempt, sending } = useCommands(machine.id);
   const { name, busy } = powerChoice(machine.mode, commands);
   const spinning = busy || (sending && attempt?.order.type === 'setMode');
@@ -22,7 +22,7 @@ export function PowerButton({ machine }: { machine: Machine }): ReactElement {
     <Tappable
       aria-label={t(name)}
       aria-busy={spinning}
-      disabled={busy || sending || !online || obstacleTo(machine, 'setMode') !== null}
+      disabled={busy || sending || !canSwitch || obstacleTo(machine, 'setMode') !== null}
       onPress={() => sendOrder(machine.id, plainOrders[name])}
       style={styles.button}
     >

@@ -7,10 +7,10 @@ import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Button, Card, GroupRow, RoundButton, Sheet } from '@/shared/components';
 import { useAndroidBack } from '@/shared/hooks/use-android-back';
-import { useOnline } from '@/stores/connectivity';
+import { useCanSwitch } from '@/stores/fleet';
 import { stopSelecting, useSelection } from '@/stores/selection';
 import { batchStrings } from '../batch-strings';
-import { orderIcons, orderToApply, plainOrders } from '../rules/wording';
+import { orderIcons, orderToApply, plainOrders } from '../rules/orders';
 import { commandStrings } from '../strings';
 import { BatchSheet } from './BatchSheet';
 
@@ -20,7 +20,7 @@ export function SelectionBar(): ReactElement {
   const say = commandStrings[locale];
   const navigation = useNavigation();
   const { ids, profile } = useSelection();
-  const disabled = !useOnline() || ids.size === 0;
+  const disabled = !useCanSwitch() || ids.size === 0;
   const [open, setOpen] = useState<Order | 'more' | 'schedule' | null>(null);
   const close = (): void => setOpen(null);
   const machineIds = [...ids];

@@ -3,12 +3,15 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { commandApi } from '@rigdeck/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
+import { settle } from '@/features/fleet/testing/settle';
 import { reportCommandFailure } from '@/lib/crash-reports';
 import { liveChanges } from '@/lib/live-changes';
 import { useConnectivity } from '@/stores/connectivity';
-import { upsertMachines } from '@/stores/fleet';
-import { selectOnly } from '@/stores/selection';
+import { upsertMachines, useFleet } from '@/stores/fleet';
+import { selectOnly, useSelection } from '@/stores/selection';
 import { answer, NO_REPLY, signInAsOwner } from '@/testing/fake-server';
+import { pressAndroidBack } from '@/testing/phone';
 import { renderScreen } from '@/testing/render';
 import { useFollowCommands } from '../hooks/use-follow-commands';
 import { BatchProgressScreen } from '../screens/BatchProgressScreen';
@@ -34,13 +37,17 @@ function Controls({ route: { params } }) {
 }
 
 const button = (name) => screen.getByRole('button', { name });
-const tap = (name) => act(async () => fireEvent.press(button(name)));
+const tap = (name) => {
+  fireEvent.press(button(name));
+  return settle();
+};
 const hear = (...commands) => act(async () => liveChanges.emit({ commands }));
 const reconnect = () => act(async () => useConnectivity.setState({ serverAnswers: true }));
 const stored = ({ params, body }) => aCommand({ ...body, machineId: params.id, state: 'sent' });
 
 beforeEach(async () => {
   await signInAsOwner();
+  useFleet.setState({ confirmed: true });
   answer(commandApi.list, { items: [], next: null });
   answer(commandApi.readWaves, { size: 20, intervalS: 10 });
 });
@@ -105,6 +112,7 @@ test('what cannot be done is disabled: with the reason, and everything while off
   await act(async () => useConnectivity.setState({ networkUp: false }));
   expect(button('Run')).toBeDisabled();
   expect(button('Locate')).toBeDisabled();
+  await settle();
 });
 
 test('a batch whose reply was lost is confirmed again under the same id', async () => {
@@ -130,6 +138,29 @@ test('a batch whose reply was lost is confirmed again under the same id', async 
   );
 });
 
+test('the question names every machine, and says how long an offline one is waited for', async () => {
+  const machines = Array.from({ length: 12 }, (_, index) =>
+    aRig({ name: `Rack ${index + 1}`, status: 'offline' }),
+  );
+  upsertMachines(machines);
+  selectOnly(machines.map(({ id }) => id));
+  renderScreen(SelectionBar);
+  await tap('Run');
+  expect(screen.getByText(/waits 10 min for a connection/)).toBeOnTheScreen();
+  await tap('Show more (8)');
+  expect(screen.getByText(machines.map(({ name }) => name).join(', '))).toBeOnTheScreen();
+  await tap('Cancel');
+  await tap('Hibernate');
+  expect(screen.getByText(/waits 1 min for a connection/)).toBeOnTheScreen();
+});
+
+test("Android's Back ends a selection", async () => {
+  selectOnly([randomUUID()]);
+  renderScreen(SelectionBar);
+  await pressAndroidBack();
+  expect(useSelection.getState().selecting).toBe(Platform.OS !== 'android');
+});
+
 test('a batch of 5,000 draws only the rows in sight', async () => {
   const results = Array.from({ length: 5000 }, () => aCommand({ waitingFor: 'wave' }));
   const batch = { ...aCommand(), id: randomUUID(), total: 5000, pending: 5000, results };
@@ -137,4 +168,5 @@ test('a batch of 5,000 draws only the rows in sight', async () => {
   renderScreen(BatchProgressScreen, { batchId: batch.id });
   await screen.findByText('0 of 5,000 done');
   expect((await screen.findAllByText('Waiting for its wave')).length).toBeLessThan(40);
+  await settle();
 });

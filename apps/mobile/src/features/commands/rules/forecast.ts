@@ -1,5 +1,6 @@
 import { SECOND, type Machine, type Order, type WaveSettings } from '@rigdeck/contract';
-import { obstacleTo, type Obstacle } from './wording';
+import type { HeldMachine } from '@/stores/fleet';
+import { obstacleTo, type Obstacle } from './orders';
 
 /** The sum over the `known` machines, of the `affected` ones whose draw will change. */
 interface LoadChange {
@@ -19,24 +20,21 @@ export interface Forecast {
 
 /** Null when not known, and undefined when the order leaves this machine's draw alone. */
 function changeInDraw(
-  { id, mode, latest }: Machine,
+  { mode, latest, runningW }: HeldMachine,
   order: Order,
-  runningDraws: ReadonlyMap<string, number>,
 ): number | null | undefined {
   if (order.type === 'locate') return undefined;
   const now = latest?.powerW ?? null;
   const wakes = order.type === 'setMode' && order.payload.mode === 'running';
   if (wakes === (mode === 'running')) return undefined;
   if (!wakes) return now === null ? null : -now;
-  const running = runningDraws.get(id);
-  return running === undefined ? null : running - (now ?? 0);
+  return runningW === undefined ? null : runningW - (now ?? 0);
 }
 
 /** What an order will do to these machines, from their readings alone. */
 export function forecastOf(
-  machines: readonly Machine[],
+  machines: readonly HeldMachine[],
   order: Order,
-  runningDraws: ReadonlyMap<string, number>,
   poolCount = 0,
 ): Forecast {
   const load = { watts: 0, known: 0, affected: 0 };
@@ -51,7 +49,7 @@ export function forecastOf(
       forecast.ready.push(machine);
       if (order.type === 'setMode' && order.payload.mode === machine.mode)
         forecast.alreadyThere += 1;
-      const change = changeInDraw(machine, order, runningDraws);
+      const change = changeInDraw(machine, order);
       if (change !== undefined) load.affected += 1;
       if (typeof change === 'number') {
         load.known += 1;

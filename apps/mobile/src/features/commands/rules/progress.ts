@@ -17,6 +17,7 @@ const stepOf = ({ state }: Progress): number =>
 export const isPending = ({ state }: Progress): boolean => isPendingState(state);
 export const isCancellable = (progress: Progress): boolean =>
   stepOf(progress) < STEPS.indexOf('acked');
+export const wasCancelled = ({ error }: Progress): boolean => error === 'cancelled';
 export const endedUndone = (progress: Progress): boolean =>
   !isPending(progress) && progress.state !== 'done';
 
@@ -55,7 +56,7 @@ export function worthShowing(newestFirst: readonly Command[], nowMs: number): Co
   return newestFirst.filter((command, index) => {
     if (isPending(command)) return true;
     const age = nowMs - Date.parse(command.updatedAt);
-    if (command.state === 'done' || command.error === 'cancelled') {
+    if (command.state === 'done' || wasCancelled(command)) {
       return index === 0 && age < SUCCESS_SHOWN_MS;
     }
     return (

@@ -2,8 +2,9 @@ import { describe, expect, test } from '@jest/globals';
 import { commandErrors, HOUR } from '@rigdeck/contract';
 import { aCommand, aRig } from '../testing/samples';
 import { forecastOf, waveSpanMs } from './forecast';
+import { plainOrders } from './orders';
 import { advanceBatch, mergeCommands, powerChoice, worthShowing } from './progress';
-import { plainOrders, wordProgress } from './wording';
+import { wordProgress } from './wording';
 
 const second = (count) => new Date(count * 1000).toISOString();
 const ordersOf = (items) =>
@@ -89,7 +90,7 @@ describe('the forecast', () => {
       offline,
       watched,
     ];
-    expect(forecastOf(machines, plainOrders.hibernate, new Map())).toMatchObject({
+    expect(forecastOf(machines, plainOrders.hibernate)).toMatchObject({
       load: { watts: -3250, known: 1, affected: 2 },
       alreadyThere: 1,
       offline: [offline],
@@ -98,8 +99,10 @@ describe('the forecast', () => {
   });
 
   test('knows the draw after a wake only of a machine that was seen running', () => {
-    const [seen, unseen] = [1, 2].map(() => aRig({ mode: 'hibernating', powerW: 20 }));
-    const { load } = forecastOf([seen, unseen], plainOrders.run, new Map([[seen.id, 3020]]));
+    const [seen, unseen] = [3020, undefined].map((runningW) =>
+      aRig({ mode: 'hibernating', powerW: 20, runningW }),
+    );
+    const { load } = forecastOf([seen, unseen], plainOrders.run);
     expect(load).toEqual({ watts: 3000, known: 1, affected: 2 });
   });
 

@@ -1,13 +1,20 @@
 import type { Batch, BatchResult } from '@rigdeck/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import type { RouteProps } from '@/navigation/routes';
-import { Button, Chip, EmptyState, Page, QueryView, TopBar } from '@/shared/components';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  LiveList,
+  OfflineNotice,
+  Page,
+  QueryView,
+  TopBar,
+} from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
 import { showErrorToast } from '@/stores/toast';
@@ -17,8 +24,9 @@ import { BatchSummaryCard } from '../components/BatchSummaryCard';
 import { CardRow } from '../components/CardRow';
 import { ProgressLine } from '../components/ProgressLine';
 import { useBatch } from '../hooks/use-batches';
+import { nameOfOrder } from '../rules/orders';
 import { endedUndone, isCancellable, isPending } from '../rules/progress';
-import { nameOfOrder, wordProgress } from '../rules/wording';
+import { wordProgress } from '../rules/wording';
 import { stopBatch } from '../services/batches';
 import { commandStrings } from '../strings';
 
@@ -43,10 +51,9 @@ function Results({ batch }: { batch: Batch }): ReactElement {
   };
   const shown = groups[filter];
   return (
-    <FlashList
+    <LiveList
       data={shown}
       keyExtractor={({ machineId }) => machineId}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -1,17 +1,25 @@
 import type { Command } from '@rigdeck/contract';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import type { RouteProps } from '@/navigation/routes';
-import { AppText, Button, EmptyState, Page, QueryView, TopBar } from '@/shared/components';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  LiveList,
+  Page,
+  QueryView,
+  TopBar,
+} from '@/shared/components';
 import { showErrorToast } from '@/stores/toast';
 import { CardRow } from '../components/CardRow';
 import { ProgressLine } from '../components/ProgressLine';
 import { useCommands } from '../hooks/use-commands';
-import { nameOfOrder, wordProgress } from '../rules/wording';
+import { nameOfOrder } from '../rules/orders';
+import { wordProgress } from '../rules/wording';
 import { commandStrings } from '../strings';
 
 function HistoryLine({ command }: { command: Command }): ReactElement {
@@ -62,10 +70,9 @@ export function CommandHistoryScreen({ route }: RouteProps<'CommandHistory'>): R
               message={t('historyEmptyMessage')}
             />
           ) : (
-            <FlashList
+            <LiveList
               data={commands}
               keyExtractor={({ id }) => id}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={styles.list}
               ListFooterComponent={older}
               renderItem={({ item, index }) => (

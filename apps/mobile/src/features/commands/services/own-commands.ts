@@ -4,8 +4,7 @@ import { readFleet } from '@/features/fleet/services/read-fleet';
 import { reportCommandFailure } from '@/lib/crash-reports';
 import { onSignOut } from '@/lib/sign-out-hooks';
 import { useConnectivity } from '@/stores/connectivity';
-import { isPending, type Progress } from '../rules/progress';
-import { wasCancelled } from '../rules/wording';
+import { isPending, wasCancelled, type Progress } from '../rules/progress';
 
 type Outcome = Pick<Command, 'id' | 'batchId' | 'type' | keyof Progress>;
 

@@ -6,8 +6,7 @@ import { useStrings } from '@/lib/i18n';
 import { colors, space, tones } from '@/lib/theme';
 import { AppText } from '@/shared/components';
 import { detailStrings } from '../detail-strings';
-import { measureFormats, pointAt, seriesOf, spanOf } from '../rules/series';
-import { fleetStrings } from '../strings';
+import { measureFormats, pointAt, seriesOf, spanOf, wordRange } from '../rules/series';
 import { SkiaTrace } from './SkiaTrace';
 
 const panels = {
@@ -29,17 +28,15 @@ function Panel({ history, measure, limitC = null, fingerX }: PanelProps): ReactE
   if (!series) return null;
   const { name, color } = panels[measure];
   const figure = format[measureFormats[measure]];
-  const range = { low: figure(series.lowest).text, high: figure(series.highest).text };
+  const range = wordRange(series, measure, locale);
   const limit = limitC === null ? '' : t('limit', { limit: figure(limitC).text });
-  const summary = `${t('chartSummary', { name: t(name), ...range })} ${limit}`.trim();
+  const summary = `${t(name)}: ${range}. ${limit}`.trim();
   return (
     <View accessible role="img" aria-label={summary} style={styles.panel}>
       <View style={styles.ends}>
         <AppText variant="label">{t(name)}</AppText>
         <AppText variant={fingerX === null ? 'caption' : 'label'} muted={fingerX === null} tabular>
-          {fingerX === null
-            ? fleetStrings[locale]('range', range)
-            : figure(pointAt(history, fingerX)[measure]).text}
+          {fingerX === null ? range : figure(pointAt(history, fingerX)[measure]).text}
         </AppText>
       </View>
       {limit ? <AppText variant="caption" color={colors.danger}>{`- - ${limit}`}</AppText> : null}

@@ -4,8 +4,8 @@ import { useStrings } from '@/lib/i18n';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import { AppText, FigureCard, Tappable } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
-import { useDay } from '../hooks/use-readings';
-import { measureFormats, seriesOf, type Measure } from '../rules/series';
+import { useDay } from '../hooks/use-day';
+import { measureFormats, seriesOf, wordRange, type Measure } from '../rules/series';
 import { fleetStrings } from '../strings';
 import { DayCurve } from './DayCurve';
 
@@ -38,20 +38,17 @@ function TotalCell({ measure, selected, onPress }: CellProps): ReactElement {
 }
 
 export function FleetDayCard(): ReactElement {
-  const { t, format } = useStrings(fleetStrings);
+  const { t, locale } = useStrings(fleetStrings);
   const [shown, setShown] = useState<Measure>('hashrateThs');
   const { data, error } = useDay();
   const series = data && seriesOf(data, shown);
-  const figure = format[measureFormats[shown]];
   const absence = data ? t('noReadings') : error ? t('historyFailed') : '';
   return (
     <FigureCard style={styles.card}>
       <View style={styles.caption}>
         <AppText variant="label">{t('lastDay')}</AppText>
         <AppText variant="caption" muted tabular>
-          {series
-            ? t('range', { low: figure(series.lowest).text, high: figure(series.highest).text })
-            : absence}
+          {series ? wordRange(series, shown, locale) : absence}
         </AppText>
       </View>
       <DayCurve spots={series?.spots ?? []} />

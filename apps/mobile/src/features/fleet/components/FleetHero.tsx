@@ -13,18 +13,26 @@ export function FleetHero(): ReactElement {
   const hashrateThs = useFleet((fleet) => fleet.totals?.hashrateThs);
   const count = useFleet((fleet) => fleet.totals?.activeAlertCount ?? 0);
   const live = useFleet((fleet) => fleet.confirmed);
+  const total = format.hashrate(hashrateThs);
+  const caption = t(live ? 'totalHashrate' : 'lastTotalHashrate');
+  const scaledUp = total.unit === 'PH/s' || total.unit === 'EH/s';
   return (
     <View style={styles.hero}>
       <View style={styles.words}>
         <Figure
           hero
-          {...format.hashrate(hashrateThs)}
+          {...total}
           color={live ? colors.ink : colors.muted}
-          label={t(live ? 'totalHashrate' : 'lastTotalHashrate')}
+          label={scaledUp ? `${caption}: ${format.number(hashrateThs)}\u00a0TH/s` : caption}
         />
         <Tappable
           role="link"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Alerts' })}
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'Alerts',
+              params: { show: count > 0 ? 'active' : 'all' },
+            })
+          }
           style={styles.alerts}
         >
           <Pill tone={count > 0 ? 'danger' : 'neutral'} label={t('activeAlerts', { count })} />

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AdSlotView } from '@/features/ads/components/AdSlotView';
+import { useMaxTempC } from '@/features/alerts/hooks/use-alert-rules';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { EmptyState } from '@/shared/components';
+import { EmptyState, LiveList } from '@/shared/components';
 import { usePull } from '@/shared/hooks/use-pull';
 import { useFleetList } from '../hooks/use-fleet-list';
-import { useMaxTempC } from '../hooks/use-readings';
 import { refreshAll } from '../services/read-fleet';
 import { fleetStrings } from '../strings';
 import { FleetListHead } from './FleetListHead';
@@ -15,17 +14,22 @@ import { MachineRow } from './MachineRow';
 
 export function FleetList(): ReactElement {
   const { t } = useStrings(fleetStrings);
-  const { filter, changeFilter, matching, rows, hold, letGo } = useFleetList();
+  const { filter, changeFilter, foundCounts, matching, rows, hold, letGo } = useFleetList();
   const maxTempC = useMaxTempC();
   const refresh = usePull(refreshAll);
   return (
     <View style={styles.list} onTouchStart={hold} onTouchEnd={letGo} onTouchCancel={letGo}>
-      <FlashList
+      <LiveList
         data={rows}
         keyExtractor={(id) => id}
         renderItem={({ item }) => <MachineRow id={item} maxTempC={maxTempC} />}
         ListHeaderComponent={
-          <FleetListHead filter={filter} onChange={changeFilter} matching={matching} />
+          <FleetListHead
+            filter={filter}
+            onChange={changeFilter}
+            foundCounts={foundCounts}
+            matching={matching}
+          />
         }
         ListEmptyComponent={
           <EmptyState
@@ -37,8 +41,6 @@ export function FleetList(): ReactElement {
         }
         ListFooterComponent={<AdSlotView />}
         ListFooterComponentStyle={styles.foot}
-        // It would scroll the totals away to follow the first row when the order changes.
-        maintainVisibleContentPosition={{ disabled: true }}
         onScrollBeginDrag={hold}
         onScrollEndDrag={letGo}
         onMomentumScrollEnd={letGo}

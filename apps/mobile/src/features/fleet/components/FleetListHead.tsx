@@ -4,9 +4,9 @@ import { ActiveBatches } from '@/features/commands/components/ActiveBatches';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Button, RoundButton, TextField } from '@/shared/components';
-import { useOnline } from '@/stores/connectivity';
+import { useCanSwitch } from '@/stores/fleet';
 import { selectOnly, startSelecting, useSelection } from '@/stores/selection';
-import type { ListFilter } from '../rules/listing';
+import type { ListFilter, StandingCounts } from '../rules/listing';
 import { fleetStrings } from '../strings';
 import { FleetDayCard } from './FleetDayCard';
 import { FleetHero } from './FleetHero';
@@ -15,12 +15,18 @@ import { StandingChips } from './StandingChips';
 interface FleetListHeadProps {
   filter: ListFilter;
   onChange: (change: Partial<ListFilter>) => void;
+  foundCounts: StandingCounts | null;
   matching: readonly string[];
 }
 
-export function FleetListHead({ filter, onChange, matching }: FleetListHeadProps): ReactElement {
+export function FleetListHead({
+  filter,
+  onChange,
+  foundCounts,
+  matching,
+}: FleetListHeadProps): ReactElement {
   const { t } = useStrings(fleetStrings);
-  const online = useOnline();
+  const canSwitch = useCanSwitch();
   const selecting = useSelection((selection) => selection.selecting);
   // The totals make way while searching, or the keyboard would cover the results.
   const [searching, setSearching] = useState(false);
@@ -40,7 +46,7 @@ export function FleetListHead({ filter, onChange, matching }: FleetListHeadProps
           <Button
             variant="plain"
             label={selecting ? t('selectMatching', { count: matching.length }) : t('select')}
-            disabled={!online || matching.length === 0}
+            disabled={!canSwitch || matching.length === 0}
             onPress={selecting ? () => selectOnly(matching) : startSelecting}
           />
         </View>
@@ -65,7 +71,11 @@ export function FleetListHead({ filter, onChange, matching }: FleetListHeadProps
           }
         />
       </View>
-      <StandingChips chosen={filter.standing} onChoose={(standing) => onChange({ standing })} />
+      <StandingChips
+        foundCounts={foundCounts}
+        chosen={filter.standing}
+        onChoose={(standing) => onChange({ standing })}
+      />
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import type { Machine } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
+import { useMaxTempC } from '@/features/alerts/hooks/use-alert-rules';
 import { useStrings } from '@/lib/i18n';
 import { AppText, Card, QueryView } from '@/shared/components';
-import { useDay, useMaxTempC } from '../hooks/use-readings';
+import { useDay } from '../hooks/use-day';
 import { fleetStrings } from '../strings';
 import { DayChart } from './DayChart';
 

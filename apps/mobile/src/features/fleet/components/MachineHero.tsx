@@ -2,12 +2,13 @@ import { standingOf, type Machine } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PowerButton } from '@/features/commands/components/PowerButton';
+import { useMaxTempC } from '@/features/alerts/hooks/use-alert-rules';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Banner, MinerDrawing, StandingPill } from '@/shared/components';
 import { useServerNow } from '@/shared/hooks/use-server-now';
 import { detailStrings } from '../detail-strings';
-import { useMaxTempC } from '../hooks/use-readings';
+import { useSilentRelaySize } from '../hooks/use-silent-relay';
 import { faultsOf } from '../rules/faults';
 import { clockOrDate, currentReport } from '../rules/figures';
 
@@ -22,6 +23,8 @@ export function MachineHero({ machine }: { machine: Machine }): ReactElement {
   const silence = lastSeenAt
     ? t('silent', { when: clockOrDate(lastSeenAt, now, format), age })
     : t('neverReported');
+  const count = useSilentRelaySize(machine);
+  const advice = count > 1 ? t('checkRelay', { count }) : t('checkMachine');
   return (
     <>
       <View style={styles.hero}>
@@ -37,7 +40,7 @@ export function MachineHero({ machine }: { machine: Machine }): ReactElement {
         </View>
       </View>
       <Banner message={faultsOf(machine, maxTempC, locale).join('\n')} />
-      <Banner tone="neutral" message={report ? null : silence} />
+      <Banner tone="neutral" message={report ? null : `${silence} ${advice}`} />
       <Banner tone="info" message={report?.starting ? t('startingUp') : null} />
     </>
   );

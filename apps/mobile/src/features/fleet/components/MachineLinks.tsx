@@ -3,31 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { RenameSheet } from '@/features/binding/components/RenameSheet';
 import { UnbindSheet } from '@/features/binding/components/UnbindSheet';
-import { DASH } from '@/lib/format';
 import { useStrings } from '@/lib/i18n';
 import { GroupRow, RowGroup } from '@/shared/components';
-import { useOnline } from '@/stores/connectivity';
+import { useCanSwitch } from '@/stores/fleet';
 import { detailStrings } from '../detail-strings';
-import { currentReport } from '../rules/figures';
-
-export function MachineFacts({ machine }: { machine: Machine }): ReactElement {
-  const { t } = useStrings(detailStrings);
-  const report = currentReport(machine);
-  return (
-    <RowGroup title={t('about')}>
-      <GroupRow title={t('mode')} value={report ? t(machine.mode) : DASH} />
-      <GroupRow title={t('activePool')} subtitle={report?.pool?.url ?? DASH} />
-      {report?.pool?.worker ? <GroupRow title={t('worker')} subtitle={report.pool.worker} /> : null}
-      <GroupRow title={t('model')} value={machine.model} />
-      <GroupRow title={t('serial')} subtitle={machine.serial} />
-    </RowGroup>
-  );
-}
 
 export function MachineLinks({ machine }: { machine: Machine }): ReactElement {
   const { t } = useStrings(detailStrings);
   const { navigate } = useNavigation();
-  const disabled = !useOnline();
+  const disabled = !useCanSwitch();
   const [sheet, setSheet] = useState<'rename' | 'unbind' | null>(null);
   const { id: machineId, serial } = machine;
   const links = [

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formats } from '@/lib/format';
 import { useStrings } from '@/lib/i18n';
+import { commonStrings } from '@/lib/strings';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import {
   AppText,
@@ -13,8 +14,7 @@ import {
   standingTones,
   Tappable,
 } from '@/shared/components';
-import { useOnline } from '@/stores/connectivity';
-import { useFleet, useMachine } from '@/stores/fleet';
+import { useCanSwitch, useFleet, useMachine } from '@/stores/fleet';
 import { toggleSelected, useSelection } from '@/stores/selection';
 import { faultsOf } from '../rules/faults';
 import { currentReport } from '../rules/figures';
@@ -28,7 +28,10 @@ function figuresLine(machine: Machine, locale: Locale): string {
     return lastSeenAt ? t('lastSeen', { when: format.dateTime(lastSeenAt) }) : t('neverSeen');
   }
   return [
-    format.hashrate(report.hashrateThs).text,
+    // The pill of a faulty machine does not say that it has been put to sleep.
+    machine.status === 'faulty' && machine.mode === 'hibernating'
+      ? commonStrings[locale]('hibernating')
+      : format.hashrate(report.hashrateThs).text,
     format.temperature(headlineTempC(report)).text,
     report.starting ? t('starting') : format.power(report.powerW).text,
   ].join(' · ');
@@ -47,7 +50,7 @@ export const MachineRow = memo(function MachineRow({
   const { locale } = useStrings(fleetStrings);
   const navigation = useNavigation();
   const machine = useMachine(id);
-  const online = useOnline();
+  const canSwitch = useCanSwitch();
   const live = useFleet((fleet) => fleet.confirmed);
   const selecting = useSelection((selection) => selection.selecting);
   const selected = useSelection((selection) => selection.ids.has(id));
@@ -62,20 +65,19 @@ export const MachineRow = memo(function MachineRow({
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selecting ? selected : undefined}
       onPress={selecting ? toggle : () => navigation.navigate('MachineDetail', { machineId: id })}
-      onLongPress={online ? toggle : undefined}
+      onLongPress={canSwitch ? toggle : undefined}
       style={[styles.row, selected && styles.selected]}
     >
       <IconTile name="hardware-chip-outline" tone={tone} size={40} />
       <View style={styles.words}>
-        <View style={styles.headline}>
-          <AppText variant="strong" numberOfLines={2} style={styles.words}>
-            {machine.name}
+        {/* In full and on its own line: names of one site differ only at their ends. */}
+        <AppText variant="strong">{machine.name}</AppText>
+        <View style={styles.identity}>
+          <AppText variant="caption" muted numberOfLines={1}>
+            {machine.serial}
           </AppText>
           <StandingPill standing={standing} />
         </View>
-        <AppText variant="caption" muted numberOfLines={1}>
-          {machine.serial}
-        </AppText>
         <AppText variant="label" tabular muted={!live || standing === 'offline'}>
           {figuresLine(machine, locale)}
         </AppText>
@@ -109,5 +111,11 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   words: { flex: 1, gap: 1 },
-  headline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  identity: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

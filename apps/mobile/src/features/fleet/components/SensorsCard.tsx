@@ -1,11 +1,11 @@
 import type { Report } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMaxTempC } from '@/features/alerts/hooks/use-alert-rules';
 import { useStrings } from '@/lib/i18n';
 import { colors, radius, space, tones } from '@/lib/theme';
 import { AppText, Card } from '@/shared/components';
 import { detailStrings } from '../detail-strings';
-import { useMaxTempC } from '../hooks/use-readings';
 
 interface SensorGroupProps {
   kind: 'board' | 'chip' | 'fan';

@@ -6,21 +6,25 @@ import { commonStrings } from '@/lib/strings';
 import { colors, radius, space, tones } from '@/lib/theme';
 import { AppText, standingTones, Tappable } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
+import type { StandingCounts } from '../rules/listing';
 
 const standings: Standing[] = ['online', 'offline', 'faulty', 'hibernating'];
 
 interface StandingChipsProps {
+  /** Shown in place of the fleet's totals. */
+  foundCounts: StandingCounts | null;
   chosen: Standing | null;
   onChoose: (standing: Standing | null) => void;
 }
 
 function CountChip({
   standing,
+  foundCounts,
   chosen,
   onChoose,
 }: StandingChipsProps & { standing: Standing }): ReactElement {
   const { t, format } = useStrings(commonStrings);
-  const count = format.number(useFleet((fleet) => fleet.totals?.[standing]));
+  const count = format.number(useFleet((fleet) => (foundCounts ?? fleet.totals)?.[standing]));
   const selected = standing === chosen;
   return (
     <Tappable

@@ -2,7 +2,15 @@ import { SECOND } from '@rigdeck/contract';
 import { useEffect, useRef, useState } from 'react';
 import { create } from 'zustand';
 import { useFleet } from '@/stores/fleet';
-import { keepPlaces, matchingIds, relist, type Listed, type ListFilter } from '../rules/listing';
+import {
+  countStandings,
+  keepPlaces,
+  relist,
+  searchListing,
+  type Listed,
+  type ListFilter,
+  type StandingCounts,
+} from '../rules/listing';
 
 const SETTLE_MS = 3 * SECOND;
 const NO_FILTER: ListFilter = { search: '', standing: null };
@@ -17,6 +25,8 @@ useFleet.subscribe(({ machines }, before) => {
 interface FleetList {
   filter: ListFilter;
   changeFilter: (change?: Partial<ListFilter>) => void;
+  /** Of what the search found. Null with no search. */
+  foundCounts: StandingCounts | null;
   matching: string[];
   /** The same as `matching`, except that no row moves while the list is being handled. */
   rows: string[];
@@ -31,7 +41,10 @@ export function useFleetList(): FleetList {
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(settling.current), []);
 
-  const matching = matchingIds(listing, filter);
+  const found = searchListing(listing, filter.search);
+  const matching = found
+    .filter(({ standing }) => filter.standing === null || standing === filter.standing)
+    .map(({ id }) => id);
   const hold = (): void => {
     clearTimeout(settling.current);
     setHeld((ids) => ids ?? matching);
@@ -42,6 +55,7 @@ export function useFleetList(): FleetList {
       setHeld(null);
       setFilter({ ...filter, ...change });
     },
+    foundCounts: found === listing ? null : countStandings(found),
     matching,
     rows: held ? keepPlaces(held, matching, listing) : matching,
     hold,

@@ -8,6 +8,7 @@ export interface Listed {
   id: string;
   name: string;
   standing: Standing;
+  nameWords: string;
   searchText: string;
   sortKey: string;
 }
@@ -17,6 +18,10 @@ export interface ListFilter {
   standing: Standing | null;
 }
 
+/** Between spaces, with each number a word of its own: "A07-1" is " a 7 1 ". */
+const wordsOf = (text: string): string =>
+  ` ${searchable(text).replace(/0*(\d+)/g, ' $1 ')} `.replace(/[\s_.,:/#·()-]+/g, ' ');
+
 function listed(machine: Machine): Listed {
   const { id, name, serial } = machine;
   const standing = standingOf(machine);
@@ -24,7 +29,7 @@ function listed(machine: Machine): Listed {
   // Padded so that Rack 2 comes before Rack 10. A collator is far too slow for thousands of names.
   const nameKey = searchable(name).replace(/\d+/g, (digits) => digits.padStart(10, '0'));
   const sortKey = `${byUrgency.indexOf(standing)}${nameKey}\n${serial}`;
-  return { id, name, standing, searchText, sortKey };
+  return { id, name, standing, nameWords: wordsOf(name), searchText, sortKey };
 }
 
 /** Those that need attention first, then by name. Returns `previous` itself if it still holds. */
@@ -44,13 +49,24 @@ export function relist(
   return listing.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
 }
 
-/** Every typed word must occur in the name or the serial. */
-export function matchingIds(listing: readonly Listed[], filter: ListFilter): string[] {
-  const words = searchable(filter.search).split(/\s+/);
-  return listing
-    .filter(({ standing }) => filter.standing === null || standing === filter.standing)
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
-    .map(({ id }) => id);
+/**
+ * What is found gets switched together, so "aisle 1" must not bring Aisle 11 or a serial with a 1.
+ * Part of a word, or of a serial, counts only when no name has the typed words whole and in order.
+ */
+export function searchListing(listing: readonly Listed[], search: string): readonly Listed[] {
+  const text = searchable(search);
+  if (!text) return listing;
+  const words = wordsOf(text);
+  const named = words.trim() ? listing.filter(({ nameWords }) => nameWords.includes(words)) : [];
+  return named.length > 0 ? named : listing.filter(({ searchText }) => searchText.includes(text));
+}
+
+export type StandingCounts = Record<Standing, number>;
+
+export function countStandings(listing: readonly Listed[]): StandingCounts {
+  const counts = { online: 0, offline: 0, faulty: 0, hibernating: 0 };
+  for (const { standing } of listing) counts[standing] += 1;
+  return counts;
 }
 
 /** Rows that are showing stay where they are while they exist, and new matches join at the foot. */

@@ -1,4 +1,6 @@
-import { MINUTE, type HistoryPoint, type ReadingHistory } from '@rigdeck/contract';
+import { MINUTE, type HistoryPoint, type Locale, type ReadingHistory } from '@rigdeck/contract';
+import { formats } from '@/lib/format';
+import { fleetStrings } from '../strings';
 
 export type Measure = Exclude<keyof HistoryPoint, 'ts'>;
 
@@ -45,6 +47,12 @@ export function seriesOf(
     y: yOf(point[measure]),
   }));
   return { spots, lowest, highest, limitY: yOf(limit) };
+}
+
+export function wordRange({ lowest, highest }: Series, measure: Measure, locale: Locale): string {
+  const figure = formats[locale][measureFormats[measure]];
+  const [low, high] = [figure(lowest).text, figure(highest).text];
+  return low === high ? low : fleetStrings[locale]('range', { low, high });
 }
 
 /** The stretches between gaps. */

@@ -13,8 +13,7 @@ import {
   RoundButton,
 } from '@/shared/components';
 import { usePull } from '@/shared/hooks/use-pull';
-import { useOnline } from '@/stores/connectivity';
-import { useFleet } from '@/stores/fleet';
+import { useCanSwitch, useFleet } from '@/stores/fleet';
 import { useSelection } from '@/stores/selection';
 import { FleetList } from '../components/FleetList';
 import { FleetTitle, StaleBanner } from '../components/Freshness';
@@ -46,13 +45,13 @@ function NoMachines({ add }: { add: Parameters<typeof RoundButton>[0] }): ReactE
 export function DashboardScreen(): ReactElement {
   const { t } = useStrings(fleetStrings);
   const navigation = useNavigation();
-  const online = useOnline();
+  const canSwitch = useCanSwitch();
   const hasMachines = useFleet((fleet) => fleet.totals !== null && fleet.machines.size > 0);
   const selecting = useSelection((selection) => selection.selecting);
   const add = {
     icon: 'add',
     label: t('addMachine'),
-    disabled: !online,
+    disabled: !canSwitch,
     onPress: () => navigation.navigate('AddMachine'),
   } as const;
   return (

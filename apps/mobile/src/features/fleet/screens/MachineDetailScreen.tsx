@@ -11,9 +11,10 @@ import { EmptyState, LoadingState, ScrollPage, TopBar } from '@/shared/component
 import { useFleet, useMachine } from '@/stores/fleet';
 import { StaleBanner } from '../components/Freshness';
 import { MachineDayCard } from '../components/MachineDayCard';
+import { MachineFacts } from '../components/MachineFacts';
 import { MachineFigures } from '../components/MachineFigures';
 import { MachineHero } from '../components/MachineHero';
-import { MachineFacts, MachineLinks } from '../components/MachineLinks';
+import { MachineLinks } from '../components/MachineLinks';
 import { SensorsCard } from '../components/SensorsCard';
 import { detailStrings } from '../detail-strings';
 import { currentReport } from '../rules/figures';

@@ -1,26 +1,49 @@
 import { expect, test } from '@jest/globals';
-import { alertApi, defaultAlertRules } from '@rigdeck/contract';
+import {
+  alertApi,
+  commandApi,
+  defaultAlertRules,
+  historyApi,
+  HOUR,
+  machineApi,
+} from '@rigdeck/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { upsertMachines, useFleet } from '@/stores/fleet';
 import { useSelection } from '@/stores/selection';
 import { answer, signInAsOwner } from '@/testing/fake-server';
 import { renderScreen } from '@/testing/render';
-import { aMiner, aPicture } from '../testing/machines';
+import { aMiner, aPicture, SEEN_AT } from '../testing/machines';
+import { settle } from '../testing/settle';
 import { DashboardScreen } from './DashboardScreen';
 import { MachineDetailScreen } from './MachineDetailScreen';
 
-async function show(Screen, machines) {
+const aPoint = (hoursAgo, tempC) => ({
+  ts: new Date(Date.parse(SEEN_AT) - hoursAgo * HOUR).toISOString(),
+  hashrateThs: tempC && 100,
+  tempC,
+  powerW: null,
+});
+const day = { points: [aPoint(24, 71), aPoint(12, null), aPoint(6, 73)], to: SEEN_AT };
+
+async function show(Screen, machines, confirmed = true) {
   await signInAsOwner();
   answer(alertApi.readRules, defaultAlertRules);
-  useFleet.setState({ ...aPicture(machines), confirmed: true });
+  for (const list of [commandApi.list, commandApi.listBatches, machineApi.listAgents]) {
+    answer(list, { items: [], next: null });
+  }
+  for (const history of [historyApi.fleet, historyApi.machine]) answer(history, day);
+  useFleet.setState({ ...aPicture(machines), confirmed });
   renderScreen(Screen, { machineId: machines[0].id });
+  await settle();
 }
 
 test('moves no row under a finger, and shortens a huge total', async () => {
   const machines = [aMiner('RACK10', { hashrateThs: 1_234_567 }), aMiner('RACK2')];
   await show(DashboardScreen, machines);
   const topRow = () => screen.getAllByRole('button', { name: /RACK/ })[0];
-  expect(await screen.findByText('1.23')).toBeOnTheScreen();
+  expect(screen.getByText('1.23')).toBeOnTheScreen();
+  expect(screen.getByText('Total hashrate: 1,234,667 TH/s')).toBeOnTheScreen();
   expect(topRow()).toHaveTextContent(/RACK2/);
 
   fireEvent(topRow(), 'touchStart');
@@ -44,4 +67,36 @@ test('words the codes of the firmware that sent them', async () => {
   const rest = { status: 'faulty', model: 'WhatsMiner M30S' };
   await show(MachineDetailScreen, [aMiner('FAULTY01', { errorCodes: ['110', '9999'] }, rest)]);
   expect(await screen.findByText(/A fan has failed.*code 110.*reports: 9999/s)).toBeOnTheScreen();
+});
+
+test('switches nothing from a saved picture, until the server confirms it', async () => {
+  await show(MachineDetailScreen, [aMiner('SAVED001')], false);
+  const controls = () =>
+    ['Hibernate', 'Locate', 'Restart'].map((name) => screen.getByRole('button', { name }));
+  for (const control of controls()) expect(control).toBeDisabled();
+  act(() => useFleet.setState({ confirmed: true }));
+  for (const control of controls()) expect(control).toBeEnabled();
+});
+
+test('points at the relay only while all of its machines are offline', async () => {
+  const silent = ['SILENT01', 'SILENT02'].map((serial) =>
+    aMiner(serial, {}, { status: 'offline', agentId: 'shed' }),
+  );
+  await show(MachineDetailScreen, [...silent, aMiner('AWAY0001', {}, { agentId: 'garage' })]);
+  expect(screen.getByText(/All 2 machines on its relay are offline/)).toBeOnTheScreen();
+  act(() => upsertMachines([{ ...silent[1], status: 'online' }]));
+  expect(screen.getByText(/Check its power, its network and its relay/)).toBeOnTheScreen();
+});
+
+test('a finger on the chart reads the point under it, and nothing in a gap', async () => {
+  await show(MachineDetailScreen, [aMiner('CHART001')]);
+  const panel = screen.getByLabelText('Temperature: 71 °C to 73 °C. Limit 85 °C');
+  fireEvent(panel, 'layout', { nativeEvent: { layout: { width: 240 } } });
+  const finger = () => screen.UNSAFE_getByType(GestureDetector).props.gesture.handlers;
+  act(() => finger().onUpdate({ x: 200 }));
+  expect(panel).toHaveTextContent(/^Temperature73 °C/);
+  act(() => finger().onUpdate({ x: 150 }));
+  expect(panel).toHaveTextContent(/^Temperature–/);
+  act(() => finger().onFinalize());
+  expect(panel).toHaveTextContent(/71 °C to 73 °C/);
 });

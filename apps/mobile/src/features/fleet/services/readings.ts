@@ -1,4 +1,4 @@
-import { alertApi, historyApi, type AlertRules, type ReadingHistory } from '@rigdeck/contract';
+import { historyApi, type ReadingHistory } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
 
 /** With no machine, the whole fleet's. */
@@ -6,5 +6,3 @@ export const fetchDay = (machineId?: string): Promise<ReadingHistory> =>
   machineId
     ? callApi(historyApi.machine, { params: { id: machineId } })
     : callApi(historyApi.fleet);
-
-export const fetchLimits = (): Promise<AlertRules> => callApi(alertApi.readRules);

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globa
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { authApi, liveCloseCodes, machineApi } from '@rigdeck/contract';
 import { forgetSession } from '@/lib/session';
-import { useFleet } from '@/stores/fleet';
+import { replaceFleet, upsertMachines, useFleet } from '@/stores/fleet';
 import { answer, issueTokens, owner, signInAsOwner } from '@/testing/fake-server';
 import { aMiner, aPage, aPicture, SEEN_AT } from '../testing/machines';
 import { startLiveLink } from './live-link';
@@ -81,6 +81,17 @@ describe('the snapshot', () => {
     expect(await loadSnapshot('another account')).toBeNull();
     await forgetSession();
     expect((await AsyncStorage.getAllKeys()).join()).not.toContain('snapshot');
+  });
+
+  test('keeps what a sleeping machine drew while it hashed, also past the next read', async () => {
+    const running = aMiner('SLEEPY01');
+    const asleep = aMiner('SLEEPY01', { mode: 'hibernating', powerW: 20 }, { id: running.id });
+    useFleet.setState(aPicture([running]));
+    upsertMachines([asleep]);
+    await saveSnapshot(owner.userId, useFleet.getState());
+    useFleet.setState(await loadSnapshot(owner.userId));
+    await replaceFleet(async () => aPicture([asleep]));
+    expect(useFleet.getState().machines.get(running.id)).toEqual({ ...asleep, runningW: 3250 });
   });
 
   test('stays as it was when a newer one is cut short', async () => {

@@ -1,4 +1,5 @@
 import type { Machine, Report } from '@rigdeck/contract';
+import type { HeldMachine } from '@/stores/fleet';
 
 // What differs from one machine to the next is written by position. The rest, such as model,
 // capabilities and pool address, is written once for all the machines of a part that share it.
@@ -20,6 +21,7 @@ type Row = [
   name: string,
   lastSeenAt: number | null,
   figures: OwnFigures | null,
+  runningW: number | null,
 ];
 
 function splitReport(report: Report): [OwnFigures, object] {
@@ -50,21 +52,22 @@ function joinReport(figures: OwnFigures, shared: Report, serial: string): Report
   };
 }
 
-export function packMachines(machines: readonly Machine[]): string {
+export function packMachines(machines: readonly HeldMachine[]): string {
   const places = new Map<string, number>();
-  const rows = machines.map(({ id, serial, name, lastSeenAt, latest, ...rest }): Row => {
+  const rows = machines.map(({ id, serial, name, lastSeenAt, latest, runningW, ...rest }): Row => {
     const [figures, sharedFigures] = latest ? splitReport(latest) : [null, null];
     const shared = JSON.stringify({ ...rest, latest: sharedFigures });
     const place = places.get(shared) ?? places.size;
     places.set(shared, place);
-    return [place, id, serial, name, lastSeenAt ? Date.parse(lastSeenAt) : null, figures];
+    const seenAtMs = lastSeenAt ? Date.parse(lastSeenAt) : null;
+    return [place, id, serial, name, seenAtMs, figures, runningW ?? null];
   });
   return `[[${[...places.keys()].join()}],${JSON.stringify(rows)}]`;
 }
 
-export function unpackMachines(packed: string): Machine[] {
+export function unpackMachines(packed: string): HeldMachine[] {
   const [shared, rows]: [Machine[], Row[]] = JSON.parse(packed);
-  return rows.map(([place, id, serial, name, lastSeenAt, figures]) => {
+  return rows.map(([place, id, serial, name, lastSeenAt, figures, runningW]) => {
     const common = shared[place]!;
     return {
       ...common,
@@ -73,6 +76,7 @@ export function unpackMachines(packed: string): Machine[] {
       name,
       lastSeenAt: lastSeenAt === null ? null : new Date(lastSeenAt).toISOString(),
       latest: figures && common.latest && joinReport(figures, common.latest, serial),
+      runningW: runningW ?? undefined,
     };
   });
 }

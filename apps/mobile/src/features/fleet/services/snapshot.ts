@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { standingOf, type Machine } from '@rigdeck/contract';
 import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
 import { onSignOut } from '@/lib/sign-out-hooks';
 import type { FleetPicture } from '@/stores/fleet';
 import { useSession } from '@/stores/session';
@@ -22,13 +23,7 @@ interface Manifest extends Omit<FleetPicture, 'machines'> {
   parts: string[];
 }
 
-let lastChore: Promise<unknown> = Promise.resolve();
-
-function inTurn<T>(chore: () => Promise<T>): Promise<T> {
-  const result = lastChore.then(chore);
-  lastChore = result.catch(() => undefined);
-  return result;
-}
+const inTurn = pLimit(1);
 
 async function readManifest(): Promise<Manifest | null> {
   try {

@@ -10,7 +10,7 @@ import {
   poolTemplates,
   urlProblem,
   type PoolDraft,
-} from '../pool-draft';
+} from '../rules/pool-draft';
 import { poolStrings } from '../strings';
 
 interface PoolFieldsProps {

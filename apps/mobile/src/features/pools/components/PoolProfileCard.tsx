@@ -5,6 +5,7 @@ import { useStrings } from '@/lib/i18n';
 import { colors, radius, space } from '@/lib/theme';
 import { AppText, Button, Card, Pill, RoundButton } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
+import { useCanSwitch } from '@/stores/fleet';
 import { poolStrings } from '../strings';
 
 /** How a profile stands with the machines that a screen is about. */
@@ -32,6 +33,7 @@ export function PoolProfileCard({
 }: PoolProfileCardProps): ReactElement {
   const { t } = useStrings(poolStrings);
   const online = useOnline();
+  const canSwitch = useCanSwitch();
   return (
     <Card role="group" aria-label={profile.label} style={styles.card}>
       <View style={styles.line}>
@@ -62,7 +64,7 @@ export function PoolProfileCard({
         <Button
           compact
           label={t('apply')}
-          disabled={!online || disabled || Boolean(obstacle)}
+          disabled={!canSwitch || disabled || Boolean(obstacle)}
           onPress={onApply}
           style={styles.rest}
         />

@@ -1,8 +1,7 @@
 import type { PoolProfile } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import { Button, EmptyState, QueryView } from '@/shared/components';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
+import { Button, EmptyState, OfflineNotice, QueryView } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { usePoolProfiles } from '../hooks/use-pool-profiles';
 import { poolStrings } from '../strings';

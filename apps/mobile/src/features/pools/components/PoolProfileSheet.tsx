@@ -6,7 +6,7 @@ import { commonStrings } from '@/lib/strings';
 import { AppText, Banner, Button, DeleteButton, Sheet, TextField } from '@/shared/components';
 import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
-import { draftOf, emptyDraft, inputOf, urlProblem, type PoolDraft } from '../pool-draft';
+import { draftOf, emptyDraft, inputOf, urlProblem, type PoolDraft } from '../rules/pool-draft';
 import { removePoolProfile, savePoolProfile } from '../services/pools';
 import { poolStrings } from '../strings';
 import { PoolFields } from './PoolFields';

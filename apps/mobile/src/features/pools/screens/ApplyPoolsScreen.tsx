@@ -4,8 +4,8 @@ import { BatchSheet } from '@/features/commands/components/BatchSheet';
 import { CommandStatus } from '@/features/commands/components/CommandStatus';
 import { useCommands } from '@/features/commands/hooks/use-commands';
 import { reasonStrings } from '@/features/commands/reason-strings';
+import { obstacleTo, orderToApply } from '@/features/commands/rules/orders';
 import { isPending } from '@/features/commands/rules/progress';
-import { obstacleTo, orderToApply } from '@/features/commands/rules/wording';
 import { sendOrder } from '@/features/commands/services/commands';
 import { useStrings } from '@/lib/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -13,7 +13,7 @@ import { AppText, ScrollPage, TopBar } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
 import { stopSelecting } from '@/stores/selection';
 import { PoolProfileList } from '../components/PoolProfileList';
-import { useActiveCounts } from '../hooks/use-active-counts';
+import { useActiveBadges } from '../hooks/use-active-badges';
 import { poolStrings } from '../strings';
 
 function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
@@ -44,17 +44,12 @@ function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
 function ForManyMachines({ route, navigation }: RouteProps<'ApplyPools'>): ReactElement {
   const { machineIds } = route.params;
   const { t } = useStrings(poolStrings);
-  const counts = useActiveCounts(machineIds);
+  const badges = useActiveBadges(machineIds);
   const [chosen, setChosen] = useState<PoolProfile | null>(null);
   return (
     <ScrollPage header={<TopBar title={t('title')} />}>
       <AppText muted>{t('forMachines', { count: machineIds.length })}</AppText>
-      <PoolProfileList
-        standingOf={({ id }) => ({
-          badge: counts[id] ? t('activeOn', { count: counts[id] }) : undefined,
-        })}
-        onApply={setChosen}
-      />
+      <PoolProfileList standingOf={({ id }) => ({ badge: badges[id] })} onApply={setChosen} />
       {chosen && (
         <BatchSheet
           order={orderToApply(chosen)}

@@ -5,19 +5,19 @@ import { ScrollPage, TabTitle } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
 import { selectForProfile } from '@/stores/selection';
 import { PoolProfileList } from '../components/PoolProfileList';
-import { useActiveCounts } from '../hooks/use-active-counts';
+import { useActiveBadges } from '../hooks/use-active-badges';
 import { poolStrings } from '../strings';
 
 export function PoolsScreen(): ReactElement {
   const { t } = useStrings(poolStrings);
   const navigation = useNavigation();
-  const counts = useActiveCounts();
+  const badges = useActiveBadges();
   const noMachines = useFleet(({ machines }) => machines.size === 0);
   return (
     <ScrollPage header={<TabTitle title={t('title')} subtitle={t('subtitle')} />}>
       <PoolProfileList
         standingOf={({ id }) => ({
-          badge: counts[id] ? t('activeOn', { count: counts[id] }) : undefined,
+          badge: badges[id],
           obstacle: noMachines ? t('noMachines') : undefined,
         })}
         onApply={(profile) => {

@@ -4,7 +4,7 @@ import { useStrings } from '@/lib/i18n';
 import { colors, radius, space } from '@/lib/theme';
 import { AppText, Tappable } from '@/shared/components';
 import { scheduleStrings } from '../strings';
-import { dayNames, dayPresets, wordDays } from '../wording';
+import { dayNames, dayPresets, wordDays } from '../rules/wording';
 import { ChoiceField } from './ChoiceField';
 import { Labelled } from './Labelled';
 

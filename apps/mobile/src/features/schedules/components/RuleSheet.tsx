@@ -14,7 +14,7 @@ import { Banner, Button, OnOffRow, Sheet, TextField } from '@/shared/components'
 import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
 import { scheduleStrings } from '../strings';
-import { wordRefusal } from '../wording';
+import { wordRefusal } from '../rules/wording';
 import { ChoiceField } from './ChoiceField';
 import { DaysField } from './DaysField';
 import { Labelled } from './Labelled';

@@ -8,7 +8,7 @@ import { Banner, Button, Sheet } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
 import { addToMachines, type AddedToMany } from '../services/schedules';
 import { scheduleStrings } from '../strings';
-import { wordConflict } from '../wording';
+import { wordConflict } from '../rules/wording';
 import { RuleSheet } from './RuleSheet';
 
 function Skipped({ skipped }: Pick<AddedToMany, 'skipped'>): ReactElement[] {

@@ -8,7 +8,7 @@ import { AppText, Banner, IconTile, OnOff, Tappable, type IconName } from '@/sha
 import { useOnline } from '@/stores/connectivity';
 import { saveSchedule } from '../services/schedules';
 import { scheduleStrings } from '../strings';
-import { wordDays, wordRefusal, wordRule } from '../wording';
+import { wordDays, wordRefusal, wordRule } from '../rules/wording';
 
 const actionIcons: Record<Schedule['action'], IconName> = {
   powerOn: 'flash',

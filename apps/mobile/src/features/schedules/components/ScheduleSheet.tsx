@@ -5,7 +5,7 @@ import { useStrings } from '@/lib/i18n';
 import { DeleteButton } from '@/shared/components';
 import { removeSchedule, saveSchedule } from '../services/schedules';
 import { scheduleStrings } from '../strings';
-import { wordRule } from '../wording';
+import { wordRule } from '../rules/wording';
 import { RuleSheet } from './RuleSheet';
 
 interface ScheduleSheetProps {

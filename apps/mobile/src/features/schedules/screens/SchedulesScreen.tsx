@@ -1,19 +1,19 @@
 import type { Schedule } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { reasonStrings } from '@/features/commands/reason-strings';
-import { obstacleTo } from '@/features/commands/rules/wording';
+import { obstacleTo } from '@/features/commands/rules/orders';
 import { useStrings } from '@/lib/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import {
   Banner,
   Button,
   EmptyState,
+  OfflineNotice,
   QueryView,
   RowGroup,
   ScrollPage,
   TopBar,
 } from '@/shared/components';
-import { OfflineNotice } from '@/shared/components/OfflineNotice';
 import { useOnline } from '@/stores/connectivity';
 import { useMachine } from '@/stores/fleet';
 import { ScheduleRow } from '../components/ScheduleRow';

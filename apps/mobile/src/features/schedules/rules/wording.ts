@@ -5,7 +5,7 @@ import {
   type ScheduleRule,
 } from '@rigdeck/contract';
 import { describeError, failedWith } from '@/lib/api-error';
-import { scheduleStrings } from './strings';
+import { scheduleStrings } from '../strings';
 
 export const dayPresets = [
   { name: 'everyDay', days: [0, 1, 2, 3, 4, 5, 6] },

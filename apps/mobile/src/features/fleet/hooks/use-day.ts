@@ -2,7 +2,7 @@ import { MINUTE, REPORT_INTERVAL_MS, type ReadingHistory } from '@rigdeck/contra
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/query-keys';
-import { fetchDay, fetchLimits } from '../services/readings';
+import { fetchDay } from '../services/readings';
 
 /** On a line this short, every new report shows. */
 const FEW_POINTS = 20;
@@ -16,9 +16,4 @@ export function useDay(machineId?: string): UseQueryResult<ReadingHistory> {
     refetchInterval: ({ state }) =>
       (state.data?.points.length ?? 0) < FEW_POINTS ? REPORT_INTERVAL_MS : MINUTE,
   });
-}
-
-/** Null until the server has said it. */
-export function useMaxTempC(): number | null {
-  return useQuery({ queryKey: queryKeys.alertRules, queryFn: fetchLimits }).data?.maxTempC ?? null;
 }

@@ -7,6 +7,17 @@ export function stateOf(alert: MachineAlert): 'active' | 'acknowledged' | 'clear
   return alert.acknowledged ? 'acknowledged' : 'active';
 }
 
+export const alertViews = ['all', 'active', 'critical'] as const;
+export type AlertView = (typeof alertViews)[number];
+
+/** `critical` is the part of `active` that cannot wait. */
+export function inView(alerts: MachineAlert[], view: AlertView): MachineAlert[] {
+  if (view === 'all') return alerts;
+  return alerts.filter(
+    (alert) => stateOf(alert) === 'active' && (view === 'active' || alert.severity === 'critical'),
+  );
+}
+
 /** Newest first. One that came live and again with a later page is listed once. */
 export function alertsOf(pages: Pages): MachineAlert[] {
   const byId = new Map(pages.flatMap(({ items }) => items.map((alert) => [alert.id, alert])));

@@ -1,0 +1,12 @@
+import type { AlertRules } from '@rigdeck/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryKeys } from '@/lib/query-keys';
+import { fetchRules } from '../services/alerts';
+
+const rulesQuery = { queryKey: queryKeys.alertRules, queryFn: fetchRules };
+
+export const useRereadRules = (): UseQueryResult<AlertRules> =>
+  useQuery({ ...rulesQuery, refetchOnMount: 'always' });
+
+/** Null until the server has said it. */
+export const useMaxTempC = (): number | null => useQuery(rulesQuery).data?.maxTempC ?? null;

@@ -1,0 +1,21 @@
+import type { Machine } from '@rigdeck/contract';
+import type { ReactElement } from 'react';
+import { DASH } from '@/lib/format';
+import { useStrings } from '@/lib/i18n';
+import { GroupRow, RowGroup } from '@/shared/components';
+import { detailStrings } from '../detail-strings';
+import { currentReport } from '../rules/figures';
+
+export function MachineFacts({ machine }: { machine: Machine }): ReactElement {
+  const { t } = useStrings(detailStrings);
+  const report = currentReport(machine);
+  return (
+    <RowGroup title={t('about')}>
+      <GroupRow title={t('mode')} value={report ? t(machine.mode) : DASH} />
+      <GroupRow title={t('activePool')} subtitle={report?.pool?.url ?? DASH} />
+      {report?.pool?.worker ? <GroupRow title={t('worker')} subtitle={report.pool.worker} /> : null}
+      <GroupRow title={t('model')} value={machine.model} />
+      <GroupRow title={t('serial')} subtitle={machine.serial} />
+    </RowGroup>
+  );
+}
