@@ -77,6 +77,10 @@ test('follows reports, and drops the figures of a machine that fell silent', asy
   await page.getByLabel('Search by name or serial').fill('GALPAO');
   await expect(rows).toHaveText([/Galpão/]);
 
+  await shed.click();
+  await expect(page.getByText('Board 1').locator('..')).toContainText('90 °CToo hot');
+  await button(page, 'Back').click();
+
   await server.advance(2 * MINUTE);
   await expect(shed).toContainText('Last seen');
   await expect(shed).not.toContainText('TH/s');
@@ -92,7 +96,9 @@ test('polls while there is no socket, and notices an unbound machine', async ({
   await page.routeWebSocket(/\/live$/, (socket) => socket.close());
   await page.goto(`/app/machines/${machine.id}`);
   await expect(page.getByText('100% of the expected 100 TH/s')).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Hashrate: from/ }).locator('canvas')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /^Hashrate: 100 TH/ }).locator('canvas'),
+  ).toBeVisible();
 
   agent.set(machine.serial, { expectedHashrateThs: 0 });
   await agent.report();

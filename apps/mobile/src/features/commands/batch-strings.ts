@@ -94,7 +94,7 @@ export const batchStrings = defineStrings({
     moreNames: 'Mostrar mais (%{count})',
     unknownMachine: 'Máquina desvinculada',
     progress: 'Andamento',
-    doneOf: '%{done} de %{total} concluídas',
+    doneOf: 'Concluídas: %{done} de %{total}',
     underWay: 'Em andamento',
     finished: 'Encerrado',
     all: 'Todas',

@@ -76,7 +76,7 @@ export const commandStrings = defineStrings({
     bySchedule: 'Agendamento',
     askedBy: 'Pedido por: %{asker}',
     byUnknown: 'Aparelho desconhecido',
-    openBatch: 'Ver todas as máquinas',
+    openBatch: 'Ver máquinas',
     showOlder: 'Mostrar anteriores',
   },
 });

@@ -27,7 +27,7 @@ export function TopBar({ title, action, onBack }: TopBarProps): ReactElement {
       <RoundButton icon="chevron-back" label={t('back')} onPress={onBack ?? goBack} />
       <View style={styles.text}>
         {title ? (
-          <AppText variant="section" centered numberOfLines={2}>
+          <AppText variant="section" centered numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
         ) : null}

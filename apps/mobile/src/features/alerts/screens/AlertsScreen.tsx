@@ -86,6 +86,7 @@ export function AlertsScreen({
                 busy={acknowledgeAll.isPending}
                 disabled={!online}
                 onPress={() => acknowledgeAll.mutate(newestAt)}
+                style={styles.acknowledge}
               />
             )}
           </View>
@@ -100,6 +101,7 @@ export function AlertsScreen({
 
 const styles = StyleSheet.create({
   top: { gap: space.xs, paddingHorizontal: space.edge },
-  tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  tools: { flexDirection: 'row', flexWrap: 'wrap' },
+  acknowledge: { marginLeft: 'auto' },
   views: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.xs },
 });

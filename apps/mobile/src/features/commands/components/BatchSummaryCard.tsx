@@ -14,7 +14,7 @@ export function BatchSummaryCard({ batch, done }: { batch: Batch; done: number }
   return (
     <FigureCard style={styles.card}>
       <View style={styles.head}>
-        <View>
+        <View style={styles.words}>
           <AppText variant="figure">{headline}</AppText>
           <AppText variant="caption" muted>
             {format.dateTime(batch.createdAt)}
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  words: { flexShrink: 1 },
   track: {
     height: 10,
     flexDirection: 'row',

@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   words: { flex: 1, gap: 2 },
-  head: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  title: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -120,6 +120,6 @@ const styles = StyleSheet.create({
   bar: { padding: space.md, paddingTop: space.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   count: { flex: 1, paddingLeft: space.sm },
-  modes: { gap: space.sm },
-  mode: { flex: 1 },
+  modes: { flexWrap: 'wrap', gap: space.sm },
+  mode: { flexGrow: 1 },
 });

@@ -55,7 +55,7 @@ export function FleetListHead({
           icon="search"
           hideLabel
           label={t('search')}
-          placeholder={t('search')}
+          placeholder={t('searchExample')}
           value={filter.search}
           onChangeText={(search) => onChange({ search })}
           onFocus={() => setSearching(true)}

@@ -34,8 +34,9 @@ export function MachineHero({ machine }: { machine: Machine }): ReactElement {
             {t('reported', { age })}
           </AppText>
         )}
-        <MinerDrawing standing={standing} size={164} />
-        <View style={styles.power}>
+        <View style={styles.stage}>
+          <View style={styles.counterweight} />
+          <MinerDrawing standing={standing} size={164} />
           <PowerButton machine={machine} />
         </View>
       </View>
@@ -48,5 +49,12 @@ export function MachineHero({ machine }: { machine: Machine }): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: space.xs },
-  power: { position: 'absolute', right: 0, bottom: 0 },
+  stage: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  // Centres the drawing, and gives way to a label in large text.
+  counterweight: { width: 72, flexShrink: 1 },
 });

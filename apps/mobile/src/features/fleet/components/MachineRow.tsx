@@ -82,7 +82,7 @@ export const MachineRow = memo(function MachineRow({
           {figuresLine(machine, locale)}
         </AppText>
         {fault ? (
-          <AppText variant="caption" color={colors.danger} numberOfLines={2}>
+          <AppText variant="caption" color={colors.danger} numberOfLines={3}>
             {fault}
           </AppText>
         ) : null}

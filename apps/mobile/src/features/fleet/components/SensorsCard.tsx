@@ -6,6 +6,7 @@ import { useStrings } from '@/lib/i18n';
 import { colors, radius, space, tones } from '@/lib/theme';
 import { AppText, Card } from '@/shared/components';
 import { detailStrings } from '../detail-strings';
+import { faultStrings } from '../fault-strings';
 
 interface SensorGroupProps {
   kind: 'board' | 'chip' | 'fan';
@@ -14,7 +15,7 @@ interface SensorGroupProps {
 }
 
 function SensorGroup({ kind, values, limitC }: SensorGroupProps): ReactElement | null {
-  const { t, format } = useStrings(detailStrings);
+  const { t, locale, format } = useStrings(detailStrings);
   if (values.length === 0) return null;
   return (
     <View style={styles.group}>
@@ -39,6 +40,11 @@ function SensorGroup({ kind, values, limitC }: SensorGroupProps): ReactElement |
               <AppText variant="strong" tabular color={hot ? colors.danger : colors.ink}>
                 {kind === 'fan' ? `${format.number(value)} RPM` : format.temperature(value).text}
               </AppText>
+              {hot && (
+                <AppText variant="label" color={colors.danger} centered>
+                  {faultStrings[locale]('heat')}
+                </AppText>
+              )}
             </View>
           );
         })}
@@ -74,6 +80,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '30%',
     alignItems: 'center',
+    justifyContent: 'center',
     padding: space.sm,
     borderRadius: radius.tile,
     backgroundColor: colors.field,

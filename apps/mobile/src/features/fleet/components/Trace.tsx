@@ -10,6 +10,7 @@ export interface TraceProps {
 }
 
 const UNIT: [number, number] = [0, 1];
+const DOT_RADIUS = 3;
 
 /** One measure's line, with its gaps open and its limit dashed. */
 export function Trace({ series: { spots, limitY }, color }: TraceProps): ReactElement {
@@ -20,6 +21,7 @@ export function Trace({ series: { spots, limitY }, color }: TraceProps): ReactEl
       xKey="x"
       yKeys={['y']}
       domain={{ x: UNIT, y: UNIT }}
+      domainPadding={{ left: DOT_RADIUS, right: DOT_RADIUS }}
       yAxis={[{ lineWidth: 0 }]}
     >
       {({ points, xScale, yScale, chartBounds: { left, right, bottom } }) => (
@@ -27,7 +29,7 @@ export function Trace({ series: { spots, limitY }, color }: TraceProps): ReactEl
           <Area points={points.y} y0={bottom} color={color} opacity={0.12} />
           <Line points={points.y} color={color} strokeWidth={2} strokeJoin="round" />
           {alone.map(({ x, y }) => (
-            <Circle key={x} cx={xScale(x)} cy={yScale(y)} r={3} color={color} />
+            <Circle key={x} cx={xScale(x)} cy={yScale(y)} r={DOT_RADIUS} color={color} />
           ))}
           {limitY !== null && (
             <Rule

@@ -48,7 +48,11 @@ export function PoolProfileCard({
             <AppText variant="label">{index + 1}</AppText>
           </View>
           <View style={styles.rest}>
-            <AppText>{url.split('://')[1]}</AppText>
+            {/* Apart, so that a line breaks before the port and never inside it. */}
+            <View style={styles.address}>
+              <AppText style={styles.host}>{url.replace(/^.*\/\/|:\d+$/g, '')}</AppText>
+              <AppText>{url.slice(url.lastIndexOf(':'))}</AppText>
+            </View>
             <AppText variant="caption" muted>
               {`${url.split('://')[0]} · ${worker}`}
             </AppText>
@@ -83,6 +87,8 @@ const styles = StyleSheet.create({
   card: { gap: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   rest: { flex: 1 },
+  address: { flexDirection: 'row', flexWrap: 'wrap' },
+  host: { flexShrink: 1 },
   priority: {
     minWidth: 26,
     minHeight: 26,
