@@ -135,7 +135,9 @@ export interface Judgement {
 
 export function judge(before: Watch, evidence: Evidence): Judgement {
   const { now, silentForMs } = evidence;
-  const watch = { ...before };
+  // Spelled out: a spread that then gains fields makes judging several times slower.
+  const { usual, lowSince, fineSince, coolSince, hotSensors, open } = before;
+  const watch: Watch = { usual, lowSince, fineSince, coolSince, hotSensors, open };
   // Nothing recovers unseen. Trouble is taken to go on through a short gap, such as a restart.
   if (silentForMs >= OFFLINE_AFTER_MS) watch.coolSince = watch.fineSince = undefined;
   if (silentForMs >= LOW_FOR_MS) watch.lowSince = undefined;

@@ -7,10 +7,13 @@ import {
   type AgentFrameOf,
   type Report,
 } from '@rigdeck/contract';
+import { z } from 'zod';
 
 /** An agent keeps an hour. The rest is the time that it takes to send that. */
 export const OLDEST_REPORT_MS = 65 * MINUTE;
 const LATENCY_MS = 5 * SECOND;
+
+const compiledReport = z.compile(reportSchema, { strict: true });
 
 export interface Arrival {
   report: Report;
@@ -37,7 +40,7 @@ export function readFrame(
   now: number,
   lastSkewMs: number,
 ): { arrivals: Arrival[]; skewMs: number } {
-  const valid = reports.flatMap((each) => reportSchema.safeParse(each).data ?? []);
+  const valid = reports.flatMap((each) => compiledReport.safeParse(each).data ?? []);
   const times = valid.map(({ ts }) => Date.parse(ts));
   let skewMs = lastSkewMs;
   if (sentAt) skewMs = now - Date.parse(sentAt);

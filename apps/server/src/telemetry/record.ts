@@ -48,8 +48,8 @@ export async function recordReports(
     const now = Math.max(atMs, machine.seenMs);
     const silentForMs = now - machine.seenMs;
     const judgement = judge(machine.watch, { report, now, silentForMs, rules, orders });
-    const { watch } = judgement;
-    machine.watch = watch;
+    // In place, since an object that lives until the next report is costly to collect.
+    const watch = Object.assign(machine.watch, judgement.watch);
     machine.agentMs = agentMs;
     machine.seenMs = now;
     if (!isSameDoing(machine.doing, report))
