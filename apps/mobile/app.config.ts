@@ -67,7 +67,8 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['./plugins/with-private-ca', { caFile: process.env.RIGDECK_APP_CA }],
   ],
-  experiments: { reactCompiler: true, baseUrl: '/app' },
+  // Only the web export sets it: Expo would put it in a phone's asset paths too.
+  experiments: { reactCompiler: true, baseUrl: process.env.WEB_BASE_PATH },
 };
 
 export default config;

@@ -35,7 +35,12 @@ const { status } = spawnSync(
   {
     cwd: appDir,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      ...(target === 'web' && { WEB_BASE_PATH: '/app' }),
+    },
   },
 );
 if (status !== 0) process.exit(status ?? 1);

@@ -1,11 +1,14 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
+import { StackActions } from '@react-navigation/native';
 import { authApi, machineApi } from '@rigdeck/contract';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useFonts } from 'expo-font';
 import { addNetworkStateListener } from 'expo-network';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Modal, Platform, RefreshControl } from 'react-native';
 import { aMiner, aPage } from '@/features/fleet/testing/machines';
 import { queryCache } from '@/lib/query-cache';
+import { restoreSavedState } from '@/lib/restore';
 import { useServerAddress } from '@/lib/server-address';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { useConnectivity } from '@/stores/connectivity';
@@ -15,8 +18,7 @@ import { moveApp, pressAndroidBack } from '@/testing/phone';
 
 import { App } from './App';
 
-jest.mock('expo-font', () => ({ useFonts: () => [true] }));
-jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-font', () => ({ useFonts: jest.fn(() => [true]) }));
 jest.mock('temporal-polyfill', () => {
   throw new Error('The Temporal polyfill is for the server, and must stay out of the app');
 });
@@ -28,10 +30,16 @@ const press = async (name: string) => {
 };
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+// The pop is what the stack sends for a swipe that it held back.
+const goBack = () =>
+  Platform.OS === 'android'
+    ? pressAndroidBack()
+    : act(async () => navigationRef.dispatch(StackActions.pop()));
 const routeName = () => navigationRef.getCurrentRoute().name;
 
 beforeEach(() => {
   moveApp('active');
+  useFonts.mockReturnValue([true]);
   globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
 });
 
@@ -74,6 +82,17 @@ test('a build with no preset asks for its server, and signs in there with autofi
   expect(code.props.autoComplete).toBe('one-time-code');
   expect(code.props.caretHidden).toBeUndefined();
   expect(logins[0].origin).toBe('https://rigs.example.com');
+});
+
+test('the splash waits for the fonts, but not for one that fails', async () => {
+  useFonts.mockReturnValue([false, null]);
+  render(<App />);
+  await act(restoreSavedState);
+  expect(hideSplash).not.toHaveBeenCalled();
+  useFonts.mockReturnValue([false, new Error('A font is missing')]);
+  screen.rerender(<App />);
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(hideSplash).toHaveBeenCalled();
 });
 
 test('the fleet is read anew when the app or the network comes back', async () => {
@@ -124,16 +143,20 @@ onAndroid('Back leaves the screen in front first, and then ends a selection', as
   expect([routeName(), useSelection.getState().selecting]).toEqual(['Fleet', false]);
 });
 
-test('going back in Add machine takes one step, and keeps the serial', async () => {
+test('going back in Add machine takes one step, and then asks before the serial is lost', async () => {
   await openFleet();
   answer(machineApi.bind, { bindState: 'pending' });
   await goTo('AddMachine');
   await type('Serial number', 'RACK0002');
   await press('Continue');
   await screen.findByLabelText(/^Claim code/);
-  await (Platform.OS === 'android' ? pressAndroidBack() : act(async () => navigationRef.goBack()));
+  await goBack();
   await screen.findByRole('button', { name: 'Continue' });
   expect(await screen.findByDisplayValue('RACK0002')).toBeOnTheScreen();
+  await goBack();
+  expect(routeName()).toBe('AddMachine');
+  await press('Discard');
+  expect(routeName()).toBe('Fleet');
 });
 
 test("the system's request to close a sheet asks before typed text is lost", async () => {

@@ -12,12 +12,14 @@ function introspect(env = {}) {
   const output = execFileSync(process.execPath, command, {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
-  const { ios, android } = JSON.parse(String(output))._internal.modResults;
-  return { plist: ios.infoPlist, manifest: android.manifest.manifest };
+  const config = JSON.parse(String(output));
+  const { ios, android } = config._internal.modResults;
+  return { config, plist: ios.infoPlist, manifest: android.manifest.manifest };
 }
 
 test('cleartext and backup are off, and only the needed permissions are asked for', () => {
-  const { plist, manifest } = introspect();
+  const { config, plist, manifest } = introspect();
+  expect(config.experiments.baseUrl).toBeUndefined();
   expect(manifest.application[0].$).toMatchObject({
     'android:usesCleartextTraffic': 'false',
     'android:allowBackup': 'false',
@@ -35,6 +37,10 @@ test('cleartext and backup are off, and only the needed permissions are asked fo
   expect(plist.RCTAsyncStorageExcludeFromBackup).toBe(true);
   const explained = Object.keys(plist).filter((key) => key.endsWith('UsageDescription'));
   expect(explained.sort()).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
+  for (const key of explained) {
+    expect(plist[key]).toBe(config.locales.en.ios[key]);
+    expect(config.locales['pt-BR'].ios[key]).toMatch(/^O Rigdeck /);
+  }
 });
 
 test('an Android build is given a private CA, and never the key beside it', async () => {

@@ -79,6 +79,15 @@ test('a failed read of the secure store keeps the session', async () => {
   expect(phase()).toBe('signedIn');
 });
 
+test('secrets stay on this device, under names that the secure store takes', async () => {
+  await signInAsOwner();
+  expect(SecureStore.setItemAsync).toHaveBeenCalledTimes(2);
+  for (const [name, , { keychainAccessible }] of SecureStore.setItemAsync.mock.calls) {
+    expect(name).toMatch(/^[\w.-]+$/);
+    expect(keychainAccessible).toBe(SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY);
+  }
+});
+
 test('a 401 from refresh signs out', async () => {
   await signInExpired();
   answer(authApi.refresh, refuse('invalid_token'));

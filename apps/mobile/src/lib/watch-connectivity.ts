@@ -7,20 +7,23 @@ import { sendRequest } from './http';
 
 const PROBE_EVERY_MS = 3 * SECOND;
 
-// Not `isInternetReachable`: a site's own server answers on a network with no way out.
-function noteNetwork({ isConnected }: NetworkState): void {
-  useConnectivity.setState({ networkUp: isConnected !== false });
-}
-
 /** Keeps the connectivity store and the query cache in step with the phone. Returns the way to stop. */
 export function watchConnectivity(): () => void {
   let probing = false;
+  // The server's answer outranks the phone's word: iOS says "not connected" when its own check
+  // times out or a VPN waits for traffic, and a browser says so while localhost still answers.
   const probe = async (): Promise<void> => {
-    const { networkUp, serverAnswers } = useConnectivity.getState();
-    if (probing || serverAnswers || !networkUp || AppState.currentState === 'background') return;
+    if (probing || isOnline(useConnectivity.getState())) return;
+    if (AppState.currentState === 'background') return;
     probing = true;
-    await Promise.allSettled([sendRequest(serverApi.health)]);
+    const [{ status }] = await Promise.allSettled([sendRequest(serverApi.health)]);
+    if (status === 'fulfilled') useConnectivity.setState({ networkUp: true });
     probing = false;
+  };
+  // Not `isInternetReachable`: a site's own server answers on a network with no way out.
+  const noteNetwork = ({ isConnected }: NetworkState): void => {
+    useConnectivity.setState({ networkUp: isConnected !== false });
+    if (isConnected) void probe();
   };
   const readNetwork = (): void => void getNetworkStateAsync().then(noteNetwork);
 
@@ -29,7 +32,7 @@ export function watchConnectivity(): () => void {
   const network = addNetworkStateListener(noteNetwork);
   const foreground = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    readNetwork();
+    if (state === 'active') readNetwork();
   });
   const stopFollowing = useConnectivity.subscribe((state) =>
     onlineManager.setOnline(isOnline(state)),

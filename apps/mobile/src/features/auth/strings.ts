@@ -49,7 +49,8 @@ export const authStrings = defineStrings({
     reset: 'Reset',
     server: 'Server',
     serverAddress: 'Server address',
-    serverHint: 'The person who runs your Rigdeck server can tell you its address.',
+    serverHint:
+      'The person who runs your Rigdeck server can tell you its address. If it has a private certificate, this phone must trust it first.',
     serverInvalid: 'Use an https address, like https://rigs.example.com.',
     chooseServer: 'Choose a server',
     useServer: 'Use this server',
@@ -103,7 +104,8 @@ export const authStrings = defineStrings({
     reset: 'Redefinir',
     server: 'Servidor',
     serverAddress: 'Endereço do servidor',
-    serverHint: 'Quem administra seu servidor Rigdeck pode informar o endereço.',
+    serverHint:
+      'Quem administra seu servidor Rigdeck pode informar o endereço. Se ele usa um certificado próprio, este celular precisa confiar nele antes.',
     serverInvalid: 'Use um endereço https, como https://rigs.example.com.',
     chooseServer: 'Escolher um servidor',
     useServer: 'Usar este servidor',

@@ -1,4 +1,5 @@
 import { ErrorBoundary } from '@sentry/react-native';
+import { hide as hideSplash } from 'expo-splash-screen';
 import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
@@ -22,7 +23,11 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
 /** A screen that throws gives way to a way back, and is reported if reports are on. */
 export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ErrorBoundary fallback={({ resetError }) => <Crashed onRetry={resetError} />}>
+    // The splash otherwise waits for the first screen, which may be the one that threw.
+    <ErrorBoundary
+      onError={() => hideSplash()}
+      fallback={({ resetError }) => <Crashed onRetry={resetError} />}
+    >
       {children}
     </ErrorBoundary>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
@@ -7,12 +7,9 @@ import { Button } from './Button';
 import { OverlayOutlet } from './Overlays';
 import { SheetFrame } from './SheetFrame';
 
-interface SheetProps {
-  title: string;
-  onClose: () => void;
+interface SheetProps extends Omit<ComponentProps<typeof SheetFrame>, 'above'> {
   /** Holds typed text, so closing asks first. */
   dirty?: boolean;
-  children: ReactNode;
 }
 
 export function DiscardAnswers({
@@ -29,7 +26,7 @@ export function DiscardAnswers({
 }
 
 /** Open for as long as it is mounted. A sheet that opens above this one must be its child. */
-export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, dirty, firstInput, children }: SheetProps): ReactElement {
   const { t } = useStrings(commonStrings);
   const [asking, setAsking] = useState(false);
   const requestClose = (): void => {
@@ -41,6 +38,7 @@ export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactEle
     <SheetFrame
       title={asking ? t('discardTitle') : title}
       onClose={requestClose}
+      firstInput={firstInput}
       above={<OverlayOutlet />}
     >
       <View style={asking ? styles.hidden : styles.content}>{children}</View>

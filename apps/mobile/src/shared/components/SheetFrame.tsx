@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, RefObject } from 'react';
-import { Modal, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { Modal, StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,13 +8,14 @@ import { commonStrings } from '@/lib/strings';
 import { colors, columnLook, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
 import { RoundButton } from './Button';
+import { SheetBody } from './SheetBody';
 
 interface SheetFrameProps {
   title: string;
   onClose: () => void;
   /** Drawn over the whole window. */
   above?: ReactNode;
-  /** Focused once the sheet is up; `autoFocus` comes too early when another sheet is below. */
+  /** Focused once the sheet is up; `autoFocus` comes before the window that takes the keyboard. */
   firstInput?: RefObject<TextInput | null>;
   children: ReactNode;
 }
@@ -63,12 +64,7 @@ export function SheetFrame({
             </AppText>
             <RoundButton variant="plain" icon="close" label={t('close')} onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.edge }]}
-          >
-            {children}
-          </ScrollView>
+          <SheetBody>{children}</SheetBody>
         </Animated.View>
       </KeyboardAvoidingView>
       {above}
@@ -95,5 +91,4 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
   },
   title: { flex: 1 },
-  content: { gap: space.lg, paddingHorizontal: space.edge, paddingTop: space.sm },
 });

@@ -1,5 +1,6 @@
 import { machineApi, type Machine } from '@rigdeck/contract';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { Banner, Button, Sheet, TextField } from '@/shared/components';
@@ -17,16 +18,17 @@ export function RenameSheet({ machine, onClose }: RenameSheetProps): ReactElemen
   const { t } = useStrings(upkeepStrings);
   const { t: common } = useStrings(commonStrings);
   const online = useOnline();
+  const input = useRef<TextInput>(null);
   const form = useForm({
     schema: machineApi.rename.body,
     initial: { name: machine.name },
     onSubmit: ({ name }) => renameMachine(machine.id, name).then(onClose),
   });
   return (
-    <Sheet title={t('renameTitle')} dirty={form.dirty} onClose={onClose}>
+    <Sheet title={t('renameTitle')} dirty={form.dirty} firstInput={input} onClose={onClose}>
       <TextField
         label={t('name')}
-        autoFocus
+        ref={input}
         selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={form.submit}

@@ -1,0 +1,55 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Modal, Platform, ScrollView, StyleSheet, TextInput } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { AppText, Page, Sheet, TextField } from '.';
+
+const notched = ({ children }) => (
+  <SafeAreaInsetsContext value={{ top: 59, bottom: 34, left: 0, right: 0 }}>
+    {children}
+  </SafeAreaInsetsContext>
+);
+
+function paddingAround(text: string, side: string) {
+  let sum = 0;
+  for (let part = screen.getByText(text); part; part = part.parent) {
+    if (typeof part.type === 'string') sum += StyleSheet.flatten(part.props.style)?.[side] ?? 0;
+  }
+  return sum;
+}
+
+test('pages and sheets keep clear of the status bar and the home bar', () => {
+  const content = <AppText>Content</AppText>;
+  render(<Page>{content}</Page>, { wrapper: notched });
+  expect(paddingAround('Content', 'paddingTop')).toBe(59);
+  expect(paddingAround('Content', 'paddingBottom')).toBe(34);
+  screen.rerender(<Sheet title="Sheet">{content}</Sheet>);
+  expect(paddingAround('Content', 'paddingBottom')).toBeGreaterThan(34);
+});
+
+test("a sheet's first field is focused once its window is up", async () => {
+  const focus = jest.fn();
+  render(<Sheet title="Sheet" firstInput={{ current: { focus } }} />);
+  expect(focus).not.toHaveBeenCalled();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+  await waitFor(() => expect(focus).toHaveBeenCalled());
+});
+
+test('the return key leads to the next field, and keeps the keyboard up', () => {
+  const focus = jest.fn();
+  render(<TextField label="Email" next={{ current: { focus } }} />);
+  fireEvent(screen.getByLabelText('Email'), 'submitEditing');
+  expect(focus).toHaveBeenCalled();
+  expect(screen.getByLabelText('Email').props.submitBehavior).toBe('submit');
+});
+
+test('on iOS, a sheet that the keyboard shrinks scrolls to the focused field', () => {
+  const measureLayout = (_content, measured) => measured(0, 400, 300, 54);
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout });
+  render(<Sheet title="Sheet" />);
+  const scroller = screen.UNSAFE_getByType(ScrollView);
+  for (const height of [520, 250]) scroller.props.onLayout({ nativeEvent: { layout: { height } } });
+  expect(scroller.instance.scrollTo.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[{ y: 244, animated: false }]] : [],
+  );
+});
