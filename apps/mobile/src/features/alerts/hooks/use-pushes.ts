@@ -19,7 +19,8 @@ function openTapped(data: unknown): void {
   const machineId = tapTarget.safeParse(data).data?.machineId;
   // Pushed, so that a sheet which is open for another machine never turns to this one.
   if (machineId) navigationRef.dispatch(StackActions.push('MachineDetail', { machineId }));
-  else navigationRef.navigate('Tabs', { screen: 'Alerts' }, { pop: true });
+  else
+    navigationRef.navigate('Tabs', { screen: 'Alerts', params: { show: 'active' } }, { pop: true });
 }
 
 const inBackground = (): boolean => AppState.currentState === 'background';

@@ -7,11 +7,9 @@ import { Trace } from './Trace';
 // Paths are made by Skia's WebAssembly build. Nothing is painted.
 jest.mock('@shopify/react-native-skia', () => {
   const { JsiSkApi } = jest.requireActual('@shopify/react-native-skia/lib/commonjs/skia/web');
-  const engine = {};
   return {
-    engine,
     get Skia() {
-      return JsiSkApi(engine.kit);
+      return JsiSkApi(globalThis.CanvasKit);
     },
     ...jest.requireActual('@shopify/react-native-skia/lib/commonjs/skia/types'),
     vec: (x, y) => ({ x, y }),
@@ -25,8 +23,7 @@ jest.mock('@shopify/react-native-skia', () => {
 test('leaves a gap open, dots a lone reading and rules the limit', async () => {
   // Expo's decoder knows only UTF-8.
   globalThis.TextDecoder = TextDecoder;
-  const loadKit = jest.requireActual('canvaskit-wasm/bin/full/canvaskit');
-  jest.requireMock('@shopify/react-native-skia').engine.kit = await loadKit();
+  await jest.requireActual('@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb').LoadSkiaWeb();
   const spots = [0.5, 0.25, null, 0.5].map((y, index) => ({ x: index / 3, y }));
   render(<Trace color="black" series={{ spots, lowest: 0, highest: 1, limitY: 0.75 }} />);
   fireEvent(screen.UNSAFE_getByType('Canvas'), 'layout', {

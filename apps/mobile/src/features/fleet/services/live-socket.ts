@@ -1,6 +1,6 @@
 import { LIVE_HEARTBEAT_MS, liveCloseCodes, SECOND, type LiveFrame } from '@rigdeck/contract';
+import { freshAccessToken, renewAccessToken } from '@/lib/access-token';
 import { serverOrigin } from '@/lib/server-address';
-import { freshAccessToken, renewAccessToken } from '@/lib/session';
 
 export const SILENCE_LIMIT_MS = 2.5 * LIVE_HEARTBEAT_MS;
 const FIRST_RETRY_MS = SECOND;
