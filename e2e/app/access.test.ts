@@ -170,6 +170,9 @@ test('a session in a new country waits for a code, which can be sent again', asy
   await expect(page.getByText('This device is in a new country.')).toBeVisible();
   await expect(page.getByText('Berlin, Germany')).toBeVisible();
   await expect(accountTab(page)).toBeHidden();
+  await press(page, 'Back');
+  await expect(page.getByText('Sign out of this device?')).toBeVisible();
+  await press(page, 'Cancel');
   const firstCode = await mailedCode(server, EMAIL);
 
   await expect(page.getByText(/^New code in/)).toBeVisible();

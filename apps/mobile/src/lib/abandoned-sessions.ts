@@ -1,6 +1,6 @@
 import { authApi } from '@rigdeck/contract';
 import { randomUUID } from 'expo-crypto';
-import { ApiError } from './api-error';
+import { isUnauthorized } from './api-error';
 import { sendRequest } from './http';
 import { vault } from './vault';
 import type { AbandonedSession } from './vault-types';
@@ -13,14 +13,11 @@ async function endOnServer(body: AbandonedSession): Promise<void> {
   await sendRequest(authApi.logout, {}, accessToken);
 }
 
-const isAlreadyOver = (error: unknown): boolean =>
-  error instanceof ApiError && error.status === 401;
-
 async function endEach(): Promise<void> {
   const remaining = await vault.readAbandoned();
   for (const held of [...remaining]) {
     await endOnServer(held).catch((error: unknown) => {
-      if (!isAlreadyOver(error)) throw error;
+      if (!isUnauthorized(error)) throw error;
     });
     remaining.shift();
     await vault.writeAbandoned(remaining);

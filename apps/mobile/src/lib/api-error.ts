@@ -39,6 +39,10 @@ export function failedWith(error: unknown, code: FailureCode): error is ApiError
   return error instanceof ApiError && error.code === code;
 }
 
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
 /** What to tell the user about any thrown value. */
 export function describeError(error: unknown, locale: Locale): string {
   const t = commonStrings[locale];

@@ -1,12 +1,24 @@
 import type { Endpoint, EndpointInput, EndpointReply } from '@rigdeck/contract';
 import { useSession } from '@/stores/session';
 import { askForPassword } from '@/stores/step-up';
+import { freshAccessToken, renewAccessToken, sessionEnded } from './access-token';
 import { failedWith } from './api-error';
 import { sendRequest, type RequestParts } from './http';
-import { freshAccessToken, noticeVerification, renewAccessToken, sessionEnded } from './session';
 
 type InputArgument<E extends Endpoint> =
   object extends EndpointInput<E> ? [input?: EndpointInput<E>] : [input: EndpointInput<E>];
+
+/** For `.catch`: a session that turned up in a new country moves to the verification screen. */
+function noticeVerification(error: unknown): never {
+  const { account } = useSession.getState();
+  if (account && failedWith(error, 'verification_required') && error.challenge) {
+    useSession.setState({
+      phase: 'verifying',
+      pending: { challenge: error.challenge, email: account.email, reason: 'newCountry' },
+    });
+  }
+  throw error;
+}
 
 async function sendSignedIn<E extends Endpoint>(
   endpoint: E,

@@ -47,6 +47,8 @@ export const authStrings = defineStrings({
     resetSignsOut: 'Saving signs out every device.',
     savePassword: 'Save password',
     reset: 'Reset',
+    stepUpTitle: 'Confirm that it is you',
+    stepUpMessage: 'This change needs your password. We will not ask again for 10 minutes.',
     server: 'Server',
     serverAddress: 'Server address',
     serverHint:
@@ -102,6 +104,8 @@ export const authStrings = defineStrings({
     resetSignsOut: 'Ao salvar, todos os aparelhos são desconectados.',
     savePassword: 'Salvar senha',
     reset: 'Redefinir',
+    stepUpTitle: 'Confirme que é você',
+    stepUpMessage: 'Esta alteração exige sua senha. Não pediremos de novo por 10 minutos.',
     server: 'Servidor',
     serverAddress: 'Endereço do servidor',
     serverHint:

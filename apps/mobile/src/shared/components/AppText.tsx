@@ -11,6 +11,13 @@ interface AppTextProps extends TextProps {
   tabular?: boolean;
 }
 
+/** Past these, a long word of large type no longer fits a small phone's line. */
+const growthLimits: Partial<Record<keyof typeof typography, number>> = {
+  hero: 1.2,
+  title: 1.5,
+  section: 1.6,
+};
+
 export function AppText({
   variant = 'body',
   muted,
@@ -28,7 +35,7 @@ export function AppText({
   return (
     <Text
       role={variant === 'title' || variant === 'section' ? 'heading' : undefined}
-      maxFontSizeMultiplier={variant === 'hero' ? 1.2 : 2}
+      maxFontSizeMultiplier={growthLimits[variant] ?? 2}
       style={[typography[variant], look, style]}
       {...props}
     />

@@ -3,9 +3,9 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '@/lib/theme';
 
 /** Two decks of a rack, with a bolt across them. */
-export function BrandMark({ size = 72 }: { size?: number }): ReactElement {
+export function BrandMark(): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 72 72" aria-hidden>
+    <Svg width={72} height={72} viewBox="0 0 72 72" aria-hidden>
       <Rect width={72} height={72} rx={22} fill={colors.accent} />
       {[17, 38].map((top) => (
         <G key={top}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, tones, type Tone } from '@/lib/theme';
+import { colors, radius, space } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -9,33 +9,18 @@ interface ChoiceChipProps {
   selected: boolean;
   onPress: () => void;
   count?: string;
-  /** Draws a dot in this tone. */
-  tone?: Tone;
-  /** One of several may be chosen, or many. */
-  role?: 'radio' | 'checkbox';
-  disabled?: boolean;
 }
 
-export function Chip({
-  label,
-  selected,
-  onPress,
-  count,
-  tone,
-  role = 'radio',
-  disabled,
-}: ChoiceChipProps): ReactElement {
+export function Chip({ label, selected, onPress, count }: ChoiceChipProps): ReactElement {
   return (
     <Tappable
-      role={role}
+      role="radio"
       aria-checked={selected}
       aria-label={count ? `${label} ${count}` : label}
-      disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {tone && <View style={[styles.dot, { backgroundColor: tones[tone].text }]} />}
         <AppText variant="label">{label}</AppText>
         {count ? (
           <AppText variant="label" tabular muted={!selected}>
@@ -62,5 +47,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
-  dot: { width: 8, height: 8, borderRadius: radius.pill },
 });

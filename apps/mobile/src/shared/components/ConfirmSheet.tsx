@@ -6,8 +6,8 @@ import { commonStrings } from '@/lib/strings';
 import { space } from '@/lib/theme';
 import { useForm } from '../hooks/use-form';
 import { AppText } from './AppText';
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { FormFailure } from './FormFailure';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {
@@ -47,7 +47,7 @@ export function ConfirmSheet({
     <Sheet title={title} onClose={onClose}>
       {message ? <AppText muted>{message}</AppText> : null}
       {children}
-      <Banner message={form.formError} />
+      <FormFailure form={form} />
       <View style={styles.answers}>
         <Button
           variant={danger ? 'danger' : 'primary'}

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@rigdeck/contract';
 import type { ComponentProps, ReactElement } from 'react';
-import { ApiError } from '@/lib/api-error';
-import { useStrings } from '@/lib/i18n';
+import { ApiError, describeError } from '@/lib/api-error';
+import { useLocale, useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import type { Form } from '../hooks/use-form';
 import { useSecondsUntil } from '../hooks/use-seconds-until';
@@ -16,7 +16,17 @@ function WaitBanner({ message, until }: { message: string; until: number }): Rea
   return <Banner icon="time" message={`${message} ${t('tryAgainIn', { wait })}`} />;
 }
 
-/** Why a form was refused. A throttle or a lock counts down, and goes away when it is over. */
+/** Why a request failed. A throttle or a lock counts down, and goes away when it is over. */
+export function RequestFailure({ error }: { error: Error | null }): ReactElement | null {
+  const locale = useLocale();
+  if (!error) return null;
+  if (!(error instanceof ApiError && error.retryAfterS))
+    return <Banner message={describeError(error, locale)} />;
+  const until = error.receivedAt + error.retryAfterS * SECOND;
+  return <WaitBanner key={until} message={error.message} until={until} />;
+}
+
+/** The same for a form, unless a field shows it. */
 export function FormFailure({
   form: { failure, formError },
   action,
@@ -24,9 +34,6 @@ export function FormFailure({
   form: Pick<Form<unknown>, 'failure' | 'formError'>;
   action?: ComponentProps<typeof Banner>['action'];
 }): ReactElement {
-  if (!(failure instanceof ApiError && failure.retryAfterS)) {
-    return <Banner message={formError} action={action} />;
-  }
-  const until = failure.receivedAt + failure.retryAfterS * SECOND;
-  return <WaitBanner key={until} message={failure.message} until={until} />;
+  if (failure instanceof ApiError && failure.retryAfterS) return <RequestFailure error={failure} />;
+  return <Banner message={formError} action={action} />;
 }

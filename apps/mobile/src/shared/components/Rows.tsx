@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -36,8 +36,8 @@ interface GroupRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
-  /** Muted text at the end. */
-  value?: string;
+  /** Muted text or a pill at the end, or under the title when the line has no room. */
+  value?: string | ReactElement;
   trailing?: ReactNode;
   danger?: boolean;
   /** Makes the row a button with a chevron. */
@@ -58,21 +58,25 @@ export function GroupRow({
   const content = (
     <>
       {icon && <IconTile name={icon} size={38} tone={danger ? 'danger' : 'accent'} />}
-      <View style={styles.text}>
-        <AppText variant="strong" color={danger ? colors.danger : colors.ink}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" muted>
-            {subtitle}
+      <View style={styles.line}>
+        <View style={styles.text}>
+          <AppText variant="strong" color={danger ? colors.danger : colors.ink}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="caption" muted>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {typeof value === 'string' ? (
+          <AppText muted style={styles.value}>
+            {value}
+          </AppText>
+        ) : (
+          value
+        )}
       </View>
-      {value ? (
-        <AppText muted style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {trailing}
     </>
   );
@@ -82,49 +86,6 @@ export function GroupRow({
       {content}
       <Icon name="chevron-forward" size={18} color={colors.muted} />
     </Tappable>
-  );
-}
-
-interface OnOffProps {
-  /** Read out, not shown. */
-  label: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
-}
-
-const webSwitchLook = Platform.select({
-  web: { activeThumbColor: colors.card, style: { height: 26 } },
-});
-
-export function OnOff({ label, value, onChange, disabled }: OnOffProps): ReactElement {
-  return (
-    <Switch
-      aria-label={label}
-      value={value}
-      onValueChange={onChange}
-      disabled={disabled}
-      hitSlop={space.md}
-      thumbColor={colors.card}
-      trackColor={{ true: colors.accent, false: colors.outline }}
-      {...webSwitchLook}
-    />
-  );
-}
-
-export function OnOffRow({
-  title,
-  subtitle,
-  icon,
-  ...toggle
-}: Pick<GroupRowProps, 'title' | 'subtitle' | 'icon'> & Omit<OnOffProps, 'label'>): ReactElement {
-  return (
-    <GroupRow
-      title={title}
-      subtitle={subtitle}
-      icon={icon}
-      trailing={<OnOff label={title} {...toggle} />}
-    />
   );
 }
 
@@ -140,6 +101,13 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.md - 2,
   },
-  text: { flex: 1, gap: 2 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  value: { flexShrink: 1 },
 });

@@ -10,13 +10,11 @@ import { RoundButton } from './Button';
 
 interface TopBarProps {
   title?: string;
-  /** Usually a RoundButton. */
-  action?: ReactNode;
   onBack?: () => void;
 }
 
 /** The header of a stacked screen. With nothing behind it, as after a link, Back goes home. */
-export function TopBar({ title, action, onBack }: TopBarProps): ReactElement {
+export function TopBar({ title, onBack }: TopBarProps): ReactElement {
   const { t } = useStrings(commonStrings);
   const navigation = useNavigation();
   const home = useSession((session) => (session.phase === 'signedIn' ? 'Tabs' : 'SignIn'));
@@ -25,14 +23,13 @@ export function TopBar({ title, action, onBack }: TopBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       <RoundButton icon="chevron-back" label={t('back')} onPress={onBack ?? goBack} />
-      <View style={styles.text}>
+      <View style={styles.centered}>
         {title ? (
           <AppText variant="section" centered numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
         ) : null}
       </View>
-      <View style={styles.action}>{action}</View>
     </View>
   );
 }
@@ -68,5 +65,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   text: { flex: 1 },
-  action: { minWidth: sizes.target },
+  centered: { flex: 1, marginRight: sizes.target + space.sm },
 });

@@ -16,6 +16,7 @@ export * from './LocationCredit';
 export * from './MinerDrawing';
 export * from './NewPasswordField';
 export * from './OfflineNotice';
+export * from './OnOff';
 export * from './Page';
 export * from './Pill';
 export * from './Rows';

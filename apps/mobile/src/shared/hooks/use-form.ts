@@ -36,7 +36,6 @@ export interface Form<Values> {
     onChangeText: (text: string) => void;
   };
   submit: () => Promise<void>;
-  reset: () => void;
 }
 
 const rootOf = (path: string): string => path.replace(/\..*/, '');
@@ -103,10 +102,5 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
       onChangeText: (text) => set(name, text as Values[typeof name]),
     }),
     submit,
-    reset: () => {
-      setValues(initial);
-      setErrors({});
-      setFailed(null);
-    },
   };
 }

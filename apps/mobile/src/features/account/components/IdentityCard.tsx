@@ -20,7 +20,9 @@ export function IdentityCard(): ReactElement {
           </AppText>
         </View>
         <View style={styles.words}>
-          <AppText variant="heading">{email}</AppText>
+          <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+            {email}
+          </AppText>
           {createdAt ? (
             <AppText variant="caption" muted>
               {t('memberSince', { date: format.date(createdAt) })}

@@ -23,7 +23,6 @@ export function LanguageChoice(): ReactElement {
         {localeSchema.options.map((option) => (
           <Chip
             key={option}
-            role="radio"
             label={ownNames[option]}
             selected={option === locale}
             onPress={() => switchLanguage(option)}

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { describeError } from '@/lib/api-error';
 import { useStrings } from '@/lib/i18n';
 import {
-  Banner,
   Button,
   EmptyState,
   LocationCredit,
   QueryView,
+  RequestFailure,
   RowGroup,
   ScrollPage,
   TopBar,
@@ -39,7 +38,7 @@ export function ActivityScreen(): ReactElement {
                   <ActivityLine key={activity.id} activity={activity} />
                 ))}
               </RowGroup>
-              <Banner message={query.error && describeError(query.error, locale)} />
+              <RequestFailure error={query.error} />
               {query.hasNextPage && (
                 <Button
                   variant="secondary"

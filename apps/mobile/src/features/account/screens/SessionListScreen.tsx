@@ -1,14 +1,13 @@
 import type { DeviceSession } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
-import { describeError } from '@/lib/api-error';
 import { useStrings } from '@/lib/i18n';
 import {
-  Banner,
   Button,
   ConfirmSheet,
   GroupRow,
   LocationCredit,
   QueryView,
+  RequestFailure,
   ScrollPage,
   TopBar,
 } from '@/shared/components';
@@ -43,7 +42,7 @@ export function SessionListScreen(): ReactElement {
       <QueryView query={query}>
         {(sessions) => (
           <>
-            <Banner message={query.error && describeError(query.error, locale)} />
+            <RequestFailure error={query.error} />
             {sessions.map((session) => (
               <SignedInDevice
                 key={session.id}

@@ -2,10 +2,9 @@ import { RESEND_COOLDOWN_S, SECOND } from '@rigdeck/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError } from '@/lib/api-error';
 import { useStrings } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
-import { AppText, Banner, Button, FormFailure } from '@/shared/components';
+import { AppText, Banner, Button, RequestFailure } from '@/shared/components';
 import { useSecondsUntil } from '@/shared/hooks/use-seconds-until';
 import type { PendingChallenge } from '@/stores/session';
 import { mailAnotherCode } from '../services/challenge';
@@ -26,7 +25,7 @@ function AfterCooldown({ children }: { children: ReactElement }): ReactElement {
 }
 
 export function ResendButton({ pending }: { pending: PendingChallenge }): ReactElement {
-  const { t, locale } = useStrings(authStrings);
+  const { t } = useStrings(authStrings);
   const [timesSent, setTimesSent] = useState(0);
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: mailAnotherCode,
@@ -35,7 +34,7 @@ export function ResendButton({ pending }: { pending: PendingChallenge }): ReactE
   return (
     <View>
       {isSuccess && <Banner tone="good" message={t('resent')} />}
-      <FormFailure form={{ failure: error, formError: error && describeError(error, locale) }} />
+      <RequestFailure error={error} />
       <AfterCooldown key={timesSent}>
         <Button
           variant="plain"

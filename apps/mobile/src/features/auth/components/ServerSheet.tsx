@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useStrings } from '@/lib/i18n';
 import { chooseServer, httpsOriginOf, useServerAddress } from '@/lib/server-address';
-import { Banner, Button, Sheet, TextField } from '@/shared/components';
+import { Button, FormFailure, Sheet, TextField } from '@/shared/components';
 import { useForm } from '@/shared/hooks/use-form';
 import { authStrings } from '../strings';
 
@@ -25,7 +25,7 @@ export function ServerSheet({ onClose }: { onClose: () => void }): ReactElement 
         onSubmitEditing={form.submit}
         {...form.field('address')}
       />
-      <Banner message={form.formError} />
+      <FormFailure form={form} />
       <Button label={t('useServer')} busy={form.busy} onPress={form.submit} />
     </Sheet>
   );

@@ -8,9 +8,11 @@ import { SheetFrame } from '@/shared/components/SheetFrame';
 import { useForm } from '@/shared/hooks/use-form';
 import { settleStepUp, useStepUp } from '@/stores/step-up';
 import { givePassword } from '../services/step-up';
+import { authStrings } from '../strings';
 
 function PasswordSheet(): ReactElement {
-  const { t } = useStrings(commonStrings);
+  const { t } = useStrings(authStrings);
+  const { t: common } = useStrings(commonStrings);
   const input = useRef<TextInput>(null);
   const form = useForm({
     schema: authApi.stepUp.body,
@@ -29,7 +31,7 @@ function PasswordSheet(): ReactElement {
         {...form.field('password')}
       />
       <FormFailure form={form} />
-      <Button label={t('continue')} busy={form.busy} onPress={form.submit} />
+      <Button label={common('continue')} busy={form.busy} onPress={form.submit} />
     </SheetFrame>
   );
 }

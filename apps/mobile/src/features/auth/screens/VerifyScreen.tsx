@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { SignOutSheet } from '@/features/account/components/SignOutSheet';
 import { useStrings } from '@/lib/i18n';
-import { signOut } from '@/lib/session';
 import { Button, FormFailure } from '@/shared/components';
 import { useSession, type PendingChallenge } from '@/stores/session';
 import { AuthPage } from '../components/AuthPage';
@@ -15,6 +15,7 @@ import { authStrings } from '../strings';
 function CodeEntry({ pending }: { pending: PendingChallenge }): ReactElement {
   const { t } = useStrings(authStrings);
   const form = useCodeEntry(pending);
+  const [leaving, setLeaving] = useState(false);
   const { challenge, email, reason } = pending;
   const registering = reason === 'register';
   const instruction = t('codeSent', { email });
@@ -28,7 +29,7 @@ function CodeEntry({ pending }: { pending: PendingChallenge }): ReactElement {
           ? instruction
           : `${t(reason === 'signIn' ? 'newSignIn' : reason)} ${instruction}`
       }
-      onBack={reason === 'newCountry' ? signOut : undefined}
+      onBack={reason === 'newCountry' ? () => setLeaving(true) : undefined}
     >
       {!registering && <ChallengeOrigin challenge={challenge} />}
       <SpoolNotice email={email} />
@@ -37,6 +38,7 @@ function CodeEntry({ pending }: { pending: PendingChallenge }): ReactElement {
       <Button label={t('verify')} busy={form.busy} onPress={form.submit} />
       {!registering && <NotMeButton pending={pending} />}
       <ResendButton pending={pending} />
+      {leaving && <SignOutSheet onClose={() => setLeaving(false)} />}
     </AuthPage>
   );
 }

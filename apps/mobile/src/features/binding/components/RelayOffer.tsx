@@ -57,7 +57,7 @@ export function RelayOffer({ relay }: { relay: Relay }): ReactElement | null {
           kind="search"
           icon="search"
           label={t('searchOffered')}
-          placeholder={t('searchOffered')}
+          placeholder={t('nameOrSerial')}
           value={search}
           onChangeText={setSearch}
         />

@@ -3,7 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
-import { Banner, Button, Sheet, TextField } from '@/shared/components';
+import { Button, FormFailure, Sheet, TextField } from '@/shared/components';
 import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
 import { renameMachine } from '../services/upkeep';
@@ -34,7 +34,7 @@ export function RenameSheet({ machine, onClose }: RenameSheetProps): ReactElemen
         onSubmitEditing={form.submit}
         {...form.field('name')}
       />
-      <Banner message={form.formError} />
+      <FormFailure form={form} />
       <Button label={common('save')} busy={form.busy} disabled={!online} onPress={form.submit} />
     </Sheet>
   );

@@ -18,7 +18,7 @@ export function WarrantyCard({ record }: { record: WarrantyRecord }): ReactEleme
         <GroupRow
           icon="shield-checkmark-outline"
           title={t('status')}
-          trailing={<Pill label={t(status)} tone={statusTones[status]} />}
+          value={<Pill label={t(status)} tone={statusTones[status]} />}
         />
         <GroupRow icon="hardware-chip-outline" title={t('model')} value={record.model ?? DASH} />
         <GroupRow

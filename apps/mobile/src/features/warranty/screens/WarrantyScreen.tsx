@@ -1,11 +1,19 @@
 import { errorCatalog } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeError } from '@/lib/api-error';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import type { RouteProps } from '@/navigation/routes';
-import { AppText, Banner, Button, Card, ScrollPage, TextField, TopBar } from '@/shared/components';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  RequestFailure,
+  ScrollPage,
+  TextField,
+  TopBar,
+} from '@/shared/components';
 import { WarrantyCard } from '../components/WarrantyCard';
 import { useWarranty } from '../hooks/use-warranty';
 import { isOutage } from '../services/look-up';
@@ -14,7 +22,7 @@ import { warrantyStrings } from '../strings';
 export function WarrantyScreen({ route }: RouteProps<'Warranty'>): ReactElement {
   const { t, locale } = useStrings(warrantyStrings);
   const { form, result } = useWarranty(route.params?.serial);
-  const error = result?.error;
+  const error = result?.error ?? null;
   return (
     <ScrollPage header={<TopBar title={t('title')} />}>
       <Card style={styles.form}>
@@ -27,15 +35,12 @@ export function WarrantyScreen({ route }: RouteProps<'Warranty'>): ReactElement 
         />
         <Button label={t('lookUp')} busy={result?.isFetching} onPress={form.submit} />
       </Card>
-      {error ? (
-        <Banner
-          message={
-            isOutage(error) ? errorCatalog.unavailable[locale] : describeError(error, locale)
-          }
-        />
+      {isOutage(error) ? (
+        <Banner message={errorCatalog.unavailable[locale]} />
       ) : (
-        result?.data && <WarrantyCard record={result.data} />
+        <RequestFailure error={error} />
       )}
+      {!error && result?.data && <WarrantyCard record={result.data} />}
       <AppText variant="caption" muted centered>
         {t('source')}
       </AppText>
