@@ -18,18 +18,19 @@ export interface ListFilter {
   standing: Standing | null;
 }
 
-/** Between spaces, with each number a word of its own: "A07-1" is " a 7 1 ". */
+/** Between spaces, with each number a word of its own: "a07-1" is " a 7 1 ". */
 const wordsOf = (text: string): string =>
-  ` ${searchable(text).replace(/0*(\d+)/g, ' $1 ')} `.replace(/[\s_.,:/#·()-]+/g, ' ');
+  ` ${text.replace(/0*(\d+)/g, ' $1 ')} `.replace(/[\s_.,:/#·()-]+/g, ' ');
 
 function listed(machine: Machine): Listed {
   const { id, name, serial } = machine;
   const standing = standingOf(machine);
-  const searchText = `${searchable(name)}\n${serial.toLowerCase()}`;
+  const plainName = searchable(name);
+  const searchText = `${plainName}\n${serial.toLowerCase()}`;
   // Padded so that Rack 2 comes before Rack 10. A collator is far too slow for thousands of names.
-  const nameKey = searchable(name).replace(/\d+/g, (digits) => digits.padStart(10, '0'));
+  const nameKey = plainName.replace(/\d+/g, (digits) => digits.padStart(10, '0'));
   const sortKey = `${byUrgency.indexOf(standing)}${nameKey}\n${serial}`;
-  return { id, name, standing, nameWords: wordsOf(name), searchText, sortKey };
+  return { id, name, standing, nameWords: wordsOf(plainName), searchText, sortKey };
 }
 
 /** Those that need attention first, then by name. Returns `previous` itself if it still holds. */
