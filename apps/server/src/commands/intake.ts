@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { Command, Order, PoolSlot, Refusal } from '@rigdeck/contract';
+import {
+  ACK_WINDOW_MS,
+  GRACE_MS,
+  type Command,
+  type Order,
+  type PoolSlot,
+  type Refusal,
+} from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import type { Caller } from '../platform/http/api';
@@ -11,7 +18,7 @@ import { sealPools, slotsFor } from '../pools/slots';
 import { atDesk, type Desk } from './desk';
 import { setsMode, type Line } from './line';
 import type { CommandRow, Origin } from './tables';
-import { ACK_WINDOW_MS, GRACE_MS, isPatient } from './timing';
+import { isPatient } from './timing';
 import { commandOf, orderOf, selectCommands } from './view';
 
 type Rejection = Refusal | 'command_pending';

@@ -1,5 +1,7 @@
 import {
+  ACK_WINDOW_MS,
   goesInWaves,
+  GRACE_MS,
   isPendingState,
   OFFLINE_AFTER_MS,
   refusalOf,
@@ -14,7 +16,7 @@ import { after } from '../platform/clock';
 import type { Keys } from '../platform/keys';
 import { tracesOfEnd, tracesOfStart, type Traces } from './effects';
 import type { CommandRow, Progress } from './tables';
-import { ACK_WINDOW_MS, GRACE_MS, HANDOVER_MS, isPatient } from './timing';
+import { HANDOVER_MS, isPatient } from './timing';
 
 export interface Target extends Traces {
   id: string;

@@ -1,10 +1,9 @@
-import { DAY } from '@rigdeck/contract';
+import { DAY, GRACE_MS } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { atDesk, CHUNK, revisit, type Desk } from './desk';
 import { isPending } from './tables';
-import { GRACE_MS } from './timing';
 import { fill, readWaves, setWavesDue, waitersOf } from './waves';
 
 const KEPT_FOR_MS = 90 * DAY;

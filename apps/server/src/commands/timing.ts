@@ -1,7 +1,6 @@
 import { goesInWaves, SECOND, type Order } from '@rigdeck/contract';
 import type { Origin } from './tables';
 
-export { ACK_WINDOW_MS, GRACE_MS } from '@rigdeck/contract';
 /** A command that no server has sent by then has no link to go through. */
 export const HANDOVER_MS = 5 * SECOND;
 

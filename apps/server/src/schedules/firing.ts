@@ -1,8 +1,7 @@
-import type { Mode, ScheduleAction, ScheduleRule } from '@rigdeck/contract';
+import { GRACE_MS, type Mode, type ScheduleAction, type ScheduleRule } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { atDesk, CHUNK, type Desk } from '../commands/desk';
 import { enqueue } from '../commands/intake';
-import { GRACE_MS } from '../commands/timing';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { anyOf, jsonb } from '../platform/db/database';
