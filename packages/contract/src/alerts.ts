@@ -77,6 +77,13 @@ export const alertSchema = z
   .and(alertCauseSchema);
 export type MachineAlert = z.infer<typeof alertSchema>;
 
+export const alertTypesOf = (severity: Severity): AlertKind[] =>
+  alertTypeSchema.options.filter((type) => severityOf[type] === severity);
+
+/** `critical` is the part of `active` that cannot wait. */
+export const alertViewSchema = z.enum(['all', 'active', 'critical']);
+export type AlertView = z.infer<typeof alertViewSchema>;
+
 const between = (min: number, max: number, onMismatch: { error: string }): z.ZodNumber =>
   z.number(onMismatch).min(min, onMismatch).max(max, onMismatch);
 
@@ -121,9 +128,9 @@ export const alertApi = {
   list: {
     method: 'GET',
     path: '/alerts',
-    summary: 'List alerts, newest first.',
+    summary: 'List alerts, newest first: all, the active ones, or the critical among those.',
     access: 'session',
-    query: pageQuery,
+    query: pageQuery.extend({ show: alertViewSchema.optional() }),
     replies: { 200: listOf(alertSchema) },
   },
   acknowledge: {

@@ -103,6 +103,20 @@ test('after 30 minutes an acknowledged critical alert returns, and an acknowledg
   ]);
 });
 
+test('the list shows all alerts, the active ones, or the critical among those', async () => {
+  const { user, reports, alerts } = await fleet();
+  await reports({ errorCodes: ['110'] });
+  await reports({ errorCodes: [], hashrateThs: 10 }, 6 * MINUTE);
+  await reports({ tempsC: [90] });
+  const shown = async (show) =>
+    (await user.call(alertApi.list, { query: { show } })).items.map(({ type }) => type);
+  expect(await shown('all')).toEqual(['overTemp', 'lowHashrate', 'hardwareFault']);
+  expect(await shown('active')).toEqual(['overTemp', 'lowHashrate']);
+  expect(await shown('critical')).toEqual(['overTemp']);
+  await user.call(alertApi.acknowledge, { params: (await alerts())[0] });
+  expect([await shown('active'), await shown('critical')]).toEqual([['lowHashrate'], []]);
+});
+
 test('a fault that comes and goes notifies once while its alert is unread', async () => {
   const { reports, pushes } = await fleet();
   for (let round = 0; round < 4; round++) {

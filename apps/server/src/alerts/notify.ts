@@ -39,6 +39,7 @@ async function tell(ctx: Context, trx: Db, userId: string, ids: string[]): Promi
     .executeTakeFirst();
   if (!user) return;
   const named = await readAlerts(trx, userId, user.locale, ids.slice(0, NAMED_IN_MAIL));
+  named.sort((a, b) => a.machineName.localeCompare(b.machineName, user.locale, { numeric: true }));
   const [first] = named;
   if (!first) return;
   const { type, machineId, message } = first;

@@ -1,4 +1,4 @@
-import { alertTypeSchema, severityOf, type AlertCause, type AlertKind } from '@rigdeck/contract';
+import { alertTypesOf, type AlertCause, type AlertKind } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -6,8 +6,6 @@ import { jsonb, type Db } from '../platform/db/database';
 import { publishToOwners } from '../platform/events';
 import { REPEAT_AFTER_MS } from './judge';
 import { notifyOf, type RaisedAlert } from './notify';
-
-const warningTypes = alertTypeSchema.options.filter((type) => severityOf[type] === 'warning');
 
 /** Raises each, unless its type is switched off or it is open and not yet due again. */
 export async function raiseAlerts(
@@ -31,7 +29,7 @@ export async function raiseAlerts(
       on conflict (machine_id, type) where cleared_at is null do update
         set params = excluded.params, created_at = ${now}, acknowledged = false, seq = default
         where alerts.created_at <= ${dueSince}
-          and not (alerts.acknowledged and alerts.type = any(${warningTypes}))
+          and not (alerts.acknowledged and alerts.type = any(${alertTypesOf('warning')}))
       returning id, user_id, machine_id, type)
     -- A machine that comes and goes does not notify again while its last alert is unread.
     select *, not exists (

@@ -41,7 +41,7 @@ async function dropOld({ db, clock }: Context): Promise<void> {
 export function installAlerts(api: Api, ctx: Context): void {
   const { db, jobs } = ctx;
   api.serve(alertApi.list, ({ caller, query, locale }) =>
-    listAlerts(db, caller.userId, locale, query.after),
+    listAlerts(db, caller.userId, locale, query),
   );
   api.serve(alertApi.acknowledge, async ({ caller, params }) => {
     if ((await acknowledge(ctx, caller.userId, sql`id = ${params.id}`)) === 0) throw notFound();

@@ -1,7 +1,9 @@
 import {
   alertMessage,
+  alertTypesOf,
   severityOf,
   type AlertCause,
+  type AlertView,
   type Listing,
   type Locale,
   type MachineAlert,
@@ -11,6 +13,13 @@ import { anyOf, type Db } from '../platform/db/database';
 import { olderThan, readPage } from '../platform/http/paging';
 
 const PAGE_SIZE = 100;
+
+const isActive = sql`cleared_at is null and not acknowledged`;
+const inView: Record<AlertView, RawBuilder<unknown>> = {
+  all: sql`true`,
+  active: isActive,
+  critical: sql`${isActive} and type = ${anyOf(alertTypesOf('critical'))}`,
+};
 
 async function selectAlerts(
   db: Db,
@@ -59,15 +68,14 @@ export function listAlerts(
   db: Db,
   userId: string,
   locale: Locale,
-  afterId?: string,
+  { after, show = 'all' }: { after?: string; show?: AlertView },
 ): Promise<Listing<MachineAlert>> {
-  return readPage(PAGE_SIZE, (limit) =>
-    selectAlerts(db, userId, locale, olderThan('alerts', ['user_id', userId], afterId), limit),
-  );
+  const filter = sql<boolean>`${inView[show]} and ${olderThan('alerts', ['user_id', userId], after)}`;
+  return readPage(PAGE_SIZE, (limit) => selectAlerts(db, userId, locale, filter, limit));
 }
 
 export async function countActiveAlerts(db: Db, userId: string): Promise<number> {
   const { rows } = await sql<{ count: number }>`select count(*)::int from alerts
-    where user_id = ${userId} and cleared_at is null and not acknowledged`.execute(db);
+    where user_id = ${userId} and ${isActive}`.execute(db);
   return rows[0]?.count ?? 0;
 }

@@ -1,4 +1,4 @@
-import type { MachineAlert } from '@rigdeck/contract';
+import type { AlertView, MachineAlert } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/lib/i18n';
@@ -6,7 +6,6 @@ import { space } from '@/lib/theme';
 import { EmptyState, ErrorState, LiveList, LoadingState } from '@/shared/components';
 import { usePull } from '@/shared/hooks/use-pull';
 import type { AlertFeed } from '../hooks/use-alert-feed';
-import type { AlertView } from '../rules/feed';
 import { alertStrings } from '../strings';
 import { AlertRow } from './AlertRow';
 

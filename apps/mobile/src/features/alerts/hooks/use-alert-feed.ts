@@ -1,27 +1,24 @@
-import type { MachineAlert } from '@rigdeck/contract';
+import type { AlertView, MachineAlert } from '@rigdeck/contract';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { liveChanges } from '@/lib/live-changes';
 import { queryKeys } from '@/lib/query-keys';
-import { useFleet } from '@/stores/fleet';
-import { alertsOf, inView, type AlertView } from '../rules/feed';
+import { alertsOf, inView } from '../rules/feed';
 import { fetchAlertPage, takeAlertChanges } from '../services/alerts';
-
-const SCREENFUL = 20;
 
 export interface AlertFeed {
   query: UseInfiniteQueryResult<MachineAlert[]>;
   /** Those of the view that are loaded, newest first. */
   alerts: MachineAlert[];
-  /** Undefined once no later page can hold another. */
+  /** Undefined at the end of the list. */
   loadMore: (() => void) | undefined;
 }
 
 export function useAlertFeed(view: AlertView): AlertFeed {
   useEffect(() => liveChanges.subscribe(takeAlertChanges), []);
   const query = useInfiniteQuery({
-    queryKey: queryKeys.alerts,
-    queryFn: ({ pageParam }) => fetchAlertPage(pageParam),
+    queryKey: queryKeys.alerts(view),
+    queryFn: ({ pageParam }) => fetchAlertPage(view, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => alertsOf(pages),
@@ -29,16 +26,14 @@ export function useAlertFeed(view: AlertView): AlertFeed {
     structuralSharing: false,
   });
   const { data: loaded = [], hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const activeCount = useFleet(({ totals }) => totals?.activeAlertCount ?? Infinity);
   const alerts = inView(loaded, view);
-  const hasMore = hasNextPage && (view === 'all' || inView(loaded, 'active').length < activeCount);
 
-  // The one that matters may lie under pages of others, which leave nothing here to scroll through.
-  const mustDig = hasMore && alerts.length < SCREENFUL && !isFetching && !isError;
+  // When all that was loaded has left the view, there is nothing to scroll to the next page with.
+  const hasRunDry = hasNextPage && alerts.length === 0 && !isFetching && !isError;
   useEffect(() => {
-    if (mustDig) void fetchNextPage();
-  }, [mustDig, fetchNextPage, loaded.length]);
+    if (hasRunDry) void fetchNextPage();
+  }, [hasRunDry, fetchNextPage, loaded.length]);
 
   const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
-  return { query, alerts, loadMore: hasMore ? loadMore : undefined };
+  return { query, alerts, loadMore: hasNextPage ? loadMore : undefined };
 }

@@ -1,4 +1,4 @@
-import type { Listing, LiveChanges, MachineAlert } from '@rigdeck/contract';
+import type { AlertView, Listing, LiveChanges, MachineAlert } from '@rigdeck/contract';
 
 type Pages = Listing<MachineAlert>[];
 
@@ -7,10 +7,7 @@ export function stateOf(alert: MachineAlert): 'active' | 'acknowledged' | 'clear
   return alert.acknowledged ? 'acknowledged' : 'active';
 }
 
-export const alertViews = ['all', 'active', 'critical'] as const;
-export type AlertView = (typeof alertViews)[number];
-
-/** `critical` is the part of `active` that cannot wait. */
+/** The server's filter again, for the changes that come after a page. */
 export function inView(alerts: MachineAlert[], view: AlertView): MachineAlert[] {
   if (view === 'all') return alerts;
   return alerts.filter(

@@ -85,19 +85,20 @@ test('a swipe acknowledges the alert that it began on, and no other', async () =
   expect(row().enabled).toBe(false);
 });
 
-test('a critical alert is found under pages of warnings, and no older page is read', async () => {
+test('the critical view asks for its own alerts, takes in no warning, and goes on when it empties', async () => {
   await signInAsOwner();
   useFleet.setState({ totals: { activeAlertCount: 3 } });
-  const pages = answer(alertApi.list, ({ query: { after = 9 } }) => {
-    const minute = after - 1;
-    const severity = minute === 6 ? 'critical' : 'warning';
-    return { items: [anAlert(minute, { severity })], next: String(minute) };
-  });
+  const pages = answer(alertApi.list, ({ query: { after } }) =>
+    after ? { items: [anAlert(5)], next: null } : { items: [anAlert(6)], next: 'alert-6' },
+  );
   renderScreen(AlertsScreen, { show: 'critical' });
   await screen.findByText('Rig 6');
+  const changes = [anAlert(7, { severity: 'warning' }), anAlert(6, { acknowledged: true })];
+  act(() => liveChanges.emit({ alerts: changes }));
+  await screen.findByText('Rig 5');
   await settle();
   expect(screen.getAllByText(/^Rig/)).toHaveLength(1);
-  expect(pages).toHaveLength(3);
+  expect(pages.map(({ query }) => query.show)).toEqual(['critical', 'critical']);
   expect(screen.queryByRole('button', { name: 'Acknowledge all' })).toBeNull();
 });
 

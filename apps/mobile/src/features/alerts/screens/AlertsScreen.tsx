@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import { alertViewSchema, type AlertView } from '@rigdeck/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +23,6 @@ import { showErrorToast } from '@/stores/toast';
 import { AlertList } from '../components/AlertList';
 import { NotificationsOffBanner } from '../components/NotificationsOffBanner';
 import { useAlertFeed } from '../hooks/use-alert-feed';
-import { alertViews, type AlertView } from '../rules/feed';
 import { acknowledgeUpTo } from '../services/alerts';
 import { alertStrings } from '../strings';
 
@@ -35,7 +35,7 @@ export function AlertsScreen({
   const { t, locale } = useStrings(alertStrings);
   const { navigate } = useNavigation();
   const online = useOnline();
-  const view = alertViews.find((name) => name === route.params?.show) ?? 'all';
+  const view = alertViewSchema.catch('all').parse(route.params?.show);
   const feed = useAlertFeed(view);
   const count = useFleet(({ totals }) => totals?.activeAlertCount);
   const acknowledgeAll = useMutation({ mutationFn: acknowledgeUpTo, onError: showErrorToast });
@@ -66,10 +66,10 @@ export function AlertsScreen({
       <View style={styles.top}>
         <OfflineNotice />
         <NotificationsOffBanner />
-        {Boolean(feed.query.data?.length) && (
+        {(view !== 'all' || alerts.length > 0) && (
           <View style={styles.tools}>
             <View role="radiogroup" style={styles.views}>
-              {alertViews.map((show) => (
+              {alertViewSchema.options.map((show) => (
                 <Chip
                   key={show}
                   label={t(`${show}View`)}

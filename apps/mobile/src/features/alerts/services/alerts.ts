@@ -1,6 +1,7 @@
 import {
   alertApi,
   type AlertRules,
+  type AlertView,
   type Listing,
   type LiveChanges,
   type MachineAlert,
@@ -14,19 +15,20 @@ import { withAcknowledged, withChanges } from '../rules/feed';
 type AlertPage = Listing<MachineAlert>;
 
 function editFeed(edit: (pages: AlertPage[]) => AlertPage[]): void {
-  const apply = (): unknown =>
-    queryCache.setQueryData<InfiniteData<AlertPage>>(
-      queryKeys.alerts,
-      (feed) => feed && { ...feed, pages: edit(feed.pages) },
-    );
-  // A reply that is under way may be older than this change, and would undo it.
-  const query = queryCache.getQueryCache().find({ queryKey: queryKeys.alerts });
-  if (query?.state.fetchStatus === 'fetching') void query.promise?.then(apply, () => {});
-  apply();
+  for (const query of queryCache.getQueryCache().findAll({ queryKey: queryKeys.allAlerts })) {
+    const apply = (): unknown =>
+      queryCache.setQueryData<InfiniteData<AlertPage>>(
+        query.queryKey,
+        (feed) => feed && { ...feed, pages: edit(feed.pages) },
+      );
+    // A reply that is under way may be older than this change, and would undo it.
+    if (query.state.fetchStatus === 'fetching') void query.promise?.then(apply, () => {});
+    apply();
+  }
 }
 
-export function fetchAlertPage(after: string | undefined): Promise<AlertPage> {
-  return callApi(alertApi.list, { query: { after } });
+export function fetchAlertPage(show: AlertView, after: string | undefined): Promise<AlertPage> {
+  return callApi(alertApi.list, { query: { show, after } });
 }
 
 export function takeAlertChanges(changes: LiveChanges): void {
