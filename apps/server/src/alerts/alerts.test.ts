@@ -165,6 +165,15 @@ test('a failed uplink is an alert for each machine and a handful of pushes', asy
   });
 });
 
+test('a machine that never reported is called offline, counted from its binding', async () => {
+  const user = await newUser(server);
+  await newFleet(server, user);
+  await server.advance(10 * MINUTE);
+  expect((await user.call(alertApi.list)).items).toMatchObject([
+    { type: 'offline', params: { minutes: 10 } },
+  ]);
+});
+
 test("a server's own outage calls no machine offline", async () => {
   const { alerts } = await fleet();
   await server.restart(60 * MINUTE);

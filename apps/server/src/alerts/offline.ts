@@ -24,10 +24,11 @@ export async function raiseOfflineAlerts(ctx: Context): Promise<void> {
   const { rows } = await sql<{ machineId: string; userId: string; minutes: number }>`
     with silent as (
       select id, user_id, rules, coalesce(seen_at, bound_at) as since
-      from machines
-      left join latest_reports on machine_id = id
+      from latest_reports
+      -- The limit keeps it to a look-up for each of the few. The planner expects most, from old statistics.
+      cross join lateral (select * from machines where id = machine_id limit 1) as machine
       left join alert_rules using (user_id)
-      where coalesce(seen_at, bound_at) <= ${after(now, -MINUTE)})
+      where seen_at is null or seen_at <= ${after(now, -MINUTE)})
     select id as "machineId", user_id as "userId",
       floor(extract(epoch from ${now} - since) / 60)::int as minutes
     from silent

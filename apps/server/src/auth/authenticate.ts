@@ -1,5 +1,6 @@
 import { MINUTE, type Access } from '@rigdeck/contract';
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { anyOf } from '../platform/db/database';
@@ -25,7 +26,10 @@ async function requireTrust(ctx: Context, seen: SessionRow, location: Location):
     const user = await lockUser(trx, seen.user_id);
     const session = await liveSession(ctx, trx, seen.id);
     if (!user || !session) throw new ApiError('invalid_token');
-    return reviewTrust(ctx, trx, user, session, location);
+    const owed = await reviewTrust(ctx, trx, user, session, location);
+    // Having been seen is not worth a tap's wait for the disk: the next request notes it again.
+    if (!owed) await sql`set local synchronous_commit = off`.execute(trx);
+    return owed;
   });
   if (challenge) throw new ApiError('verification_required', { challenge });
 }

@@ -81,7 +81,7 @@ test.runIf(onPostgres)('a phone on one server sees and switches a machine on ano
   const body = { id: randomUUID(), type: 'setMode', payload: { mode: 'hibernating' } };
   await user.through(second).call(commandApi.send, { params: machine, body });
   await until(() => phone.all('commands').some(({ state }) => state === 'done'));
-  expect(phone.all('totals').at(-1).hibernating).toBe(1);
+  expect(await until(() => phone.all('totals').at(-1).hibernating)).toBe(1);
 });
 
 test.runIf(onPostgres)('a dropped LISTEN connection ends in a resync', async () => {

@@ -68,6 +68,7 @@ export async function bindListed(
   if (bound.length === 0) return 0;
 
   const ids = bound.map(({ id }) => id);
+  await sql`insert into latest_reports select unnest(${ids}::uuid[])`.execute(trx);
   await trx.deleteFrom('claims').where('id', '=', anyOf(ids)).execute();
   const subject = bound.length === 1 ? bound[0]?.name : undefined;
   await recordActivity(ctx, trx, actor, { kind: 'machines_bound', count: ids.length, subject });

@@ -1,13 +1,15 @@
 export const watching = `
--- Rewritten at every report. The free space keeps each new version on its page.
+-- Made empty at binding, and rewritten at every report. The free space keeps each new version on
+-- its page, and statistics would be out of date at once.
 create table latest_reports (
   machine_id uuid primary key references machines on delete cascade,
-  seen_at timestamptz not null,
-  mode text not null,
-  report text not null,
-  agent_ms double precision not null,
-  watch text not null
-) with (fillfactor = 50);
+  seen_at timestamptz,
+  mode text,
+  report text,
+  agent_ms double precision,
+  watch text
+) with (fillfactor = 50, autovacuum_analyze_scale_factor = 100);
+alter table latest_reports alter report set statistics 0, alter watch set statistics 0;
 
 create table raw_readings (
   machine_id uuid not null,

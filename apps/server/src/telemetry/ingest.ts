@@ -99,7 +99,7 @@ export class Ingest {
       );
       const frames = this.queue.splice(0, end < 0 ? Infinity : end + 1);
       const deliveries = frames.flatMap((frame) => frame.deliveries);
-      // Once more, since a machine that was unbound meanwhile fails the whole batch.
+      // Once more, since an alert for a machine that was unbound meanwhile can fail the whole batch.
       const stored = (await this.commit(deliveries)) || (await this.commit(deliveries));
       this.hasRefusedReports ||= !stored;
       for (const { link, seq, deliveries: own } of frames) {

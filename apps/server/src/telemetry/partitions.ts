@@ -11,10 +11,12 @@ export class Partitions {
   private constructor(
     private readonly table: string,
     private readonly spanMs: number,
+    private readonly isVacuumed: boolean,
   ) {}
 
-  static ofRawReadings = (): Partitions => new Partitions('raw_readings', BUCKET_MS);
-  static ofRollups = (): Partitions => new Partitions('machine_rollups', DAY);
+  /** Written once and dropped after an hour, so a vacuum would be wasted on them. */
+  static ofRawReadings = (): Partitions => new Partitions('raw_readings', BUCKET_MS, false);
+  static ofRollups = (): Partitions => new Partitions('machine_rollups', DAY, true);
 
   private startOf(ms: number): number {
     return ms - (ms % this.spanMs);
@@ -41,7 +43,8 @@ export class Partitions {
         db,
         sql`create table if not exists ${sql.id(this.nameAt(start))}
         partition of ${sql.id(this.table)}
-        for values from (${bound(start)}) to (${bound(start + this.spanMs)})`,
+        for values from (${bound(start)}) to (${bound(start + this.spanMs)})
+        with (autovacuum_enabled = ${sql.lit(this.isVacuumed)})`,
       );
       this.made.add(start);
     }

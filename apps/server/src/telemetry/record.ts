@@ -12,7 +12,7 @@ import { idsByScope, publishEach } from '../platform/events';
 import { groupBy } from '../platform/group-by';
 import { isFresh, type Arrival } from './arrival';
 import { isSameDoing, type KnownMachine, type KnownMachines } from './known-machines';
-import { insertRaw, upsertLatest, type RawReading } from './store';
+import { insertRaw, updateLatest, type RawReading } from './store';
 
 export type Delivery = Arrival & { machineId: string; agentId: string };
 
@@ -77,15 +77,11 @@ export async function recordReports(
   const isOpen = ({ machineId, cause }: (typeof raise)[number]): boolean =>
     latest.get(machineId)?.watch.open?.[cause.type] !== undefined;
   await ctx.db.transaction().execute(async (trx) => {
-    await upsertLatest(trx, rows);
+    await updateLatest(trx, rows);
     await insertRaw(trx, raw);
     await clearAlerts(ctx, trx, clear);
     await raiseAlerts(ctx, trx, raise.filter(isOpen));
-    await ctx.events.publishToOthers(
-      trx,
-      'readings',
-      idsByScope(rows, (row) => row.userId),
-    );
+
     await publishEach(
       trx,
       'came_online',
@@ -95,4 +91,10 @@ export async function recordReports(
   for (const [userId, own] of groupBy(rows, (row) => row.userId)) {
     ctx.agents.emit('readingsStored', userId, () => own.map(readingOf));
   }
+  // Afterwards: commits that notify take turns, so a tap's would wait for this one's sync too.
+  await ctx.events.publishToOthers(
+    ctx.db,
+    'readings',
+    idsByScope(rows, (row) => row.userId),
+  );
 }

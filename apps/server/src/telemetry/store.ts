@@ -53,21 +53,21 @@ export async function insertRaw(trx: Db, rows: RawReading[]): Promise<void> {
     on conflict (ts, user_id) do update set marks = unrolled_buckets.marks + 1`.execute(trx);
 }
 
-export async function upsertLatest(
+export async function updateLatest(
   trx: Db,
   rows: (RawReading & { watch: object })[],
 ): Promise<void> {
   if (rows.length === 0) return;
   await sql`
-    insert into latest_reports (machine_id, seen_at, mode, report, agent_ms, watch)
-    select id, to_timestamp(at / 1000), mode, report, agent_ms, watch from unnest(
+    update latest_reports set (seen_at, mode, report, agent_ms, watch)
+      = (to_timestamp(at / 1000), new.mode, new.report, new.agent_ms, new.watch)
+    from unnest(
       ${column(rows, 'uuid', (row) => row.machineId)},
       ${column(rows, 'float8', (row) => row.atMs)},
       ${column(rows, 'text', (row) => row.report.mode)},
       ${column(rows, 'text', (row) => packReport(row.report))},
       ${column(rows, 'float8', (row) => row.agentMs)},
       ${column(rows, 'text', (row) => JSON.stringify(row.watch))}
-    ) as latest (id, at, mode, report, agent_ms, watch)
-    on conflict (machine_id) do update set seen_at = excluded.seen_at, mode = excluded.mode,
-      report = excluded.report, agent_ms = excluded.agent_ms, watch = excluded.watch`.execute(trx);
+    ) as new (id, at, mode, report, agent_ms, watch)
+    where machine_id = id`.execute(trx);
 }

@@ -9,17 +9,18 @@ export interface Figures {
 
 declare module '../platform/db/database' {
   interface Tables {
+    /** One for each bound machine. All but its id is null until its first report. */
     latest_reports: {
       machine_id: string;
       /** When its last fresh report was made, by the server's clock. */
-      seen_at: Date;
-      mode: Mode;
+      seen_at: Date | null;
+      mode: Mode | null;
       /** See `packReport`. */
-      report: string;
+      report: string | null;
       /** That report's time by the agent's own clock. */
-      agent_ms: number;
+      agent_ms: number | null;
       /** The JSON of the alert rules' `Watch`. */
-      watch: string;
+      watch: string | null;
     };
     raw_readings: Figures & { machine_id: string; ts: Date; agent_ms: string };
     machine_rollups: Figures & { machine_id: string; ts: Date };

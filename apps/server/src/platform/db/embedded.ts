@@ -16,9 +16,10 @@ interface Waiter {
 export async function keepUp(db: Db): Promise<void> {
   await sql`select pg_stat_force_next_flush()`.execute(db);
   const { rows } = await sql<{ name: string }>`
-    select relid::regclass::text as name from pg_stat_all_tables
-    where schemaname <> 'pg_toast' and (n_dead_tup > 50 + n_live_tup / 5
-      or n_mod_since_analyze > 50 + n_live_tup)`.execute(db);
+    select relid::regclass::text as name
+    from pg_stat_all_tables join pg_class on pg_class.oid = relid
+    where schemaname <> 'pg_toast' and not coalesce('autovacuum_enabled=false' = any(reloptions), false)
+      and (n_dead_tup > 50 + n_live_tup / 5 or n_mod_since_analyze > 50 + n_live_tup)`.execute(db);
   // One table at a time, so that requests get a turn between them.
   for (const { name } of rows) await sql`vacuum analyze ${sql.raw(name)}`.execute(db);
   await sql`checkpoint`.execute(db);

@@ -22,6 +22,9 @@ export function securedUrl(databaseUrl: URL): string {
   return url.href;
 }
 
+// No query here is large enough to gain from either, and both take cores away from taps.
+const SESSION_SETTINGS = 'set jit = off; set max_parallel_workers_per_gather = 0';
+
 // A broken connection also fails its query, which is where it is handled.
 const ignore = (): void => undefined;
 
@@ -73,7 +76,13 @@ export function openPostgres(databaseUrl: URL): Database {
     keepAlive: true,
     application_name: 'rigdeck',
   };
-  const pool = new pg.Pool({ ...options, max: 12 });
+  const pool = new pg.Pool({
+    ...options,
+    max: 12,
+    // A tap that has to open a connection waits for a new process with cold caches.
+    idleTimeoutMillis: 0,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
+  });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const connect = (): Promise<Connection> => pool.connect();
   return {

@@ -26,7 +26,7 @@ const contentPolicy = {
 export async function createApp({ config, log, jobs }: Context): Promise<FastifyInstance> {
   const app = fastify({
     https: await loadTls(config),
-    loggerInstance: log as FastifyBaseLogger,
+    loggerInstance: log.child({}, { level: 'warn' }) as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.messageBytes,
     requestTimeout: 60 * SECOND,
