@@ -197,9 +197,11 @@ test('wrong codes lock the sign-in, and the form tells the time left', async ({
   await expect(stranger.getByLabel('Verification code')).toBeVisible();
   const code = await mailedCode(server, owner.email);
   await fill(stranger, 'Verification code', code === '000000' ? '111111' : '000000');
-  for (let tries = 0; tries <= WRONG_CODES_TO_LOCK; tries += 1) {
-    await Promise.all([stranger.waitForResponse('**/verify-code'), press(stranger, 'Verify')]);
-  }
+  const verify = () =>
+    Promise.all([stranger.waitForResponse('**/verify-code'), press(stranger, 'Verify')]);
+  for (let tries = 0; tries < WRONG_CODES_TO_LOCK; tries += 1) await verify();
+  await expect(stranger.getByText(/wrong.* Try again in 1[45] min\./)).toBeVisible();
+  await verify();
   await expect(stranger.getByRole('alert')).toContainText(/locked.* Try again in 1[345] min\./);
   await stranger.close();
 });

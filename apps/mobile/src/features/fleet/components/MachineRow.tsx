@@ -74,7 +74,7 @@ export const MachineRow = memo(function MachineRow({
         <AppText variant="strong">{machine.name}</AppText>
         <View style={styles.identity}>
           <AppText variant="caption" muted numberOfLines={1}>
-            {machine.serial}
+            {machine.name === machine.serial ? machine.model : machine.serial}
           </AppText>
           <StandingPill standing={standing} />
         </View>
