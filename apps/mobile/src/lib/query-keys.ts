@@ -1,3 +1,5 @@
+import type { AlertView } from '@rigdeck/contract';
+
 /** A shorter key is the prefix of the longer ones in its group, so it invalidates them too. */
 export const queryKeys = {
   serverInfo: ['serverInfo'],
@@ -10,7 +12,7 @@ export const queryKeys = {
   fleetHistory: ['history', 'fleet'],
   relays: ['relays'],
   allAlerts: ['alerts'],
-  alerts: (view: string) => ['alerts', view],
+  alerts: (view: AlertView) => ['alerts', view],
   notifyPermission: ['notifyPermission'],
   pushToken: ['pushToken'],
   backgroundCheck: ['backgroundCheck'],

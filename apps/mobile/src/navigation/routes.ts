@@ -1,9 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AlertView } from '@rigdeck/contract';
 
 export type TabRoutes = {
   Fleet: undefined;
-  Alerts: { show?: 'all' | 'active' | 'critical' } | undefined;
+  Alerts: { show?: AlertView } | undefined;
   Pools: undefined;
   Account: undefined;
 };
