@@ -74,6 +74,7 @@ export function openPostgres(databaseUrl: URL): Database {
     connectionString: securedUrl(databaseUrl),
     connectionTimeoutMillis: 5 * SECOND,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 30 * SECOND,
     application_name: 'rigdeck',
   };
   const pool = new pg.Pool({
@@ -81,9 +82,10 @@ export function openPostgres(databaseUrl: URL): Database {
     max: 12,
     // A tap that has to open a connection waits for a new process with cold caches.
     idleTimeoutMillis: 0,
-    onConnect: (client) => client.query(SESSION_SETTINGS),
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it
+    onConnect: (client) => client.on('error', ignore).query(SESSION_SETTINGS),
   });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  pool.on('error', ignore);
   const connect = (): Promise<Connection> => pool.connect();
   return {
     db: kyselyOver(connect),
