@@ -200,7 +200,7 @@ test('wrong codes lock the sign-in, and the form tells the time left', async ({
   const verify = () =>
     Promise.all([stranger.waitForResponse('**/verify-code'), press(stranger, 'Verify')]);
   for (let tries = 0; tries < WRONG_CODES_TO_LOCK; tries += 1) await verify();
-  await expect(stranger.getByText(/wrong.* Try again in 1[45] min\./)).toBeVisible();
+  await expect(stranger.getByRole('alert')).toContainText(/is wrong.* Try again in 1[45] min\./);
   await verify();
   await expect(stranger.getByRole('alert')).toContainText(/locked.* Try again in 1[345] min\./);
   await stranger.close();

@@ -74,7 +74,7 @@ test('2,000 alerts arrive live, page on and are acknowledged', async ({ page, se
 
   await page.reload();
   await rows(page).first().hover();
-  const nextPage = page.waitForResponse(/\/alerts\?after=/);
+  const nextPage = page.waitForResponse(/\/alerts\?.*after=/);
   await page.mouse.wheel(0, 100_000);
   expect((await nextPage).ok()).toBe(true);
 

@@ -64,7 +64,8 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
 
   const showFailure = (error: unknown): void => {
     const refusal = error instanceof ApiError ? error : null;
-    const name = refusal && fieldOfError?.[refusal.code];
+    // A wait is about the whole form, which counts it down.
+    const name = refusal && !refusal.retryAfterS && fieldOfError?.[refusal.code];
     const fields = {
       ...(name ? { [name]: describeError(error, locale) } : {}),
       ...refusal?.fields,
