@@ -22,8 +22,9 @@ async function saveForMondayAtTen(page: Page, action: string) {
 }
 
 test('acceptance 7: Schedule conflict', async ({ page, server, owner }) => {
-  const { machine } = await liveFleet(server, owner);
+  const { machine } = await liveFleet(server, owner, [{ name: 'Shed' }]);
   await page.goto(`/app/machines/${machine.id}/schedules`);
+  await expect(page.getByText('Shed')).toBeVisible();
   await button(page, 'Add a rule').click();
   await saveForMondayAtTen(page, 'Power off');
   await expect(page.getByRole('dialog')).toBeHidden();

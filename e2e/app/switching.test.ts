@@ -20,7 +20,7 @@ test('acceptance 5: Hibernate', async ({ page, server, owner }) => {
 });
 
 test('acceptance 6: Command timeout', async ({ page, server, owner }) => {
-  const { agent, machine } = await liveFleet(server, owner);
+  const { agent, machine } = await liveFleet(server, owner, [{ name: 'Shed' }]);
   agent.policy = 'ignore';
   await page.goto(`/app/machines/${machine.id}`);
   await button(page, 'Locate').click();
@@ -40,6 +40,7 @@ test('acceptance 6: Command timeout', async ({ page, server, owner }) => {
 
   await page.getByRole('button', { name: 'Command history' }).click();
   await expect(page.getByText('Asked by: Chrome · Linux')).toHaveCount(3);
+  await expect(page.getByText('Shed').filter({ visible: true })).toHaveCount(1);
   await expect(page.getByText('Expired')).toBeVisible();
 });
 

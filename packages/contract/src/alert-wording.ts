@@ -15,11 +15,11 @@ export const alertTitles: Record<AlertKind, Localized> = {
 function wordings({ type, params }: AlertCause, figure: (value: number) => string): Localized {
   switch (type) {
     case 'overTemp': {
-      const [temp, limit] = [figure(params.tempC), figure(params.limitC)];
+      const [temp, limit] = [params.tempC, params.limitC].map((c) => `${figure(c)}\u00a0°C`);
       const chip = params.sensor === 'chip';
       return {
-        en: `A ${params.sensor} reached ${temp} °C. The limit is ${limit} °C.`,
-        'pt-BR': `${chip ? 'Um chip' : 'Uma placa'} chegou a ${temp} °C. O limite é ${limit} °C.`,
+        en: `A ${params.sensor} reached ${temp}. The limit is ${limit}.`,
+        'pt-BR': `${chip ? 'Um chip' : 'Uma placa'} chegou a ${temp}. O limite é ${limit}.`,
       };
     }
     case 'lowHashrate': {

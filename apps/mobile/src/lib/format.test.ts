@@ -2,6 +2,8 @@ import { expect, test } from '@jest/globals';
 import { formats } from './format';
 import { defineStrings } from './i18n';
 
+const unbroken = (text) => text.replace(' ', '\u00a0');
+
 test.each([
   [null, '–'],
   [0, '0 TH/s'],
@@ -11,17 +13,15 @@ test.each([
   [4210.4, '4,210 TH/s'],
   [52_340, '52.34 PH/s'],
   [1_250_000, '1.25 EH/s'],
-])('%s TH/s reads %s', (ths, text) => {
-  expect(formats.en.hashrate(ths).text).toBe(text);
+])('%s TH/s reads %s, on one line', (ths, text) => {
+  expect(formats.en.hashrate(ths).text).toBe(unbroken(text));
 });
 
 test('figures, spans and days follow the language', () => {
   const pt = formats['pt-BR'];
-  expect([pt.power(3250).text, pt.power(32_500).text, pt.power(2.5e6).text]).toEqual([
-    '3.250 W',
-    '32,5 kW',
-    '2,5 MW',
-  ]);
+  expect([pt.power(3250).text, pt.power(32_500).text, pt.power(2.5e6).text]).toEqual(
+    ['3.250 W', '32,5 kW', '2,5 MW'].map(unbroken),
+  );
   expect([pt.duration(0), pt.duration(900_000), pt.duration(93_600_000)]).toEqual([
     '0 s',
     '15 min',

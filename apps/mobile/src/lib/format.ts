@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, SECOND, type Locale, type Localized } from '@rigdeck
 
 export const DASH = '–';
 
-/** A figure and its unit, apart for layout and together as `text`. Unknown is a dash with no unit. */
+/** A figure and its unit, apart for layout and unbreakable as `text`. Unknown is a dash with no unit. */
 interface Quantity {
   value: string;
   unit: string;
@@ -79,7 +79,7 @@ function formatsFor(locale: Locale): Formats {
   const quantity = (amount: Amount, unit: string, maxDecimals = 0): Quantity => {
     const value = number(amount, maxDecimals);
     if (amount == null) return { value, unit: '', text: value };
-    return { value, unit, text: unit === '%' ? `${value}%` : `${value} ${unit}` };
+    return { value, unit, text: unit === '%' ? `${value}%` : `${value}\u00a0${unit}` };
   };
   const scaled = (amount: Amount, scale: Scale, finest: (unit: string) => number): Quantity => {
     const step = amount == null ? undefined : scale.find(({ from }) => amount >= from);

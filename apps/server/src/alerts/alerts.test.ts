@@ -65,13 +65,13 @@ test('90 degrees raises a critical alert, a push and a mail, in the language of 
     {
       type: 'overTemp',
       severity: 'critical',
-      message: 'A board reached 90.5 °C. The limit is 85 °C.',
+      message: 'A board reached 90.5\u00a0°C. The limit is 85\u00a0°C.',
     },
   ]);
   expect(await until(() => delivered.find(({ token }) => token === 'phone-1'))).toEqual({
     token: 'phone-1',
     title: 'Muito quente: <b>Shed</b>',
-    body: 'Uma placa chegou a 90,5 °C. O limite é 85 °C.',
+    body: 'Uma placa chegou a 90,5\u00a0°C. O limite é 85\u00a0°C.',
     data: { type: 'overTemp', count: 1, machineId: machine.id },
   });
   expect((await server.mailTo(user.email))[0].text).toContain('<b>Shed</b>: Uma placa');

@@ -10,11 +10,13 @@ import { RoundButton } from './Button';
 
 interface TopBarProps {
   title?: string;
+  /** What the screen is about, such as a machine. */
+  subject?: string;
   onBack?: () => void;
 }
 
 /** The header of a stacked screen. With nothing behind it, as after a link, Back goes home. */
-export function TopBar({ title, onBack }: TopBarProps): ReactElement {
+export function TopBar({ title, subject, onBack }: TopBarProps): ReactElement {
   const { t } = useStrings(commonStrings);
   const navigation = useNavigation();
   const home = useSession((session) => (session.phase === 'signedIn' ? 'Tabs' : 'SignIn'));
@@ -27,6 +29,11 @@ export function TopBar({ title, onBack }: TopBarProps): ReactElement {
         {title ? (
           <AppText variant="section" centered numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {title}
+          </AppText>
+        ) : null}
+        {subject ? (
+          <AppText variant="caption" centered numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {subject}
           </AppText>
         ) : null}
       </View>

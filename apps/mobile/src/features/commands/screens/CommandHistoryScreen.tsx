@@ -14,6 +14,7 @@ import {
   QueryView,
   TopBar,
 } from '@/shared/components';
+import { useMachine } from '@/stores/fleet';
 import { showErrorToast } from '@/stores/toast';
 import { CardRow } from '../components/CardRow';
 import { ProgressLine } from '../components/ProgressLine';
@@ -48,7 +49,9 @@ function HistoryLine({ command }: { command: Command }): ReactElement {
 
 export function CommandHistoryScreen({ route }: RouteProps<'CommandHistory'>): ReactElement {
   const { t } = useStrings(commandStrings);
-  const { commands, query } = useCommands(route.params.machineId);
+  const { machineId } = route.params;
+  const machine = useMachine(machineId);
+  const { commands, query } = useCommands(machineId);
   const older = query.hasNextPage ? (
     <Button
       compact
@@ -60,7 +63,7 @@ export function CommandHistoryScreen({ route }: RouteProps<'CommandHistory'>): R
     />
   ) : null;
   return (
-    <Page header={<TopBar title={t('history')} />}>
+    <Page header={<TopBar title={t('history')} subject={machine?.name} />}>
       <QueryView query={query}>
         {() =>
           commands.length === 0 ? (

@@ -31,7 +31,7 @@ export function SchedulesScreen({ route }: RouteProps<'Schedules'>): ReactElemen
   const obstacle = machine && obstacleTo(machine, 'setMode');
   return (
     <ScrollPage
-      header={<TopBar title={t('title')} />}
+      header={<TopBar title={t('title')} subject={machine?.name} />}
       footer={
         <Button
           icon="add"
@@ -48,7 +48,7 @@ export function SchedulesScreen({ route }: RouteProps<'Schedules'>): ReactElemen
           schedules.length === 0 ? (
             <EmptyState icon="calendar-outline" title={t('empty')} message={t('emptyMessage')} />
           ) : (
-            <RowGroup title={machine?.name}>
+            <RowGroup>
               {schedules.map((schedule) => (
                 <ScheduleRow
                   key={schedule.id}
