@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { limits, machineApi } from '@rigdeck/contract';
+import { limits, machineApi, poolApi, scheduleApi } from '@rigdeck/contract';
 import { FakeAgent, randomSerial } from '@rigdeck/simulator';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { databaseEnv, until } from '../../apps/server/src/testing';
@@ -18,8 +19,8 @@ afterAll(cleanUp);
 const listOf = (count) => Array.from({ length: count }, () => ({ serial: randomSerial() }));
 const connect = (machines) =>
   new FakeAgent({ url: host.url, ca: owner.ca, machines, reportsByItself: false }).connect();
-const bindFirst = ({ options, claimCode }) =>
-  owner.attempt(machineApi.bind, { body: { serial: options.machines[0].serial, claimCode } });
+const bindFirst = ({ options, claimCode }, user = owner) =>
+  user.attempt(machineApi.bind, { body: { serial: options.machines[0].serial, claimCode } });
 
 test('a body over 1 MiB is refused, and so is one that is not JSON', async () => {
   const post = async (body) => {
@@ -47,6 +48,36 @@ test('too many reports or machines in frames are refused by name, and a huge fra
     '5000',
   ]);
   expect(await agent.sendReports(['x'.repeat(limits.messageBytes)])).toBe(false);
+});
+
+test('one reading, pool profile or rule too many is refused by name', async () => {
+  const user = await register(host, await host.client(), 'neighbour@example.com');
+  const agent = await connect(listOf(1));
+  const { body: machine } = await bindFirst(agent, user);
+  const tempsC = Array(limits.readingsPerList + 1).fill(60);
+  await agent.sendReports([{ ...agent.readingOf(machine.serial), tempsC }]);
+  expect(agent.framesOf('error')).toMatchObject([
+    { message: expect.stringMatching(/64 items.*tempsC/s) },
+  ]);
+
+  async function refusalsOf(count, add) {
+    const codes = [];
+    while (codes.length < count) codes.push((await add()).error?.code);
+    return codes.filter(Boolean);
+  }
+  const profile = { label: 'Main', pools: [{ url: 'stratum+tcp://localhost:3333', worker: 'a' }] };
+  const addProfile = () =>
+    user.attempt(poolApi.save, { params: { id: randomUUID() }, body: profile });
+  expect(await refusalsOf(limits.poolProfilesPerAccount + 1, addProfile)).toEqual([
+    'too_many_profiles',
+  ]);
+  const rule = { action: 'wake', days: [1], time: '06:00', timezone: 'UTC', enabled: false };
+  const addRule = () =>
+    user.attempt(scheduleApi.save, {
+      params: { id: machine.id, scheduleId: randomUUID() },
+      body: rule,
+    });
+  expect(await refusalsOf(limits.schedulesPerMachine + 1, addRule)).toEqual(['too_many_schedules']);
 });
 
 test('an import over a million rows is refused', async () => {

@@ -94,7 +94,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('proceed'), id: idSchema, payload: z.unknown() }),
   z.object({ type: z.literal('drop'), id: idSchema }),
   z.object({ type: z.literal('ask'), id: idSchema }),
-  // The last frame broke the protocol and was ignored.
+  // A frame, or a report in it, broke the protocol and was ignored.
   z.object({ type: z.literal('error'), message: z.string() }),
 ]);
 export type ServerFrame = z.infer<typeof serverFrameSchema>;

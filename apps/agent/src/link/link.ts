@@ -102,7 +102,7 @@ export class Link {
       case 'busy':
         return this.outbox.notStored(frame.seq);
       case 'error':
-        return this.options.log(`The server ignored a frame: ${JSON.stringify(frame.message)}`);
+        return this.options.log(`The server refused something: ${JSON.stringify(frame.message)}`);
       default:
         // Even before `bound`, a result must find its way back.
         this.outbox.connect(this.connection);

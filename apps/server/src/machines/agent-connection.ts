@@ -7,10 +7,8 @@ import {
   type ServerFrame,
 } from '@rigdeck/contract';
 import type { RawData, WebSocket } from 'ws';
-import { z } from 'zod';
-import type { AgentLink } from '../platform/agent-links';
+import { describeBreach, type AgentLink } from '../platform/agent-links';
 import type { Context } from '../platform/context';
-
 import { findAgent, forgetIfUnclaimed, recordHello } from './agents';
 
 const MAX_UNSENT_BYTES = 8 * limits.messageBytes;
@@ -19,7 +17,7 @@ const TRY_AGAIN_LATER = 1013;
 function parseFrame(data: RawData): AgentFrame | string {
   try {
     const { data: frame, error } = agentFrameSchema.safeParse(JSON.parse(data.toString()));
-    return frame ?? z.prettifyError(error).slice(0, 500);
+    return frame ?? describeBreach(error);
   } catch {
     return 'A frame is one JSON object.';
   }

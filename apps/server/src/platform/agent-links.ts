@@ -1,5 +1,9 @@
 import { EventEmitter } from 'node:events';
 import type { AgentFrameOf, MachineReading, ServerFrame } from '@rigdeck/contract';
+import { z } from 'zod';
+
+/** For an `error` frame. */
+export const describeBreach = (error: z.ZodError): string => z.prettifyError(error).slice(0, 500);
 
 /** An agent that is connected to this process and has said hello. */
 export interface AgentLink {

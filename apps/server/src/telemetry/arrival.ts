@@ -8,6 +8,7 @@ import {
   type Report,
 } from '@rigdeck/contract';
 import { z } from 'zod';
+import { describeBreach } from '../platform/agent-links';
 
 /** An agent keeps an hour. The rest is the time that it takes to send that. */
 export const OLDEST_REPORT_MS = 65 * MINUTE;
@@ -34,13 +35,21 @@ function tidy(report: Report): Report {
   return report;
 }
 
-/** `skewMs` is how far the server's clock is ahead of the agent's, as its last frame showed. */
+/**
+ * `skewMs` is how far the server's clock is ahead of the agent's, as its last frame showed.
+ * `complaint` is about the first report that breaks the schema.
+ */
 export function readFrame(
   { reports, sentAt, backfill }: AgentFrameOf<'reports'>,
   now: number,
   lastSkewMs: number,
-): { arrivals: Arrival[]; skewMs: number } {
-  const valid = reports.flatMap((each) => compiledReport.safeParse(each).data ?? []);
+): { arrivals: Arrival[]; skewMs: number; complaint?: string } {
+  let complaint: string | undefined;
+  const valid = reports.flatMap((each, index) => {
+    const { data, error } = compiledReport.safeParse(each);
+    if (error) complaint ??= `reports[${index}] was dropped. ${describeBreach(error)}`;
+    return data ?? [];
+  });
   const times = valid.map(({ ts }) => Date.parse(ts));
   let skewMs = lastSkewMs;
   if (sentAt) skewMs = now - Date.parse(sentAt);
@@ -59,7 +68,7 @@ export function readFrame(
       isTimed: !!sentAt,
     };
   });
-  return { arrivals, skewMs };
+  return { arrivals, skewMs, complaint };
 }
 
 /** Whether it replaces the machine's latest report. */

@@ -85,6 +85,9 @@ describe('the latest report', () => {
     );
     expect((await own.read()).latest.powerW).toBe(7);
     expect((await other.read()).latest).toBeNull();
+    expect(own.agent.framesOf('error')).toMatchObject([
+      { message: expect.stringMatching(/^reports\[0\] was dropped.*expected object/) },
+    ]);
   });
 
   test('a machine that was unbound a moment ago costs the others nothing', async () => {

@@ -54,7 +54,8 @@ export class Ingest {
     if ((this.queuedByLink.get(link) ?? 0) >= QUEUED_PER_AGENT)
       return link.send({ type: 'busy', seq: frame.seq });
     const now = this.ctx.clock.now().getTime();
-    const { arrivals, skewMs } = readFrame(frame, now, this.skews.get(link) ?? 0);
+    const { arrivals, skewMs, complaint } = readFrame(frame, now, this.skews.get(link) ?? 0);
+    if (complaint) link.send({ type: 'error', message: complaint });
     this.skews.set(link, skewMs);
     const deliveries = arrivals.flatMap((arrival) => {
       const machineId = link.machineIds.get(arrival.report.serial);
