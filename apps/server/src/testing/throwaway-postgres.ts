@@ -12,10 +12,13 @@ import { freePort } from './free-port';
 const NOBODY = 65534;
 const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
 
-export async function startThrowawayPostgres(settings: Record<string, string> = {}) {
+export async function startThrowawayPostgres(
+  settings: Record<string, string> = {},
+  parent = tmpdir(),
+) {
   const bin = findPostgresBin();
   if (!bin) throw new Error('PostgreSQL is not installed. `npm test` says how to get it.');
-  const folder = await mkdtemp(join(tmpdir(), 'rigdeck-pg-'));
+  const folder = await mkdtemp(join(parent, 'rigdeck-pg-'));
   if (owner) await chown(folder, owner.uid, owner.gid);
   const run = (program: string, ...args: string[]) =>
     promisify(execFile)(join(bin, program), ['-D', folder, ...args], { ...owner, cwd: folder });
