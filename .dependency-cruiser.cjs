@@ -1,7 +1,46 @@
 const testCode = '(\\.test\\.tsx?$|/testing/)';
 
+/** For each program, its folders from the lowest to the highest. A folder imports only lower ones. */
+const folderOrders = {
+  'apps/server/src': [
+    'platform',
+    'migrations',
+    'activity',
+    'warranty',
+    'machines',
+    'delivery',
+    'alerts',
+    'pools',
+    'commands',
+    'schedules',
+    'telemetry',
+    'fleet',
+    'auth',
+    'account',
+    'live',
+    'backup',
+    'cli',
+  ],
+};
+
+const orderRules = Object.entries(folderOrders).flatMap(([root, folders]) => [
+  ...folders.slice(0, -1).map((folder, position) => ({
+    name: 'folder-order',
+    severity: 'error',
+    from: { path: `^${root}/${folder}/`, pathNot: testCode },
+    to: { path: `^${root}/(${folders.slice(position + 1).join('|')})/` },
+  })),
+  {
+    name: 'every-folder-has-its-place',
+    severity: 'error',
+    from: {},
+    to: { path: `^${root}/.+/`, pathNot: [`^${root}/(${folders.join('|')})/`, testCode] },
+  },
+]);
+
 module.exports = {
   forbidden: [
+    ...orderRules,
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
     {
       name: 'apps-stay-apart',
@@ -35,6 +74,8 @@ module.exports = {
     },
   ],
   options: {
+    // An import of types alone ties two folders together too.
+    tsPreCompilationDeps: true,
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^apps/[^/]+/dist/' },
     // For the app's `@/` alias.

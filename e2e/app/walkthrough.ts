@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { authApi, commandApi, machineApi, MINUTE, poolApi, scheduleApi } from '@rigdeck/contract';
-import { inventHistory, inventWarranties } from '../../apps/server/src/demo/past';
+import { inventHistory, inventWarranties } from '../../apps/server/src/cli/demo/past';
 import { expect, mailedCode, newFleet, PASSWORD, until } from './harness';
 
 export type Stop = (name: string) => Promise<unknown>;

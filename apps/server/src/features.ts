@@ -2,8 +2,9 @@ import { installAccount } from './account/routes';
 import { installAlerts } from './alerts/routes';
 import { installAuth } from './auth/routes';
 import { installCommands } from './commands/routes';
+import { serveMachines } from './fleet/routes';
 import { installLive } from './live/routes';
-import { installMachines } from './machines/routes';
+import { installMachines } from './machines/install';
 import type { Context } from './platform/context';
 import type { Api } from './platform/http/api';
 import { installPools } from './pools/routes';
@@ -11,11 +12,12 @@ import { installTelemetry } from './telemetry/routes';
 import { installSchedules } from './schedules/routes';
 import { installWarranty } from './warranty/routes';
 
-/** Each one adds its routes, jobs and event handlers. */
+/** A feature's `install.ts` adds its routes, jobs and listeners. One with routes alone needs none. */
 export const features: ((api: Api, ctx: Context) => void)[] = [
   installAuth,
   installAccount,
   installMachines,
+  serveMachines,
   installCommands,
   installPools,
   installSchedules,

@@ -3,7 +3,7 @@ import { findUser } from '../auth/users';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { ApiError } from '../platform/http/api-error';
-import { dropOldActivity, listActivity } from './activity';
+import { dropOldActivity, listActivity } from '../activity/activity';
 import { serveDeletion } from './deletion';
 
 export function installAccount(api: Api, ctx: Context): void {

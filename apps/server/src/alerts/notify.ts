@@ -7,7 +7,7 @@ import {
   type MachineAlert,
 } from '@rigdeck/contract';
 import { sql } from 'kysely';
-import { mailNotice } from '../account/notices';
+import { mailNotice } from '../activity/mail-notice';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';

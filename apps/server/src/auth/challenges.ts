@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { HOUR, MINUTE, type Challenge } from '@rigdeck/contract';
-import { mailNotice } from '../account/notices';
+import { mailNotice } from '../activity/mail-notice';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';

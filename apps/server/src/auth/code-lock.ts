@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@rigdeck/contract';
-import { recordActivity } from '../account/activity';
+import { recordActivity } from '../activity/activity';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { jsonb, type Db } from '../platform/db/database';

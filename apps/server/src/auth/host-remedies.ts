@@ -1,4 +1,4 @@
-import { recordActivity } from '../account/activity';
+import { recordActivity } from '../activity/activity';
 import type { Context } from '../platform/context';
 import { shutEveryoneOut } from './revocation';
 import { findUser, lockUser } from './users';

@@ -1,5 +1,5 @@
 import type { Locale, Localized, Place } from '@rigdeck/contract';
-import type { Notice } from '../account/notices';
+import type { Notice } from '../activity/mail-notice';
 
 type Wording = Localized<[subject: string, opening: string]>;
 

@@ -1,6 +1,6 @@
 import { authApi } from '@rigdeck/contract';
-import { recordActivity } from '../account/activity';
-import { mailNotice } from '../account/notices';
+import { recordActivity } from '../activity/activity';
+import { mailNotice } from '../activity/mail-notice';
 import type { Context } from '../platform/context';
 import { jsonb, type Db } from '../platform/db/database';
 import type { Api } from '../platform/http/api';

@@ -1,5 +1,5 @@
 import { MINUTE } from '@rigdeck/contract';
-import { recordActivity, type Actor } from '../account/activity';
+import { recordActivity, type Actor } from '../activity/activity';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import type { Caller } from '../platform/http/api';

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { authApi, CROCKFORD_ALPHABET, groupInFours, MINUTE } from '@rigdeck/contract';
-import { recordActivity } from '../account/activity';
-import { mailNotice } from '../account/notices';
+import { recordActivity } from '../activity/activity';
+import { mailNotice } from '../activity/mail-notice';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';

@@ -1,5 +1,5 @@
 import { authApi, type DeviceSession } from '@rigdeck/contract';
-import { recordActivity } from '../account/activity';
+import { recordActivity } from '../activity/activity';
 import type { Context } from '../platform/context';
 import type { Api, Caller } from '../platform/http/api';
 import { notFound } from '../platform/http/api-error';

@@ -1,5 +1,5 @@
 import type { Challenge } from '@rigdeck/contract';
-import { recordActivity } from '../account/activity';
+import { recordActivity } from '../activity/activity';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { publish } from '../platform/events';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@rigdeck/contract';
 import { sql } from 'kysely';
-import { recordActivity, type Actor } from '../account/activity';
+import { recordActivity, type Actor } from '../activity/activity';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';

@@ -1,5 +1,5 @@
 import { DAY } from '@rigdeck/contract';
-import { mailNotice } from '../account/notices';
+import { mailNotice } from '../activity/mail-notice';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';

@@ -24,7 +24,7 @@ program
     say('serve a throwaway fleet of simulated miners', 'serve uma frota simulada e descartável'),
   )
   .option('--machines <count>', say('how many miners', 'quantas máquinas'), '12')
-  .action(async (options) => (await import('../demo/demo')).demo(options));
+  .action(async (options) => (await import('./demo/demo')).demo(options));
 
 program
   .command('mail <address>')

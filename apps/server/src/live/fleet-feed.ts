@@ -9,7 +9,7 @@ import { chunk } from 'es-toolkit';
 import { readPushes } from '../alerts/pushes';
 import { countActiveAlerts, readAlerts } from '../alerts/view';
 import { readCommands } from '../commands/view';
-import { readMachines } from '../machines/view';
+import { readMachines } from '../fleet/view';
 import type { Context } from '../platform/context';
 import { FleetFigures } from './fleet-figures';
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { ListedMachine, Relay } from '@rigdeck/contract';
 import { sql } from 'kysely';
-import { recordActivity } from '../account/activity';
+import { recordActivity } from '../activity/activity';
 import type { Context } from '../platform/context';
 import { anyOf, jsonb } from '../platform/db/database';
 import { publish } from '../platform/events';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type ListedMachine } from '@rigdeck/contract';
 import { sql } from 'kysely';
-import { recordActivity, type Actor } from '../account/activity';
+import { recordActivity, type Actor } from '../activity/activity';
 import type { Context } from '../platform/context';
 import { anyOf, jsonb, type Db } from '../platform/db/database';
 import { publish, publishEach } from '../platform/events';

@@ -1,52 +1,9 @@
-import { machineApi, MINUTE, type Machine } from '@rigdeck/contract';
+import { machineApi } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
-import { publish } from '../platform/events';
 import type { Api } from '../platform/http/api';
-import { notFound } from '../platform/http/api-error';
-import { serveAgentSocket } from './agent-socket';
 import { bindAll, listRelays, moveToAgent } from './agents';
-import { unbindMachines } from './binding';
-import { openClaim, readClaim, tidyClaims } from './claims';
-import { listMachines, readMachines } from './view';
 
-export function installMachines(api: Api, ctx: Context): void {
-  async function readMachine(userId: string, id: string): Promise<Machine> {
-    // The claim first: it may turn into the machine between the two reads, but never back.
-    const claim = await readClaim(ctx, userId, id);
-    const machine = claim ?? (await readMachines(ctx, userId, { ids: [id] }))[0];
-    if (!machine) throw notFound();
-    return machine;
-  }
-
-  api.serve(machineApi.list, ({ caller, query }) => listMachines(ctx, caller.userId, query.after));
-
-  api.serve(machineApi.read, ({ caller, params }) => readMachine(caller.userId, params.id));
-
-  api.serve(machineApi.bind, async ({ caller, body }) =>
-    readMachine(caller.userId, await openClaim(ctx, caller, body)),
-  );
-
-  api.serve(machineApi.rename, async ({ caller, params, body }) => {
-    await ctx.db.transaction().execute(async (trx) => {
-      await trx
-        .updateTable('machines')
-        .set({ name: body.name })
-        .where('id', '=', params.id)
-        .where('user_id', '=', caller.userId)
-        .returning('id')
-        .executeTakeFirstOrThrow(notFound);
-      await publish(trx, 'machines', caller.userId, [params.id]);
-    });
-    return readMachine(caller.userId, params.id);
-  });
-
-  api.serve(machineApi.unbind, async ({ caller, params }) => {
-    const unbound = await ctx.db
-      .transaction()
-      .execute((trx) => unbindMachines(ctx, trx, caller, params.id));
-    if (unbound === 0) throw notFound();
-  });
-
+export function serveAgents(api: Api, ctx: Context): void {
   api.serve(machineApi.listAgents, async ({ caller }) => ({
     items: await listRelays(ctx, caller.userId),
     next: null,
@@ -57,7 +14,4 @@ export function installMachines(api: Api, ctx: Context): void {
   }));
 
   api.serve(machineApi.moveToAgent, ({ caller, body }) => moveToAgent(ctx, caller, body.claimCode));
-
-  serveAgentSocket(api.app, ctx);
-  ctx.jobs.every(5 * MINUTE, 'tidy claims', () => tidyClaims(ctx));
 }

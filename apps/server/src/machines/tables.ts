@@ -1,6 +1,6 @@
 import type { ListedMachine, Machine, Mode } from '@rigdeck/contract';
 import type { Generated } from 'kysely';
-import type { Actor } from '../account/activity';
+import type { Actor } from '../activity/activity';
 
 export type Abilities = Pick<
   Machine,

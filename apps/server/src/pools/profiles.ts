@@ -1,5 +1,5 @@
 import { limits, type PoolProfile, type PoolProfileInput, type PoolSlot } from '@rigdeck/contract';
-import { recordActivity } from '../account/activity';
+import { recordActivity } from '../activity/activity';
 import { lockFleets } from '../machines/fleet-lock';
 import type { Context } from '../platform/context';
 import { jsonb, type Db } from '../platform/db/database';

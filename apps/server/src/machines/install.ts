@@ -1,0 +1,12 @@
+import { MINUTE } from '@rigdeck/contract';
+import type { Context } from '../platform/context';
+import type { Api } from '../platform/http/api';
+import { serveAgentSocket } from './agent-socket';
+import { tidyClaims } from './claims';
+import { serveAgents } from './routes';
+
+export function installMachines(api: Api, ctx: Context): void {
+  serveAgents(api, ctx);
+  serveAgentSocket(api.app, ctx);
+  ctx.jobs.every(5 * MINUTE, 'tidy claims', () => tidyClaims(ctx));
+}
