@@ -4,6 +4,7 @@ export * from './alert-wording';
 export * from './alerts';
 export * from './auth';
 export * from './claim-label';
+export * from './coalesce';
 export * from './commands';
 export * from './endpoint';
 export * from './errors';

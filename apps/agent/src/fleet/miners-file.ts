@@ -1,7 +1,6 @@
 import { unwatchFile, watchFile } from 'node:fs';
 import { readSpreadsheet, RemedyError, rowError, type SpreadsheetRow } from '@rigdeck/cli-kit';
-import { limits, machineNameSchema } from '@rigdeck/contract';
-import { groupCommit } from '../group-commit';
+import { coalesce, limits, machineNameSchema } from '@rigdeck/contract';
 import { MAX_ADDRESSES, parsePort } from './hosts';
 import { addressKey, ListingSet, listingsOf, type Listing } from './listing';
 
@@ -81,7 +80,7 @@ function listedTwice(host: string, row: number): RemedyError {
 
 /** Polls the file's status, which also sees an editor replace it. `reload` must not throw. */
 export function watchMinersFile(path: string, reload: () => Promise<void>): () => void {
-  const reloadInTurn = groupCommit(reload);
+  const reloadInTurn = coalesce(reload);
   const listener = (): void => void reloadInTurn();
   watchFile(path, { interval: CHECK_EVERY_MS }, listener);
   return () => unwatchFile(path, listener);

@@ -1,9 +1,8 @@
 import { RemedyError, writeSecretFile } from '@rigdeck/cli-kit';
-import { listedMachineSchema } from '@rigdeck/contract';
+import { coalesce, listedMachineSchema } from '@rigdeck/contract';
 import { z } from 'zod';
 import { readOrCreate } from '../data-folder';
 import type { MachineNotes } from '../drivers/driver';
-import { groupCommit } from '../group-commit';
 import { randomCode } from '../random-code';
 import { hasMarks, marksMatch, type Marks } from './identity';
 
@@ -24,7 +23,7 @@ export class Roster {
   private readonly byMark = new Map<string, KnownMachine[]>();
   private readonly byAddress = new Map<string, KnownMachine>();
   /** Resolves once every change so far is on disk. */
-  readonly save = groupCommit(() => writeSecretFile(this.path, JSON.stringify(this.all())));
+  readonly save = coalesce(() => writeSecretFile(this.path, JSON.stringify(this.all())));
 
   private constructor(private readonly path: string) {}
 

@@ -1,6 +1,5 @@
-import { commandErrors, modeSchema } from '@rigdeck/contract';
+import { coalesce, commandErrors, modeSchema } from '@rigdeck/contract';
 import { z } from 'zod';
-import { groupCommit } from '../group-commit';
 
 /** Ten for each machine of the largest fleet: far more than end within one result deadline. */
 const KEPT_ENTRIES = 50_000;
@@ -44,7 +43,7 @@ export class Journal {
   private readonly entries = new Map<string, JournalEntry>();
   private unsaved: JournalEntry[] = [];
   private storedLines: number;
-  private readonly commit = groupCommit(() => this.save());
+  private readonly commit = coalesce(() => this.save());
 
   constructor(
     private readonly storage: JournalStorage,

@@ -1,3 +1,4 @@
+import { coalesce } from '@rigdeck/contract';
 import type { Logger } from 'pino';
 
 export interface Job {
@@ -16,20 +17,14 @@ export class Jobs {
 
   every(intervalMs: number, name: string, work: () => Promise<unknown>): Job {
     let latest = Promise.resolve();
-    let queued = false;
-    const runOnce = async (): Promise<void> => {
-      queued = false;
+    const runInTurn = coalesce(async () => {
       try {
         if (!this.stopped) await work();
       } catch (err) {
         this.log.error({ err, job: name }, 'job failed');
       }
-    };
-    const run = (): Promise<void> => {
-      if (!queued) latest = latest.then(runOnce);
-      queued = true;
-      return latest;
-    };
+    });
+    const run = (): Promise<void> => (latest = runInTurn());
     this.jobs.push({ run, intervalMs, idle: () => latest });
     return { run };
   }

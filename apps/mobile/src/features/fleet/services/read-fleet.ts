@@ -1,4 +1,4 @@
-import { machineApi, type FleetPage, type Machine } from '@rigdeck/contract';
+import { coalesce, type FleetPage, type Machine, machineApi } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
 import { liveResync } from '@/lib/live-changes';
 import { noteServerTime, replaceFleet, useFleet } from '@/stores/fleet';
@@ -25,20 +25,11 @@ async function readAllPages(): Promise<void> {
   }
 }
 
-let running: Promise<void> | undefined;
-let queued: Promise<void> | undefined;
-
 /**
  * Reads the whole fleet into the store, where a failure lands too. Reads never overlap, so replies
  * cannot cross. One that is under way may be too old for the caller, so one more follows it.
  */
-export function readFleet(): Promise<void> {
-  if (!running) return (running = readAllPages().finally(() => (running = undefined)));
-  return (queued ??= running.then(() => {
-    queued = undefined;
-    return readFleet();
-  }));
-}
+export const readFleet = coalesce(readAllPages);
 
 /** The fleet, and whatever else the open screens show. */
 export function refreshAll(): Promise<void> {

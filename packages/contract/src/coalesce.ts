@@ -1,15 +1,15 @@
 /**
- * Runs `save` one at a time. A call resolves with the first run that begins after it, so a
- * thousand changes made together cost one or two syncs.
+ * Runs `work` one at a time. A call resolves with the first run that begins after it, so any number
+ * of calls during one run cost one more.
  */
-export function groupCommit(save: () => Promise<void>): () => Promise<void> {
+export function coalesce(work: () => Promise<void>): () => Promise<void> {
   let previous: Promise<unknown> = Promise.resolve();
   let next: Promise<void> | undefined;
   return () => {
     if (next) return next;
     next = previous.then(() => {
       next = undefined;
-      return save();
+      return work();
     });
     previous = next.catch(() => {});
     return next;
