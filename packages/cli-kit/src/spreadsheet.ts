@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
+import { foldText } from '@rigdeck/contract';
 import { CsvError, parse } from 'csv-parse';
 import { RemedyError } from './terminal';
 
@@ -91,11 +92,7 @@ function recordsOf(
   return pipeline(createReadStream(path), decode, parser, () => {});
 }
 
-const simplify = (heading: string): string =>
-  heading
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
+const simplify = (heading: string): string => foldText(heading).replace(/[^a-z0-9]/g, '');
 
 /** Tries each separator, and keeps the one under which most headings are known. */
 async function findHeader<Column extends string>(

@@ -8,6 +8,7 @@ export * from './coalesce';
 export * from './commands';
 export * from './endpoint';
 export * from './errors';
+export * from './fold-text';
 export * from './limits';
 export * from './live-frames';
 export * from './locale';

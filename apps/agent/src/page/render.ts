@@ -1,4 +1,4 @@
-import { groupInFours, type Locale } from '@rigdeck/contract';
+import { foldText, groupInFours, type Locale } from '@rigdeck/contract';
 import type { FleetRow } from '../fleet/fleet';
 import type { LinkState } from '../link/link';
 import { linkProblemWording } from '../link/link-problems';
@@ -15,16 +15,13 @@ export interface PageFacts {
   rows: FleetRow[];
 }
 
-const searchable = (text: string): string =>
-  text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-
 const collator = new Intl.Collator('en', { numeric: true });
 
 function inOrder(rows: FleetRow[], query: string): FleetRow[] {
-  const wanted = searchable(query);
+  const wanted = foldText(query);
   return rows
     .filter(({ name, address, machine }) =>
-      searchable([name, address, machine?.listed.serial].join('\n')).includes(wanted),
+      foldText([name, address, machine?.listed.serial].join('\n')).includes(wanted),
     )
     .sort(
       (a, b) =>

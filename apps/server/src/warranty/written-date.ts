@@ -1,3 +1,4 @@
+import { foldText } from '@rigdeck/contract';
 export const dateOrders = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
@@ -23,10 +24,7 @@ function calendarDate(year: string, month: string | number, day: string): string
 
 /** Reads a date as spreadsheets write it in English and Portuguese. A time after it is ignored. */
 export function readWrittenDate(written: string): DateReadings {
-  const parts = written
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{M}/gu, '')
+  const parts = foldText(written)
     .replace(/[t\s,]+\d\d?:\d\d.*$/, '')
     .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(/\bde\b|(?<=\d)(st|nd|rd|th|o)\b/g, '')

@@ -1,10 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Relay } from '@rigdeck/contract';
+import { foldText, type Relay } from '@rigdeck/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
-import { searchable } from '@/lib/searchable';
 import { AppText, Button, GroupRow, RoundButton, TextField } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { showErrorToast, showToast } from '@/stores/toast';
@@ -43,9 +42,9 @@ export function RelayOffer({ relay }: { relay: Relay }): ReactElement | null {
 
   const count = relay.offered.length;
   if (count === 0) return null;
-  const wanted = searchable(search);
+  const wanted = foldText(search);
   const matches = relay.offered.filter(({ name, serial }) =>
-    searchable(`${name ?? ''} ${serial}`).includes(wanted),
+    foldText(`${name ?? ''} ${serial}`).includes(wanted),
   );
   const disabled = !online || addOne.isPending || addAll.isPending;
 

@@ -1,5 +1,4 @@
-import { standingOf, type Machine, type Standing } from '@rigdeck/contract';
-import { searchable } from '@/lib/searchable';
+import { foldText, type Machine, type Standing, standingOf } from '@rigdeck/contract';
 
 export const byUrgency: readonly Standing[] = ['faulty', 'offline', 'online', 'hibernating'];
 
@@ -25,7 +24,7 @@ const wordsOf = (text: string): string =>
 function listed(machine: Machine): Listed {
   const { id, name, serial } = machine;
   const standing = standingOf(machine);
-  const plainName = searchable(name);
+  const plainName = foldText(name);
   const searchText = `${plainName}\n${serial.toLowerCase()}`;
   // Padded so that Rack 2 comes before Rack 10. A collator is far too slow for thousands of names.
   const nameKey = plainName.replace(/\d+/g, (digits) => digits.padStart(10, '0'));
@@ -55,7 +54,7 @@ export function relist(
  * Part of a word, or of a serial, counts only when no name has the typed words whole and in order.
  */
 export function searchListing(listing: readonly Listed[], search: string): readonly Listed[] {
-  const text = searchable(search);
+  const text = foldText(search);
   if (!text) return listing;
   const words = wordsOf(text);
   const named = words.trim() ? listing.filter(({ nameWords }) => nameWords.includes(words)) : [];
