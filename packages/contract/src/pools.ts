@@ -22,6 +22,19 @@ export function parsePoolUrl(url: string): PoolAddress | null {
   return { encrypted: scheme === 'ssl', host, port: Number(port) };
 }
 
+/** Firmware may drop the scheme, change the case, or add a slash or a `#` option. */
+function splitReportedUrl(url: string): { scheme?: string; hostAndPort?: string } {
+  const [, scheme, hostAndPort] = /^(?:([a-z0-9+]+):\/\/)?([^/#]*)/.exec(url.toLowerCase()) ?? [];
+  return { scheme, hostAndPort };
+}
+
+/** Compares host and port, and the scheme where both give one. */
+export function isSamePoolUrl(first: string, second: string): boolean {
+  if (first === second) return true;
+  const [a, b] = [splitReportedUrl(first), splitReportedUrl(second)];
+  return a.hostAndPort === b.hostAndPort && (!a.scheme || !b.scheme || a.scheme === b.scheme);
+}
+
 export const poolUrlSchema = z
   .string()
   .refine((url) => parsePoolUrl(url) !== null, problem('pool_url_invalid'));

@@ -1,4 +1,4 @@
-import { SECOND, type Mode, type PoolSlot } from '@rigdeck/contract';
+import { isSamePoolUrl, type Mode, type PoolSlot, SECOND } from '@rigdeck/contract';
 import { abilitiesOf } from '../abilities';
 import {
   CommandFailure,
@@ -91,15 +91,13 @@ function hasRebooted(before: Sighting, now: Sighting): boolean | undefined {
 
 type Destination = Pick<PoolSlot, 'url' | 'worker'>;
 
-const plainUrl = (url: string): string => url.toLowerCase().replace(/\/?(#.*)?$/, '');
-
 /** A spare slot may hold a copy of the last pool, and nothing else. */
 function slotsMatch(slots: Destination[], wanted: Destination[]): boolean {
   return (
     slots.length >= wanted.length &&
     slots.every((slot, position) => {
       const pool = wanted[position] ?? wanted.at(-1);
-      return slot.worker === pool?.worker && plainUrl(slot.url) === plainUrl(pool.url);
+      return slot.worker === pool?.worker && isSamePoolUrl(slot.url, pool.url);
     })
   );
 }

@@ -1,14 +1,15 @@
 // The alert rules, as pure functions of one machine's state, its report and the time.
 import {
-  MINUTE,
-  OFFLINE_AFTER_MS,
-  resultDeadlineMs,
-  worstHeat,
   type AlertCause,
   type AlertKind,
   type AlertRules,
+  isSamePoolUrl,
+  MINUTE,
   type Mode,
+  OFFLINE_AFTER_MS,
   type Report,
+  resultDeadlineMs,
+  worstHeat,
 } from '@rigdeck/contract';
 
 export const REPEAT_AFTER_MS = 30 * MINUTE;
@@ -103,16 +104,13 @@ const unexpectedMode: Rule = (watch, { report: { mode }, orders, now }) => {
   return watch.usual.mode === mode ? 'clear' : { type: 'unexpectedMode', params: { mode } };
 };
 
-const hostAndPort = (url: string): string =>
-  url.toLowerCase().replace(/^[a-z0-9+]+:\/\/|[/#].*$/g, '');
-
 const poolChanged: Rule = (_, { report: { pool }, orders, now }) => {
   const { applied_pools: applied, disturbed_at: appliedAt } = orders;
   if (!pool || !applied || now < (appliedAt?.getTime() ?? 0)) return undefined;
   // Some firmware adds a suffix to the worker. What comes before the first dot decides who is paid.
   const isApplied = applied.some(
     ({ url, worker }) =>
-      (url === pool.url || hostAndPort(url) === hostAndPort(pool.url)) &&
+      isSamePoolUrl(url, pool.url) &&
       (pool.worker === worker ||
         pool.worker.startsWith(worker.includes('.') ? worker : `${worker}.`)),
   );
