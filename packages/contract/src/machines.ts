@@ -86,7 +86,7 @@ export const fleetPageSchema = listOf(machineSchema).extend({
 });
 export type FleetPage = z.infer<typeof fleetPageSchema>;
 
-export const relaySchema = z.object({
+export const agentSchema = z.object({
   id: idSchema,
   boundCount: z.int(),
   /** Machines that it lists and nobody has bound. */
@@ -94,7 +94,7 @@ export const relaySchema = z.object({
     z.object({ serial: z.string(), model: z.string(), name: z.string().nullable() }),
   ),
 });
-export type Relay = z.infer<typeof relaySchema>;
+export type Agent = z.infer<typeof agentSchema>;
 
 export const machineApi = {
   list: {
@@ -143,7 +143,7 @@ export const machineApi = {
     path: '/agents',
     summary: 'List your agents with the machines that they offer.',
     access: 'session',
-    replies: { 200: listOf(relaySchema) },
+    replies: { 200: listOf(agentSchema) },
   },
   bindAll: {
     method: 'POST',

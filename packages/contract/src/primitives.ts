@@ -37,7 +37,7 @@ export function groupInFours(code: string): string {
   return code.replace(/(.{4})(?=.)/g, '$1-');
 }
 
-export interface Listing<T> {
+export interface ListPage<T> {
   items: T[];
   /** Pass it as `?after=` for the next page. Null on the last one. */
   next: string | null;

@@ -20,7 +20,7 @@ import { onSignOut } from './sign-out-hooks';
 import { vault } from './vault';
 
 const phase = () => useSession.getState().phase;
-const listRelays = () => callApi(machineApi.listAgents);
+const listAgents = () => callApi(machineApi.listAgents);
 const signInExpired = () => signInAsOwner(issueTokens(0));
 const empty = { items: [], next: null };
 
@@ -31,7 +31,7 @@ test('requests that meet a 401 together share one refresh and are sent again', a
   answer(machineApi.listAgents, ({ headers }) =>
     headers.Authorization === `Bearer ${next.accessToken}` ? empty : refuse('invalid_token'),
   );
-  expect(await Promise.all(Array.from({ length: 10 }, listRelays))).toEqual(Array(10).fill(empty));
+  expect(await Promise.all(Array.from({ length: 10 }, listAgents))).toEqual(Array(10).fill(empty));
   expect(refreshes).toHaveLength(1);
   expect(refreshes[0].body).toMatchObject({
     refreshToken: old.refreshToken,
@@ -43,20 +43,20 @@ test('a second 401 neither loops nor signs out', async () => {
   await signInAsOwner();
   const refreshes = answer(authApi.refresh, issueTokens());
   answer(machineApi.listAgents, refuse('invalid_token'));
-  await expect(listRelays()).rejects.toMatchObject({ code: 'invalid_token' });
+  await expect(listAgents()).rejects.toMatchObject({ code: 'invalid_token' });
   expect([refreshes.length, phase()]).toEqual([1, 'signedIn']);
 });
 
 test('a refresh whose reply was lost is repeated with its saved attemptId', async () => {
   await signInExpired();
   const lost = answer(authApi.refresh, NO_REPLY);
-  await expect(listRelays()).rejects.toMatchObject({ code: 'network' });
+  await expect(listAgents()).rejects.toMatchObject({ code: 'network' });
   expect(useConnectivity.getState().serverAnswers).toBe(false);
 
   const repeated = answer(authApi.refresh, () => issueTokens(0));
   answer(machineApi.listAgents, empty);
-  await listRelays();
-  await listRelays();
+  await listAgents();
+  await listAgents();
   expect(repeated[0].body).toEqual(lost[0].body);
   expect(repeated[1].body.attemptId).not.toBe(lost[0].body.attemptId);
   expect(useConnectivity.getState().serverAnswers).toBe(true);
@@ -67,7 +67,7 @@ test.each(['rate_limited', 'internal', 'unavailable'])(
   async (code) => {
     await signInExpired();
     answer(authApi.refresh, refuse(code));
-    await expect(listRelays()).rejects.toMatchObject({ code });
+    await expect(listAgents()).rejects.toMatchObject({ code });
     expect(phase()).toBe('signedIn');
   },
 );
@@ -75,7 +75,7 @@ test.each(['rate_limited', 'internal', 'unavailable'])(
 test('a failed read of the secure store keeps the session', async () => {
   await signInAsOwner();
   SecureStore.getItemAsync.mockRejectedValueOnce(new Error('locked'));
-  await expect(listRelays()).rejects.toThrow('locked');
+  await expect(listAgents()).rejects.toThrow('locked');
   expect(phase()).toBe('signedIn');
 });
 
@@ -91,7 +91,7 @@ test('secrets stay on this device, under names that the secure store takes', asy
 test('a 401 from refresh signs out', async () => {
   await signInExpired();
   answer(authApi.refresh, refuse('invalid_token'));
-  await expect(listRelays()).rejects.toMatchObject({ status: 401 });
+  await expect(listAgents()).rejects.toMatchObject({ status: 401 });
   expect(useSession.getState()).toMatchObject({ phase: 'signedOut', notice: 'expired' });
   expect(await vault.read()).toEqual({});
 });
@@ -100,7 +100,7 @@ test('a new country moves the session to verification', async () => {
   await signInAsOwner();
   const challenge = aChallenge();
   answer(machineApi.listAgents, refuse('verification_required', { challenge }));
-  await expect(listRelays()).rejects.toMatchObject({ challenge });
+  await expect(listAgents()).rejects.toMatchObject({ challenge });
   expect(useSession.getState()).toMatchObject({ phase: 'verifying', pending: { challenge } });
 });
 
@@ -152,7 +152,7 @@ test('a refresh that lands after signing out stores nothing', async () => {
     await signOut();
     return issueTokens();
   });
-  await expect(listRelays()).rejects.toMatchObject({ code: 'invalid_token' });
+  await expect(listAgents()).rejects.toMatchObject({ code: 'invalid_token' });
   expect(await vault.read()).toEqual({});
 });
 

@@ -1,4 +1,4 @@
-import { DAY, type Activity, type ActivityKind, type Listing } from '@rigdeck/contract';
+import { DAY, type Activity, type ActivityKind, type ListPage } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -31,7 +31,11 @@ export async function recordActivity(
     .execute();
 }
 
-export function listActivity(db: Db, userId: string, afterId?: string): Promise<Listing<Activity>> {
+export function listActivity(
+  db: Db,
+  userId: string,
+  afterId?: string,
+): Promise<ListPage<Activity>> {
   return readPage(PAGE_SIZE, async (limit) => {
     const rows = await db
       .selectFrom('activity')

@@ -4,7 +4,7 @@ import {
   severityOf,
   type AlertCause,
   type AlertView,
-  type Listing,
+  type ListPage,
   type Locale,
   type MachineAlert,
 } from '@rigdeck/contract';
@@ -69,7 +69,7 @@ export function listAlerts(
   userId: string,
   locale: Locale,
   { after, show = 'all' }: { after?: string; show?: AlertView },
-): Promise<Listing<MachineAlert>> {
+): Promise<ListPage<MachineAlert>> {
   const filter = sql<boolean>`${inView[show]} and ${olderThan('alerts', ['user_id', userId], after)}`;
   return readPage(PAGE_SIZE, (limit) => selectAlerts(db, userId, locale, filter, limit));
 }

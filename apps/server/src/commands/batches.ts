@@ -4,7 +4,7 @@ import {
   type Batch,
   type BatchResult,
   type BatchSummary,
-  type Listing,
+  type ListPage,
   type Order,
 } from '@rigdeck/contract';
 import { sql } from 'kysely';
@@ -57,7 +57,7 @@ export function listBatches(
   db: Db,
   userId: string,
   afterId: string | undefined,
-): Promise<Listing<BatchSummary>> {
+): Promise<ListPage<BatchSummary>> {
   const pendingCount = sql<number>`(
     select count(*)::int from commands where batch_id = batches.id and ${isPending})`;
   return readPage(PAGE_SIZE, async (limit) => {

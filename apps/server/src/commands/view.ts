@@ -1,4 +1,4 @@
-import type { Command, Listing, Order } from '@rigdeck/contract';
+import type { Command, ListPage, Order } from '@rigdeck/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { anyOf, type Db, type Tables } from '../platform/db/database';
 import { olderThan, readPage } from '../platform/http/paging';
@@ -44,7 +44,7 @@ export function readHistory(
   db: Db,
   machineId: string,
   afterId: string | undefined,
-): Promise<Listing<Command>> {
+): Promise<ListPage<Command>> {
   return readPage(PAGE_SIZE, async (limit) => {
     const rows = await selectCommands(db)
       .where('machine_id', '=', machineId)

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { ListedMachine, Relay } from '@rigdeck/contract';
+import type { ListedMachine, Agent } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { recordActivity } from '../activity/activity';
 import type { Context } from '../platform/context';
@@ -78,8 +78,8 @@ export async function forgetIfUnclaimed(ctx: Context, agentId: string): Promise<
     .execute();
 }
 
-export async function listRelays(ctx: Context, userId: string): Promise<Relay[]> {
-  const { rows } = await sql<Relay>`
+export async function listAgents(ctx: Context, userId: string): Promise<Agent[]> {
+  const { rows } = await sql<Agent>`
     select id,
       (select count(*)::int from machines where agent_id = agents.id) as "boundCount",
       (select coalesce(jsonb_agg(to_jsonb(listed) - 'place' order by place), '[]')

@@ -1,11 +1,11 @@
 import { machineApi } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
-import { bindAll, listRelays, moveToAgent } from './agents';
+import { bindAll, listAgents, moveToAgent } from './agents';
 
 export function serveAgents(api: Api, ctx: Context): void {
   api.serve(machineApi.listAgents, async ({ caller }) => ({
-    items: await listRelays(ctx, caller.userId),
+    items: await listAgents(ctx, caller.userId),
     next: null,
   }));
 

@@ -1,15 +1,15 @@
-import type { Listing } from '@rigdeck/contract';
+import type { ListPage } from '@rigdeck/contract';
 import { sql, type RawBuilder } from 'kysely';
 
 /** `read` is asked for one row more than a page, which tells whether another page follows. */
 export async function readPage<T extends { id: string }>(
   size: number,
   read: (limit: number) => Promise<T[]>,
-): Promise<Listing<T>> {
+): Promise<ListPage<T>> {
   return pageOf(await read(size + 1), size);
 }
 
-export function pageOf<T extends { id: string }>(rows: T[], size: number): Listing<T> {
+export function pageOf<T extends { id: string }>(rows: T[], size: number): ListPage<T> {
   const items = rows.slice(0, size);
   return { items, next: rows.length > size ? (items.at(-1)?.id ?? null) : null };
 }

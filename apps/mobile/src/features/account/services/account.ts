@@ -2,7 +2,7 @@ import {
   accountApi,
   authApi,
   type Activity,
-  type Listing,
+  type ListPage,
   type Locale,
   type User,
 } from '@rigdeck/contract';
@@ -13,7 +13,7 @@ import { forgetSession } from '@/lib/session';
 
 export const readAccount = (): Promise<User> => callApi(accountApi.read);
 
-export const readActivity = (after: string | undefined): Promise<Listing<Activity>> =>
+export const readActivity = (after: string | undefined): Promise<ListPage<Activity>> =>
   callApi(accountApi.listActivity, { query: { after } });
 
 export const saveLanguage = (locale: Locale): Promise<void> =>

@@ -1,6 +1,6 @@
-import type { AlertView, Listing, LiveChanges, MachineAlert } from '@rigdeck/contract';
+import type { AlertView, ListPage, LiveChanges, MachineAlert } from '@rigdeck/contract';
 
-type Pages = Listing<MachineAlert>[];
+type Pages = ListPage<MachineAlert>[];
 
 export function stateOf(alert: MachineAlert): 'active' | 'acknowledged' | 'cleared' {
   if (alert.clearedAt) return 'cleared';

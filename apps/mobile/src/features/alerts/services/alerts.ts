@@ -2,7 +2,7 @@ import {
   alertApi,
   type AlertRules,
   type AlertView,
-  type Listing,
+  type ListPage,
   type LiveChanges,
   type MachineAlert,
 } from '@rigdeck/contract';
@@ -12,7 +12,7 @@ import { queryCache } from '@/lib/query-cache';
 import { queryKeys } from '@/lib/query-keys';
 import { withAcknowledged, withChanges } from '../rules/feed';
 
-type AlertPage = Listing<MachineAlert>;
+type AlertPage = ListPage<MachineAlert>;
 
 function editFeed(edit: (pages: AlertPage[]) => AlertPage[]): void {
   for (const query of queryCache.getQueryCache().findAll({ queryKey: queryKeys.allAlerts })) {

@@ -3,7 +3,7 @@ import {
   errorCatalog,
   groupInFours,
   type Machine,
-  type Relay,
+  type Agent,
 } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
@@ -18,7 +18,7 @@ import { StepHeading } from './StepHeading';
 interface FailedStepProps {
   flow: AddMachineFlow;
   claim: Machine;
-  relays: Relay[];
+  relays: Agent[];
 }
 
 export function FailedStep({ flow, claim, relays }: FailedStepProps): ReactElement {

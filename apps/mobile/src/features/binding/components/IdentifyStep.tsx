@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Relay } from '@rigdeck/contract';
+import type { Agent } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/lib/i18n';
@@ -15,7 +15,7 @@ import { StepHeading } from './StepHeading';
 
 interface IdentifyStepProps {
   flow: AddMachineFlow;
-  relays: Relay[];
+  relays: Agent[];
 }
 
 export function IdentifyStep({ flow, relays }: IdentifyStepProps): ReactElement {

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { foldText, type Relay } from '@rigdeck/contract';
+import { foldText, type Agent } from '@rigdeck/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -16,7 +16,7 @@ import { TaskCard } from './TaskCard';
 const ROWS_SHOWN = 4;
 
 /** The machines that one of the user's relays lists and nobody has bound. */
-export function RelayOffer({ relay }: { relay: Relay }): ReactElement | null {
+export function RelayOffer({ relay }: { relay: Agent }): ReactElement | null {
   const { t } = useStrings(bindingStrings);
   const navigation = useNavigation();
   const openBound = useOpenBound();

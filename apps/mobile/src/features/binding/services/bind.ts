@@ -4,7 +4,7 @@ import {
   SECOND,
   type ClaimLabel,
   type Machine,
-  type Relay,
+  type Agent,
 } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
 import { queryCache } from '@/lib/query-cache';
@@ -31,7 +31,7 @@ export async function awaitBinding(pending: Machine, signal: AbortSignal): Promi
   return latest;
 }
 
-export async function fetchRelays(): Promise<Relay[]> {
+export async function fetchRelays(): Promise<Agent[]> {
   return (await callApi(machineApi.listAgents)).items;
 }
 

@@ -1,4 +1,4 @@
-import type { Command, Listing } from '@rigdeck/contract';
+import type { Command, ListPage } from '@rigdeck/contract';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -9,7 +9,7 @@ import { isPending, mergeCommands } from '../rules/progress';
 import { fetchCommands, useCommandNews, type Attempt } from '../services/commands';
 import { usePollInterval } from './use-poll-interval';
 
-type CommandPages = InfiniteData<Listing<Command>>;
+type CommandPages = InfiniteData<ListPage<Command>>;
 
 interface MachineCommands {
   /** Newest first. */

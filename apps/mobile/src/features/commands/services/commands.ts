@@ -1,4 +1,10 @@
-import { commandApi, orderSchema, type Command, type Listing, type Order } from '@rigdeck/contract';
+import {
+  commandApi,
+  orderSchema,
+  type Command,
+  type ListPage,
+  type Order,
+} from '@rigdeck/contract';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { callApi } from '@/lib/api';
@@ -57,7 +63,7 @@ function listenTo(machineId: string): void {
   useCommandNews.setState(({ heard }) => ({ heard: { [machineId]: [], ...heard } }));
 }
 
-export async function fetchCommands(machineId: string, after?: string): Promise<Listing<Command>> {
+export async function fetchCommands(machineId: string, after?: string): Promise<ListPage<Command>> {
   listenTo(machineId);
   const page = await callApi(commandApi.list, { params: { id: machineId }, query: { after } });
   noticeEnds(page.items);
