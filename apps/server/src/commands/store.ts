@@ -1,5 +1,5 @@
-import { sql, type RawBuilder } from 'kysely';
-import { anyOf, jsonb, type Db } from '../platform/db/database';
+import { insertRows, updateRows } from '../platform/db/bulk';
+import { anyOf, type Db } from '../platform/db/database';
 import { refuseTakenId } from '../platform/http/api-error';
 import { traceColumns } from './effects';
 import type { Target } from './line';
@@ -20,9 +20,6 @@ const progressColumns = [
   'sealed_pools',
   'replaced_pools',
 ] satisfies (keyof Progress)[];
-
-const listed = (columns: readonly string[], prefix = ''): RawBuilder<unknown> =>
-  sql.join(columns.map((column) => sql.ref(prefix + column)));
 
 export function loadTargets(db: Db, userIds: string[], machineIds: string[]): Promise<Target[]> {
   return db
@@ -46,32 +43,12 @@ export function loadPending(db: Db, machineIds: string[]): Promise<CommandRow[]>
 export async function insertCommands(db: Db, commands: CommandRow[]): Promise<void> {
   const [first] = commands;
   if (!first) return;
-  const columns = listed(Object.keys(first));
-  await sql`insert into commands (${columns})
-    select ${columns} from jsonb_populate_recordset(null::commands, ${jsonb(commands)})`
-    .execute(db)
-    .catch(refuseTakenId);
-}
-
-async function updateRows<Row extends { id: string }>(
-  db: Db,
-  table: 'commands' | 'machines',
-  columns: readonly (keyof Row & string)[],
-  rows: Row[],
-): Promise<void> {
-  if (rows.length === 0) return;
-  const values = rows.map((row) => {
-    const value: Record<string, unknown> = {};
-    for (const column of ['id' as const, ...columns]) value[column] = row[column] ?? undefined;
-    return value;
-  });
-  await sql`update ${sql.table(table)} as old set (${listed(columns)}) = (${listed(columns, 'new.')})
-    from jsonb_populate_recordset(null::${sql.table(table)}, ${jsonb(values)}) as new
-    where old.id = new.id`.execute(db);
+  const columns = Object.keys(first) as (keyof CommandRow)[];
+  await insertRows(db, 'commands', columns, commands).execute().catch(refuseTakenId);
 }
 
 export const updateCommands = (db: Db, commands: CommandRow[]): Promise<void> =>
-  updateRows(db, 'commands', progressColumns, commands);
+  updateRows(db, 'commands', 'id', progressColumns, commands);
 
 export const updateTraces = (db: Db, machines: Target[]): Promise<void> =>
-  updateRows(db, 'machines', traceColumns, machines);
+  updateRows(db, 'machines', 'id', traceColumns, machines);
