@@ -32,7 +32,9 @@ export async function holdDatabase(
   }
   const database =
     given ??
-    (databaseUrl ? openPostgres(databaseUrl) : openEmbedded(join(dataDir, 'database'), log));
+    (databaseUrl
+      ? openPostgres(databaseUrl)
+      : openEmbedded({ folder: join(dataDir, 'database') }, log));
   const stopLending = lendDatabase(lock.server, database);
   return {
     ...database,

@@ -9,6 +9,7 @@ import { caFileOf } from '../platform/tls';
 import { startServer } from '../server';
 import { ApiClient } from './client';
 import { freePort } from './free-port';
+import { migratedImage } from './migrated-image';
 
 /** Real time plus an offset or, once frozen, only what `jump` adds. */
 function movableClock() {
@@ -47,7 +48,9 @@ export async function startStandIn({ env, webRoot, clock = movableClock() }: Sta
       },
     },
   );
-  const database = config.databaseUrl ? undefined : openEmbedded(null, log);
+  const database = config.databaseUrl
+    ? undefined
+    : openEmbedded({ image: await migratedImage() }, log);
   const start = () => startServer(config, { log, clock, database, webRoot });
 
   let running = await start();

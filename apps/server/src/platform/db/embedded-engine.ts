@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { SqlResult } from './database';
-import type { WorkerMessage, WorkerRequest } from './embedded-worker';
+import type { Storage, WorkerMessage, WorkerRequest } from './embedded-worker';
 
 // The worker is a .ts file beside this one in the source, and a .js file in the build.
 const workerUrl = new URL(`./embedded-worker${extname(import.meta.url)}`, import.meta.url);
@@ -18,8 +18,8 @@ export class EmbeddedEngine {
   private awaited?: Awaited;
   private death?: Error;
 
-  constructor(folder: string | null, onNotification: (payload: string) => void) {
-    this.worker = new Worker(workerUrl, { workerData: { folder } });
+  constructor(storage: Storage, onNotification: (payload: string) => void) {
+    this.worker = new Worker(workerUrl, { workerData: storage });
     this.worker.on('message', (message: WorkerMessage) => {
       if ('notification' in message) onNotification(message.notification);
       else if ('result' in message) this.awaited?.resolve(message.result);

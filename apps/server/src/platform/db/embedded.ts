@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { kyselyOver, type Connection, type Database, type Db, type Listener } from './database';
 import { EmbeddedEngine } from './embedded-engine';
+import type { Storage } from './embedded-worker';
 
 const STALL_LIMIT_MS = 5 * SECOND;
 const UPKEEP_INTERVAL_MS = MINUTE;
@@ -25,11 +26,11 @@ export async function keepUp(db: Db): Promise<void> {
   await sql`checkpoint`.execute(db);
 }
 
-/** The caller must hold the data folder's lock. With no folder it lives in memory. */
-export function openEmbedded(folder: string | null, log: Logger): Database {
+/** The caller must hold the data folder's lock. */
+export function openEmbedded(storage: Storage, log: Logger): Database {
   const listeners = new Set<Listener>();
   const startEngine = (): EmbeddedEngine =>
-    new EmbeddedEngine(folder, (payload) => listeners.forEach((each) => each.onMessage(payload)));
+    new EmbeddedEngine(storage, (payload) => listeners.forEach((each) => each.onMessage(payload)));
   let engine = startEngine();
   let taken = false;
   let closed = false;
