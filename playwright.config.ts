@@ -11,8 +11,6 @@ export default defineConfig({
   testDir: 'e2e/app',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only at its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
