@@ -13,6 +13,22 @@ export type Mode = z.infer<typeof modeSchema>;
 const reading = z.number().min(-1e6).max(1e9);
 const readings = z.array(reading).max(limits.readingsPerList);
 
+/** Where a machine's earnings go. */
+export const reportedPoolSchema = z.object({
+  url: lineSchema.max(400),
+  worker: lineSchema.max(200),
+});
+export type ReportedPool = z.infer<typeof reportedPoolSchema>;
+
+const boardSchema = z.object({
+  /** The machine's own number for it, so a dead board keeps its place. */
+  number: z.int().min(0).max(255),
+  hashrateThs: reading.nullable(),
+  tempC: reading.nullable(),
+  chipTempC: reading.nullable(),
+});
+export type Board = z.infer<typeof boardSchema>;
+
 /** An unknown reading is null, never 0. */
 export const reportSchema = z.object({
   serial: z.string().regex(serialPattern),
@@ -30,7 +46,14 @@ export const reportSchema = z.object({
   chipTempsC: readings.optional(),
   /** Replaces the user's threshold for `chipTempsC`. */
   chipLimitC: reading.nullish(),
-  pool: z.object({ url: lineSchema.max(400), worker: lineSchema.max(200) }).nullish(),
+  boards: z.array(boardSchema).max(limits.readingsPerList).optional(),
+  /** The one in use. */
+  pool: reportedPoolSchema.nullish(),
+  /** Every slot that is not empty, by priority. Left out, they are as last reported. */
+  pools: z.array(reportedPoolSchema).max(limits.readingsPerList).optional(),
+  /** Counted since mining began. */
+  sharesAccepted: z.number().min(0).nullish(),
+  sharesRejected: z.number().min(0).nullish(),
   /** The firmware says that it is starting or tuning. */
   starting: z.boolean().optional(),
 });
