@@ -1,11 +1,20 @@
 // Finds the programs that the tests need and npm does not bring.
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
+
+/** Where `npm test` puts the programs that it takes from conda-forge. */
+export const condaFolder = join(homedir(), '.cache', 'rigdeck-test-programs');
 
 /** @param {string} name */
 export function findOnPath(name) {
   const folders = (process.env.PATH ?? '').split(delimiter);
   return folders.map((folder) => join(folder, name)).find(existsSync);
+}
+
+/** @param {'ntfy' | 'oathtool' | 'prometheus' | 'promtool'} name */
+export function findProgram(name) {
+  return findOnPath(name) ?? [join(condaFolder, 'bin', name)].find(existsSync);
 }
 
 export function findPostgresBin() {
