@@ -21,6 +21,18 @@ const folderOrders = {
     'backup',
     'cli',
   ],
+  'apps/server/src/auth': [
+    'users',
+    'location',
+    'mail',
+    'passwords',
+    'challenges',
+    'authenticator',
+    'api-tokens',
+    'sessions',
+    'sign-in',
+    'recovery',
+  ],
 };
 
 const orderRules = Object.entries(folderOrders).flatMap(([root, folders]) => [

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { authApi, MINUTE } from '@rigdeck/contract';
-import { WRONG_CODES_TO_LOCK } from '../../apps/server/src/auth/code-lock';
+import { WRONG_CODES_TO_LOCK } from '../../apps/server/src/auth/challenges/code-lock';
 import type { StandIn } from '../../apps/server/src/testing/stand-in';
 import { expect, mailedCode, PASSWORD, test } from './harness';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
 import { test as base, expect, type Page } from '@playwright/test';
-import { signAccessToken } from '../../apps/server/src/auth/access-token';
+import { signAccessToken } from '../../apps/server/src/auth/sessions/access-token';
 import { ApiClient } from '../../apps/server/src/testing/client';
 import { startStandIn, type StandIn } from '../../apps/server/src/testing/stand-in';
 import { PASSWORD } from '../../apps/server/src/testing/users';

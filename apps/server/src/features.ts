@@ -1,6 +1,6 @@
 import { installAccount } from './account/routes';
 import { installAlerts } from './alerts/routes';
-import { installAuth } from './auth/routes';
+import { installAuth } from './auth/install';
 import { installCommands } from './commands/routes';
 import { serveMachines } from './fleet/routes';
 import { installLive } from './live/routes';

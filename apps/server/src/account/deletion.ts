@@ -1,7 +1,7 @@
 import { accountApi, MINUTE } from '@rigdeck/contract';
-import { clearRefreshCookie } from '../auth/handover';
-import { confirmPassword, lockIfSamePassword } from '../auth/password-check';
-import { shutEveryoneOut } from '../auth/revocation';
+import { clearRefreshCookie } from '../auth/sessions/token-delivery';
+import { confirmPassword, lockIfSamePassword } from '../auth/passwords/check';
+import { revokeAllAccess } from '../auth/sessions/revocation';
 import { releaseEmptyAgents, unbindMachines } from '../machines/binding';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
@@ -54,7 +54,7 @@ export function serveDeletion(api: Api, ctx: Context): void {
         .set({ deletion_requested_at: now })
         .where('id', '=', user.id)
         .execute();
-      await shutEveryoneOut(ctx, trx, user.id);
+      await revokeAllAccess(ctx, trx, user.id);
       await releaseFleet(ctx, trx, user.id);
     });
     void erasure.run();

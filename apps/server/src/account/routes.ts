@@ -1,5 +1,5 @@
 import { accountApi, HOUR } from '@rigdeck/contract';
-import { findUser } from '../auth/users';
+import { findUser } from '../auth/users/users';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { ApiError } from '../platform/http/api-error';

@@ -7,12 +7,12 @@ import { anyOf } from '../platform/db/database';
 import type { Location } from '../platform/geo';
 import type { Caller } from '../platform/http/api';
 import { ApiError } from '../platform/http/api-error';
-import { readAccessToken } from './access-token';
-import { reviewTrust } from './session-trust';
-import { liveSession } from './sessions';
-import type { SessionRow } from './tables';
-import { lockUser } from './users';
-import { whereaboutsOf } from './whereabouts';
+import { readAccessToken } from './sessions/access-token';
+import { reviewTrust } from './sessions/trust';
+import { findSession } from './sessions/sessions';
+import type { SessionRow } from './users/tables';
+import { lockUser } from './users/users';
+import { locateCaller } from './location/caller-location';
 
 const STEP_UP_MS = 10 * MINUTE;
 const REVIEW_EVERY_MS = MINUTE;
@@ -24,7 +24,7 @@ async function requireTrust(ctx: Context, seen: SessionRow, location: Location):
 
   const challenge = await ctx.db.transaction().execute(async (trx) => {
     const user = await lockUser(trx, seen.user_id);
-    const session = await liveSession(ctx, trx, seen.id);
+    const session = await findSession(ctx, trx, seen.id);
     if (!user || !session) throw new ApiError('invalid_token');
     const owed = await reviewTrust(ctx, trx, user, session, location);
     // Having been seen is not worth a tap's wait for the disk: the next request notes it again.
@@ -41,9 +41,9 @@ export async function authenticate(
   access: Exclude<Access, 'public'>,
   token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '',
 ): Promise<Caller> {
-  const location = await whereaboutsOf(ctx, request);
+  const location = await locateCaller(ctx, request);
   const subject = await readAccessToken(ctx, token);
-  const session = await liveSession(ctx, ctx.db, subject.sessionId);
+  const session = await findSession(ctx, ctx.db, subject.sessionId);
   if (!session) throw new ApiError('invalid_token');
   if (access !== 'anySession') await requireTrust(ctx, session, location);
   if (access === 'stepUp' && after(session.password_given_at, STEP_UP_MS) < ctx.clock.now()) {

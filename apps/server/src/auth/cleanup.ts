@@ -1,13 +1,13 @@
 import { DAY } from '@rigdeck/contract';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { revokeSessions } from './revocation';
-import { lockUser } from './users';
+import { revokeSessions } from './sessions/revocation';
+import { lockUser } from './users/users';
 
 const DEVICE_KNOWN_FOR_MS = 365 * DAY;
 
 /** Tidies up. Sessions, codes and links are refused from their expiry on, whenever this runs. */
-export async function dropLapsedCredentials(ctx: Context): Promise<void> {
+export async function dropExpiredCredentials(ctx: Context): Promise<void> {
   const { db, clock } = ctx;
   const now = clock.now();
   const lapsed = await db

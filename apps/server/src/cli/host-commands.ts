@@ -1,5 +1,5 @@
 import { RemedyError, say } from '@rigdeck/cli-kit';
-import { revokeSessionsOf } from '../auth/host-remedies';
+import { revokeSessionsOf } from '../auth/recovery/host-remedies';
 import { releaseSerial } from '../machines/release-serial';
 import { createContext, reachDatabase } from '../open-context';
 import { readConfig } from '../platform/config';

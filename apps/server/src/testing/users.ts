@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { signAccessToken } from '../auth/access-token';
-import { insertUser } from '../auth/create-account';
-import { addDevice } from '../auth/devices';
-import { hashPassword } from '../auth/passwords';
-import { openSession } from '../auth/sessions';
-import { notePasswordGiven } from '../auth/step-up';
+import { signAccessToken } from '../auth/sessions/access-token';
+import { insertUser } from '../auth/sign-in/create-account';
+import { addDevice } from '../auth/sessions/devices';
+import { hashPassword } from '../auth/passwords/hashing';
+import { openSession } from '../auth/sessions/sessions';
+import { notePasswordGiven } from '../auth/passwords/step-up';
 import { LOCAL_NETWORK } from '../platform/geo';
 import { ApiClient } from './client';
 import type { StandIn } from './stand-in';

@@ -1,0 +1,53 @@
+import { DAY, SECOND, type Tokens } from '@rigdeck/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../../platform/context';
+import { signAccessToken } from './access-token';
+import type { Grant } from './sessions';
+
+const REFRESH_COOKIE = '__Host-rigdeck-refresh';
+const cookieOptions = {
+  httpOnly: true,
+  secure: true,
+  sameSite: 'strict',
+  path: '/',
+  // The most that browsers allow. It is the server that ends a session.
+  maxAge: (400 * DAY) / SECOND,
+} as const;
+
+/** One for each account, so that two can share a browser. The name does not reveal the address. */
+const deviceCookie = (ctx: Context, email: string): string =>
+  `__Host-rigdeck-device-${ctx.keys.hmac('device cookie', email).slice(0, 12)}`;
+
+/** Browsers send an Origin with every POST, and a foreign one was refused before this. */
+const isBrowser = (request: FastifyRequest): boolean => Boolean(request.headers.origin);
+
+const cookieOf = (request: FastifyRequest, name: string): string | undefined =>
+  isBrowser(request) ? request.cookies[name] : undefined;
+
+export const refreshTokenInCookie = (request: FastifyRequest): string | undefined =>
+  cookieOf(request, REFRESH_COOKIE);
+
+export const deviceKeyInCookie = (
+  ctx: Context,
+  request: FastifyRequest,
+  email: string,
+): string | undefined => cookieOf(request, deviceCookie(ctx, email));
+
+/** A browser gets the lasting secrets only where no script can read them. */
+export async function deliverTokens(
+  ctx: Context,
+  reply: FastifyReply,
+  grant: Grant,
+): Promise<Tokens> {
+  const { user, sessionId, refreshToken, deviceKey } = grant;
+  const accessToken = await signAccessToken(ctx, { userId: user.id, sessionId });
+  if (!isBrowser(reply.request)) return { accessToken, refreshToken, deviceKey };
+  reply.setCookie(REFRESH_COOKIE, refreshToken, cookieOptions);
+  reply.setCookie(deviceCookie(ctx, user.email), deviceKey, cookieOptions);
+  return { accessToken };
+}
+
+/** The device cookie stays, so the next sign-in needs no code. */
+export function clearRefreshCookie(reply: FastifyReply): void {
+  if (isBrowser(reply.request)) reply.clearCookie(REFRESH_COOKIE, cookieOptions);
+}
