@@ -4,8 +4,10 @@ import type { z } from 'zod';
  * Who may call an endpoint.
  * - `anySession`: also a session that waits for verification in a new country.
  * - `stepUp`: a session whose password was given in the last 10 minutes.
+ * - `watch`: a session, or any script's token.
+ * - `switch`: a session, or a script's token of that scope.
  */
-export type Access = 'public' | 'anySession' | 'session' | 'stepUp';
+export type Access = 'public' | 'anySession' | 'session' | 'stepUp' | 'watch' | 'switch';
 
 /** The server's routes, the app's client and the OpenAPI document are all made from these. */
 export interface Endpoint {

@@ -42,6 +42,11 @@ export const errorCatalog = {
     'Sign-in is closed until the password is reset.',
     'O acesso está bloqueado até que a senha seja redefinida.',
   ),
+  token_not_allowed: refusal(
+    403,
+    'This script token may not do that.',
+    'Este token de script não tem permissão para isso.',
+  ),
   registration_closed: refusal(
     403,
     'This server takes no new accounts. Ask the person who runs it.',

@@ -49,7 +49,7 @@ export async function authenticate(
   if (access === 'stepUp' && after(session.password_given_at, STEP_UP_MS) < ctx.clock.now()) {
     throw new ApiError('step_up_required');
   }
-  return { ...subject, deviceLabel: session.device_label, place: location.place };
+  return { ...subject, deviceLabel: session.device_label, place: location.place, isScript: false };
 }
 
 /** Whether each session that has not ended is still trusted. Open sockets are held against this. */

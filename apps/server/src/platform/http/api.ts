@@ -13,9 +13,11 @@ import { ApiError } from './api-error';
 
 export interface Caller {
   userId: string;
+  /** For a script, these two are its token's id and label. */
   sessionId: string;
   deviceLabel: string;
   place: Place;
+  isScript: boolean;
 }
 
 /** Throws unless the request's session may call an endpoint with this access. */
