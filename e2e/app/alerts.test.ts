@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { alertApi } from '@rigdeck/contract';
+import { alertApi, noticeApi } from '@rigdeck/contract';
 import { button } from './control-steps';
 import { expect, newFleet, test } from './harness';
 
@@ -25,7 +25,7 @@ test('acceptance 4: Over-temperature alert', async ({ page, server, owner }) => 
   const message = 'A board reached 90 °C. The limit is 85 °C.';
   await expect(page.getByRole('alert')).toContainText(message);
   await expect(rows(page)).toContainText([`Too hotGarage 1${message}CriticalActive`]);
-  expect((await owner.call(alertApi.listPushes)).items).toMatchObject([
+  expect((await owner.call(noticeApi.listPushes)).items).toMatchObject([
     { data: { type: 'overTemp', machineId: machine.id } },
   ]);
 

@@ -2,6 +2,7 @@ import { installAccount } from './account/routes';
 import { installAlerts } from './alerts/routes';
 import { installAuth } from './auth/install';
 import { installCommands } from './commands/routes';
+import { installDelivery } from './delivery/install';
 import { serveMachines } from './fleet/routes';
 import { installLive } from './live/routes';
 import { installMachines } from './machines/install';
@@ -24,5 +25,6 @@ export const features: ((api: Api, ctx: Context) => void)[] = [
   installWarranty,
   installTelemetry,
   installAlerts,
+  installDelivery,
   installLive,
 ];

@@ -1,14 +1,6 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint';
-import {
-  idParams,
-  idSchema,
-  instantSchema,
-  lineSchema,
-  listOf,
-  noContent,
-  pageQuery,
-} from './primitives';
+import { idParams, idSchema, instantSchema, listOf, noContent, pageQuery } from './primitives';
 import { problem } from './problems';
 import { modeSchema } from './reports';
 import { scheduleActionSchema } from './schedules';
@@ -49,7 +41,7 @@ export const alertCauseSchema = z.discriminatedUnion('type', [
 ]);
 export type AlertCause = z.infer<typeof alertCauseSchema>;
 
-const severitySchema = z.enum(['warning', 'critical']);
+export const severitySchema = z.enum(['warning', 'critical']);
 export type Severity = z.infer<typeof severitySchema>;
 
 export const severityOf: Record<AlertKind, Severity> = {
@@ -114,16 +106,6 @@ export const defaultAlertRules: AlertRules = {
   },
 };
 
-/** One push, as the server grouped and worded it. `machineId` is absent for a group. */
-export const pushNoticeSchema = z.object({
-  id: idSchema,
-  title: z.string(),
-  body: z.string(),
-  data: z.object({ type: alertTypeSchema, count: z.int(), machineId: idSchema.optional() }),
-  createdAt: instantSchema,
-});
-export type PushNotice = z.infer<typeof pushNoticeSchema>;
-
 export const alertApi = {
   list: {
     method: 'GET',
@@ -163,21 +145,5 @@ export const alertApi = {
     access: 'session',
     body: alertRulesSchema.extend({ enabled: z.partialRecord(alertTypeSchema, z.boolean()) }),
     replies: { 200: ownAlertRulesSchema },
-  },
-  savePushToken: {
-    method: 'POST',
-    path: '/push-tokens',
-    summary: "Register this session's push token.",
-    access: 'session',
-    body: z.object({ token: lineSchema.min(1).max(1024), platform: z.enum(['ios', 'android']) }),
-    replies: { 204: noContent },
-  },
-  listPushes: {
-    method: 'GET',
-    path: '/pushes',
-    summary: 'The latest pushes, newest first, for an app that checks in the background.',
-    access: 'session',
-    query: z.object({ since: instantSchema.optional() }),
-    replies: { 200: listOf(pushNoticeSchema) },
   },
 } as const satisfies Record<string, Endpoint>;

@@ -13,6 +13,7 @@ export * from './limits';
 export * from './live-frames';
 export * from './locale';
 export * from './machines';
+export * from './notices';
 export * from './pools';
 export * from './primitives';
 export * from './problems';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import type { MachineAlert, PushNotice } from './alerts';
+import type { MachineAlert } from './alerts';
 import type { Command } from './commands';
 import type { Machine, Totals } from './machines';
+import type { PushNotice } from './notices';
 import { SECOND } from './time';
 
 /** The server sends some frame at least this often, so silence means a dead socket. */

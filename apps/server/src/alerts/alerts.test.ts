@@ -7,6 +7,7 @@ import {
   defaultAlertRules,
   machineApi,
   MINUTE,
+  noticeApi,
   SECOND,
 } from '@rigdeck/contract';
 import { afterAll, expect, test } from 'vitest';
@@ -44,7 +45,7 @@ async function fleet(machines = 1) {
     ...made,
     user,
     alerts: async () => (await user.call(alertApi.list)).items,
-    pushes: async () => (await user.call(alertApi.listPushes)).items,
+    pushes: async () => (await user.call(noticeApi.listPushes)).items,
     active: async () => (await user.call(machineApi.list)).totals.activeAlertCount,
     async reports(reading, spanMs = 15 * SECOND) {
       for (const { serial } of made.machines) made.agent.set(serial, reading);
@@ -59,7 +60,10 @@ async function fleet(machines = 1) {
 test('90 degrees raises a critical alert, a push and a mail, in the language of each reader', async () => {
   const { user, machine, reports } = await fleet([{ name: '<b>Shed</b>' }]);
   await user.call(accountApi.setLocale, { body: { locale: 'pt-BR' } });
-  await user.call(alertApi.savePushToken, { body: { token: 'phone-1', platform: 'android' } });
+  await user.call(noticeApi.savePushToken, {
+    body: { token: 'phone-1', platform: 'android' },
+    headers: { 'accept-language': 'pt-BR' },
+  });
   await reports({ tempsC: [90.5] });
   expect((await user.call(alertApi.list)).items).toMatchObject([
     {
@@ -79,7 +83,7 @@ test('90 degrees raises a critical alert, a push and a mail, in the language of 
 
 test('a push waits for a gateway that is down', async () => {
   const { user, reports } = await fleet();
-  await user.call(alertApi.savePushToken, { body: { token: 'phone-2', platform: 'ios' } });
+  await user.call(noticeApi.savePushToken, { body: { token: 'phone-2', platform: 'ios' } });
   gatewayStatus = 503;
   await reports({ errorCodes: ['110'] });
   await server.advance(0);

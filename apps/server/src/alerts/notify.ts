@@ -1,5 +1,7 @@
 import {
+  alertMessage,
   alertTitles,
+  inEachLocale,
   SECOND,
   severityOf,
   type AlertKind,
@@ -8,11 +10,11 @@ import {
 } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { mailNotice } from '../activity/mail-notice';
+import { sendNotice } from '../delivery/send-notice';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { groupBy } from '../platform/group-by';
-import { queuePush } from './pushes';
 import { readAlerts } from './view';
 
 const GROUP_WINDOW_MS = 30 * SECOND;
@@ -42,13 +44,19 @@ async function tell(ctx: Context, trx: Db, userId: string, ids: string[]): Promi
   named.sort((a, b) => a.machineName.localeCompare(b.machineName, user.locale, { numeric: true }));
   const [first] = named;
   if (!first) return;
-  const { type, machineId, message } = first;
+  const { type, machineId } = first;
   const count = ids.length;
   const title = titleOf(user.locale, first, count);
   const names = named.slice(0, NAMED_IN_PUSH).map(({ machineName }) => machineName);
-  await queuePush(ctx, trx, userId, {
-    title,
-    body: count === 1 ? message : names.join(', ') + (count > NAMED_IN_PUSH ? '…' : ''),
+  await sendNotice(ctx, trx, userId, {
+    severity: severityOf[type],
+    words: inEachLocale((locale) => ({
+      title: titleOf(locale, first, count),
+      body:
+        count === 1
+          ? alertMessage(first, locale)
+          : names.join(', ') + (count > NAMED_IN_PUSH ? '…' : ''),
+    })),
     data: { type, count, ...(count === 1 && { machineId }) },
   });
   if (severityOf[type] !== 'critical' && type !== 'offline') return;

@@ -6,12 +6,10 @@ import { publishToOwners } from '../platform/events';
 import type { Api } from '../platform/http/api';
 import { notFound } from '../platform/http/api-error';
 import { releaseHeldGroups } from './notify';
-import { deliverPushes, readPushes, savePushToken } from './pushes';
 import { readAlertRules, saveAlertRules } from './rules';
 import { listAlerts } from './view';
 
 const ALERTS_KEPT_MS = 30 * DAY;
-const PUSHES_KEPT_MS = 7 * DAY;
 
 function acknowledge(ctx: Context, userId: string, which: RawBuilder<boolean>): Promise<number> {
   return ctx.db.transaction().execute(async (trx) => {
@@ -35,7 +33,6 @@ function acknowledge(ctx: Context, userId: string, which: RawBuilder<boolean>): 
 async function dropOld({ db, clock }: Context): Promise<void> {
   const now = clock.now();
   await db.deleteFrom('alerts').where('cleared_at', '<', after(now, -ALERTS_KEPT_MS)).execute();
-  await db.deleteFrom('pushes').where('created_at', '<', after(now, -PUSHES_KEPT_MS)).execute();
 }
 
 export function installAlerts(api: Api, ctx: Context): void {
@@ -61,13 +58,7 @@ export function installAlerts(api: Api, ctx: Context): void {
     userId,
     ...(await saveAlertRules(db, userId, body)),
   }));
-  api.serve(alertApi.savePushToken, ({ caller, body }) => savePushToken(db, caller, body));
-  api.serve(alertApi.listPushes, async ({ caller, query }) => ({
-    items: await readPushes(db, caller.userId, query),
-    next: null,
-  }));
 
   jobs.every(SECOND, 'held alerts', () => releaseHeldGroups(ctx));
   jobs.every(HOUR, 'old alerts', () => dropOld(ctx));
-  deliverPushes(ctx);
 }

@@ -1,4 +1,4 @@
-import type { AlertCause, AlertKind, AlertRules, PushNotice } from '@rigdeck/contract';
+import type { AlertCause, AlertKind, AlertRules } from '@rigdeck/contract';
 import type { Generated } from 'kysely';
 
 declare module '../platform/db/database' {
@@ -18,19 +18,5 @@ declare module '../platform/db/database' {
     };
     /** Alerts that came too soon after a push of their type, and wait to become one. */
     alert_groups: { user_id: string; type: AlertKind; quiet_until: Date; held: string[] };
-    push_tokens: {
-      session_id: string;
-      user_id: string;
-      token: string;
-      platform: 'ios' | 'android';
-    };
-    pushes: {
-      id: Generated<string>;
-      user_id: string;
-      title: string;
-      body: string;
-      data: PushNotice['data'];
-      created_at: Date;
-    };
   }
 }

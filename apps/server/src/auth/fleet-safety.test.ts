@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import {
-  alertApi,
+  noticeApi,
   authApi,
   commandApi,
   liveCloseCodes,
@@ -53,7 +53,7 @@ async function operator(machines = 1) {
 
 async function registerForPushes(client: ApiClient) {
   const token = randomUUID();
-  await client.call(alertApi.savePushToken, { body: { token, platform: 'android' } });
+  await client.call(noticeApi.savePushToken, { body: { token, platform: 'android' } });
   return () => pushes.some((push) => push.includes(token));
 }
 

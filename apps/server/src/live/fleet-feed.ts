@@ -6,7 +6,7 @@ import {
   type MachineReading,
 } from '@rigdeck/contract';
 import { chunk } from 'es-toolkit';
-import { readPushes } from '../alerts/pushes';
+import { readPushes } from '../delivery/feed';
 import { countActiveAlerts, readAlerts } from '../alerts/view';
 import { readCommands } from '../commands/view';
 import { readMachines } from '../fleet/view';
@@ -148,7 +148,8 @@ export class FleetFeed {
     const changes: LiveChanges = {};
     if (commands.length > 0) changes.commands = await readCommands(ctx.db, userId, commands);
     if (alerts.length > 0) changes.alerts = await readAlerts(ctx.db, userId, this.locale, alerts);
-    if (pushes.length > 0) changes.pushes = await readPushes(ctx.db, userId, { ids: pushes });
+    if (pushes.length > 0)
+      changes.pushes = await readPushes(ctx.db, userId, this.locale, { ids: pushes });
     if (alerts.length + changed.length > 0) {
       this.activeAlertCount = await countActiveAlerts(ctx.db, userId);
     }

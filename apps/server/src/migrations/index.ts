@@ -5,6 +5,7 @@ import { machines } from './0003-machines';
 import { watching } from './0004-watching';
 import { switching } from './0005-switching';
 import { warranty } from './0006-warranty';
+import { delivery } from './0009-delivery';
 
 export const migrations: Migrations = {
   '0001-accounts': accounts,
@@ -13,4 +14,5 @@ export const migrations: Migrations = {
   '0004-watching': watching,
   '0005-switching': switching,
   '0006-warranty': warranty,
+  '0009-delivery': delivery,
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  alertApi,
+  noticeApi,
   authApi,
   limits,
   machineApi,
@@ -64,7 +64,7 @@ test('a password reaches the agent and nothing else, even after its profile is g
   const mail = await server.mailTo(site.user.email);
   expect(mail.filter(({ subject }) => subject.includes('pool profile'))).toHaveLength(3);
   await until(() => phone.all('commands').some(({ state }) => state === 'done'));
-  const pushes = await site.user.call(alertApi.listPushes);
+  const pushes = await site.user.call(noticeApi.listPushes);
   const everything = JSON.stringify([
     phone.frames,
     pushes,

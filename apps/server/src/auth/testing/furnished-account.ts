@@ -3,9 +3,10 @@ import {
   alertApi,
   commandApi,
   defaultAlertRules,
+  noticeApi,
+  type Order,
   poolApi,
   scheduleApi,
-  type Order,
   type ScheduleRule,
 } from '@rigdeck/contract';
 import { newFleet, newUser, until } from '../../testing';
@@ -40,7 +41,7 @@ export async function furnishedAccount(server: StandIn) {
     randomUUID(),
   ];
   agent.policy = 'ignore';
-  await user.call(alertApi.savePushToken, { body: { token: pushToken, platform: 'ios' } });
+  await user.call(noticeApi.savePushToken, { body: { token: pushToken, platform: 'ios' } });
   await user.call(alertApi.saveRules, { body: defaultAlertRules });
   await user.call(commandApi.saveWaves, { body: { size: 5, intervalS: 10 } });
   await user.call(poolApi.save, { params: { id: profileId }, body: PROFILE });

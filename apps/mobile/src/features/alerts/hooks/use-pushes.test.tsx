@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { alertApi, serverApi } from '@rigdeck/contract';
+import { noticeApi, serverApi } from '@rigdeck/contract';
 import { act, configure, render, waitFor } from '@testing-library/react-native';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
@@ -70,7 +70,7 @@ test('with no device token, the socket and the background check show each push o
     }),
   );
   const [live, missed] = [aPush(), aPush({ type: 'offline' })];
-  const checks = answer(alertApi.listPushes, { items: [missed, live], next: null });
+  const checks = answer(noticeApi.listPushes, { items: [missed, live], next: null });
   liveResync.emit();
   liveChanges.emit({ pushes: [live] });
   const { Success } = BackgroundTask.BackgroundTaskResult;
@@ -94,7 +94,7 @@ test('with no device token, the socket and the background check show each push o
 test('a push from a gap in the socket is fetched, but none when the app opens', async () => {
   await startApp();
   const missed = aPush();
-  const checks = answer(alertApi.listPushes, { items: [missed], next: null });
+  const checks = answer(noticeApi.listPushes, { items: [missed], next: null });
   liveResync.emit();
   liveResync.emit();
   await waitFor(() => expect(shown()).toMatchObject([{ identifier: missed.id }]));
@@ -103,7 +103,7 @@ test('a push from a gap in the socket is fetched, but none when the app opens', 
 
 test('a device that real pushes reach registers its token, and hides their echoes', async () => {
   Notifications.getDevicePushTokenAsync.mockResolvedValue({ data: 'device-token' });
-  const saved = answer(alertApi.savePushToken);
+  const saved = answer(noticeApi.savePushToken);
   await startApp();
   await waitFor(() => expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalled());
   expect(saved[0].body).toEqual({ token: 'device-token', platform: Platform.OS });
@@ -152,7 +152,7 @@ test('signing out withdraws the notifications and ends the background check', as
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
   expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith(TASK_NAME);
 
-  const checks = answer(alertApi.listPushes, { items: [aPush()], next: null });
+  const checks = answer(noticeApi.listPushes, { items: [aPush()], next: null });
   await signInAsOwner();
   await runBackgroundCheck();
   expect(checks).toEqual([]);

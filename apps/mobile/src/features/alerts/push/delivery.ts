@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { alertApi, type PushNotice } from '@rigdeck/contract';
+import { noticeApi, type PushNotice } from '@rigdeck/contract';
 import pLimit from 'p-limit';
 import { callApi } from '@/lib/api';
 import { onSignOut } from '@/lib/sign-out-hooks';
@@ -49,7 +49,7 @@ export function noteCaughtUp(): Promise<void> {
 export async function showMissedPushes(): Promise<void> {
   const since = await withLedger(async (ledger) => ledger.since);
   if (!since) return;
-  const { items } = await callApi(alertApi.listPushes, { query: { since } });
+  const { items } = await callApi(noticeApi.listPushes, { query: { since } });
   await showPushes(items.reverse());
 }
 

@@ -66,12 +66,12 @@ export const notifier: Notifier = {
     return device && { token: device.data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
 
-  async present({ id, title, body, data }) {
+  async present({ id, severity, title, body, data }) {
     await setChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data, sound: true },
-      trigger: Platform.OS === 'android' ? { channelId: severityOf[data.type] } : null,
+      trigger: Platform.OS === 'android' ? { channelId: severity } : null,
     });
   },
 

@@ -1,4 +1,4 @@
-import { alertApi } from '@rigdeck/contract';
+import { noticeApi } from '@rigdeck/contract';
 import { useQuery } from '@tanstack/react-query';
 import { callApi } from '@/lib/api';
 import { queryKeys } from '@/lib/query-keys';
@@ -12,7 +12,7 @@ type ClosedAppReach =
 
 async function registerDevice(): Promise<boolean> {
   const body = await notifier.readDeviceToken();
-  if (body) await callApi(alertApi.savePushToken, { body });
+  if (body) await callApi(noticeApi.savePushToken, { body });
   return body !== null;
 }
 
