@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { MachineAlert } from './alerts';
 import type { Command } from './commands';
+import { localeSchema } from './locale';
 import type { Machine, Totals } from './machines';
 import type { PushNotice } from './notices';
 import { SECOND } from './time';
@@ -18,7 +19,12 @@ export const liveCloseCodes = {
 } as const;
 
 /** The app's first and only frame. The socket then lives as long as its session. */
-export const liveAuthSchema = z.object({ type: z.literal('auth'), accessToken: z.string() });
+export const liveAuthSchema = z.object({
+  type: z.literal('auth'),
+  accessToken: z.string(),
+  /** The language of this socket's alerts and pushes. Left out, it is that of the account's mail. */
+  locale: localeSchema.optional(),
+});
 
 /** The part of a machine that a report, or the lack of one, changes. */
 export type MachineReading = Pick<Machine, 'id' | 'status' | 'mode' | 'lastSeenAt' | 'latest'>;

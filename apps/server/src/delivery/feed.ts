@@ -1,5 +1,5 @@
 // The notices that the app reads for itself: over the live socket, or in its background check.
-import { DAY, type Locale, type PushNotice } from '@rigdeck/contract';
+import { DAY, inEachLocale, type Localized, type PushNotice } from '@rigdeck/contract';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { anyOf, type Db } from '../platform/db/database';
@@ -29,20 +29,21 @@ export async function addToFeed(
 export async function readPushes(
   db: Db,
   userId: string,
-  locale: Locale,
   { since, ids }: { since?: string; ids?: string[] },
-): Promise<PushNotice[]> {
+): Promise<Localized<PushNotice[]>> {
   let query = db.selectFrom('pushes').selectAll().where('user_id', '=', userId);
   if (since) query = query.where('created_at', '>', new Date(since));
   if (ids) query = query.where('id', '=', anyOf(ids));
   const rows = await query.orderBy('created_at', 'desc').limit(FEED_LENGTH).execute();
-  return rows.map(({ id, severity, words, data, created_at }) => ({
-    id,
-    severity,
-    ...words[locale],
-    data,
-    createdAt: created_at.toISOString(),
-  }));
+  return inEachLocale((locale) =>
+    rows.map(({ id, severity, words, data, created_at }) => ({
+      id,
+      severity,
+      ...words[locale],
+      data,
+      createdAt: created_at.toISOString(),
+    })),
+  );
 }
 
 export async function dropOldNotices({ db, clock }: Context): Promise<void> {

@@ -9,7 +9,7 @@ export function serveDelivery(api: Api, ctx: Context): void {
     savePushToken(ctx.db, caller, { ...body, locale }),
   );
   api.serve(noticeApi.listPushes, async ({ caller, query, locale }) => ({
-    items: await readPushes(ctx.db, caller.userId, locale, query),
+    items: (await readPushes(ctx.db, caller.userId, query))[locale],
     next: null,
   }));
 }

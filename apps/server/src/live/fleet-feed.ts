@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
+  alertMessage,
+  inEachLocale,
   OFFLINE_AFTER_MS,
   type LiveChanges,
-  type Locale,
+  type Localized,
   type MachineReading,
 } from '@rigdeck/contract';
 import { chunk } from 'es-toolkit';
@@ -15,6 +17,9 @@ import { FleetFigures } from './fleet-figures';
 
 export const changeKinds = ['machines', 'readings', 'commands', 'alerts', 'pushes'] as const;
 type ChangeKind = (typeof changeKinds)[number];
+
+/** `worded` is the part that differs with a phone's language. */
+export type FeedChanges = LiveChanges & { worded?: Localized<LiveChanges> };
 
 const BATCH_GAP_MS = 50;
 /** Of each kind, which bounds a frame. */
@@ -29,7 +34,6 @@ export class FleetFeed {
   private activeAlertCount = 0;
   private totalsSentAt = -Infinity;
   private owesTotals = false;
-  private locale: Locale = 'en';
   private mustReload = true;
   private isWorking = false;
   /** Whether a phone that joins now may fetch, and miss nothing. */
@@ -38,7 +42,7 @@ export class FleetFeed {
   constructor(
     private readonly ctx: Context,
     private readonly userId: string,
-    private readonly send: (changes: LiveChanges | 'resync') => void,
+    private readonly send: (changes: FeedChanges | 'resync') => void,
   ) {}
 
   /** These rows changed, and are to be read. */
@@ -72,7 +76,7 @@ export class FleetFeed {
     );
   }
 
-  private sendWithTotals(changes: LiveChanges, isDue = false): void {
+  private sendWithTotals(changes: FeedChanges, isDue = false): void {
     const now = performance.now();
     this.owesTotals =
       !isDue && now - this.totalsSentAt < this.fleet.size * TOTALS_GAP_MS_PER_MACHINE;
@@ -104,12 +108,6 @@ export class FleetFeed {
     for (const machine of await readMachines(this.ctx, this.userId)) fleet.take(machine);
     this.fleet = fleet;
     this.activeAlertCount = await countActiveAlerts(db, this.userId);
-    const user = await db
-      .selectFrom('users')
-      .select('locale')
-      .where('id', '=', this.userId)
-      .executeTakeFirst();
-    this.locale = user?.locale ?? 'en';
     this.isReady = true;
     this.send('resync');
   }
@@ -140,6 +138,19 @@ export class FleetFeed {
     return { ...changes, removedMachineIds: [...removed] };
   }
 
+  private async readWorded(alertIds: string[], pushIds: string[]): Promise<FeedChanges['worded']> {
+    if (alertIds.length + pushIds.length === 0) return undefined;
+    const { ctx, userId } = this;
+    const alerts =
+      alertIds.length > 0 ? await readAlerts(ctx.db, userId, 'en', alertIds) : undefined;
+    const pushes =
+      pushIds.length > 0 ? await readPushes(ctx.db, userId, { ids: pushIds }) : undefined;
+    return inEachLocale((locale) => ({
+      alerts: alerts?.map((alert) => ({ ...alert, message: alertMessage(alert, locale) })),
+      pushes: pushes?.[locale],
+    }));
+  }
+
   /** Says whether the frame was full. */
   private async sendSome(): Promise<boolean> {
     const { ctx, userId } = this;
@@ -147,9 +158,7 @@ export class FleetFeed {
     const [changed = [], reported = [], commands = [], alerts = [], pushes = []] = taken;
     const changes: LiveChanges = {};
     if (commands.length > 0) changes.commands = await readCommands(ctx.db, userId, commands);
-    if (alerts.length > 0) changes.alerts = await readAlerts(ctx.db, userId, this.locale, alerts);
-    if (pushes.length > 0)
-      changes.pushes = await readPushes(ctx.db, userId, this.locale, { ids: pushes });
+    const worded = await this.readWorded(alerts, pushes);
     if (alerts.length + changed.length > 0) {
       this.activeAlertCount = await countActiveAlerts(ctx.db, userId);
     }
@@ -157,7 +166,7 @@ export class FleetFeed {
     if (changed.length + reported.length > 0) {
       Object.assign(changes, await this.readMachineChanges(changed, reported));
     }
-    this.sendWithTotals(changes);
+    this.sendWithTotals({ ...changes, worded });
     return taken.some((ids) => ids.length === IDS_PER_FRAME);
   }
 }

@@ -3,25 +3,39 @@ import {
   liveAuthSchema,
   liveCloseCodes,
   SECOND,
-  type LiveChanges,
   type LiveFrame,
+  type Locale,
+  type Localized,
 } from '@rigdeck/contract';
 import type { FastifyRequest } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
+import { accountLocale } from '../activity/account-locale';
 import { authenticate, trustOfSessions } from '../auth/authenticate';
 import type { Context } from '../platform/context';
-import type { Api, Caller } from '../platform/http/api';
+import type { Api } from '../platform/http/api';
 import { ApiError } from '../platform/http/api-error';
-import { changeKinds, FleetFeed } from './fleet-feed';
+import { changeKinds, FleetFeed, type FeedChanges } from './fleet-feed';
 
 const AUTH_WITHIN_MS = 10 * SECOND;
 const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
 const TRY_AGAIN_LATER = 1013;
 
+interface Phone {
+  sessionId: string;
+  locale: Locale;
+}
+
 interface Audience {
   feed: FleetFeed;
-  /** Each socket's session. */
-  phones: Map<WebSocket, string>;
+  phones: Map<WebSocket, Phone>;
+}
+
+type FrameContent = FeedChanges | 'resync' | 'heartbeat';
+
+function frameOf(what: FrameContent, serverTime: string, locale: Locale): LiveFrame {
+  if (typeof what === 'string') return { type: what, serverTime };
+  const { worded, ...changes } = what;
+  return { type: 'changes', serverTime, ...changes, ...worded?.[locale] };
 }
 
 function closeCodeOf(error: unknown): number {
@@ -35,16 +49,12 @@ function closeCodeOf(error: unknown): number {
 export function installLive({ app }: Api, ctx: Context): void {
   const audiences = new Map<string, Audience>();
 
-  function send(sockets: Iterable<WebSocket>, what: LiveChanges | 'resync' | 'heartbeat'): void {
+  function send(phones: Iterable<[WebSocket, Phone]>, what: FrameContent): void {
     const serverTime = ctx.clock.now().toISOString();
-    const frame: LiveFrame =
-      typeof what === 'string'
-        ? { type: what, serverTime }
-        : { type: 'changes', serverTime, ...what };
-    const text = JSON.stringify(frame);
-    for (const socket of sockets) {
+    const texts: Partial<Localized> = {};
+    for (const [socket, { locale }] of phones) {
       if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.close(liveCloseCodes.tooSlow);
-      else socket.send(text);
+      else socket.send((texts[locale] ??= JSON.stringify(frameOf(what, serverTime, locale))));
     }
   }
 
@@ -53,35 +63,36 @@ export function installLive({ app }: Api, ctx: Context): void {
     if (phones.length === 0) return;
     const trust = await trustOfSessions(
       ctx,
-      phones.map(([, sessionId]) => sessionId),
+      phones.map(([, { sessionId }]) => sessionId),
     );
-    for (const [socket, sessionId] of phones) {
+    for (const [socket, { sessionId }] of phones) {
       if (!trust.has(sessionId)) socket.close(liveCloseCodes.unauthorized);
       else if (!trust.get(sessionId)) socket.close(liveCloseCodes.verificationRequired);
     }
   }
 
-  async function join(socket: WebSocket, { userId, sessionId }: Caller): Promise<void> {
-    const phones = audiences.get(userId)?.phones ?? new Map<WebSocket, string>();
+  async function join(socket: WebSocket, userId: string, phone: Phone): Promise<void> {
+    const phones = audiences.get(userId)?.phones ?? new Map<WebSocket, Phone>();
     const feed =
-      audiences.get(userId)?.feed ??
-      new FleetFeed(ctx, userId, (what) => send(phones.keys(), what));
+      audiences.get(userId)?.feed ?? new FleetFeed(ctx, userId, (what) => send(phones, what));
     audiences.set(userId, { feed, phones });
-    phones.set(socket, sessionId);
+    phones.set(socket, phone);
     socket.once(
       'close',
       () => phones.delete(socket) && phones.size === 0 && audiences.delete(userId),
     );
-    if (feed.isReady) send([socket], 'resync');
+    if (feed.isReady) send([[socket, phone]], 'resync');
     else feed.tick();
     // The session may have ended while it was being checked, when no event would have found it.
     await dropEndedSessions([{ feed, phones }]);
   }
 
   async function admit(socket: WebSocket, request: FastifyRequest, data: RawData): Promise<void> {
-    const token = liveAuthSchema.safeParse(JSON.parse(data.toString())).data?.accessToken ?? '';
-    const caller = await authenticate(ctx, request, 'session', token);
-    if (socket.readyState === socket.OPEN) await join(socket, caller);
+    const auth = liveAuthSchema.safeParse(JSON.parse(data.toString())).data;
+    const token = auth?.accessToken ?? '';
+    const { userId, sessionId } = await authenticate(ctx, request, 'session', token);
+    const locale = auth?.locale ?? (await accountLocale(ctx.db, userId));
+    if (socket.readyState === socket.OPEN) await join(socket, userId, { sessionId, locale });
   }
 
   app.get('/live', { websocket: true }, (socket, request) => {
@@ -105,7 +116,7 @@ export function installLive({ app }: Api, ctx: Context): void {
   const heartbeat = ctx.jobs.every(LIVE_HEARTBEAT_MS * 0.8, 'live heartbeat', async () => {
     // With the database down there is no heartbeat, so phones stop taking their figures for live.
     await dropEndedSessions(everyone());
-    for (const { phones } of everyone()) send(phones.keys(), 'heartbeat');
+    for (const { phones } of everyone()) send(phones, 'heartbeat');
   });
   ctx.events.onResync(async () => {
     await heartbeat.run();
