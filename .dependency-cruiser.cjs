@@ -33,6 +33,19 @@ const folderOrders = {
     'sign-in',
     'recovery',
   ],
+  'apps/mobile/src': ['stores', 'lib', 'shared', 'features', 'navigation'],
+  'apps/mobile/src/features': [
+    'ads',
+    'warranty',
+    'binding',
+    'commands',
+    'schedules',
+    'pools',
+    'alerts',
+    'account',
+    'auth',
+    'fleet',
+  ],
 };
 
 const orderRules = Object.entries(folderOrders).flatMap(([root, folders]) => [

@@ -21,3 +21,6 @@ export const liveChanges = createChannel<LiveChanges>();
 
 /** Changes may have been missed: fetch again. */
 export const liveResync = createChannel<void>();
+
+/** A machine has changed, and no live frame will tell of it: read the fleet again. */
+export const fleetOutdated = createChannel<void>();

@@ -1,6 +1,5 @@
 import { SECOND } from '@rigdeck/contract';
 import { QueryClient } from '@tanstack/react-query';
-import { onSignOut } from './sign-out-hooks';
 
 // A request is never held back for later: a switch that fires minutes after the tap is unsafe.
 // A failed read says so at once, and is fetched again when the connection or the app comes back.
@@ -15,5 +14,3 @@ export const queryCache = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
-
-onSignOut(() => queryCache.clear());

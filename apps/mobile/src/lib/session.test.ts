@@ -16,7 +16,7 @@ import { endAbandonedSessions } from './abandoned-sessions';
 import { callApi } from './api';
 import { chooseServer, httpsOriginOf } from './server-address';
 import { restoreSession, signOut } from './session';
-import { onSignOut } from './sign-out-hooks';
+import { setSignOutHooks } from './sign-out-hooks';
 import { vault } from './vault';
 
 const phase = () => useSession.getState().phase;
@@ -113,7 +113,7 @@ test('a cold start with no network counts as signed in', async () => {
 
 test('signing out offline wipes the caches and keeps the device key for that server and account', async () => {
   const wipe = jest.fn();
-  onSignOut(wipe);
+  setSignOutHooks([wipe]);
   await signInAsOwner();
   await signOut();
   await restoreSession();

@@ -1,10 +1,10 @@
-type SignOutHook = () => unknown;
+export type SignOutHook = () => unknown;
 
-const hooks: SignOutHook[] = [];
+let hooks: readonly SignOutHook[] = [];
 
-/** Call once, at the top level of the module that owns a cache. */
-export function onSignOut(wipe: SignOutHook): void {
-  hooks.push(wipe);
+/** Called once at start with the list in `sign-out-wipes.ts`, which may import the features. */
+export function setSignOutHooks(all: readonly SignOutHook[]): void {
+  hooks = all;
 }
 
 /** One failing hook does not keep the others from wiping. */

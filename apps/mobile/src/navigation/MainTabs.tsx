@@ -4,7 +4,7 @@ import { AccountScreen } from '@/features/account/screens/AccountScreen';
 import { AlertsScreen } from '@/features/alerts/screens/AlertsScreen';
 import { DashboardScreen } from '@/features/fleet/screens/DashboardScreen';
 import { PoolsScreen } from '@/features/pools/screens/PoolsScreen';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '@/lib/routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();

@@ -16,9 +16,9 @@ import { MachineDetailScreen } from '@/features/fleet/screens/MachineDetailScree
 import { ApplyPoolsScreen } from '@/features/pools/screens/ApplyPoolsScreen';
 import { SchedulesScreen } from '@/features/schedules/screens/SchedulesScreen';
 import { WarrantyScreen } from '@/features/warranty/screens/WarrantyScreen';
+import type { StackRoutes } from '@/lib/routes';
 import { useSession } from '@/stores/session';
 import { MainTabs } from './MainTabs';
-import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

@@ -2,11 +2,11 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
+import type { TabRoutes } from '@/lib/routes';
 import { commonStrings } from '@/lib/strings';
 import { colors, columnLook, radius, shadows, space } from '@/lib/theme';
 import { AppText, Icon, Tappable } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
-import type { TabRoutes } from './routes';
 
 const tabLooks = {
   Fleet: { icon: 'grid', word: 'fleet' },

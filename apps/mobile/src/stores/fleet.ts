@@ -6,7 +6,6 @@ import {
   type Totals,
 } from '@rigdeck/contract';
 import { create } from 'zustand';
-import { onSignOut } from '@/lib/sign-out-hooks';
 import { useOnline } from './connectivity';
 
 export interface HeldMachine extends Machine {
@@ -137,4 +136,4 @@ export function noteServerTime(serverTime: string): void {
   }
 }
 
-onSignOut(() => useFleet.setState(useFleet.getInitialState()));
+export const forgetFleet = (): void => useFleet.setState(useFleet.getInitialState());

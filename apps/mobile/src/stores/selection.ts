@@ -1,6 +1,5 @@
 import type { PoolProfile } from '@rigdeck/contract';
 import { create } from 'zustand';
-import { onSignOut } from '@/lib/sign-out-hooks';
 
 interface Selection {
   selecting: boolean;
@@ -36,5 +35,3 @@ export function toggleSelected(id: string): void {
 export function stopSelecting(): void {
   useSelection.setState(useSelection.getInitialState());
 }
-
-onSignOut(stopSelecting);

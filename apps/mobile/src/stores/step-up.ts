@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { onSignOut } from '@/lib/sign-out-hooks';
 
 /** The requests that wait for the password. They share one prompt. */
 export const useStepUp = create<{ waiting: ((given: boolean) => void)[] }>(() => ({ waiting: [] }));
@@ -16,5 +15,3 @@ export function settleStepUp(given: boolean): void {
   useStepUp.setState({ waiting: [] });
   waiting.forEach((resume) => resume(given));
 }
-
-onSignOut(() => settleStepUp(false));

@@ -5,8 +5,9 @@ import { chooseLocale } from '@/lib/i18n';
 import { queryCache } from '@/lib/query-cache';
 import { useServerAddress } from '@/lib/server-address';
 import { forgetSession } from '@/lib/session';
+import { setSignOutHooks } from '@/lib/sign-out-hooks';
+import { useToast } from '@/lib/toast';
 import { useConnectivity } from '@/stores/connectivity';
-import { useToast } from '@/stores/toast';
 import { resetFakeServer } from './fake-server';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -19,6 +20,8 @@ queryCache.setDefaultOptions({
 });
 
 beforeEach(async () => {
+  // Loaded late, so that the features see a test file's own mocks.
+  setSignOutHooks(jest.requireActual('@/sign-out-wipes').signOutWipes);
   resetFakeServer();
   await forgetSession();
   await chooseLocale('en');

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, sizes, space } from '@/lib/theme';
-import { useToast } from '@/stores/toast';
+import { useToast } from '@/lib/toast';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
+import { showToast } from '@/lib/toast';
 import {
   AppText,
   Button,
@@ -12,7 +13,6 @@ import {
   TextField,
 } from '@/shared/components';
 import { useForm } from '@/shared/hooks/use-form';
-import { showToast } from '@/stores/toast';
 import { replacePassword } from '../services/account';
 import { accountStrings } from '../strings';
 

@@ -1,6 +1,8 @@
 import type { DeviceSession } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
+import { placeName } from '@/lib/place-name';
+import { showToast } from '@/lib/toast';
 import {
   Button,
   ConfirmSheet,
@@ -11,9 +13,7 @@ import {
   ScrollPage,
   TopBar,
 } from '@/shared/components';
-import { placeName } from '@/lib/place-name';
 import { useOnline } from '@/stores/connectivity';
-import { showToast } from '@/stores/toast';
 import { SignedInDevice } from '../components/SignedInDevice';
 import { SignOutSheet } from '../components/SignOutSheet';
 import { useDeviceSessions } from '../hooks/use-account-queries';

@@ -9,11 +9,11 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { AppProviders } from '@/AppProviders';
 import { liveChanges, liveResync } from '@/lib/live-changes';
+import { navigationRef } from '@/lib/navigation-ref';
 import { queryCache } from '@/lib/query-cache';
 import { forgetSession } from '@/lib/session';
-import { navigationRef } from '@/navigation/navigation-ref';
+import { useToast } from '@/lib/toast';
 import { useFleet } from '@/stores/fleet';
-import { useToast } from '@/stores/toast';
 import { answer, signInAsOwner } from '@/testing/fake-server';
 import { usePushes } from './use-pushes';
 

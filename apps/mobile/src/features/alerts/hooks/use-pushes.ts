@@ -3,8 +3,7 @@ import { pushNoticeSchema } from '@rigdeck/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { liveChanges, liveResync } from '@/lib/live-changes';
-import { onSignOut } from '@/lib/sign-out-hooks';
-import { navigationRef } from '@/navigation/navigation-ref';
+import { navigationRef } from '@/lib/navigation-ref';
 import { isOnline, useConnectivity } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
 import { backgroundCheck } from '../push/background-check';
@@ -73,5 +72,3 @@ export function usePushes(): void {
   useEffect(() => watchGaps(() => fetchMissed()), []);
   useEffect(() => notifier.watchTaps(openTapped), []);
 }
-
-onSignOut(() => backgroundCheck.setRunning(false));

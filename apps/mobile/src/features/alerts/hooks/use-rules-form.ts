@@ -1,7 +1,7 @@
 import { alertRulesSchema, alertTypeSchema, type AlertRules, type Locale } from '@rigdeck/contract';
 import { useStrings } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
 import { useForm, type Form } from '@/shared/hooks/use-form';
-import { showToast } from '@/stores/toast';
 import { saveRules } from '../services/alerts';
 import { alertStrings } from '../strings';
 

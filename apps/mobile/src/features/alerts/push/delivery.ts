@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noticeApi, type PushNotice } from '@rigdeck/contract';
 import pLimit from 'p-limit';
 import { callApi } from '@/lib/api';
-import { onSignOut } from '@/lib/sign-out-hooks';
 import { serverNow } from '@/stores/fleet';
 import { useSession } from '@/stores/session';
 import { notifier } from './notifier';
@@ -53,7 +52,5 @@ export async function showMissedPushes(): Promise<void> {
   await showPushes(items.reverse());
 }
 
-const forget = (): Promise<unknown> =>
-  Promise.all([AsyncStorage.removeItem(LEDGER_ITEM), notifier.withdrawAll()]);
-
-onSignOut(() => inTurn(forget));
+export const forgetPushes = (): Promise<unknown> =>
+  inTurn(() => Promise.all([AsyncStorage.removeItem(LEDGER_ITEM), notifier.withdrawAll()]));

@@ -1,4 +1,4 @@
-import { showToast } from '@/stores/toast';
+import { showToast } from '@/lib/toast';
 import type { Notifier } from './notifier-types';
 
 export const notifier: Notifier = {

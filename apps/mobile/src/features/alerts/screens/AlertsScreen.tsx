@@ -5,9 +5,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
+import type { TabRoutes } from '@/lib/routes';
 import { commonStrings } from '@/lib/strings';
 import { space } from '@/lib/theme';
-import type { TabRoutes } from '@/navigation/routes';
+import { showErrorToast } from '@/lib/toast';
 import {
   Button,
   Chip,
@@ -19,7 +20,6 @@ import {
 } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
-import { showErrorToast } from '@/stores/toast';
 import { AlertList } from '../components/AlertList';
 import { NotificationsOffBanner } from '../components/NotificationsOffBanner';
 import { useAlertFeed } from '../hooks/use-alert-feed';

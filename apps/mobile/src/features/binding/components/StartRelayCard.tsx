@@ -2,11 +2,11 @@ import type { ServerInfo } from '@rigdeck/contract';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
 import { AppText, Banner, Button, QueryView } from '@/shared/components';
 import { useServerInfoQuery } from '@/shared/hooks/use-server-info';
-import { showToast } from '@/stores/toast';
-import { agentCommand, INSTALL_COMMAND, servesOnlyItself } from '../services/agent-command';
 import { relayStrings } from '../relay-strings';
+import { agentCommand, INSTALL_COMMAND, servesOnlyItself } from '../services/agent-command';
 import { ShellCommand } from './ShellCommand';
 import { TaskCard } from './TaskCard';
 

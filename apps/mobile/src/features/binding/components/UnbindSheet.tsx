@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Machine } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
 import { AppText, Banner, ConfirmSheet } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
-import { showToast } from '@/stores/toast';
 import { unbindMachine } from '../services/upkeep';
 import { upkeepStrings } from '../upkeep-strings';
 

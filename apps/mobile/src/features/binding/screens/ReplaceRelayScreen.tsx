@@ -1,7 +1,8 @@
 import { groupInFours, machineApi, type ClaimLabel } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import type { RouteProps } from '@/navigation/routes';
+import type { RouteProps } from '@/lib/routes';
+import { showToast } from '@/lib/toast';
 import {
   AppText,
   Button,
@@ -13,7 +14,6 @@ import {
 } from '@/shared/components';
 import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
-import { showToast } from '@/stores/toast';
 import { ClaimCodeField } from '../components/ClaimCodeField';
 import { ScanButton } from '../components/ScanButton';
 import { StartRelayCard } from '../components/StartRelayCard';

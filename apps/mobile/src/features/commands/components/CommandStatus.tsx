@@ -11,11 +11,11 @@ import { StyleSheet, View } from 'react-native';
 import { describeError, failedWith } from '@/lib/api-error';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
+import { showErrorToast } from '@/lib/toast';
 import { Button, RowGroup } from '@/shared/components';
 import { useServerNow } from '@/shared/hooks/use-server-now';
 import { useOnline } from '@/stores/connectivity';
 import { useCanSwitch } from '@/stores/fleet';
-import { showErrorToast } from '@/stores/toast';
 import { useCommands } from '../hooks/use-commands';
 import { nameOfOrder, obstacleTo } from '../rules/orders';
 import {

@@ -4,6 +4,7 @@ import { commandApi } from '@rigdeck/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
+import { SelectionBar } from '@/features/fleet/components/SelectionBar';
 import { settle } from '@/features/fleet/testing/settle';
 import { reportCommandFailure } from '@/lib/crash-reports';
 import { liveChanges } from '@/lib/live-changes';
@@ -19,7 +20,6 @@ import { aCommand, aRig } from '../testing/samples';
 import { CommandStatus } from './CommandStatus';
 import { MachineActions } from './MachineActions';
 import { PowerButton } from './PowerButton';
-import { SelectionBar } from './SelectionBar';
 
 jest.mock('@/features/fleet/services/read-fleet');
 jest.mock('@/lib/crash-reports');

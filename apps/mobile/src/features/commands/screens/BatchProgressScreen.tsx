@@ -3,8 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
+import type { RouteProps } from '@/lib/routes';
 import { space } from '@/lib/theme';
-import type { RouteProps } from '@/navigation/routes';
+import { showErrorToast } from '@/lib/toast';
 import {
   Button,
   Chip,
@@ -17,7 +18,6 @@ import {
 } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
-import { showErrorToast } from '@/stores/toast';
 import { batchStrings } from '../batch-strings';
 import { BatchSheet } from '../components/BatchSheet';
 import { BatchSummaryCard } from '../components/BatchSummaryCard';

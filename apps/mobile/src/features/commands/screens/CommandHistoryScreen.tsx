@@ -1,10 +1,11 @@
-import type { Command } from '@rigdeck/contract';
 import { useNavigation } from '@react-navigation/native';
+import type { Command } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/lib/i18n';
+import type { RouteProps } from '@/lib/routes';
 import { space } from '@/lib/theme';
-import type { RouteProps } from '@/navigation/routes';
+import { showErrorToast } from '@/lib/toast';
 import {
   AppText,
   Button,
@@ -15,7 +16,6 @@ import {
   TopBar,
 } from '@/shared/components';
 import { useMachine } from '@/stores/fleet';
-import { showErrorToast } from '@/stores/toast';
 import { CardRow } from '../components/CardRow';
 import { ProgressLine } from '../components/ProgressLine';
 import { useCommands } from '../hooks/use-commands';

@@ -11,7 +11,6 @@ import { callApi } from '@/lib/api';
 import { failedWith } from '@/lib/api-error';
 import { queryCache } from '@/lib/query-cache';
 import { queryKeys } from '@/lib/query-keys';
-import { onSignOut } from '@/lib/sign-out-hooks';
 import { mergeCommands } from '../rules/progress';
 import { noticeEnds } from './own-commands';
 import { sendSafely } from './send-safely';
@@ -100,4 +99,5 @@ export function dismissOutcome(id: string): void {
   useCommandNews.setState(({ dismissedIds }) => ({ dismissedIds: [...dismissedIds, id] }));
 }
 
-onSignOut(() => useCommandNews.setState(useCommandNews.getInitialState()));
+export const forgetCommandNews = (): void =>
+  useCommandNews.setState(useCommandNews.getInitialState());

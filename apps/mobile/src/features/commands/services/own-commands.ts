@@ -1,8 +1,7 @@
 import type { Command } from '@rigdeck/contract';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { readFleet } from '@/features/fleet/services/read-fleet';
 import { reportCommandFailure } from '@/lib/crash-reports';
-import { onSignOut } from '@/lib/sign-out-hooks';
+import { fleetOutdated } from '@/lib/live-changes';
 import { useConnectivity } from '@/stores/connectivity';
 import { isPending, wasCancelled, type Progress } from '../rules/progress';
 
@@ -27,8 +26,8 @@ export function noticeEnds(commands: readonly Outcome[]): void {
     if (command.batchId) continue;
     void notificationAsync(NotificationFeedbackType[done ? 'Success' : 'Error']);
     // Or the old mode would stand beside "done" until the next poll.
-    if (done && !useConnectivity.getState().socketUp) void readFleet();
+    if (done && !useConnectivity.getState().socketUp) fleetOutdated.emit();
   }
 }
 
-onSignOut(() => endsSeen.clear());
+export const forgetOwnCommands = (): void => endsSeen.clear();

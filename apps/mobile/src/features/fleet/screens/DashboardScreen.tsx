@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SelectionBar } from '@/features/commands/components/SelectionBar';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import {
@@ -17,6 +16,7 @@ import { useCanSwitch, useFleet } from '@/stores/fleet';
 import { useSelection } from '@/stores/selection';
 import { FleetList } from '../components/FleetList';
 import { FleetTitle, StaleBanner } from '../components/Freshness';
+import { SelectionBar } from '../components/SelectionBar';
 import { refreshAll } from '../services/read-fleet';
 import { fleetStrings } from '../strings';
 

@@ -5,8 +5,8 @@ import { MoreMachinesBanner } from '@/features/binding/components/MoreMachinesBa
 import { CommandStatus } from '@/features/commands/components/CommandStatus';
 import { MachineActions } from '@/features/commands/components/MachineActions';
 import { useStrings } from '@/lib/i18n';
+import type { RouteProps } from '@/lib/routes';
 import { space } from '@/lib/theme';
-import type { RouteProps } from '@/navigation/routes';
 import { EmptyState, LoadingState, ScrollPage, TopBar } from '@/shared/components';
 import { useFleet, useMachine } from '@/stores/fleet';
 import { StaleBanner } from '../components/Freshness';

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { standingOf, type Machine } from '@rigdeck/contract';
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
-import { onSignOut } from '@/lib/sign-out-hooks';
 import type { FleetPicture } from '@/stores/fleet';
 import { useSession } from '@/stores/session';
 import { byUrgency } from '../rules/listing';
@@ -86,4 +85,4 @@ export function loadSnapshot(userId: string): Promise<FleetPicture | null> {
   }).catch(() => null);
 }
 
-onSignOut(() => inTurn(() => removeAllBut([])));
+export const removeSnapshot = (): Promise<void> => inTurn(() => removeAllBut([]));

@@ -8,7 +8,7 @@ import { obstacleTo, orderToApply } from '@/features/commands/rules/orders';
 import { isPending } from '@/features/commands/rules/progress';
 import { sendOrder } from '@/features/commands/services/commands';
 import { useStrings } from '@/lib/i18n';
-import type { RouteProps } from '@/navigation/routes';
+import type { RouteProps } from '@/lib/routes';
 import { AppText, ScrollPage, TopBar } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
 import { stopSelecting } from '@/stores/selection';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { reasonStrings } from '@/features/commands/reason-strings';
 import { obstacleTo } from '@/features/commands/rules/orders';
 import { useStrings } from '@/lib/i18n';
-import type { RouteProps } from '@/navigation/routes';
+import type { RouteProps } from '@/lib/routes';
 import {
   Banner,
   Button,

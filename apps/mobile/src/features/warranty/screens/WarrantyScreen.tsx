@@ -2,8 +2,8 @@ import { errorCatalog } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/lib/i18n';
+import type { RouteProps } from '@/lib/routes';
 import { space } from '@/lib/theme';
-import type { RouteProps } from '@/navigation/routes';
 import {
   AppText,
   Banner,

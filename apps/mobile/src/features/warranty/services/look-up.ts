@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { warrantyApi, type WarrantyRecord } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
 import { failedWith } from '@/lib/api-error';
-import { onSignOut } from '@/lib/sign-out-hooks';
 import { serverNow } from '@/stores/fleet';
 
 const RECORDS_ITEM = 'rigdeck.warranties';
@@ -33,4 +32,4 @@ export async function lookUpWarranty(serial: string): Promise<WarrantyRecord> {
   }
 }
 
-onSignOut(() => AsyncStorage.removeItem(RECORDS_ITEM));
+export const forgetWarranties = (): Promise<void> => AsyncStorage.removeItem(RECORDS_ITEM);

@@ -1,7 +1,11 @@
-import type { Order } from '@rigdeck/contract';
 import { useNavigation } from '@react-navigation/native';
+import type { Order } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { batchStrings } from '@/features/commands/batch-strings';
+import { BatchSheet } from '@/features/commands/components/BatchSheet';
+import { orderIcons, orderToApply, plainOrders } from '@/features/commands/rules/orders';
+import { commandStrings } from '@/features/commands/strings';
 import { ScheduleManySheet } from '@/features/schedules/components/ScheduleManySheet';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
@@ -9,10 +13,6 @@ import { AppText, Button, Card, GroupRow, RoundButton, Sheet } from '@/shared/co
 import { useAndroidBack } from '@/shared/hooks/use-android-back';
 import { useCanSwitch } from '@/stores/fleet';
 import { stopSelecting, useSelection } from '@/stores/selection';
-import { batchStrings } from '../batch-strings';
-import { orderIcons, orderToApply, plainOrders } from '../rules/orders';
-import { commandStrings } from '../strings';
-import { BatchSheet } from './BatchSheet';
 
 /** The Dashboard's footer while machines are being selected. */
 export function SelectionBar(): ReactElement {

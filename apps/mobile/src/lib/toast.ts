@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
-import { describeError } from '@/lib/api-error';
-import { currentLocale } from '@/lib/i18n';
+import { describeError } from './api-error';
+import { currentLocale } from './i18n';
 
 export const useToast = create<{ toast: { message: string; failed: boolean } | null }>(() => ({
   toast: null,

@@ -1,0 +1,25 @@
+import { backgroundCheck } from '@/features/alerts/push/background-check';
+import { forgetPushes } from '@/features/alerts/push/delivery';
+import { forgetCommandNews } from '@/features/commands/services/commands';
+import { forgetOwnCommands } from '@/features/commands/services/own-commands';
+import { removeSnapshot } from '@/features/fleet/services/snapshot';
+import { forgetWarranties } from '@/features/warranty/services/look-up';
+import { queryCache } from '@/lib/query-cache';
+import type { SignOutHook } from '@/lib/sign-out-hooks';
+import { forgetFleet } from '@/stores/fleet';
+import { stopSelecting } from '@/stores/selection';
+import { settleStepUp } from '@/stores/step-up';
+
+/** Everything that this device holds of an account. Whatever keeps such data adds its line here. */
+export const signOutWipes: readonly SignOutHook[] = [
+  () => queryCache.clear(),
+  () => settleStepUp(false),
+  () => backgroundCheck.setRunning(false),
+  stopSelecting,
+  forgetFleet,
+  removeSnapshot,
+  forgetCommandNews,
+  forgetOwnCommands,
+  forgetPushes,
+  forgetWarranties,
+];
