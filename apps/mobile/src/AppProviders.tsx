@@ -6,15 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { StepUpPrompt } from '@/features/auth/components/StepUpPrompt';
 import { queryCache } from '@/lib/query-cache';
 import { CrashBoundary } from '@/shared/components/CrashBoundary';
-import { OverlayProvider } from '@/shared/components/Overlays';
-import { Toast } from '@/shared/components/Toast';
-
-const overlays = (
-  <>
-    <Toast />
-    <StepUpPrompt />
-  </>
-);
+import { SheetHost } from '@/shared/components/SheetHost';
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -23,7 +15,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
         <KeyboardProvider>
           <QueryClientProvider client={queryCache}>
             <CrashBoundary>
-              <OverlayProvider overlays={overlays}>{children}</OverlayProvider>
+              {children}
+              <StepUpPrompt />
+              <SheetHost />
             </CrashBoundary>
           </QueryClientProvider>
         </KeyboardProvider>

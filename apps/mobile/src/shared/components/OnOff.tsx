@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Platform, Switch } from 'react-native';
 import { colors, space } from '@/lib/theme';
+import { useEcho } from '../hooks/use-echo';
 import { GroupRow } from './Rows';
 
 interface OnOffProps {
@@ -16,11 +17,15 @@ const webSwitchLook = Platform.select({
 });
 
 export function OnOff({ label, value, onChange, disabled }: OnOffProps): ReactElement {
+  const [on, echo] = useEcho(value);
   return (
     <Switch
       aria-label={label}
-      value={value}
-      onValueChange={onChange}
+      value={on}
+      onValueChange={(chosen) => {
+        echo(chosen);
+        onChange(chosen);
+      }}
       disabled={disabled}
       hitSlop={space.md}
       thumbColor={colors.card}

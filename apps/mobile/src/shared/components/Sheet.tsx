@@ -1,13 +1,14 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { use, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { space } from '@/lib/theme';
 import { Button } from './Button';
-import { OverlayOutlet } from './Overlays';
-import { SheetFrame } from './SheetFrame';
+import { useHostedSheet } from './SheetHost';
+import type { SheetContent } from './SheetPanel';
 
-interface SheetProps extends Omit<ComponentProps<typeof SheetFrame>, 'above'> {
+interface SheetProps extends SheetContent {
   /** Holds typed text, so closing asks first. */
   dirty?: boolean;
 }
@@ -25,8 +26,8 @@ export function DiscardAnswers({
   );
 }
 
-/** Open for as long as it is mounted. A sheet that opens above this one must be its child. */
-export function Sheet({ title, onClose, dirty, firstInput, children }: SheetProps): ReactElement {
+/** Open for as long as it is mounted. One that opens later takes its place until it closes. */
+export function Sheet({ title, onClose, dirty, firstInput, children }: SheetProps): null {
   const { t } = useStrings(commonStrings);
   const [asking, setAsking] = useState(false);
   const requestClose = (): void => {
@@ -34,17 +35,23 @@ export function Sheet({ title, onClose, dirty, firstInput, children }: SheetProp
     Keyboard.dismiss();
     setAsking(!asking);
   };
-  return (
-    <SheetFrame
-      title={asking ? t('discardTitle') : title}
-      onClose={requestClose}
-      firstInput={firstInput}
-      above={<OverlayOutlet />}
-    >
-      <View style={asking ? styles.hidden : styles.content}>{children}</View>
-      {asking && <DiscardAnswers onKeep={() => setAsking(false)} onDiscard={onClose} />}
-    </SheetFrame>
-  );
+  // The host is outside the screen, so the content takes the screen's navigation along.
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  useHostedSheet({
+    title: asking ? t('discardTitle') : title,
+    onClose: requestClose,
+    firstInput,
+    children: (
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <View style={asking ? styles.hidden : styles.content}>{children}</View>
+          {asking && <DiscardAnswers onKeep={() => setAsking(false)} onDiscard={onClose} />}
+        </NavigationRouteContext>
+      </NavigationContext>
+    ),
+  });
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { colors, fonts, radius, sizes, space } from '@/lib/theme';
+import { useEcho } from '../hooks/use-echo';
 import { AppText } from './AppText';
 import { RoundButton } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -50,11 +51,14 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  value,
+  onChangeText,
   ...input
 }: TextFieldProps): ReactElement {
   const { t } = useStrings(commonStrings);
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const [text, echo] = useEcho(value);
   const secret = kind === 'password' || kind === 'newPassword';
   return (
     <View style={styles.field}>
@@ -83,6 +87,11 @@ export function TextField({
           {...(next && { returnKeyType: 'next', submitBehavior: 'submit' })}
           onSubmitEditing={() => next?.current?.focus()}
           {...input}
+          value={text}
+          onChangeText={(typed) => {
+            echo(typed);
+            onChangeText?.(typed);
+          }}
           style={[styles.input, style]}
           onFocus={(event) => {
             setFocused(true);

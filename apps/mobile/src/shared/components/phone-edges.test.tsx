@@ -3,10 +3,12 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Modal, Platform, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { AppText, Page, Sheet, TextField } from '.';
+import { SheetHost } from './SheetHost';
 
 const notched = ({ children }) => (
   <SafeAreaInsetsContext value={{ top: 59, bottom: 34, left: 0, right: 0 }}>
     {children}
+    <SheetHost />
   </SafeAreaInsetsContext>
 );
 
@@ -29,7 +31,7 @@ test('pages and sheets keep clear of the status bar and the home bar', () => {
 
 test("a sheet's first field is focused once its window is up", async () => {
   const focus = jest.fn();
-  render(<Sheet title="Sheet" firstInput={{ current: { focus } }} />);
+  render(<Sheet title="Sheet" firstInput={{ current: { focus } }} />, { wrapper: notched });
   expect(focus).not.toHaveBeenCalled();
   fireEvent(screen.UNSAFE_getByType(Modal), 'show');
   await waitFor(() => expect(focus).toHaveBeenCalled());
@@ -46,10 +48,27 @@ test('the return key leads to the next field, and keeps the keyboard up', () => 
 test('on iOS, a sheet that the keyboard shrinks scrolls to the focused field', () => {
   const measureLayout = (_content, measured) => measured(0, 400, 300, 54);
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout });
-  render(<Sheet title="Sheet" />);
+  render(<Sheet title="Sheet" />, { wrapper: notched });
   const scroller = screen.UNSAFE_getByType(ScrollView);
   for (const height of [520, 250]) scroller.props.onLayout({ nativeEvent: { layout: { height } } });
   expect(scroller.instance.scrollTo.mock.calls).toEqual(
     Platform.OS === 'ios' ? [[{ y: 244, animated: false }]] : [],
   );
+});
+
+test('sheets that are nested, or that replace each other, share one native window', () => {
+  const form = (inner) => (
+    <Sheet key="form" title="Form">
+      {inner}
+    </Sheet>
+  );
+  render(form(null), { wrapper: notched });
+  const window = screen.UNSAFE_getByType(Modal).instance;
+  screen.rerender(form(<Sheet title="Sure?" />));
+  expect(screen.getByText('Sure?')).toBeOnTheScreen();
+  expect(screen.queryByText('Form')).toBeNull();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  screen.rerender(<Sheet key="next" title="Next" />);
+  expect(screen.getByText('Next')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(Modal).instance === window).toBe(true);
 });

@@ -3,8 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
-import { AppText, Button, FormFailure, TextField } from '@/shared/components';
-import { SheetFrame } from '@/shared/components/SheetFrame';
+import { AppText, Button, FormFailure, Sheet, TextField } from '@/shared/components';
 import { useForm } from '@/shared/hooks/use-form';
 import { settleStepUp, useStepUp } from '@/stores/step-up';
 import { givePassword } from '../services/step-up';
@@ -21,7 +20,7 @@ function PasswordSheet(): ReactElement {
     onSubmit: givePassword,
   });
   return (
-    <SheetFrame firstInput={input} title={t('stepUpTitle')} onClose={() => settleStepUp(false)}>
+    <Sheet firstInput={input} title={t('stepUpTitle')} onClose={() => settleStepUp(false)}>
       <AppText muted>{t('stepUpMessage')}</AppText>
       <TextField
         label={t('password')}
@@ -32,7 +31,7 @@ function PasswordSheet(): ReactElement {
       />
       <FormFailure form={form} />
       <Button label={common('continue')} busy={form.busy} onPress={form.submit} />
-    </SheetFrame>
+    </Sheet>
   );
 }
 
