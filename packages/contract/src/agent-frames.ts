@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { commandTypeSchema } from './commands';
 import { limits } from './limits';
 import { claimCodeSchema, limitationSchema, machineNameSchema } from './machines';
+import { commandTypeSchema } from './orders';
 import { idSchema, instantSchema, lineSchema, serialSchema } from './primitives';
 import { modeSchema } from './reports';
-import { MINUTE, SECOND } from './time';
+import { SECOND } from './time';
 
 export const AGENT_PROTOCOL = 1;
 
@@ -12,13 +12,6 @@ export const AGENT_PROTOCOL = 1;
 export const PROCEED_WINDOW_MS = 10 * SECOND;
 /** A write that has not begun this long after the `proceed` is abandoned. */
 export const START_WINDOW_MS = 30 * SECOND;
-/** An acked command with no result after this long fails as `unconfirmed`. */
-export const resultDeadlineMs = {
-  locate: MINUTE,
-  setMode: 5 * MINUTE,
-  restart: 10 * MINUTE,
-  setPools: 10 * MINUTE,
-} as const;
 
 export const listedMachineSchema = z.object({
   serial: serialSchema,

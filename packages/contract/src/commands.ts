@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint';
+import { holdRequestSchema, holdSchema } from './holds';
 import { limits } from './limits';
+import { orderSchema, setsMode } from './orders';
 import { idParams, idSchema, instantSchema, listOf, pageQuery } from './primitives';
 import { problem } from './problems';
-import { modeSchema } from './reports';
 import { MINUTE, SECOND } from './time';
 
 export const LOCATE_SECONDS = 300;
@@ -11,29 +12,22 @@ export const ACK_WINDOW_MS = 60 * SECOND;
 /** How late unattended work may be: after an outage of the machine, or of the server. */
 export const GRACE_MS = 10 * MINUTE;
 
-export const commandTypeSchema = z.enum(['setMode', 'locate', 'restart', 'setPools']);
-export type CommandType = z.infer<typeof commandTypeSchema>;
-
-/** What a command asks for. */
-export const orderSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('setMode'), payload: z.object({ mode: modeSchema }) }),
-  z.object({ type: z.literal('locate'), payload: z.object({ on: z.boolean() }) }),
-  z.object({ type: z.literal('restart'), payload: z.object({}) }),
-  z.object({ type: z.literal('setPools'), payload: z.object({ profileId: idSchema }) }),
-]);
-export type Order = z.infer<typeof orderSchema>;
-
-/** Whether it adds load to a site, and so goes in waves when many machines get it. */
-export function goesInWaves(order: Order): boolean {
-  return order.type === 'setMode' ? order.payload.mode === 'running' : order.type !== 'locate';
-}
-
-export const commandStateSchema = z.enum(['queued', 'sent', 'acked', 'done', 'failed', 'expired']);
+export const pendingStates = ['queued', 'sent', 'acked'] as const;
+export const commandStateSchema = z.enum([...pendingStates, 'done', 'failed', 'expired']);
 export type CommandState = z.infer<typeof commandStateSchema>;
 
-export function isPendingState(state: string): boolean {
-  return state === 'queued' || state === 'sent' || state === 'acked';
-}
+export const isPendingState = (state: string): boolean =>
+  pendingStates.some((pending) => pending === state);
+
+/**
+ * Who or what asked. `hold`: a hold put the machine back to sleep, or came to its end.
+ * `reboot`: the machine forgot its sleep in a reboot, and was put back.
+ */
+const commandSourceSchema = z.enum(['user', 'script', 'schedule', 'hold', 'heatGuard', 'reboot']);
+export type CommandSource = z.infer<typeof commandSourceSchema>;
+
+/** What a queued command waits for: its wave, an offline machine, or an earlier command. */
+const waitingForSchema = z.enum(['wave', 'machine', 'turn']).nullable();
 
 /** Why a command failed, expired or was left out. Other firmware may send text of its own. */
 export const commandErrors = [
@@ -43,6 +37,8 @@ export const commandErrors = [
   'machine_offline',
   'command_pending',
   'not_found',
+  'held',
+  'not_needed',
   // From either side.
   'unsupported',
   'machine_hibernating',
@@ -66,11 +62,10 @@ export const commandSchema = z
     id: idSchema,
     machineId: idSchema,
     state: commandStateSchema,
-    /** What a queued command waits for: its wave, an offline machine, or an earlier command. */
-    waitingFor: z.enum(['wave', 'machine', 'turn']).nullable(),
+    waitingFor: waitingForSchema,
     error: z.string().nullable(),
-    source: z.enum(['user', 'schedule']),
-    /** The label of the device that asked. */
+    source: commandSourceSchema,
+    /** The label of the device or script that asked. */
     requestedBy: z.string().nullable(),
     batchId: idSchema.nullable(),
     createdAt: instantSchema,
@@ -80,7 +75,20 @@ export const commandSchema = z
 export type Command = z.infer<typeof commandSchema>;
 
 const batchSummarySchema = z
-  .object({ id: idSchema, createdAt: instantSchema, total: z.int(), pending: z.int() })
+  .object({
+    id: idSchema,
+    createdAt: instantSchema,
+    total: z.int(),
+    pending: z.int(),
+    source: commandSourceSchema,
+    requestedBy: z.string().nullable(),
+    /** The hold that a hibernate asked for. */
+    hold: holdSchema.nullable(),
+    /** The hibernate batch that this one restores. */
+    restores: idSchema.nullable(),
+    /** The latest batch that restored this one. */
+    restoredBy: idSchema.nullable(),
+  })
   .and(orderSchema);
 export type BatchSummary = z.infer<typeof batchSummarySchema>;
 
@@ -88,14 +96,27 @@ const batchResultSchema = z.object({
   machineId: idSchema,
   /** `skipped`: no command was made, and `error` says why. */
   state: z.enum([...commandStateSchema.options, 'skipped']),
-  waitingFor: z.enum(['wave', 'machine', 'turn']).nullable(),
+  waitingFor: waitingForSchema,
   error: z.string().nullable(),
 });
 export type BatchResult = z.infer<typeof batchResultSchema>;
 
 /** One order for many machines, with a result for every one that was named. */
 export const batchSchema = batchSummarySchema.and(
-  z.object({ results: z.array(batchResultSchema) }),
+  z.object({
+    results: z.array(batchResultSchema),
+    /** Of a hibernate: what the machines that it has put to sleep were drawing. */
+    shed: z
+      .object({
+        /** Measured watts. Null when no machine gave any. */
+        powerW: z.number().nullable(),
+        /** The rated watts of the machines that gave none. */
+        estimatedPowerW: z.number().nullable(),
+        /** How many machines are in neither sum. */
+        unknownPowerCount: z.int(),
+      })
+      .nullable(),
+  }),
 );
 export type Batch = z.infer<typeof batchSchema>;
 
@@ -107,9 +128,33 @@ const wholeNumber = (max: number, onMismatch: { error: string }): z.ZodInt =>
 export const waveSettingsSchema = z.object({
   size: wholeNumber(5000, problem('wave_size_range')),
   intervalS: wholeNumber(600, problem('wave_interval_range')),
+  /** Whether each site has waves of its own, or the whole account shares them. */
+  perAgent: z.boolean(),
 });
 export type WaveSettings = z.infer<typeof waveSettingsSchema>;
-export const defaultWaveSettings: WaveSettings = { size: 20, intervalS: 10 };
+export const defaultWaveSettings: WaveSettings = { size: 20, intervalS: 10, perAgent: false };
+
+/** With a Run: ends a fault or heat hold. A script cannot send it. */
+const endHold = z.boolean().optional();
+
+const commandRequestSchema = z.object({ id: idSchema, endHold }).and(orderSchema);
+export type CommandRequest = z.infer<typeof commandRequestSchema>;
+
+const batchRequestSchema = z
+  .object({
+    id: idSchema,
+    machineIds: machineIdsSchema,
+    hold: holdRequestSchema.nullish(),
+    /** With a Run: also wakes the machines that have a manual hold. */
+    includeHeld: z.boolean().optional(),
+    endHold,
+  })
+  .and(orderSchema)
+  .refine((batch) => !batch.hold || setsMode(batch, 'hibernating'), {
+    ...problem('hold_needs_hibernate'),
+    path: ['hold'],
+  });
+export type BatchRequest = z.infer<typeof batchRequestSchema>;
 
 const commandParams = idParams.extend({ commandId: idSchema });
 
@@ -118,16 +163,16 @@ export const commandApi = {
     method: 'POST',
     path: '/machines/:id/commands',
     summary: 'Send a command. The same id again returns the same command.',
-    access: 'session',
+    access: 'switch',
     params: idParams,
-    body: z.object({ id: idSchema }).and(orderSchema),
+    body: commandRequestSchema,
     replies: { 202: commandSchema },
   },
   list: {
     method: 'GET',
     path: '/machines/:id/commands',
     summary: "A machine's commands, newest first.",
-    access: 'session',
+    access: 'watch',
     params: idParams,
     query: pageQuery,
     replies: { 200: listOf(commandSchema) },
@@ -136,7 +181,7 @@ export const commandApi = {
     method: 'GET',
     path: '/machines/:id/commands/:commandId',
     summary: 'Read a command.',
-    access: 'session',
+    access: 'watch',
     params: commandParams,
     replies: { 200: commandSchema },
   },
@@ -152,15 +197,15 @@ export const commandApi = {
     method: 'POST',
     path: '/batches',
     summary: 'Send one order to many machines. The same id again returns the same batch.',
-    access: 'session',
-    body: z.object({ id: idSchema, machineIds: machineIdsSchema }).and(orderSchema),
+    access: 'switch',
+    body: batchRequestSchema,
     replies: { 202: batchSchema },
   },
   listBatches: {
     method: 'GET',
     path: '/batches',
     summary: 'List batches, newest first.',
-    access: 'session',
+    access: 'watch',
     query: pageQuery,
     replies: { 200: listOf(batchSummarySchema) },
   },
@@ -168,7 +213,7 @@ export const commandApi = {
     method: 'GET',
     path: '/batches/:id',
     summary: 'Read a batch with its result for each machine.',
-    access: 'session',
+    access: 'watch',
     params: idParams,
     replies: { 200: batchSchema },
   },
@@ -180,6 +225,15 @@ export const commandApi = {
     params: idParams,
     replies: { 200: batchSchema },
   },
+  restoreBatch: {
+    method: 'POST',
+    path: '/batches/:id/restore',
+    summary: 'Undo a hibernate batch: each machine takes the mode that it would have without it.',
+    access: 'switch',
+    params: idParams,
+    body: z.object({ id: idSchema }),
+    replies: { 202: batchSchema },
+  },
   readWaves: {
     method: 'GET',
     path: '/wave-settings',
@@ -190,9 +244,9 @@ export const commandApi = {
   saveWaves: {
     method: 'PUT',
     path: '/wave-settings',
-    summary: 'Set how many machines start together, and how often.',
+    summary: 'Set how many machines start together, and how often. What is left out stays.',
     access: 'session',
-    body: waveSettingsSchema,
+    body: waveSettingsSchema.partial(),
     replies: { 200: waveSettingsSchema },
   },
 } as const satisfies Record<string, Endpoint>;

@@ -83,6 +83,16 @@ export const errorCatalog = {
     'A mode change is still under way on this machine.',
     'Uma mudança de modo ainda está em andamento nesta máquina.',
   ),
+  held: refusal(
+    409,
+    'This machine is being kept asleep. Its owner must end the hold to run it.',
+    'Esta máquina está sendo mantida em hibernação. O dono precisa liberá-la para que minere.',
+  ),
+  not_restorable: refusal(
+    409,
+    'Only a batch that hibernated machines can be restored.',
+    'Só é possível restaurar um lote que hibernou máquinas.',
+  ),
   already_started: refusal(
     409,
     'The command has started and can no longer be cancelled.',
@@ -103,6 +113,11 @@ export const errorCatalog = {
     409,
     'This rule conflicts with another one on the machine.',
     'Esta regra conflita com outra da máquina.',
+  ),
+  rule_changed: refusal(
+    409,
+    'This rule was changed or deleted elsewhere. Look at the rules again.',
+    'Esta regra foi alterada ou excluída em outro lugar. Confira as regras de novo.',
   ),
   too_many_machines: refusal(
     409,

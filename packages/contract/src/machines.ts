@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { commandTypeSchema } from './commands';
 import type { Endpoint } from './endpoint';
+import { holdRequestSchema, holdSchema } from './holds';
 import { limits } from './limits';
+import { commandTypeSchema } from './orders';
 import {
   crockfordCode,
   idParams,
@@ -51,6 +52,7 @@ export const machineSchema = z.object({
   bindError: z.enum(['timeout', 'not_listed', 'already_bound']).nullable(),
   status: machineStatusSchema,
   mode: modeSchema,
+  hold: holdSchema.nullable(),
   lastSeenAt: instantSchema.nullable(),
   activePoolProfileId: idSchema.nullable(),
   /** When the indicator light goes off, if it was switched on. */
@@ -128,6 +130,23 @@ export const machineApi = {
     access: 'session',
     params: idParams,
     body: z.object({ name: machineNameSchema }),
+    replies: { 200: machineSchema },
+  },
+  setHold: {
+    method: 'PUT',
+    path: '/machines/:id/hold',
+    summary: 'Hibernate a machine and keep it asleep, or mark it as in repair.',
+    access: 'switch',
+    params: idParams,
+    body: holdRequestSchema,
+    replies: { 200: machineSchema },
+  },
+  endHold: {
+    method: 'DELETE',
+    path: '/machines/:id/hold',
+    summary: "End a machine's hold or repair. This wakes nothing.",
+    access: 'switch',
+    params: idParams,
     replies: { 200: machineSchema },
   },
   unbind: {

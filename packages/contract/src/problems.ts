@@ -52,6 +52,15 @@ const problemWording = {
     en: 'Use a whole number from 1 to 1440.',
     'pt-BR': 'Use um número inteiro de 1 a 1440.',
   },
+  hold_end_past: { en: 'Pick a time in the future.', 'pt-BR': 'Escolha um horário no futuro.' },
+  hold_needs_hibernate: {
+    en: 'Only a hibernate can keep machines asleep.',
+    'pt-BR': 'Só o comando de hibernar pode manter máquinas em hibernação.',
+  },
+  repair_has_no_end: {
+    en: 'A repair has no end time. It lasts until you end it.',
+    'pt-BR': 'Um reparo não tem horário de término. Ele dura até você encerrá-lo.',
+  },
   wave_size_range: {
     en: 'Use a whole number from 1 to 5000.',
     'pt-BR': 'Use um número inteiro de 1 a 5000.',

@@ -1,5 +1,6 @@
-import type { CommandError, CommandType } from './commands';
+import type { CommandError } from './commands';
 import type { Machine } from './machines';
+import { commandTraits, type CommandType } from './orders';
 
 export type Refusal = Extract<
   CommandError,
@@ -13,7 +14,7 @@ export function refusalOf(
   poolCount = 0,
 ): Refusal | null {
   if (!machine.capabilities.includes(type)) return 'unsupported';
-  const couldWake = type === 'restart' || type === 'setPools';
+  const couldWake = commandTraits[type].restartsMining;
   if (couldWake && machine.mode === 'hibernating' && !machine.whileHibernating.includes(type)) {
     return 'machine_hibernating';
   }

@@ -1,7 +1,7 @@
 import {
   PROCEED_WINDOW_MS,
   proceedPayloadSchemas,
-  resultDeadlineMs,
+  commandTraits,
   SECOND,
   START_WINDOW_MS,
   type CommandError,
@@ -112,7 +112,7 @@ export class Switchboard {
     if (!plan) return this.end(id, 'unsupported');
 
     // The server's deadline counts from its receipt of an ack, which cannot precede the first.
-    const deadlineMs = resultDeadlineMs[type];
+    const deadlineMs = commandTraits[type].resultDeadlineMs;
     const crowd = this.offers.size + this.running.size;
     const operation = new Operation(this.ports, serial, {
       startBy: now + START_WINDOW_MS,

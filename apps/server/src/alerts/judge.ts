@@ -8,7 +8,7 @@ import {
   type Mode,
   OFFLINE_AFTER_MS,
   type Report,
-  resultDeadlineMs,
+  commandTraits,
   worstHeat,
 } from '@rigdeck/contract';
 
@@ -99,7 +99,8 @@ const unexpectedMode: Rule = (watch, { report: { mode }, orders, now }) => {
   if (!watch.usual || (wasAskedFor && watch.usual.mode !== mode))
     watch.usual = { mode, since: now };
   // A command that the machine did not follow in its time excuses no later change.
-  const hasLapsed = orders.commanded_mode !== mode && now - commandedAt > resultDeadlineMs.setMode;
+  const hasLapsed =
+    orders.commanded_mode !== mode && now - commandedAt > commandTraits.setMode.resultDeadlineMs;
   if (hasLapsed && commandedAt >= watch.usual.since) watch.usual = { ...watch.usual, since: now };
   return watch.usual.mode === mode ? 'clear' : { type: 'unexpectedMode', params: { mode } };
 };

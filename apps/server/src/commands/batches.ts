@@ -19,6 +19,14 @@ import { atCallersDesk, placeOrder } from './intake';
 import { isPending } from './tables';
 import { orderOf, PAGE_SIZE } from './view';
 
+const plainBatch = {
+  source: 'user',
+  requestedBy: null,
+  hold: null,
+  restores: null,
+  restoredBy: null,
+} as const;
+
 export async function readBatch(db: Db, userId: string, id: string): Promise<Batch> {
   const batch = await db
     .selectFrom('batches')
@@ -47,6 +55,8 @@ export async function readBatch(db: Db, userId: string, id: string): Promise<Bat
     id,
     ...orderOf(batch),
     createdAt: batch.created_at.toISOString(),
+    ...plainBatch,
+    shed: null,
     total: batch.total,
     pending: commands.filter(({ state }) => isPendingState(state)).length,
     results,
@@ -73,6 +83,7 @@ export function listBatches(
       id,
       ...orderOf(order),
       createdAt: created_at.toISOString(),
+      ...plainBatch,
       total,
       pending,
     }));

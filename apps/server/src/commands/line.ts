@@ -5,7 +5,7 @@ import {
   isPendingState,
   OFFLINE_AFTER_MS,
   refusalOf,
-  resultDeadlineMs,
+  commandTraits,
   type CommandError,
   type Mode,
   type Order,
@@ -81,7 +81,7 @@ export class Line {
     const { now } = this;
     this.move(command, {
       state: 'acked',
-      due_at: after(now, resultDeadlineMs[command.type]),
+      due_at: after(now, commandTraits[command.type].resultDeadlineMs),
       acked_at: now,
       acked_by: agentId,
       wave_at: command.wave_at && now,

@@ -44,8 +44,9 @@ export function installCommands(api: Api, ctx: Context): void {
 
   api.serve(commandApi.readWaves, ({ caller }) => readWaveSettings(db, caller.userId));
   api.serve(commandApi.saveWaves, async ({ caller: { userId }, body }) => {
-    await atDesk(ctx, [userId], (desk) => saveWaveSettings(desk, userId, body));
-    return body;
+    const settings = { ...(await readWaveSettings(db, userId)), ...body };
+    await atDesk(ctx, [userId], (desk) => saveWaveSettings(desk, userId, settings));
+    return settings;
   });
 
   const inbox = new Inbox(ctx);

@@ -20,6 +20,7 @@ export async function readMachines(
     .leftJoin('latest_reports', 'machine_id', 'id')
     .select(['id', 'agent_id', 'serial', 'name', 'model', 'abilities'])
     .select(['active_pool_profile_id', 'locate_until', 'seen_at', 'mode', 'report'])
+    .select(['hold_reason', 'hold_until'])
     .where('user_id', '=', userId)
     .orderBy('id');
   if (only && 'ids' in only) query = query.where('id', '=', anyOf(only.ids));
@@ -43,6 +44,10 @@ export async function readMachines(
       bindError: null,
       status: statusOf(latest, now.getTime() - (seenAt?.getTime() ?? 0), maxTempC),
       mode,
+      hold: row.hold_reason && {
+        reason: row.hold_reason,
+        until: row.hold_until?.toISOString() ?? null,
+      },
       lastSeenAt,
       activePoolProfileId: row.active_pool_profile_id,
       locateUntil: locateUntil && locateUntil > now ? locateUntil.toISOString() : null,

@@ -162,6 +162,7 @@ export async function readClaim(ctx: Context, userId: string, id: string): Promi
     bindError,
     status: 'offline',
     mode: 'running',
+    hold: null,
     lastSeenAt: null,
     activePoolProfileId: null,
     locateUntil: null,

@@ -1,4 +1,4 @@
-import type { ListedMachine, Machine, Mode } from '@rigdeck/contract';
+import type { HoldReason, ListedMachine, Machine, Mode } from '@rigdeck/contract';
 import type { Generated } from 'kysely';
 import type { Actor } from '../activity/activity';
 
@@ -38,6 +38,9 @@ declare module '../platform/db/database' {
       commanded_mode_at: Date | null;
       /** When a wake, restart or pool change last started or ended. */
       disturbed_at: Date | null;
+      /** The strongest of its holds. Only commands/ writes these. */
+      hold_reason: HoldReason | null;
+      hold_until: Date | null;
     };
     claims: {
       /** The machine gets this id. */

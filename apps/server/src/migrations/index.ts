@@ -5,6 +5,7 @@ import { machines } from './0003-machines';
 import { watching } from './0004-watching';
 import { switching } from './0005-switching';
 import { warranty } from './0006-warranty';
+import { holds } from './0008-holds';
 import { delivery } from './0009-delivery';
 
 export const migrations: Migrations = {
@@ -14,5 +15,6 @@ export const migrations: Migrations = {
   '0004-watching': watching,
   '0005-switching': switching,
   '0006-warranty': warranty,
+  '0008-holds': holds,
   '0009-delivery': delivery,
 };

@@ -11,6 +11,8 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
       'The machine stayed offline, so it never ran and never will. Check its power and network.',
     command_pending: 'Another mode change was still under way. Wait for it to end.',
     not_found: 'The machine or the pool profile is no longer in your account.',
+    held: 'The machine is being kept asleep or is in repair, so it was left as it was.',
+    not_needed: 'The machine was already in the mode that it should be in.',
     unsupported: 'This machine’s firmware does not offer it.',
     machine_hibernating: 'It would wake the machine. Run the machine first.',
     too_many_pools:
@@ -40,6 +42,8 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
       'A máquina continuou sem conexão, então não foi nem será executado. Confira a energia e a rede.',
     command_pending: 'Outra mudança de modo ainda estava em andamento. Espere que ela termine.',
     not_found: 'A máquina ou o perfil de pool não está mais na sua conta.',
+    held: 'A máquina está mantida em hibernação ou em reparo, então ficou como estava.',
+    not_needed: 'A máquina já estava no modo em que deveria estar.',
     unsupported: 'O firmware desta máquina não oferece isso.',
     machine_hibernating: 'Isso despertaria a máquina. Coloque-a para minerar primeiro.',
     too_many_pools: 'A máquina aceita menos pools do que o perfil tem. Use um perfil menor.',
