@@ -4,7 +4,7 @@ import { countActiveAlerts } from '../alerts/view';
 import type { Context } from '../platform/context';
 import { anyOf } from '../platform/db/database';
 import { pageOf, readPage } from '../platform/http/paging';
-import { unpackReport } from '../telemetry/packed-report';
+import { unpackReport } from '../machines/packed-report';
 
 const PAGE_SIZE = 5000;
 

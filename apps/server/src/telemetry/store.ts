@@ -2,7 +2,7 @@ import { headlineTempC, type Report } from '@rigdeck/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../platform/db/database';
 import { groupBy } from '../platform/group-by';
-import { packReport } from './packed-report';
+import { packReport } from '../machines/packed-report';
 import { BUCKET_MS } from './partitions';
 
 export interface RawReading {
