@@ -74,6 +74,13 @@ program
 program
   .command('restore <file>')
   .description(say('load a backup into an empty database', 'carrega um backup em um banco vazio'))
+  .option(
+    '--move',
+    say(
+      'keep sessions and pending commands too, for a backup of a stopped server',
+      'mantém também sessões e comandos pendentes, para o backup de um servidor parado',
+    ),
+  )
   .action(async (file) => (await import('./backup')).restore(file));
 
 await runProgram(program);
