@@ -3,8 +3,8 @@ import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 
-/** Where `npm test` puts the programs that it takes from conda-forge. */
-export const condaFolder = join(homedir(), '.cache', 'rigdeck-test-programs');
+/** Where `npm test` puts the programs that it does not install for the whole computer. */
+export const programsFolder = join(homedir(), '.cache', 'rigdeck-test-programs');
 
 /** @param {string} name */
 export function findOnPath(name) {
@@ -14,7 +14,8 @@ export function findOnPath(name) {
 
 /** @param {'ntfy' | 'oathtool' | 'prometheus' | 'promtool'} name */
 export function findProgram(name) {
-  return findOnPath(name) ?? [join(condaFolder, 'bin', name)].find(existsSync);
+  const unpacked = ['usr', name].map((prefix) => join(programsFolder, prefix, 'bin', name));
+  return findOnPath(name) ?? unpacked.find(existsSync);
 }
 
 export function findPostgresBin() {
