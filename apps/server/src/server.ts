@@ -12,7 +12,7 @@ import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import { Api } from './platform/http/api';
 import { createApp } from './platform/http/create-app';
-import { openApiDocument } from './platform/http/openapi';
+import { serveOpenApi } from './platform/http/openapi';
 import { serveWebApp } from './platform/http/web-app';
 import { deliverMail } from './platform/mail/delivery';
 import { dropLapsedThrottles } from './platform/throttle';
@@ -46,8 +46,6 @@ function describeServer(api: Api, { config, db }: Context): void {
     privateCa: !config.ownCertificate,
     crashReportDsn: config.crashReportDsn?.href,
   }));
-  let document: object | undefined;
-  api.app.get('/openapi.json', () => (document ??= openApiDocument(api.endpoints, version)));
 }
 
 async function listen(app: FastifyInstance, { host, port }: Config): Promise<void> {
@@ -75,6 +73,7 @@ export async function startServer(config: Config, options: ServerOptions): Promi
       () => app.close(),
     );
 
+    await serveOpenApi(app, version);
     const api = new Api(app, (request, access) => authenticate(ctx, request, access));
     describeServer(api, ctx);
     for (const install of features) install(api, ctx);

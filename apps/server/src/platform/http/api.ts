@@ -8,7 +8,9 @@ import {
   type Locale,
   type Place,
 } from '@rigdeck/contract';
+import { once } from 'es-toolkit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { ApiError } from './api-error';
 
 export interface Caller {
@@ -36,24 +38,40 @@ export type Call<E extends Endpoint> = EndpointRequest<E> & {
 
 type Reply<E extends Endpoint> = EndpointReply<E> extends undefined ? void : EndpointReply<E>;
 
-/** Serves the contract's endpoints: each one's access is enforced and its input checked here. */
-export class Api {
-  readonly endpoints: Endpoint[] = [];
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+}
 
+/**
+ * Checks a reply and drops what its schema does not name. The type provider's own serializer cannot
+ * use a compiled schema, and takes over ten times as long on a page of machines.
+ */
+function replySerializer(schema: z.ZodType): (reply: unknown) => string {
+  const compiled = once(() => z.compile(schema));
+  return (reply) => JSON.stringify(compiled().parse(reply));
+}
+
+/** Serves the contract's endpoints: each one's access, input and reply are checked here. */
+export class Api {
   constructor(
     /** For sockets and pages, which are not endpoints. */
     readonly app: FastifyInstance,
     private readonly authenticate: Authenticate,
-  ) {}
+  ) {
+    app.setSerializerCompiler<z.ZodType>(({ schema }) => replySerializer(schema));
+  }
 
   serve<E extends Endpoint>(endpoint: E, handle: (call: Call<E>) => Promise<Reply<E>>): void {
-    this.endpoints.push(endpoint);
     const { method, path, access, replies } = endpoint;
     const usualStatus = Number(Object.keys(replies)[0]);
     const callers = new WeakMap<FastifyRequest, Caller>();
     this.app.route({
       method,
       url: path,
+      config: { endpoint },
+      schema: { response: replies },
       // Before the body is read, so that a stranger costs nothing and always gets 401.
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');

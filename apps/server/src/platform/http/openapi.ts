@@ -1,53 +1,48 @@
+import swagger from '@fastify/swagger';
+import * as contract from '@rigdeck/contract';
 import { errorBodySchema, type Endpoint } from '@rigdeck/contract';
-import { z } from 'zod';
+import { upperFirst } from 'es-toolkit';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {
-  return { ...z.toJSONSchema(schema, { io }), $schema: undefined };
-}
+/** `machineApi.list` is `machineList`. */
+const operationIds = new Map<unknown, string>(
+  Object.entries(contract)
+    .filter(([group]) => group.endsWith('Api'))
+    .flatMap(([group, endpoints]) =>
+      Object.entries(endpoints).map(
+        ([name, endpoint]) => [endpoint, group.replace(/Api$/, upperFirst(name))] as const,
+      ),
+    ),
+);
 
-const asJson = (schema: object): object => ({ content: { 'application/json': { schema } } });
-
-function parameters(schema: z.ZodType | undefined, place: 'path' | 'query'): object[] {
-  const { properties = {}, required = [] } = schema ? jsonSchema(schema, 'input') : {};
-  return Object.entries(properties).map(([name, property]) => ({
-    name,
-    in: place,
-    required: required.includes(name),
-    schema: property,
-  }));
-}
-
-function operation({ summary, access, params, query, body, replies }: Endpoint): object {
-  const successes = Object.entries(replies).map(([status, schema]) => [
-    status,
-    { description: 'Success', ...(status !== '204' && asJson(jsonSchema(schema, 'output'))) },
-  ]);
+function operationOf(endpoint: Endpoint): FastifySchema & Record<`x-${string}`, unknown> {
+  const { summary, access, params, query, body, replies } = endpoint;
   return {
+    operationId: operationIds.get(endpoint),
     summary,
     security: access === 'public' ? [] : [{ accessToken: [] }],
     'x-access': access,
-    parameters: [...parameters(params, 'path'), ...parameters(query, 'query')],
-    requestBody: body && { required: true, ...asJson(jsonSchema(body, 'input')) },
-    responses: {
-      ...Object.fromEntries(successes),
-      default: { description: 'Refusal', ...asJson({ $ref: '#/components/schemas/Error' }) },
-    },
+    params,
+    querystring: query,
+    body,
+    response: { ...replies, default: errorBodySchema },
   };
 }
 
-export function openApiDocument(endpoints: Endpoint[], version: string): object {
-  const paths: Record<string, Record<string, object>> = {};
-  for (const endpoint of endpoints) {
-    const path = endpoint.path.replace(/:(\w+)/g, '{$1}');
-    (paths[path] ??= {})[endpoint.method.toLowerCase()] = operation(endpoint);
-  }
-  return {
-    openapi: '3.1.0',
-    info: { title: 'Rigdeck', version },
-    paths,
-    components: {
-      schemas: { Error: jsonSchema(errorBodySchema, 'output') },
-      securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+/** Describes, at /openapi.json, the endpoints that are served after this call. */
+export async function serveOpenApi(app: FastifyInstance, version: string): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Rigdeck', version },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
-  };
+    transform(document) {
+      const endpoint = document.route.config?.endpoint;
+      const schema = endpoint ? operationOf(endpoint) : { hide: true };
+      return jsonSchemaTransform({ ...document, schema });
+    },
+  });
+  app.get('/openapi.json', () => app.swagger());
 }
