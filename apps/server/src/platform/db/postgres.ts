@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@rigdeck/contract';
 import pg from 'pg';
 import { isThisHost } from '../config';
+import { columnParsers } from './column-parsers';
 import {
   EVENT_CHANNEL,
   kyselyOver,
@@ -75,6 +76,7 @@ export function openPostgres(databaseUrl: URL): Database {
     connectionTimeoutMillis: 5 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30 * SECOND,
+    types: columnParsers,
     application_name: 'rigdeck',
   };
   const pool = new pg.Pool({
