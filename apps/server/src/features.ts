@@ -9,7 +9,7 @@ import { installMachines } from './machines/install';
 import type { Context } from './platform/context';
 import type { Api } from './platform/http/api';
 import { installPools } from './pools/routes';
-import { installTelemetry } from './telemetry/routes';
+import { installTelemetry } from './telemetry/install';
 import { installSchedules } from './schedules/routes';
 import { installWarranty } from './warranty/routes';
 

@@ -11,6 +11,7 @@ export const limits = {
   importRows: 1_000_000,
   serial: { min: 8, max: 32 },
   machineName: { min: 1, max: 40 },
+  ratedPowerW: { min: 1, max: 50_000 },
   worker: { min: 1, max: 64 },
   password: { min: 12, max: 128 },
 } as const;

@@ -3,6 +3,7 @@ import type { Endpoint } from './endpoint';
 import { holdRequestSchema, holdSchema } from './holds';
 import { limits } from './limits';
 import { commandTypeSchema } from './orders';
+import { powerSumSchema } from './power';
 import {
   crockfordCode,
   idParams,
@@ -62,6 +63,8 @@ export const machineSchema = z.object({
   whileHibernating: z.array(commandTypeSchema),
   poolSlots: z.int(),
   limitation: limitationSchema.nullable(),
+  /** What its owner gave for its model. It counts while the machine hashes and reports no watts. */
+  ratedPowerW: z.int().nullable(),
   /** Its last report, however old. For an offline machine these are not current figures. */
   latest: reportSchema.nullable(),
 });
@@ -75,7 +78,7 @@ export const totalsSchema = z.object({
   hibernating: z.int(),
   hashrateThs: z.number().nullable(),
   avgTempC: z.number().nullable(),
-  powerW: z.number().nullable(),
+  ...powerSumSchema.shape,
   activeAlertCount: z.int(),
 });
 export type Totals = z.infer<typeof totalsSchema>;
@@ -102,7 +105,8 @@ export const machineApi = {
   list: {
     method: 'GET',
     path: '/machines',
-    summary: "List the bound machines, 5,000 a page. The first page has the whole fleet's totals.",
+    summary:
+      "List the bound machines, up to 5,000 a page. The first page has the whole fleet's totals.",
     access: 'session',
     query: pageQuery,
     replies: { 200: fleetPageSchema },

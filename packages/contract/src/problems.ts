@@ -61,6 +61,10 @@ const problemWording = {
     en: 'A repair has no end time. It lasts until you end it.',
     'pt-BR': 'Um reparo não tem horário de término. Ele dura até você encerrá-lo.',
   },
+  rated_power_range: {
+    en: `Use whole watts from ${limits.ratedPowerW.min} to ${limits.ratedPowerW.max}.`,
+    'pt-BR': `Use watts inteiros de ${limits.ratedPowerW.min} a ${limits.ratedPowerW.max}.`,
+  },
   wave_size_range: {
     en: 'Use a whole number from 1 to 5000.',
     'pt-BR': 'Use um número inteiro de 1 a 5000.',

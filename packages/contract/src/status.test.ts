@@ -29,12 +29,12 @@ test('the counts add up to the fleet, and an offline machine adds to no figure',
   });
   fc.assert(
     fc.property(fc.array(machine), (fleet) => {
-      const totals = totalsOf(fleet, 0);
+      const totals = totalsOf(fleet, 85);
       expect(totals.online + totals.offline + totals.faulty + totals.hibernating).toBe(
         fleet.length,
       );
       const reachable = fleet.filter(({ status }) => status !== 'offline');
-      expect({ ...totals, offline: 0 }).toEqual(totalsOf(reachable, 0));
+      expect({ ...totals, offline: 0 }).toEqual(totalsOf(reachable, 85));
     }),
     { seed: 1 },
   );
@@ -42,9 +42,35 @@ test('the counts add up to the fleet, and an offline machine adds to no figure',
 
 test('a figure that no machine reports is null, not zero', () => {
   const latest = { ...healthy, tempsC: [], powerW: null };
-  expect(totalsOf([{ status: 'online', mode: 'running', latest }], 0)).toMatchObject({
+  expect(totalsOf([{ status: 'online', mode: 'running', latest }], 85)).toMatchObject({
     hashrateThs: 100,
     avgTempC: null,
     powerW: null,
   });
+});
+
+test('power is measured, estimated while a rated machine hashes, or counted as lacking', () => {
+  const machine = (reading, ratedPowerW = null, status = 'online') => ({
+    status,
+    ratedPowerW,
+    latest: { ...healthy, mode: 'running', powerW: null, ...reading },
+  });
+  const fleet = [
+    machine({ powerW: 3000 }, 9999),
+    machine({}, 3250),
+    machine({}),
+    machine({ hashrateThs: 0 }, 3250),
+    machine({ mode: 'hibernating', hashrateThs: 0 }, 3250),
+    machine({}, 3250, 'offline'),
+  ];
+  expect(totalsOf(fleet, 85)).toMatchObject({
+    powerW: 3000,
+    estimatedPowerW: 3250,
+    unknownPowerCount: 2,
+  });
+});
+
+test('a chip that is over its own limit counts, and not the cooler board beside it', () => {
+  const latest = { ...healthy, chipTempsC: [74], chipLimitC: 72 };
+  expect(totalsOf([{ status: 'faulty', mode: 'running', latest }], 85).avgTempC).toBe(74);
 });

@@ -1,4 +1,5 @@
 import type { Machine, MachineStatus, Totals } from './machines';
+import { powerOf } from './power';
 import type { Report } from './reports';
 import { SECOND } from './time';
 
@@ -12,7 +13,7 @@ export interface Heat {
   limitC: number;
 }
 
-const highest = (values: number[] | undefined): number | null =>
+export const highest = (values: number[] | undefined): number | null =>
   values?.length ? Math.max(...values) : null;
 
 /** The reading that is closest to its own limit, or furthest past it. Null with no sensor. */
@@ -33,7 +34,7 @@ export function headlineTempC(report: Temperatures): number | null {
 
 /** `silentForMs` is the time since the last report by the server's clock. */
 export function statusOf(
-  latest: (Temperatures & Pick<Report, 'errorCodes'>) | null,
+  latest: (Temperatures & { errorCodes: { length: number } }) | null,
   silentForMs: number,
   maxTempC: number,
 ): MachineStatus {
@@ -50,18 +51,17 @@ export function standingOf({ status, mode }: Pick<Machine, 'status' | 'mode'>): 
   return status === 'online' && mode === 'hibernating' ? 'hibernating' : status;
 }
 
-/** A figure that no reachable machine reports is null. */
+export type CountedMachine = Pick<Machine, 'status' | 'mode' | 'ratedPowerW'> & {
+  latest: (Temperatures & Pick<Report, 'mode' | 'hashrateThs' | 'powerW'>) | null;
+};
+
+/** A figure that no reachable machine reports is null. A machine's temperature is its `worstHeat`. */
 export function totalsOf(
-  machines: Iterable<
-    Pick<Machine, 'status' | 'mode'> & {
-      latest: (Temperatures & Pick<Report, 'hashrateThs' | 'powerW'>) | null;
-    }
-  >,
-  activeAlertCount: number,
-): Totals {
+  machines: readonly CountedMachine[],
+  maxTempC: number,
+): Omit<Totals, 'activeAlertCount'> {
   const counts = { online: 0, offline: 0, faulty: 0, hibernating: 0 };
   let hashrateThs: number | null = null;
-  let powerW: number | null = null;
   let tempSum = 0;
   let tempCount = 0;
   for (const machine of machines) {
@@ -69,13 +69,12 @@ export function totalsOf(
     const { latest } = machine;
     if (machine.status === 'offline' || !latest) continue;
     if (latest.hashrateThs !== null) hashrateThs = (hashrateThs ?? 0) + latest.hashrateThs;
-    if (latest.powerW !== null) powerW = (powerW ?? 0) + latest.powerW;
-    const tempC = headlineTempC(latest);
-    if (tempC !== null) {
-      tempSum += tempC;
+    const heat = worstHeat(latest, maxTempC);
+    if (heat) {
+      tempSum += heat.tempC;
       tempCount += 1;
     }
   }
   const avgTempC = tempCount > 0 ? tempSum / tempCount : null;
-  return { ...counts, hashrateThs, avgTempC, powerW, activeAlertCount };
+  return { ...counts, hashrateThs, avgTempC, ...powerOf(machines) };
 }

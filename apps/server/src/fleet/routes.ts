@@ -5,7 +5,8 @@ import type { Context } from '../platform/context';
 import { publish } from '../platform/events';
 import type { Api } from '../platform/http/api';
 import { notFound } from '../platform/http/api-error';
-import { listMachines, readMachines } from './view';
+import { listMachines } from './list';
+import { readMachines } from './view';
 
 export function serveMachines(api: Api, ctx: Context): void {
   async function readMachine(userId: string, id: string): Promise<Machine> {

@@ -1,12 +1,9 @@
-import { statusOf, totalsOf, type FleetPage, type Machine } from '@rigdeck/contract';
+import { statusOf, type Machine } from '@rigdeck/contract';
 import { readAlertRules } from '../alerts/rules';
-import { countActiveAlerts } from '../alerts/view';
 import type { Context } from '../platform/context';
 import { anyOf } from '../platform/db/database';
-import { pageOf, readPage } from '../platform/http/paging';
 import { unpackReport } from '../machines/packed-report';
-
-const PAGE_SIZE = 5000;
+import { readRatedPowers } from '../machines/rated-power';
 
 /** An account's bound machines as the API shows them, in the order of their ids. */
 export async function readMachines(
@@ -15,6 +12,7 @@ export async function readMachines(
   only?: { ids: string[] } | { after: string; limit: number },
 ): Promise<Machine[]> {
   const { maxTempC } = await readAlertRules(ctx.db, userId);
+  const ratedPowers = await readRatedPowers(ctx.db, userId);
   let query = ctx.db
     .selectFrom('machines')
     .leftJoin('latest_reports', 'machine_id', 'id')
@@ -52,23 +50,8 @@ export async function readMachines(
       activePoolProfileId: row.active_pool_profile_id,
       locateUntil: locateUntil && locateUntil > now ? locateUntil.toISOString() : null,
       ...row.abilities,
+      ratedPowerW: ratedPowers.get(row.model) ?? null,
       latest,
     };
   });
-}
-
-export async function listMachines(
-  ctx: Context,
-  userId: string,
-  after: string | undefined,
-): Promise<FleetPage> {
-  const serverTime = ctx.clock.now().toISOString();
-  if (after) {
-    const page = await readPage(PAGE_SIZE, (limit) => readMachines(ctx, userId, { after, limit }));
-    return { ...page, serverTime };
-  }
-  // The first page reads every machine, for the totals.
-  const machines = await readMachines(ctx, userId);
-  const totals = totalsOf(machines, await countActiveAlerts(ctx.db, userId));
-  return { ...pageOf(machines, PAGE_SIZE), totals, serverTime };
 }

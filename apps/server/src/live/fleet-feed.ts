@@ -11,9 +11,9 @@ import { chunk } from 'es-toolkit';
 import { readPushes } from '../delivery/feed';
 import { countActiveAlerts, readAlerts } from '../alerts/view';
 import { readCommands } from '../commands/view';
+import { FleetFigures } from '../fleet/fleet-figures';
 import { readMachines } from '../fleet/view';
 import type { Context } from '../platform/context';
-import { FleetFigures } from './fleet-figures';
 
 export const changeKinds = ['machines', 'readings', 'commands', 'alerts', 'pushes'] as const;
 type ChangeKind = (typeof changeKinds)[number];
@@ -56,7 +56,7 @@ export class FleetFeed {
     const [known, unknown] = [[] as MachineReading[], [] as string[]];
     for (const reading of readings) {
       if (!this.isReady || !this.fleet.has(reading.id)) unknown.push(reading.id);
-      else if (this.fleet.take(reading)) known.push(reading);
+      else if (this.fleet.update(reading)) known.push(reading);
     }
     for (const some of chunk(known, IDS_PER_FRAME)) this.sendWithTotals({ readings: some });
     if (unknown.length > 0) this.note('readings', unknown);
@@ -104,9 +104,7 @@ export class FleetFeed {
   private async readAll(): Promise<void> {
     const { db } = this.ctx;
     this.mustReload = this.isReady = false;
-    const fleet = new FleetFigures();
-    for (const machine of await readMachines(this.ctx, this.userId)) fleet.take(machine);
-    this.fleet = fleet;
+    this.fleet = await FleetFigures.read(this.ctx, this.userId);
     this.activeAlertCount = await countActiveAlerts(db, this.userId);
     this.isReady = true;
     this.send('resync');
@@ -130,7 +128,7 @@ export class FleetFeed {
       const { id, status, mode, lastSeenAt, latest } = machine;
       const wasChanged = removed.delete(id);
       // A newer reading was passed on meanwhile, and this one must not undo it on the phone.
-      if (!this.fleet.take(machine)) this.note(wasChanged ? 'machines' : 'readings', [id]);
+      if (!this.fleet.update(machine)) this.note(wasChanged ? 'machines' : 'readings', [id]);
       else if (wasChanged) changes.machines.push(machine);
       else changes.readings.push({ id, status, mode, lastSeenAt, latest });
     }

@@ -166,6 +166,7 @@ export async function readClaim(ctx: Context, userId: string, id: string): Promi
     lastSeenAt: null,
     activePoolProfileId: null,
     locateUntil: null,
+    ratedPowerW: null,
     capabilities: [],
     whileHibernating: [],
     poolSlots: 0,

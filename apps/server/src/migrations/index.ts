@@ -7,6 +7,7 @@ import { switching } from './0005-switching';
 import { warranty } from './0006-warranty';
 import { holds } from './0008-holds';
 import { delivery } from './0009-delivery';
+import { history } from './0011-history';
 
 export const migrations: Migrations = {
   '0001-accounts': accounts,
@@ -17,4 +18,5 @@ export const migrations: Migrations = {
   '0006-warranty': warranty,
   '0008-holds': holds,
   '0009-delivery': delivery,
+  '0011-history': history,
 };

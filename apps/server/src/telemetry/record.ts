@@ -42,7 +42,7 @@ export async function recordReports(
     const machine = known.get(machineId);
     if (machine?.agentId !== agentId) continue;
     const { userId, rules, orders } = machine;
-    raw.push({ userId, machineId, atMs, agentMs, report });
+    raw.push({ userId, agentId, machineId, atMs, agentMs, report });
     if (!isFresh(delivery, machine)) continue;
 
     const now = Math.max(atMs, machine.seenMs);

@@ -1,33 +1,15 @@
-import { historyApi, HOUR, MINUTE, SECOND } from '@rigdeck/contract';
-import { raiseOfflineAlerts } from '../alerts/offline';
+import { historyApi, ratedPowerApi } from '@rigdeck/contract';
 import { requireOwnMachine } from '../machines/owned';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { fleetHistory, machineHistory } from './history';
-import { Ingest } from './ingest';
-import { Partitions } from './partitions';
-import { dropOldFleetRollups, dropOldHistory, eraseUnbound, rollUp } from './rollups';
+import { saveRatedPower } from '../machines/rated-power';
 
-export function installTelemetry(api: Api, ctx: Context): void {
-  const tables = { raw: Partitions.ofRawReadings(), rollups: Partitions.ofRollups() };
-  const ingest = new Ingest(ctx, tables.raw);
-  ctx.agents.on('reports', (link, frame) => ingest.receive(link, frame));
-  ctx.jobs.onStop(() => ingest.finish());
-
+export function serveTelemetry(api: Api, ctx: Context): void {
   api.serve(historyApi.machine, async ({ caller, params }) => {
     await requireOwnMachine(ctx.db, caller.userId, params.id);
     return machineHistory(ctx, params.id);
   });
   api.serve(historyApi.fleet, ({ caller }) => fleetHistory(ctx, caller.userId));
-
-  ctx.jobs.every(15 * SECOND, 'offline alerts', async () => {
-    await ingest.accountForOutage();
-    await raiseOfflineAlerts(ctx);
-  });
-  ctx.jobs.every(20 * SECOND, 'rollups', async () => {
-    await rollUp(ctx, tables);
-    await dropOldHistory(ctx, tables);
-  });
-  ctx.jobs.every(HOUR, 'old fleet rollups', () => dropOldFleetRollups(ctx));
-  ctx.jobs.every(MINUTE, 'unbound history', () => eraseUnbound(ctx));
+  api.serve(ratedPowerApi.save, ({ caller, body }) => saveRatedPower(ctx.db, caller.userId, body));
 }

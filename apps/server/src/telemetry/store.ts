@@ -2,11 +2,12 @@ import { headlineTempC, type Report } from '@rigdeck/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../platform/db/database';
 import { groupBy } from '../platform/group-by';
-import { packReport } from '../machines/packed-report';
+import { packKeyFigures, packReport } from '../machines/packed-report';
 import { BUCKET_MS } from './partitions';
 
 export interface RawReading {
   userId: string;
+  agentId: string;
   machineId: string;
   atMs: number;
   agentMs: number;
@@ -59,15 +60,16 @@ export async function updateLatest(
 ): Promise<void> {
   if (rows.length === 0) return;
   await sql`
-    update latest_reports set (seen_at, mode, report, agent_ms, watch)
-      = (to_timestamp(at / 1000), new.mode, new.report, new.agent_ms, new.watch)
+    update latest_reports set (seen_at, mode, report, key_figures, agent_ms, watch)
+      = (to_timestamp(at / 1000), new.mode, new.report, new.key_figures, new.agent_ms, new.watch)
     from unnest(
       ${column(rows, 'uuid', (row) => row.machineId)},
       ${column(rows, 'float8', (row) => row.atMs)},
       ${column(rows, 'text', (row) => row.report.mode)},
       ${column(rows, 'text', (row) => packReport(row.report))},
+      ${column(rows, 'text', (row) => packKeyFigures(row.report))},
       ${column(rows, 'float8', (row) => row.agentMs)},
       ${column(rows, 'text', (row) => JSON.stringify(row.watch))}
-    ) as new (id, at, mode, report, agent_ms, watch)
+    ) as new (id, at, mode, report, key_figures, agent_ms, watch)
     where machine_id = id`.execute(trx);
 }

@@ -17,11 +17,14 @@ declare module '../platform/db/database' {
       mode: Mode | null;
       /** See `packReport`. */
       report: string | null;
+      /** See `packKeyFigures`. */
+      key_figures: string | null;
       /** That report's time by the agent's own clock. */
       agent_ms: number | null;
       /** The JSON of the alert rules' `Watch`. */
       watch: string | null;
     };
+    rated_powers: { user_id: string; model: string; watts: number };
     raw_readings: Figures & { machine_id: string; ts: Date; agent_ms: string };
     machine_rollups: Figures & { machine_id: string; ts: Date };
     fleet_rollups: Figures & { user_id: string; ts: Date };

@@ -6,10 +6,7 @@ export async function readPage<T extends { id: string }>(
   size: number,
   read: (limit: number) => Promise<T[]>,
 ): Promise<ListPage<T>> {
-  return pageOf(await read(size + 1), size);
-}
-
-export function pageOf<T extends { id: string }>(rows: T[], size: number): ListPage<T> {
+  const rows = await read(size + 1);
   const items = rows.slice(0, size);
   return { items, next: rows.length > size ? (items.at(-1)?.id ?? null) : null };
 }

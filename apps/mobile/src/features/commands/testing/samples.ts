@@ -8,6 +8,7 @@ export function aRig({ powerW = 3250, ...changes } = {}) {
     status: 'online',
     mode: 'running',
     locateUntil: null,
+    ratedPowerW: null,
     capabilities: commandTypeSchema.options,
     whileHibernating: [],
     poolSlots: 3,

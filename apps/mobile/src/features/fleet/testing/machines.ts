@@ -33,13 +33,13 @@ export function aMiner(serial: string, reading = {}, rest = {}) {
 export const aPage = (items, next = null) => ({
   items,
   next,
-  totals: totalsOf(items, 0),
+  totals: { ...totalsOf(items, 85), activeAlertCount: 0 },
   serverTime: SEEN_AT,
 });
 
 export const aPicture = (machines) => ({
   machines: new Map(machines.map((machine) => [machine.id, machine])),
-  totals: totalsOf(machines, 0),
+  totals: { ...totalsOf(machines, 85), activeAlertCount: 0 },
   lastUpdatedAt: Date.parse(SEEN_AT),
   clockOffsetMs: 0,
 });

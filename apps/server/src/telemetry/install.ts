@@ -1,0 +1,28 @@
+import { HOUR, MINUTE, SECOND } from '@rigdeck/contract';
+import { raiseOfflineAlerts } from '../alerts/offline';
+import type { Context } from '../platform/context';
+import type { Api } from '../platform/http/api';
+import { Ingest } from './ingest';
+import { Partitions } from './partitions';
+import { dropOldFleetRollups, dropOldHistory, eraseUnbound, rollUp } from './rollups';
+import { serveTelemetry } from './routes';
+
+export function installTelemetry(api: Api, ctx: Context): void {
+  const tables = { raw: Partitions.ofRawReadings(), rollups: Partitions.ofRollups() };
+  const ingest = new Ingest(ctx, tables.raw);
+  ctx.agents.on('reports', (link, frame) => ingest.receive(link, frame));
+  ctx.jobs.onStop(() => ingest.finish());
+
+  serveTelemetry(api, ctx);
+
+  ctx.jobs.every(15 * SECOND, 'offline alerts', async () => {
+    await ingest.accountForOutage();
+    await raiseOfflineAlerts(ctx);
+  });
+  ctx.jobs.every(20 * SECOND, 'rollups', async () => {
+    await rollUp(ctx, tables);
+    await dropOldHistory(ctx, tables);
+  });
+  ctx.jobs.every(HOUR, 'old fleet rollups', () => dropOldFleetRollups(ctx));
+  ctx.jobs.every(MINUTE, 'unbound history', () => eraseUnbound(ctx));
+}
