@@ -1,4 +1,6 @@
 import { MinerError, type Identity, type Miner, type MinerAddress, type Reading } from '../driver';
+import { askNames, type Firmware } from '../firmware';
+import { selfDescriptionIn } from '../parsing/cgminer-reply';
 import { cgminerPoolReading } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
 import { dig, fieldsOf, firstRow, numberOf, rowsOf, textOf, type Fields } from '../parsing/values';
@@ -8,22 +10,22 @@ import { withDigest } from '../transport/digest';
 import { getJson, httpClient, type HttpClient } from '../transport/http';
 import { antminerControls, hasPools, readSettings } from './controls';
 import { generationOf } from './generations';
-import { ANTMINER_CHIP_LIMIT_C, modelIn, parseStats, thirdPartyIn, type Stats } from './stats';
+import { ANTMINER_CHIP_LIMIT_C, modelIn, parseStats, type Stats } from './stats';
 
-export const SYSTEM_INFO_PATH = '/cgi-bin/get_system_info.cgi';
+const SYSTEM_INFO_PATH = '/cgi-bin/get_system_info.cgi';
 const FLAT_SLEEP_MODE = 254;
 /** Checks of the firmware's that a sleeping machine is bound to fail. */
 const NO_FAULT_IN_SLEEP = ['rate', 'network'];
 
-export function antminerWeb(address: MinerAddress): HttpClient {
+function antminerWeb(address: MinerAddress): HttpClient {
   return withDigest(httpClient(address), address.username ?? 'root', address.password ?? 'root');
 }
 
-export async function systemInfo(web: HttpClient): Promise<Fields> {
+async function systemInfo(web: HttpClient): Promise<Fields> {
   return fieldsOf(await getJson(web, SYSTEM_INFO_PATH));
 }
 
-export function antminer(address: MinerAddress, model: string): Miner {
+function antminer(address: MinerAddress, model: string): Miner {
   const cgminer = cgminerClient(address);
   const web = antminerWeb(address);
   const generation = generationOf(model);
@@ -48,7 +50,8 @@ export function antminer(address: MinerAddress, model: string): Miner {
     const reply = await cgminer({ command: 'stats', new_api: true }).catch((error: unknown) =>
       error instanceof NoReply ? undefined : {},
     );
-    if (reply && thirdPartyIn(reply)) throw new MinerError('unknown_firmware');
+    if (reply && /luxminer|\bbos(er|miner)|vnish/i.test(selfDescriptionIn(reply)))
+      throw new MinerError('unknown_firmware');
     checkStillTheSame(modelIn(reply));
     const stats = parseStats(reply) ?? parseStats(await getJson(web, '/cgi-bin/stats.cgi'));
     if (stats) return stats;
@@ -105,3 +108,19 @@ export function antminer(address: MinerAddress, model: string): Miner {
   const miner: Miner = { firmware: 'antminer', controls, identify, read };
   return miner;
 }
+
+const named = (address: MinerAddress, model: string): Miner | undefined =>
+  /^antminer(?!.*vnish)/i.test(model) ? antminer(address, model) : undefined;
+
+export const antminerFirmware: Firmware = {
+  async cgminer(probe) {
+    const [version, stats] = await askNames(probe);
+    return named(probe.address, modelIn(version) || modelIn(stats));
+  },
+  async http({ address }) {
+    // Whatever else is at a listed address, a router perhaps, is not sent the login.
+    const { status, challenge } = await httpClient(address)({ path: SYSTEM_INFO_PATH });
+    if (status === 401 && !/antminer/i.test(challenge)) return undefined;
+    return named(address, textOf((await systemInfo(antminerWeb(address))).minertype));
+  },
+};

@@ -1,4 +1,3 @@
-import { statusLineOf } from '../parsing/cgminer-reply';
 import { hottest, turning, type RawReading } from '../parsing/reading';
 import {
   dig,
@@ -64,13 +63,4 @@ export function parseStats(reply: unknown): Stats | undefined {
 export function modelIn(reply: unknown): string {
   const header = firstRow(dig(reply, 'VERSION') ?? dig(reply, 'STATS'));
   return textOf(header.Type ?? dig(reply, 'INFO', 'type'));
-}
-
-/** These call themselves "Antminer" too, and must never be sent a stock machine's writes. */
-export function thirdPartyIn(reply: Fields): 'luxos' | 'braiins' | 'vnish' | undefined {
-  const header = Object.entries(firstRow(reply.VERSION ?? reply.STATS)).flat();
-  const words = [statusLineOf(reply).Description, modelIn(reply), ...header].map(textOf).join(' ');
-  if (/luxminer/i.test(words)) return 'luxos';
-  if (/\bbos(er|miner)/i.test(words)) return 'braiins';
-  return /vnish/i.test(words) ? 'vnish' : undefined;
 }

@@ -1,22 +1,23 @@
 import { MinerError, type Controls, type Miner, type MinerAddress } from '../driver';
+import { askNames, type Firmware } from '../firmware';
 import { cgminerPoolReading } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
-import { firstRow, terahashes } from '../parsing/values';
+import { firstRow, terahashes, textOf } from '../parsing/values';
 import { queuedCgminerClient } from '../transport/cgminer';
-import { aSeriesControls, nanoControls, qControls, type Link } from './controls';
-import { figuresOf, modelOf, reportReader, type Ask, type AvalonReport } from './report';
+import { aSeriesControls, nanoControls, qControls, type AvalonApi } from './controls';
+import { figuresOf, modelOf, reportIn, reportReader, type Ask, type AvalonReport } from './report';
 
-interface Line {
+interface ModelLine {
   models: RegExp;
   firmware: string;
-  controls(link: Link, report: AvalonReport): Controls;
+  controls(api: AvalonApi, report: AvalonReport): Controls;
   chipLimitC?: number;
 }
 
 const NANO_CHIP_LIMIT_C = 105;
 const noControls = (): Controls => ({});
 
-const lines: Line[] = [
+const modelLines: ModelLine[] = [
   { models: /^1\d/, firmware: 'avalon-a', controls: aSeriesControls },
   { models: /^Q$/i, firmware: 'avalon-q', controls: qControls },
   {
@@ -27,11 +28,11 @@ const lines: Line[] = [
   },
   { models: /^nano/i, firmware: 'avalon', controls: noControls, chipLimitC: NANO_CHIP_LIMIT_C },
 ];
-/** Its writes would be a guess. */
-const otherLine: Omit<Line, 'models'> = { firmware: 'avalon', controls: noControls };
+/** Any other model is only watched, since its commands are not known. */
+const otherLine: Omit<ModelLine, 'models'> = { firmware: 'avalon', controls: noControls };
 
 /** `form` is the form of port 4028 in which the machine answered. */
-export async function avalon(address: MinerAddress, form: 'json' | 'text'): Promise<Miner> {
+async function avalon(address: MinerAddress, form: 'json' | 'text'): Promise<Miner> {
   const cgminer = queuedCgminerClient(address);
   const ask: Ask = (command, parameter, startBy) => {
     const text = parameter ? `${command}|${parameter}` : command;
@@ -39,7 +40,7 @@ export async function avalon(address: MinerAddress, form: 'json' | 'text'): Prom
   };
   const readAnyReport = reportReader(ask);
   const first = await readAnyReport();
-  const line = lines.find(({ models }) => models.test(modelOf(first))) ?? otherLine;
+  const line = modelLines.find(({ models }) => models.test(modelOf(first))) ?? otherLine;
 
   async function readReport(): Promise<AvalonReport> {
     const report = await readAnyReport();
@@ -65,3 +66,17 @@ export async function avalon(address: MinerAddress, form: 'json' | 'text'): Prom
     },
   };
 }
+
+export const avalonFirmware: Firmware = {
+  async cgminer(probe) {
+    const [version, stats] = await askNames(probe);
+    const isAvalon = /avalon/i.test(textOf(firstRow(version.VERSION).PROD)) || reportIn(stats);
+    return isAvalon ? avalon(probe.address, 'json') : undefined;
+  },
+};
+
+/** Early builds that answer only the protocol's text form. */
+export const avalonTextFirmware: Firmware = {
+  cgminer: async ({ address, ask }) =>
+    reportIn(await ask('estats')) ? avalon(address, 'text') : undefined,
+};

@@ -16,7 +16,7 @@ const STRIP_BLINKING = '2-100-100-255-0-0';
 const STRIP_OFF = '0-100-50-0-0-255';
 const STRIP_NOTE = 'avalon.strip';
 
-export interface Link {
+export interface AvalonApi {
   address: MinerAddress;
   ask: Ask;
   readReport(): Promise<AvalonReport>;
@@ -33,16 +33,16 @@ function judge(reply: Fields): WriteOutcome {
   return 'silent';
 }
 
-function set({ ask }: Link, option: string, { startBy }: WriteContext): Promise<WriteOutcome> {
+function set({ ask }: AvalonApi, option: string, { startBy }: WriteContext): Promise<WriteOutcome> {
   return outcomeOf(ask('ascset', `0,${option}`, startBy), judge);
 }
 
-function restartControl(link: Link): NonNullable<Controls['restart']> {
-  return { write: (context) => set(link, 'reboot,0', context), keepsSleep: false };
+function restartControl(api: AvalonApi): NonNullable<Controls['restart']> {
+  return { write: (context) => set(api, 'reboot,0', context), keepsSleep: false };
 }
 
 function poolsControl(
-  { address, ask }: Link,
+  { address, ask }: AvalonApi,
   dialect: { command: string; prefix: string; factoryLogin: string },
 ): Controls['pools'] {
   const { username = dialect.factoryLogin, password = dialect.factoryLogin } = address;
@@ -74,10 +74,10 @@ function poolsControl(
   };
 }
 
-export function aSeriesControls(link: Link, report: AvalonReport): Controls {
+export function aSeriesControls(api: AvalonApi, report: AvalonReport): Controls {
   // The first two digits are the series, in `1346-110` as in `15-194`.
   const isA13OrLater = parseInt(modelOf(report).slice(0, 2)) >= 13;
-  const restart = restartControl(link);
+  const restart = restartControl(api);
   const dialect = { command: 'ascset', prefix: '0,setpool,', factoryLogin: 'root' };
   return {
     restart,
@@ -85,53 +85,53 @@ export function aSeriesControls(link: Link, report: AvalonReport): Controls {
       write: (mode, context) =>
         mode === 'running'
           ? restart.write(context)
-          : set(link, isA13OrLater ? 'softoff' : 'hashpower,0', context),
+          : set(api, isA13OrLater ? 'softoff' : 'hashpower,0', context),
       wakesByReboot: true,
     },
     light: {
       write: (on, context) =>
-        set(link, `led,${isA13OrLater && context.attempt % 2 ? 0 : 1}-${Number(on)}`, context),
-      read: async () => flagOf((await link.readReport()).Led),
+        set(api, `led,${isA13OrLater && context.attempt % 2 ? 0 : 1}-${Number(on)}`, context),
+      read: async () => flagOf((await api.readReport()).Led),
     },
     // The first firmware, which lacks GHSspd, has no slots and would take the number for the URL.
-    ...('GHSspd' in report && { pools: poolsControl(link, dialect) }),
+    ...('GHSspd' in report && { pools: poolsControl(api, dialect) }),
   };
 }
 
-function homeControls(link: Link): Controls {
+function homeControls(api: AvalonApi): Controls {
   const dialect = { command: 'setpool', prefix: '', factoryLogin: 'admin' };
-  return { restart: restartControl(link), pools: poolsControl(link, dialect) };
+  return { restart: restartControl(api), pools: poolsControl(api, dialect) };
 }
 
-export function qControls(link: Link): Controls {
+export function qControls(api: AvalonApi): Controls {
   return {
-    ...homeControls(link),
+    ...homeControls(api),
     mode: {
       // It switches at a time by its own clock. On a slow clock, ours would come hours late.
       async write(mode, context) {
-        const now = numberOf(statusLineOf(await link.ask('version')).When);
+        const now = numberOf(statusLineOf(await api.ask('version')).When);
         if (now === null) throw new MinerError('not_ready');
         const option = mode === 'running' ? 'softon' : 'softoff';
-        return set(link, `${option},1:${now + SWITCH_LEAD_S}`, context);
+        return set(api, `${option},1:${now + SWITCH_LEAD_S}`, context);
       },
       wakesByReboot: false,
     },
   };
 }
 
-export function nanoControls(link: Link): Controls {
-  const readStrip = async (): Promise<string> => (await link.readReport()).LEDUser ?? '';
+export function nanoControls(api: AvalonApi): Controls {
+  const readStrip = async (): Promise<string> => (await api.readReport()).LEDUser ?? '';
   return {
-    ...homeControls(link),
+    ...homeControls(api),
     light: {
       // The strip is also a lamp, so the owner's colour is put back.
       async write(on, context) {
         const strip = await readStrip();
-        const blinking = strip === STRIP_BLINKING;
-        if (on === blinking) return 'accepted';
+        const bapiing = strip === STRIP_BLINKING;
+        if (on === bapiing) return 'accepted';
         if (on && /^\d+(-\d+){5}$/.test(strip)) await context.notes.set(STRIP_NOTE, strip);
         const wanted = on ? STRIP_BLINKING : (context.notes.get(STRIP_NOTE) ?? STRIP_OFF);
-        return set(link, `ledset,${wanted}`, context);
+        return set(api, `ledset,${wanted}`, context);
       },
       read: async () => (await readStrip()) === STRIP_BLINKING,
     },

@@ -1,13 +1,14 @@
 import { MinerError, type Miner, type MinerAddress, type Reading } from '../driver';
+import type { Firmware } from '../firmware';
 import { toIdentity, toReading, turning } from '../parsing/reading';
 import { dig, fieldsOf, flagOf, numberOf, terahashes, textOf } from '../parsing/values';
 import type { Fields } from '../parsing/values';
-import { orNothing } from '../transport/connection';
+import { orNothing, unlessForeign } from '../transport/connection';
 import { getJson, httpClient } from '../transport/http';
 import { axeosControls, isNerd } from './controls';
 import { configuredPools } from './pools';
 
-export const AXEOS_INFO_PATH = '/api/system/info';
+const INFO_PATH = '/api/system/info';
 const CHIP_LIMIT_C = 72;
 
 const boardNames: [RegExp, string][] = [
@@ -51,13 +52,13 @@ function readingOf(info: Fields): Reading {
 }
 
 /** A Bitaxe or a NerdQAxe, whose firmware is a fork of it. */
-export async function axeos(address: MinerAddress, first: Fields): Promise<Miner> {
+async function axeos(address: MinerAddress, first: Fields): Promise<Miner> {
   const web = httpClient(address);
   const { deviceModel, asicCount } = fieldsOf(await orNothing(getJson(web, '/api/system/asic')));
   const known = { deviceModel, asicCount, ...first };
 
   async function readInfo(): Promise<Fields> {
-    const info = fieldsOf(await getJson(web, AXEOS_INFO_PATH));
+    const info = fieldsOf(await getJson(web, INFO_PATH));
     // The controls were chosen by these.
     const changed = info.version !== first.version || info.otp !== first.otp;
     if (!info.ASICModel || changed) throw new MinerError('unknown_firmware');
@@ -77,3 +78,10 @@ export async function axeos(address: MinerAddress, first: Fields): Promise<Miner
     read: async () => readingOf(await readInfo()),
   };
 }
+
+export const axeosFirmware: Firmware = {
+  async http({ address }) {
+    const info = fieldsOf(await getJson(httpClient(address), INFO_PATH).catch(unlessForeign));
+    return info.ASICModel ? axeos(address, info) : undefined;
+  },
+};

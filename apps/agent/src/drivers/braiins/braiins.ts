@@ -1,6 +1,7 @@
 import { MINUTE } from '@rigdeck/contract';
-import { thirdPartyIn } from '../antminer/stats';
 import { MinerError, type Miner, type MinerAddress } from '../driver';
+import { askNames, type Firmware } from '../firmware';
+import { selfDescriptionIn } from '../parsing/cgminer-reply';
 import { cgminerPoolReading, poolOf } from '../parsing/pools';
 import { toIdentity, toReading, turning } from '../parsing/reading';
 import {
@@ -16,7 +17,7 @@ import {
   type Fields,
 } from '../parsing/values';
 import { cgminerClient } from '../transport/cgminer';
-import { orNothing } from '../transport/connection';
+import { orNothing, unlessAbsent, unlessForeign } from '../transport/connection';
 import { getJson, httpClient } from '../transport/http';
 import { withTokenLogin } from '../transport/token-login';
 import { watchOnly } from '../watch-only';
@@ -26,7 +27,9 @@ const CHIP_LIMIT_C = 100;
 const ASLEEP_STATUSES = [1, 3];
 const FAULT_STAYS_CURRENT_MS = 5 * MINUTE;
 
-export async function hasBraiinsRest(address: MinerAddress): Promise<boolean> {
+const isBraiins = (reply: Fields): boolean => /\bbos(er|miner)/i.test(selfDescriptionIn(reply));
+
+async function hasBraiinsRest(address: MinerAddress): Promise<boolean> {
   return dig(await getJson(httpClient(address), '/api/v1/version/'), 'major') !== undefined;
 }
 
@@ -38,7 +41,7 @@ function currentFaults(reply: unknown): unknown[] {
     .flatMap((entry) => rowsOf(entry.error_codes).map(({ code }) => code));
 }
 
-export function braiinsRest(address: MinerAddress): Miner {
+function braiinsRest(address: MinerAddress): Miner {
   const { username = 'root', password = '' } = address;
   const login = { path: '/api/v1/auth/login', json: { username, password }, tokenPrefix: '' };
   const web = withTokenLogin(httpClient(address), login);
@@ -99,7 +102,7 @@ export function braiinsRest(address: MinerAddress): Miner {
 }
 
 /** Before the REST API. Port 4028 tells no serial, no MAC and no mode. */
-export function braiinsCgminer(address: MinerAddress): Miner {
+function braiinsCgminer(address: MinerAddress): Miner {
   const cgminer = cgminerClient(address);
   const ask = (command: string): Promise<Fields> => cgminer({ command });
   return watchOnly('braiins', {
@@ -113,7 +116,7 @@ export function braiinsCgminer(address: MinerAddress): Miner {
         ask('fans'),
         ask('pools'),
       ]);
-      if (thirdPartyIn(reply) !== 'braiins') throw new MinerError('unknown_firmware');
+      if (!isBraiins(reply)) throw new MinerError('unknown_firmware');
       const summary = firstRow(reply.SUMMARY);
       const nominalMhs = sumOf(rowsOf(devs.DEVS).map((board) => board['Nominal MHS']));
       return toReading({
@@ -130,3 +133,13 @@ export function braiinsCgminer(address: MinerAddress): Miner {
     },
   });
 }
+
+export const braiinsFirmware: Firmware = {
+  async cgminer(probe) {
+    if (!(await askNames(probe)).some(isBraiins)) return undefined;
+    const hasRest = await hasBraiinsRest(probe.address).catch(unlessAbsent);
+    return hasRest ? braiinsRest(probe.address) : braiinsCgminer(probe.address);
+  },
+  http: async ({ address }) =>
+    (await hasBraiinsRest(address).catch(unlessForeign)) ? braiinsRest(address) : undefined,
+};

@@ -1,5 +1,7 @@
-import { parseStats, thirdPartyIn } from '../antminer/stats';
+import { parseStats } from '../antminer/stats';
 import { MinerError, type Miner, type MinerAddress } from '../driver';
+import { askNames, type Firmware } from '../firmware';
+import { selfDescriptionIn } from '../parsing/cgminer-reply';
 import { cgminerPoolReading } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
 import { firstRow, flagOf, rowsOf, textOf, type Fields } from '../parsing/values';
@@ -9,13 +11,15 @@ import { watchOnly } from '../watch-only';
 const NO_FAULT =
   /^(MINER_TUNED|MINER_TUNING|IDLE|SLEEP|REBOOT_USER|SHUTDOWN_USER|REBOOT_SYSINIT|HASH_ON_DISCONNECT)$/;
 
-export function luxos(address: MinerAddress): Miner {
+const isLuxos = (reply: Fields): boolean => /luxminer/i.test(selfDescriptionIn(reply));
+
+function luxos(address: MinerAddress): Miner {
   const cgminer = cgminerClient(address);
   const ask = (command: string): Promise<Fields> => cgminer({ command });
 
   async function readConfig(): Promise<Fields> {
     const reply = await ask('config');
-    if (thirdPartyIn(reply) !== 'luxos' || !reply.CONFIG) throw new MinerError('unknown_firmware');
+    if (!isLuxos(reply) || !reply.CONFIG) throw new MinerError('unknown_firmware');
     return firstRow(reply.CONFIG);
   }
 
@@ -49,3 +53,8 @@ export function luxos(address: MinerAddress): Miner {
     },
   });
 }
+
+export const luxosFirmware: Firmware = {
+  cgminer: async (probe) =>
+    (await askNames(probe)).some(isLuxos) ? luxos(probe.address) : undefined,
+};

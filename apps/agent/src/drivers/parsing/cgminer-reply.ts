@@ -1,5 +1,5 @@
 import { parseLeniently } from './lenient-json';
-import { firstRow, isFields, type Fields } from './values';
+import { dig, firstRow, isFields, textOf, type Fields } from './values';
 
 /** `STATUS=S,Code=7|POOL=0,URL=…|` in the shape that the JSON form has. */
 function parseTextForm(text: string): Fields {
@@ -32,4 +32,12 @@ export function parseCgminerReply(received: string): Fields | undefined {
 export function statusLineOf(reply: Fields): Fields {
   if (Array.isArray(reply.STATUS)) return firstRow(reply.STATUS);
   return isFields(reply.STATUS) ? reply.STATUS : reply;
+}
+
+/** The parts of a reply in which firmware gives its own name, as one text. */
+export function selfDescriptionIn(reply: Fields): string {
+  const header = Object.entries(firstRow(reply.VERSION ?? reply.STATS)).flat();
+  return [statusLineOf(reply).Description, dig(reply, 'INFO', 'type'), ...header]
+    .map(textOf)
+    .join(' ');
 }

@@ -80,3 +80,16 @@ export async function orNothing<T>(asking: Promise<T>): Promise<T | undefined> {
     throw error;
   }
 }
+
+/** While recognising: a reply in another protocol, or one that wants another login, is no match. */
+export function unlessForeign(error: unknown): undefined {
+  const isLocked = error instanceof MinerError && error.code === 'wrong_password';
+  if (isLocked || error instanceof GarbledReply) return undefined;
+  throw error;
+}
+
+/** A web server that is merely slow must not leave a machine with the poorer driver. */
+export function unlessAbsent(error: unknown): undefined {
+  const refused = error instanceof MinerError && !(error instanceof NoReply);
+  return refused && error.code === 'unreachable' ? undefined : unlessForeign(error);
+}

@@ -1,11 +1,13 @@
-import { ANTMINER_CHIP_LIMIT_C, modelIn, parseStats, thirdPartyIn } from '../antminer/stats';
+import { ANTMINER_CHIP_LIMIT_C, modelIn, parseStats } from '../antminer/stats';
 import { MinerError, type Miner, type MinerAddress } from '../driver';
+import { askNames, type Firmware } from '../firmware';
+import { selfDescriptionIn } from '../parsing/cgminer-reply';
 import { cgminerPoolReading, poolOf } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
 import { dig, fieldsOf, numbered, rowsOf, sumOf, terahashes, textOf } from '../parsing/values';
 import type { Fields } from '../parsing/values';
 import { cgminerClient } from '../transport/cgminer';
-import { orNothing } from '../transport/connection';
+import { orNothing, unlessAbsent, unlessForeign } from '../transport/connection';
 import { getJson, httpClient } from '../transport/http';
 import { withTokenLogin } from '../transport/token-login';
 import { watchOnly } from '../watch-only';
@@ -13,8 +15,10 @@ import { watchOnly } from '../watch-only';
 const ASLEEP = /^(stopped|shutting-down)$/;
 const STARTING = /^(initializing|starting|auto-tuning|restarting)$/;
 
+const isVnish = (reply: Fields): boolean => /vnish/i.test(selfDescriptionIn(reply));
+
 /** Has `fw_name` when the REST API is there. It needs no login. */
-export async function vnishInfo(address: MinerAddress): Promise<Fields> {
+async function vnishInfo(address: MinerAddress): Promise<Fields> {
   return fieldsOf(await getJson(httpClient(address), '/api/v1/info'));
 }
 
@@ -32,7 +36,7 @@ function faultsOf(miner: Fields): string[] {
   ];
 }
 
-export function vnishRest(address: MinerAddress, { hr_measure: unit }: Fields): Miner {
+function vnishRest(address: MinerAddress, { hr_measure: unit }: Fields): Miner {
   const cgminer = cgminerClient(address);
   const json = { pw: address.password ?? 'admin' };
   const login = { path: '/api/v1/unlock', json, tokenPrefix: 'Bearer ' };
@@ -75,7 +79,7 @@ export function vnishRest(address: MinerAddress, { hr_measure: unit }: Fields): 
 }
 
 /** Builds for the S9 and S17 have no REST API, and read like the Antminer beneath them. */
-export function vnishCgminer(address: MinerAddress): Miner {
+function vnishCgminer(address: MinerAddress): Miner {
   const cgminer = cgminerClient(address);
   const askStats = (): Promise<Fields> => cgminer({ command: 'stats' });
   return watchOnly('vnish', {
@@ -83,7 +87,7 @@ export function vnishCgminer(address: MinerAddress): Miner {
     async read() {
       const [reply, pools] = await Promise.all([askStats(), cgminer({ command: 'pools' })]);
       const stats = parseStats(reply);
-      if (!stats || thirdPartyIn(reply) !== 'vnish') throw new MinerError('unknown_firmware');
+      if (!stats || !isVnish(reply)) throw new MinerError('unknown_firmware');
       return toReading({
         ...stats.reading,
         ...cgminerPoolReading(pools),
@@ -94,3 +98,15 @@ export function vnishCgminer(address: MinerAddress): Miner {
     },
   });
 }
+
+export const vnishFirmware: Firmware = {
+  async cgminer(probe) {
+    if (!(await askNames(probe)).some(isVnish)) return undefined;
+    const info = await vnishInfo(probe.address).catch(unlessAbsent);
+    return info?.fw_name ? vnishRest(probe.address, info) : vnishCgminer(probe.address);
+  },
+  async http({ address }) {
+    const info = await vnishInfo(address).catch(unlessForeign);
+    return info?.fw_name ? vnishRest(address, info) : undefined;
+  },
+};
