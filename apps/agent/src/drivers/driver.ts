@@ -1,4 +1,11 @@
-import type { CommandError, Limitation, Mode, PoolSlot, Report } from '@rigdeck/contract';
+import type {
+  CommandError,
+  Limitation,
+  Mode,
+  PoolSlot,
+  Report,
+  ReportedPool,
+} from '@rigdeck/contract';
 
 /** Where a miner is and how to log in. Without a login, the family's factory one is used. */
 export interface MinerAddress {
@@ -34,10 +41,7 @@ export interface Identity {
   mac: string | null;
 }
 
-export interface Reading extends Omit<Report, 'serial' | 'ts'> {
-  /** Shares that pools accepted since mining began, which tells frozen firmware from steady. */
-  acceptedShares: number | null;
-}
+export type Reading = Omit<Report, 'serial' | 'ts'>;
 
 /** What a driver must remember about a machine across restarts, such as its power profile. */
 export interface MachineNotes {
@@ -85,7 +89,7 @@ export interface Controls {
     /** Leaves no earlier pool in a spare slot: it is emptied, or holds a copy of the last. */
     write(pools: PoolSlot[], context: WriteContext): Promise<WriteOutcome>;
     /** The slots that are not empty, in priority order, with schemes. */
-    read(): Promise<{ url: string; worker: string }[]>;
+    read(): Promise<ReportedPool[]>;
     /** The caller reboots it through `restart`, once. */
     needsReboot: boolean;
     keepsSleep: boolean;

@@ -17,6 +17,7 @@ describe.each(cases)('%s', (name, replies) => {
       mode: 'running',
       errorCodes: [],
       pool: { url: 'stratum+tcp://pool.example.com:3333', worker: 'owner.rig' },
+      pools: [{ worker: 'owner.rig' }],
     });
   });
 

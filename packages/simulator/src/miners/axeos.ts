@@ -51,7 +51,8 @@ function axeosProtocols(
     vrTemp: machine.temperatures('boardTempC')[0],
     fanrpm: machine.fans(1, 3800)[0],
     uptimeSeconds: machine.uptimeS,
-    sharesAccepted: machine.acceptedShares,
+    sharesAccepted: machine.shares.accepted,
+    sharesRejected: machine.shares.rejected,
     overheat_mode: Number(state.errorCodes.includes('overheat')),
     power_fault: state.errorCodes.find((code) => code !== 'overheat'),
     ...ownFields(),
@@ -84,7 +85,7 @@ export function bitaxe(machine: Machine): Protocols {
     temp2: -1,
     fan2rpm: 0,
     miningPaused: machine.asleep,
-    isUsingFallbackStratum: 0,
+    isUsingFallbackStratum: state.activeSlot,
     ...poolFields(machine.pools, Number),
   });
   return axeosProtocols(machine, ownFields, {
@@ -116,7 +117,7 @@ export function nerdqaxe(machine: Machine): Protocols {
     fanrpm2: machine.fans(1, 1600)[0],
     shutdown: machine.asleep,
     otp: false,
-    stratum: { usingFallback: false },
+    stratum: { usingFallback: machine.state.activeSlot > 0 },
     ...poolFields(machine.pools, Boolean),
   });
   return axeosProtocols(machine, ownFields, {

@@ -25,14 +25,15 @@ export function reply(letter: string, Code: number, Msg: string, lists: object =
 export const invalidCommand = (): object => reply('E', 14, 'Invalid command');
 
 export function poolsReply(machine: Machine): object {
-  const POOLS = machine.pools.map(({ url, worker }, index) => ({
+  const POOLS = machine.poolStatuses.map(({ url, worker, active, accepted, rejected }, index) => ({
     POOL: index,
     URL: url,
     Status: 'Alive',
     Priority: index,
-    Accepted: index === 0 ? machine.acceptedShares : 0,
+    Accepted: accepted,
+    Rejected: rejected,
     User: worker,
-    'Stratum Active': index === 0,
+    'Stratum Active': active,
   }));
   return reply('S', 7, `${POOLS.length} Pool(s)`, { POOLS });
 }

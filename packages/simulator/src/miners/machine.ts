@@ -1,6 +1,8 @@
+import type { ReportedPool } from '@rigdeck/contract';
 import type { MinerFaults, MinerState, SimulatedMiner } from './simulated-miner';
 
 type WriteKind = SimulatedMiner['writes'][number]['kind'];
+type Shares = Record<'accepted' | 'rejected', number>;
 
 const STANDBY_SHARE_OF_POWER = 0.01;
 const ROOM_TEMP_C = 28;
@@ -11,7 +13,7 @@ export class Machine {
   readonly writes: SimulatedMiner['writes'] = [];
   private downUntil = 0;
   private sharesCountedAt: number;
-  private shareCount = 0;
+  private shareCounts = { accepted: 0, rejected: 0 };
 
   constructor(
     readonly state: MinerState,
@@ -52,13 +54,23 @@ export class Machine {
     return this.faults.booting ? [] : this.state.pools;
   }
 
-  get acceptedShares(): number {
+  get shares(): Shares {
     const now = Date.now();
+    const counts = this.shareCounts;
     if (!this.asleep && !this.faults.frozen && this.state.hashrateThs > 0) {
-      this.shareCount += Math.max(0, now - this.sharesCountedAt) / 1000 / SECONDS_PER_SHARE;
+      const found = Math.max(0, now - this.sharesCountedAt) / 1000 / SECONDS_PER_SHARE;
+      counts[this.faults.rejectsShares ? 'rejected' : 'accepted'] += found;
     }
     this.sharesCountedAt = now;
-    return Math.floor(this.shareCount);
+    return { accepted: Math.floor(counts.accepted), rejected: Math.floor(counts.rejected) };
+  }
+
+  /** Its pools as the mining process sees them. Every share goes to the one in use. */
+  get poolStatuses(): (ReportedPool & Shares & { active: boolean })[] {
+    return this.pools.map(({ url, worker }, slot) => {
+      const active = slot === this.state.activeSlot;
+      return { url, worker, active, ...(active ? this.shares : { accepted: 0, rejected: 0 }) };
+    });
   }
 
   /** One for each of three boards. The first is the hottest, and is exactly the state's. */
@@ -88,13 +100,16 @@ export class Machine {
     this.write('pools', () => (this.state.pools = slots.filter(({ url }) => url)));
   }
 
-  /** It comes back running, unless `kept` says otherwise. */
   reboot(kept: Partial<MinerState> = {}): void {
-    this.write('reboot', () => {
-      this.downUntil = Date.now() + this.rebootMs;
-      this.shareCount = 0;
-      Object.assign(this.state, { mode: 'running', light: false, bootedAt: Date.now() }, kept);
-    });
+    this.write('reboot', () => this.boot(kept));
+  }
+
+  /** It comes back running, unless `kept` says otherwise. */
+  boot(kept: Partial<MinerState> = {}): void {
+    this.downUntil = Date.now() + this.rebootMs;
+    this.shareCounts = { accepted: 0, rejected: 0 };
+    this.sharesCountedAt = Date.now();
+    Object.assign(this.state, { mode: 'running', light: false, bootedAt: Date.now() }, kept);
   }
 
   private varied(value: number): number {

@@ -28,6 +28,8 @@ export interface MinerState {
   lowPower: boolean;
   light: boolean;
   pools: PoolSlot[];
+  /** The index of the pool in use. Above 0, it has fallen back to a backup. */
+  activeSlot: number;
   /** Epoch milliseconds, from which uptime counts. */
   bootedAt: number;
   password: string;
@@ -47,6 +49,8 @@ export interface MinerFaults {
   booting?: boolean;
   /** Repeats one hashrate and gets no share accepted. */
   frozen?: boolean;
+  /** The pool rejects every share. */
+  rejectsShares?: boolean;
   writeApiOff?: boolean;
 }
 
@@ -70,5 +74,7 @@ export interface SimulatedMiner {
   faults: MinerFaults;
   /** Every write that reached it, in order, whether or not it acted. */
   writes: { kind: 'sleep' | 'wake' | 'light' | 'reboot' | 'pools'; at: number }[];
+  /** A power cut: it reboots with no write behind it, and comes back running even if it slept. */
+  powerCycle(): void;
   stop(): Promise<void>;
 }

@@ -53,6 +53,7 @@ function healthyState({ ths, serialLength, ...model }: Model): MinerState {
       { url: 'stratum+tcp://pool.example.com:3333', worker: 'owner.rig', password: 'x' },
       { url: 'stratum+tcp://backup.example.com:3333', worker: 'owner.rig', password: 'x' },
     ],
+    activeSlot: 0,
     bootedAt: Date.now() - DEFAULT_UPTIME_MS,
     password: model.password,
   };
@@ -80,5 +81,6 @@ export async function startSimulatedMiner(options: SimulatedMinerOptions): Promi
     options.rebootMs ?? DEFAULT_REBOOT_MS,
   );
   const served = await serve(model.speak(machine), { ...options, gate: faultGate(machine) });
-  return { ...served, state: machine.state, faults: machine.faults, writes: machine.writes };
+  const { state, faults, writes } = machine;
+  return { ...served, state, faults, writes, powerCycle: () => machine.boot() };
 }

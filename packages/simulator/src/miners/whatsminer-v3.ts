@@ -24,10 +24,11 @@ function status(machine: Machine, part: unknown): Answer {
     return [0, { edevs: chips.map((tempC, id) => ({ id, 'chip-temp-max': tempC })) }];
   }
   if (part === 'pools') {
-    const pools = machine.pools.map(({ url, worker }, id) => ({
+    const pools = machine.poolStatuses.map(({ url, worker, active, ...shares }) => ({
       url,
       account: worker,
-      'stratum-active': id === 0,
+      'stratum-active': active,
+      ...shares,
     }));
     return [0, { pools }];
   }

@@ -1,7 +1,7 @@
 import { MinerError, type Identity, type Miner, type MinerAddress, type Reading } from '../driver';
 import { askNames, type Firmware } from '../firmware';
 import { selfDescriptionIn } from '../parsing/cgminer-reply';
-import { cgminerPoolReading } from '../parsing/pools';
+import { cgminerSlots, poolReading, type RawSlot } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
 import { dig, fieldsOf, firstRow, numberOf, rowsOf, textOf, type Fields } from '../parsing/values';
 import { cgminerClient } from '../transport/cgminer';
@@ -88,16 +88,23 @@ function antminer(address: MinerAddress, model: string): Miner {
     return settings?.workMode === generation.sleepMode;
   }
 
+  async function readSlots(): Promise<RawSlot[]> {
+    const slots = cgminerSlots(await orNothing(cgminer({ command: 'pools' })));
+    return slots.length > 0
+      ? slots
+      : ((await orNothing(readSettings(web)))?.pools.filter(({ url }) => url) ?? []);
+  }
+
   async function read(): Promise<Reading> {
-    const [stats, pools] = await Promise.all([
+    const [stats, slots] = await Promise.all([
       readStats(),
-      orNothing(cgminer({ command: 'pools' })),
+      readSlots(),
       listsFaults && refreshFaults(),
     ]);
     const asleep = await isAsleep(stats);
     return toReading({
       ...stats?.reading,
-      ...cgminerPoolReading(pools),
+      ...poolReading(slots),
       asleep,
       chipLimitC: ANTMINER_CHIP_LIMIT_C,
       errorCodes: faults.filter((type) => !asleep || !NO_FAULT_IN_SLEEP.includes(type)),

@@ -1,7 +1,7 @@
 import type { Mode } from '@rigdeck/contract';
 import { MinerError, type Controls, type WriteContext, type WriteOutcome } from '../driver';
 import { parseLeniently } from '../parsing/lenient-json';
-import { poolOf } from '../parsing/pools';
+import { poolsIn } from '../parsing/pools';
 import { dig, fieldsOf, flagOf, numberOf, rowsOf, textOf } from '../parsing/values';
 import { getJson, jsonOf, judgeStatus, type HttpClient, type HttpReply } from '../transport/http';
 import { emptySlot, fillSlots, outcomeOf, rejectFields } from '../transport/write';
@@ -120,7 +120,7 @@ export function antminerControls(web: HttpClient, generation: Generation | undef
       },
       async read() {
         const { pools } = await settingsToGivePools();
-        return pools.map(({ url, worker }) => poolOf(url, worker)).filter(({ url }) => url);
+        return poolsIn(pools);
       },
       needsReboot: false,
       keepsSleep: true,

@@ -1,6 +1,6 @@
 import { MinerError, type Controls, type Miner, type MinerAddress } from '../driver';
 import { askNames, type Firmware } from '../firmware';
-import { cgminerPoolReading } from '../parsing/pools';
+import { cgminerSlots, poolReading } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
 import { firstRow, terahashes, textOf } from '../parsing/values';
 import { queuedCgminerClient } from '../transport/cgminer';
@@ -61,7 +61,7 @@ async function avalon(address: MinerAddress, form: 'json' | 'text'): Promise<Min
     async read() {
       const figures = figuresOf(await readReport());
       figures.hashrateThs ??= terahashes(firstRow((await ask('summary')).SUMMARY)['MHS 1m'], 'MH');
-      const pools = cgminerPoolReading(await ask('pools'));
+      const pools = poolReading(cgminerSlots(await ask('pools')));
       return toReading({ ...figures, ...pools, chipLimitC: line.chipLimitC });
     },
   };

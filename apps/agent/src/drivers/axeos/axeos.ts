@@ -1,5 +1,6 @@
 import { MinerError, type Miner, type MinerAddress, type Reading } from '../driver';
 import type { Firmware } from '../firmware';
+import { poolReading } from '../parsing/pools';
 import { toIdentity, toReading, turning } from '../parsing/reading';
 import { dig, fieldsOf, flagOf, numberOf, terahashes, textOf } from '../parsing/values';
 import type { Fields } from '../parsing/values';
@@ -35,6 +36,10 @@ function readingOf(info: Fields): Reading {
     1e-3,
   );
   const onFallback = flagOf(info.isUsingFallbackStratum ?? dig(info, 'stratum', 'usingFallback'));
+  const slots = configuredPools(info).map((pool, slot) => ({
+    ...pool,
+    isActive: slot === Number(onFallback),
+  }));
   return toReading({
     asleep: flagOf(info.miningPaused ?? info.shutdown),
     hashrateThs: terahashes(info.hashRate),
@@ -46,8 +51,9 @@ function readingOf(info: Fields): Reading {
     powerW: info.power,
     uptimeS: info.uptimeSeconds,
     errorCodes: [flagOf(info.overheat_mode) && 'overheat', info.power_fault, info.hardware_fault],
-    pool: configuredPools(info)[onFallback ? 1 : 0],
-    acceptedShares: info.sharesAccepted,
+    ...poolReading(slots),
+    sharesAccepted: info.sharesAccepted,
+    sharesRejected: info.sharesRejected,
   });
 }
 

@@ -1,13 +1,12 @@
-import { parsePoolUrl, type PoolSlot } from '@rigdeck/contract';
+import { parsePoolUrl, type PoolSlot, type ReportedPool } from '@rigdeck/contract';
 import { MinerError } from '../driver';
-import type { Pool } from '../parsing/pools';
 import { flagOf, numberOf, rowsOf, textOf, type Fields } from '../parsing/values';
 import { fillSlots } from '../transport/write';
 
 const PREFIXES = ['stratum', 'fallbackStratum'];
 export const SLOTS = PREFIXES.length;
 
-function poolIn(fields: Fields, prefix: string): Pool {
+function poolIn(fields: Fields, prefix: string): ReportedPool {
   const host = textOf(fields[`${prefix}URL`]);
   const scheme = flagOf(fields[`${prefix}TLS`]) || fields[`${prefix}TLS`] === 2 ? 'ssl' : 'tcp';
   return {
@@ -17,7 +16,7 @@ function poolIn(fields: Fields, prefix: string): Pool {
 }
 
 /** The primary and the fallback. An unused one has an empty URL. */
-export function configuredPools(info: Fields): Pool[] {
+export function configuredPools(info: Fields): ReportedPool[] {
   if (!Array.isArray(info.pools)) return PREFIXES.map((prefix) => poolIn(info, prefix));
   const stored = rowsOf(info.pools);
   return [info.primaryPoolIndex, info.secondaryPoolIndex].map((chosen, slot) => {

@@ -2,7 +2,7 @@ import { MINUTE } from '@rigdeck/contract';
 import { MinerError, type Miner, type MinerAddress } from '../driver';
 import { askNames, type Firmware } from '../firmware';
 import { selfDescriptionIn } from '../parsing/cgminer-reply';
-import { cgminerPoolReading, poolOf } from '../parsing/pools';
+import { cgminerSlots, poolReading, type RawSlot } from '../parsing/pools';
 import { toIdentity, toReading, turning } from '../parsing/reading';
 import {
   dig,
@@ -39,6 +39,14 @@ function currentFaults(reply: unknown): unknown[] {
   return rowsOf(dig(reply, 'errors'))
     .filter((entry) => Math.abs(ageMs(entry)) < FAULT_STAYS_CURRENT_MS)
     .flatMap((entry) => rowsOf(entry.error_codes).map(({ code }) => code));
+}
+
+/** The pools of every group. Those that are switched off come last. */
+function slotsIn(groups: unknown): RawSlot[] {
+  return rowsOf(groups)
+    .flatMap((group) => rowsOf(group.pools))
+    .sort((a, b) => Number(a.enabled === false) - Number(b.enabled === false))
+    .map(({ url, user, active }) => ({ url, worker: user, isActive: flagOf(active) }));
 }
 
 function braiinsRest(address: MinerAddress): Miner {
@@ -78,9 +86,6 @@ function braiinsRest(address: MinerAddress): Miner {
       const rate = (...path: string[]): number | null =>
         terahashes(dig(stats, 'miner_stats', ...path, 'gigahash_per_second'));
       const boards = rowsOf(dig(hardware, 'hashboards'));
-      const active = rowsOf(groups)
-        .flatMap((group) => rowsOf(group.pools))
-        .find((pool) => flagOf(pool.active));
       return toReading({
         asleep,
         hashrateThs: rate('real_hashrate', 'last_5s'),
@@ -94,8 +99,9 @@ function braiinsRest(address: MinerAddress): Miner {
         powerW: dig(stats, 'power_stats', 'approximated_consumption', 'watt'),
         uptimeS: details.system_uptime_s,
         errorCodes: currentFaults(errors),
-        pool: active && poolOf(active.url, active.user),
-        acceptedShares: dig(stats, 'pool_stats', 'accepted_shares'),
+        ...poolReading(slotsIn(groups)),
+        sharesRejected: dig(stats, 'pool_stats', 'rejected_shares'),
+        sharesAccepted: dig(stats, 'pool_stats', 'accepted_shares'),
       });
     },
   });
@@ -120,7 +126,7 @@ function braiinsCgminer(address: MinerAddress): Miner {
       const summary = firstRow(reply.SUMMARY);
       const nominalMhs = sumOf(rowsOf(devs.DEVS).map((board) => board['Nominal MHS']));
       return toReading({
-        ...cgminerPoolReading(pools),
+        ...poolReading(cgminerSlots(pools)),
         asleep: false,
         hashrateThs: terahashes(summary['MHS 5s'], 'MH'),
         expectedHashrateThs: terahashes(nominalMhs, 'MH'),

@@ -2,7 +2,7 @@ import { parseStats } from '../antminer/stats';
 import { MinerError, type Miner, type MinerAddress } from '../driver';
 import { askNames, type Firmware } from '../firmware';
 import { selfDescriptionIn } from '../parsing/cgminer-reply';
-import { cgminerPoolReading } from '../parsing/pools';
+import { cgminerSlots, poolReading } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
 import { firstRow, flagOf, rowsOf, textOf, type Fields } from '../parsing/values';
 import { cgminerClient } from '../transport/cgminer';
@@ -39,7 +39,7 @@ function luxos(address: MinerAddress): Miner {
       ]);
       return toReading({
         ...parseStats(stats)?.reading,
-        ...cgminerPoolReading(pools),
+        ...poolReading(cgminerSlots(pools)),
         asleep: config.CurtailMode === 'Sleep',
         starting: flagOf(config.IsTuning),
         // What its stats call chips is the boards again.

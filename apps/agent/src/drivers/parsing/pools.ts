@@ -1,12 +1,27 @@
-import type { Reading } from '../driver';
+import type { ReportedPool } from '@rigdeck/contract';
 import { flagOf, numberOf, rowsOf, sumOf, textOf, type Fields } from './values';
 
-export interface Pool {
-  url: string;
-  worker: string;
+/** Firmware that is built on Antminer's and takes a fee lists its own pools after the owner's. */
+const OWNER_SLOTS = 3;
+
+/** One of the owner's slots, as the firmware gave it. */
+export interface RawSlot {
+  url: unknown;
+  worker: unknown;
+  isActive?: boolean;
+  accepted?: unknown;
+  rejected?: unknown;
 }
 
-export function poolOf(url: unknown, worker: unknown): Pool {
+export interface PoolReading {
+  pool?: ReportedPool;
+  /** Undefined when the firmware lists no slots, as many do while asleep or starting. */
+  pools?: ReportedPool[];
+  sharesAccepted?: unknown;
+  sharesRejected?: unknown;
+}
+
+function poolOf({ url, worker }: RawSlot): ReportedPool {
   const address = textOf(url).trim();
   return {
     url: !address || address.includes('://') ? address : `stratum+tcp://${address}`,
@@ -14,27 +29,37 @@ export function poolOf(url: unknown, worker: unknown): Pool {
   };
 }
 
-const isOwners = ({ URL, User }: Fields): boolean =>
-  textOf(URL).trim() !== '' && ![URL, User].some((name) => /^devfee$/i.test(textOf(name)));
+/** The slots that are not empty. */
+export const poolsIn = (slots: RawSlot[]): ReportedPool[] =>
+  slots.map(poolOf).filter(({ url }) => url);
 
-function ownersPools(reply: Fields | undefined): Fields[] {
-  return rowsOf(reply?.POOLS)
-    .filter(isOwners)
-    .sort((a, b) => (numberOf(a.Priority) ?? 0) - (numberOf(b.Priority) ?? 0));
+/** `slots` are in priority order. */
+export function poolReading(slots: RawSlot[]): PoolReading {
+  return {
+    pool: poolsIn(slots.filter(({ isActive }) => isActive))[0],
+    pools: slots.length > 0 ? poolsIn(slots) : undefined,
+    sharesAccepted: sumOf(slots.map(({ accepted }) => accepted)),
+    sharesRejected: sumOf(slots.map(({ rejected }) => rejected)),
+  };
 }
+
+/** It goes by the row's place and type, never by its worker, which anyone can choose. */
+const isFeePool = ({ POOL, Type, URL }: Fields): boolean =>
+  (numberOf(POOL) ?? 0) >= OWNER_SLOTS || !!numberOf(Type) || URL === 'DevFee';
+
+const priorityOf = ({ Priority, Status }: Fields): number =>
+  Status === 'Disabled' ? Number.MAX_SAFE_INTEGER : (numberOf(Priority) ?? 0);
 
 /** From the reply to `pools`, in priority order. */
-export function cgminerPoolList(reply: Fields): Pool[] {
-  return ownersPools(reply).map(({ URL, User }) => poolOf(URL, User));
-}
-
-export function cgminerPoolReading(
-  reply: Fields | undefined,
-): Pick<Reading, 'pool' | 'acceptedShares'> {
-  const pools = ownersPools(reply);
-  const active = pools.find((pool) => flagOf(pool['Stratum Active']));
-  return {
-    pool: active ? poolOf(active.URL, active.User) : null,
-    acceptedShares: sumOf(pools.map((pool) => pool.Accepted)),
-  };
+export function cgminerSlots(reply: Fields | undefined, { listsFeePools = false } = {}): RawSlot[] {
+  return rowsOf(reply?.POOLS)
+    .filter((row) => !listsFeePools || !isFeePool(row))
+    .sort((a, b) => priorityOf(a) - priorityOf(b))
+    .map((row) => ({
+      url: row.URL,
+      worker: row.User,
+      isActive: flagOf(row['Stratum Active']),
+      accepted: row.Accepted,
+      rejected: row.Rejected,
+    }));
 }

@@ -1,10 +1,10 @@
-import { limits } from '@rigdeck/contract';
+import { limits, type ReportedPool } from '@rigdeck/contract';
 import type { Identity, Reading } from '../driver';
-import type { Pool } from './pools';
+import type { PoolReading } from './pools';
 import { numberOf, textOf } from './values';
 
 /** What a driver found, still as the firmware gave it. Whatever is left out is unknown. */
-export interface RawReading {
+export interface RawReading extends PoolReading {
   asleep: boolean;
   starting?: boolean;
   hashrateThs?: unknown;
@@ -17,8 +17,6 @@ export interface RawReading {
   powerW?: unknown;
   uptimeS?: unknown;
   errorCodes?: unknown[];
-  pool?: Pool | null;
-  acceptedShares?: unknown;
 }
 
 function quantity(value: unknown, most = 1e9): number | null {
@@ -48,11 +46,15 @@ export function turning(fans: unknown[]): unknown[] {
   return fans.filter((rpm) => numberOf(rpm));
 }
 
+const toPool = ({ url, worker }: ReportedPool): ReportedPool => ({
+  url: line(url, 400),
+  worker: line(worker, 200),
+});
+
 /** The one way to a Reading, so that each fits the contract whatever the miner sent. */
 export function toReading(raw: RawReading): Reading {
   const hashrateThs = quantity(raw.hashrateThs) ?? (raw.asleep ? 0 : null);
   const powerW = quantity(raw.powerW);
-  const url = line(raw.pool?.url, 400);
   return {
     hashrateThs,
     expectedHashrateThs: quantity(raw.expectedHashrateThs) || null,
@@ -65,8 +67,10 @@ export function toReading(raw: RawReading): Reading {
     mode: raw.asleep ? 'hibernating' : 'running',
     starting: !raw.asleep && (raw.starting ?? false),
     errorCodes: bounded([...new Set(raw.errorCodes?.map((code) => line(code, 120) || null))]),
-    pool: url ? { url, worker: line(raw.pool?.worker, 200) } : null,
-    acceptedShares: quantity(raw.acceptedShares, Number.MAX_SAFE_INTEGER),
+    pool: raw.pool ? toPool(raw.pool) : null,
+    pools: raw.pools && bounded(raw.pools).map(toPool),
+    sharesAccepted: quantity(raw.sharesAccepted, Number.MAX_SAFE_INTEGER),
+    sharesRejected: quantity(raw.sharesRejected, Number.MAX_SAFE_INTEGER),
   };
 }
 

@@ -10,7 +10,8 @@ const board = {
 const described = (Description: string, lists: object) => ({ STATUS: [{ Description }], ...lists });
 const stats = (Type: string) => ({ STATS: [{ Type }, board] });
 const owners = { URL: 'pool.example.com:3333', User: 'owner.rig', 'Stratum Active': true };
-const pools = { POOLS: [{ ...owners, URL: 'DevFee', User: 'DevFee' }, owners] };
+const pools = { POOLS: [owners] };
+const fee = { ...owners, URL: 'fee.example.com:1', User: 'maker' };
 const rate = { gigahash_per_second: 95000 };
 
 /** Each hashes 95 TH/s for the owner's pool. A key is the firmware, then what sets the case apart. */
@@ -32,7 +33,7 @@ export const handWritten = {
   'vnish on port 4028': {
     'tcp version': { VERSION: [{ Type: 'Antminer S9' }] },
     'tcp stats': stats('Antminer S9 (vnish 3.8.6)'),
-    'tcp pools': pools,
+    'tcp pools': { POOLS: [{ ...fee, POOL: 3 }, { ...fee, POOL: 1, Type: 1 }, owners] },
   },
   'vnish by REST': {
     'GET /api/v1/info': { fw_name: 'Vnish', miner: 'Antminer S19', hr_measure: 'GH/s' },

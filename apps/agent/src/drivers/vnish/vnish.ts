@@ -2,7 +2,7 @@ import { ANTMINER_CHIP_LIMIT_C, modelIn, parseStats } from '../antminer/stats';
 import { MinerError, type Miner, type MinerAddress } from '../driver';
 import { askNames, type Firmware } from '../firmware';
 import { selfDescriptionIn } from '../parsing/cgminer-reply';
-import { cgminerPoolReading, poolOf } from '../parsing/pools';
+import { cgminerSlots, poolReading, type RawSlot } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
 import { dig, fieldsOf, numbered, rowsOf, sumOf, terahashes, textOf } from '../parsing/values';
 import type { Fields } from '../parsing/values';
@@ -36,6 +36,19 @@ function faultsOf(miner: Fields): string[] {
   ];
 }
 
+/** Without the firmware's own fee pools, which it marks with another type. */
+function slotsIn(miner: Fields): RawSlot[] {
+  return rowsOf(miner.pools)
+    .filter((pool) => pool.pool_type === 'UserPool')
+    .map(({ url, user, status, accepted, rejected }) => ({
+      url,
+      worker: user,
+      isActive: status === 'active' || status === 'rejecting',
+      accepted,
+      rejected,
+    }));
+}
+
 function vnishRest(address: MinerAddress, { hr_measure: unit }: Fields): Miner {
   const cgminer = cgminerClient(address);
   const json = { pw: address.password ?? 'admin' };
@@ -56,9 +69,6 @@ function vnishRest(address: MinerAddress, { hr_measure: unit }: Fields): Miner {
       const state = textOf(dig(miner, 'miner_status', 'miner_state'));
       if (!state) throw new MinerError('unknown_firmware');
       const chains = rowsOf(miner.chains);
-      // The firmware's fee pool is active too.
-      const pools = rowsOf(miner.pools).filter((pool) => pool.pool_type === 'UserPool');
-      const active = pools.find((pool) => pool.status === 'active');
       return toReading({
         asleep: ASLEEP.test(state),
         starting: STARTING.test(state),
@@ -71,8 +81,7 @@ function vnishRest(address: MinerAddress, { hr_measure: unit }: Fields): Miner {
         powerW: miner.power_consumption,
         uptimeS: parseStats(stats)?.reading.uptimeS,
         errorCodes: faultsOf(miner),
-        pool: active && poolOf(active.url, active.user),
-        acceptedShares: sumOf(pools.map((pool) => pool.accepted)),
+        ...poolReading(slotsIn(miner)),
       });
     },
   });
@@ -90,7 +99,7 @@ function vnishCgminer(address: MinerAddress): Miner {
       if (!stats || !isVnish(reply)) throw new MinerError('unknown_firmware');
       return toReading({
         ...stats.reading,
-        ...cgminerPoolReading(pools),
+        ...poolReading(cgminerSlots(pools, { listsFeePools: true })),
         asleep: ASLEEP.test(textOf(stats.fields.state)),
         chipLimitC: ANTMINER_CHIP_LIMIT_C,
         powerW: sumOf(numbered(stats.fields, 'chain_consumption')),

@@ -1,7 +1,7 @@
 import { MinerError } from '../driver';
 import type { Identity, Miner, MinerAddress, Reading, WriteContext, WriteOutcome } from '../driver';
 import { statusLineOf } from '../parsing/cgminer-reply';
-import { cgminerPoolList, cgminerPoolReading } from '../parsing/pools';
+import { cgminerSlots, poolReading, poolsIn } from '../parsing/pools';
 import { toIdentity, toReading, type RawReading } from '../parsing/reading';
 import {
   divided,
@@ -94,7 +94,7 @@ export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
     const summary = summaryIn(reply);
     const chips = boards.map((board) => board['Chip Temp Max']);
     return {
-      ...cgminerPoolReading(pools),
+      ...poolReading(cgminerSlots(pools)),
       hashrateThs: hashrateIn(summary),
       expectedHashrateThs: terahashes(summary['Factory GHS']),
       tempsC: boards.map((board) => board.Temperature),
@@ -155,7 +155,7 @@ export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
           ]);
           return write({ cmd: 'update_pools', ...Object.fromEntries(fields) }, context);
         },
-        read: async () => cgminerPoolList(await ask('pools')),
+        read: async () => poolsIn(cgminerSlots(await ask('pools'))),
         needsReboot: false,
         keepsSleep: false,
       },

@@ -1,6 +1,6 @@
 import { MinerError } from '../driver';
 import type { Miner, MinerAddress, Reading, WriteContext, WriteOutcome } from '../driver';
-import { poolOf } from '../parsing/pools';
+import { poolReading, poolsIn, type RawSlot } from '../parsing/pools';
 import { toIdentity, toReading, type RawReading } from '../parsing/reading';
 import {
   dig,
@@ -33,18 +33,23 @@ export function whatsminerV3(address: MinerAddress): Miner {
   const status = async (param: string): Promise<unknown> =>
     dig(await askV3(address, { cmd: 'get.miner.status', param }), 'msg', param);
 
-  async function readPools(): Promise<Fields[]> {
-    return rowsOf(await status('pools')).filter(({ url }) => textOf(url));
+  async function readSlots(): Promise<RawSlot[]> {
+    return rowsOf(await status('pools')).map((pool) => ({
+      url: pool.url,
+      worker: pool.account,
+      isActive: flagOf(pool['stratum-active']),
+      accepted: pool.accepted,
+      rejected: pool.rejected,
+    }));
   }
 
   async function readMining(): Promise<Omit<RawReading, 'asleep'>> {
-    const [reply, boards, pools] = await Promise.all([
+    const [reply, boards, slots] = await Promise.all([
       status('summary'),
       status('edevs'),
-      readPools(),
+      readSlots(),
     ]);
     const summary = fieldsOf(reply);
-    const active = pools.find((pool) => flagOf(pool['stratum-active']));
     return {
       hashrateThs: summary['hash-realtime'],
       expectedHashrateThs: summary['factory-hash'],
@@ -54,7 +59,7 @@ export function whatsminerV3(address: MinerAddress): Miner {
       powerW: summary['power-realtime'],
       uptimeS: summary.elapsed,
       starting: numberOf(summary['up-freq-finish']) === 0,
-      pool: active && poolOf(active.url, active.account),
+      ...poolReading(slots),
     };
   }
 
@@ -127,7 +132,7 @@ export function whatsminerV3(address: MinerAddress): Miner {
           }));
           return write(SET_POOLS, slots, context);
         },
-        read: async () => (await readPools()).map(({ url, account }) => poolOf(url, account)),
+        read: async () => poolsIn(await readSlots()),
         needsReboot: false,
         keepsSleep: false,
       },
