@@ -62,7 +62,7 @@ export class Rig {
       uptimeS: Math.floor((this.now - bootedAt) / SECOND),
       errorCodes: [],
       pool: pools[0] && { url: pools[0].url, worker: pools[0].worker },
-      acceptedShares: null,
+      sharesAccepted: null,
     };
   }
 

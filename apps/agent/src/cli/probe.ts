@@ -1,7 +1,7 @@
 import { RemedyError } from '@rigdeck/cli-kit';
 import { MinerError } from '../drivers/driver';
 import { recognise } from '../drivers/recognise';
-import { describeMiner, figuresOf } from '../fleet/describe';
+import { describeMiner } from '../fleet/describe';
 import { marksOf } from '../fleet/identity';
 import { listingsOf, type ListingDetails } from '../fleet/listing';
 import { readProblemOf } from '../fleet/station';
@@ -18,7 +18,7 @@ export async function probe(host: string, details: ListingDetails): Promise<void
   }
   try {
     const miner = await recognise(listing.address);
-    const figures = figuresOf(await miner.read());
+    const figures = await miner.read();
     const identity = await miner.identify();
     const { serial, mac } = marksOf(identity);
     const report = { serial: serial ?? mac, ts: new Date().toISOString(), ...figures };

@@ -1,15 +1,9 @@
 import type { ListedMachine, Report } from '@rigdeck/contract';
 import { abilitiesOf } from '../abilities';
-import type { Identity, Miner, Reading } from '../drivers/driver';
+import type { Identity, Miner } from '../drivers/driver';
 import { hasMarks, marksOf } from './identity';
 
 export type Figures = Omit<Report, 'serial' | 'ts'>;
-
-export function figuresOf(reading: Reading): Figures {
-  const figures: Figures & Partial<Reading> = { ...reading };
-  delete figures.acceptedShares;
-  return figures;
-}
 
 /** A machine that cannot be told from another is never switched. */
 export function describeMiner(

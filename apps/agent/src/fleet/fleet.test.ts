@@ -254,7 +254,7 @@ test('a frozen miner with a full list of faults still gives a valid report', asy
   const { fleet, nextRound } = await watching(at(miner));
   const reports = await nextRound(0);
   const errorCodes = Array.from({ length: 64 }, (_, code) => `${code}`);
-  const reading = { ...someFigures, errorCodes, acceptedShares: 1 };
+  const reading = { ...someFigures, errorCodes, sharesAccepted: 1 };
   for (const beganAt of [MINUTE, 7 * MINUTE]) fleet.report(miner.state.serial, reading, beganAt);
   expect(reports.at(-1).errorCodes).toEqual([FROZEN_FIRMWARE_CODE, ...errorCodes.slice(0, 63)]);
 });
@@ -263,7 +263,7 @@ test('a poll begun before a write is not reported after the confirming report', 
   const miner = await startMiner({ family: 'antminer' });
   const { fleet, nextRound } = await watching(at(miner));
   const reports = await nextRound(0);
-  const reading = { ...someFigures, acceptedShares: 1 };
+  const reading = { ...someFigures, sharesAccepted: 1 };
   fleet.report(miner.state.serial, { ...reading, mode: 'hibernating' }, 900);
   fleet.report(miner.state.serial, reading, 800);
   expect(reports.map(({ mode }) => mode)).toEqual(['hibernating']);

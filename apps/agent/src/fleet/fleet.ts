@@ -1,16 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  FROZEN_FIRMWARE_CODE,
-  limits,
-  MINUTE,
-  SECOND,
-  type ListedMachine,
-} from '@rigdeck/contract';
+import { MINUTE, SECOND, type ListedMachine } from '@rigdeck/contract';
 import { coalesced, every, type Clock } from '../clock';
 import type { Miner, Reading } from '../drivers/driver';
+import { FaultDetector } from '../drivers/fault-detector';
 import type { SwitchTarget } from '../switching/ports';
-import { describeMiner, figuresOf, type Figures } from './describe';
-import { FreezeWatch } from './freeze-watch';
+import { describeMiner, type Figures } from './describe';
 import { identityOf, whoAnswered } from './identify';
 import { marksMatch, marksOf } from './identity';
 import { addressLabel, type ListingSet } from './listing';
@@ -45,7 +39,7 @@ export interface FleetRow {
 interface Latest {
   figures: Figures;
   beganAt: number;
-  freeze: FreezeWatch;
+  faults: FaultDetector;
 }
 
 /** Polls the listed addresses, and knows which machine is where. */
@@ -128,15 +122,9 @@ export class Fleet {
     const machine = this.roster.get(serial);
     const earlier = machine && this.latest.get(machine);
     if (!machine || (earlier && beganAt < earlier.beganAt)) return;
-    const freeze = earlier?.freeze ?? new FreezeWatch();
-    const figures = figuresOf(reading);
-    if (freeze.isFrozen(reading, beganAt)) {
-      figures.errorCodes = [FROZEN_FIRMWARE_CODE, ...figures.errorCodes].slice(
-        0,
-        limits.readingsPerList,
-      );
-    }
-    this.latest.set(machine, { figures, beganAt, freeze });
+    const faults = earlier?.faults ?? new FaultDetector();
+    const figures = faults.withFaults(reading, beganAt);
+    this.latest.set(machine, { figures, beganAt, faults });
     if (machine.bound) this.options.onReport(serial, figures);
   }
 
