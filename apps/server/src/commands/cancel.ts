@@ -4,24 +4,27 @@ import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import { anyOf, type Db } from '../platform/db/database';
 import { ApiError, notFound } from '../platform/http/api-error';
-import { atDesk, Desk } from './desk';
+import { inCommandTransaction, CommandTransaction } from './store/transaction';
 import { isPending } from './tables';
 import { commandOf, selectCommands } from './view';
 
-/** Cancels those of the desk's commands that match and are not acked. */
-export async function cancelWhere(desk: Desk, matches: Expression<SqlBool>): Promise<void> {
-  const found = await desk.trx
+/** Cancels those of the tx's commands that match and are not acked. */
+export async function cancelWhere(
+  tx: CommandTransaction,
+  matches: Expression<SqlBool>,
+): Promise<void> {
+  const found = await tx.trx
     .selectFrom('commands')
     .select(['id', 'machine_id'])
-    .where('user_id', '=', anyOf(desk.userIds))
+    .where('user_id', '=', anyOf(tx.userIds))
     .where(isPending)
     .where(matches)
     .execute();
   const ids = new Set(found.map(({ id }) => id));
-  for (const line of await desk.load(found.map((row) => row.machine_id))) {
-    for (const command of line.pending) if (ids.has(command.id)) line.cancel(command);
+  for (const queue of await tx.load(found.map((row) => row.machine_id))) {
+    for (const command of queue.pending) if (ids.has(command.id)) queue.cancel(command);
   }
-  await desk.settle();
+  await tx.settle();
 }
 
 /** A command that has already ended without starting is returned as it is. */
@@ -31,10 +34,10 @@ export function cancelCommand(
   machineId: string,
   id: string,
 ): Promise<Command> {
-  return atDesk(ctx, [userId], async (desk) => {
+  return inCommandTransaction(ctx, [userId], async (tx) => {
     const isIt = sql<boolean>`id = ${id} and machine_id = ${machineId} and user_id = ${userId}`;
-    await cancelWhere(desk, isIt);
-    const command = await selectCommands(desk.trx).where(isIt).executeTakeFirstOrThrow(notFound);
+    await cancelWhere(tx, isIt);
+    const command = await selectCommands(tx.trx).where(isIt).executeTakeFirstOrThrow(notFound);
     if (command.acked_at) throw new ApiError('already_started');
     return commandOf(command);
   });
@@ -57,5 +60,5 @@ export async function cancelCommandsOfSessions(
     .execute();
   if (owners.length === 0) return;
   const userIds = owners.map((row) => row.user_id);
-  await cancelWhere(await Desk.open(ctx, trx, userIds, false), matches);
+  await cancelWhere(await CommandTransaction.open(ctx, trx, userIds, false), matches);
 }

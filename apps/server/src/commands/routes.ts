@@ -3,15 +3,15 @@ import { requireOwnMachine } from '../machines/owned';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { notFound } from '../platform/http/api-error';
-import { listBatches, readBatch, sendBatch, stopBatch } from './batches';
+import { listBatches, readBatch, sendBatch, stopBatch } from './batches/send';
 import { cancelCommand } from './cancel';
-import { followLinks } from './courier';
-import { atDesk } from './desk';
-import { Inbox } from './inbox';
-import { sendCommand } from './intake';
-import { dropOldCommands, sendDueWaves, sweepLapsed } from './sweep';
+import { resendWhenReachable } from './agents/resend';
+import { inCommandTransaction } from './store/transaction';
+import { AnswerInbox } from './agents/inbox';
+import { sendCommand } from './send';
+import { dropOldCommands, sendDueWaves, sweepLapsed } from './send-waves';
 import { readCommands, readHistory } from './view';
-import { readWaveSettings, saveWaveSettings } from './waves';
+import { readWaveSettings, saveWaveSettings } from './store/waves';
 
 export function installCommands(api: Api, ctx: Context): void {
   const { db, jobs } = ctx;
@@ -45,14 +45,14 @@ export function installCommands(api: Api, ctx: Context): void {
   api.serve(commandApi.readWaves, ({ caller }) => readWaveSettings(db, caller.userId));
   api.serve(commandApi.saveWaves, async ({ caller: { userId }, body }) => {
     const settings = { ...(await readWaveSettings(db, userId)), ...body };
-    await atDesk(ctx, [userId], (desk) => saveWaveSettings(desk, userId, settings));
+    await inCommandTransaction(ctx, [userId], (tx) => saveWaveSettings(tx, userId, settings));
     return settings;
   });
 
-  const inbox = new Inbox(ctx);
+  const inbox = new AnswerInbox(ctx);
   // A result that waited out a database outage counts before its command's deadline does.
   jobs.every(SECOND, 'lapsed commands', async () => (await inbox.flush()) && sweepLapsed(ctx));
-  followLinks(ctx);
+  resendWhenReachable(ctx);
   jobs.every(SECOND / 4, 'waves', () => sendDueWaves(ctx));
   jobs.every(HOUR, 'old commands', () => dropOldCommands(ctx));
 }

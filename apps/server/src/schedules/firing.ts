@@ -1,7 +1,11 @@
 import { GRACE_MS, type Mode, type ScheduleAction, type ScheduleRule } from '@rigdeck/contract';
 import { sql } from 'kysely';
-import { atDesk, CHUNK, type Desk } from '../commands/desk';
-import { enqueue } from '../commands/intake';
+import {
+  inCommandTransaction,
+  MACHINES_PER_TRANSACTION,
+  type CommandTransaction,
+} from '../commands/store/transaction';
+import { enqueue } from '../commands/send';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { anyOf, jsonb } from '../platform/db/database';
@@ -22,7 +26,10 @@ interface DueRule extends Runs {
 }
 
 /** Moves these machines' due rules on to their next runs. Under the lock, so only one server gets them. */
-async function takeDueRules({ trx, now, userIds }: Desk, machineIds: string[]): Promise<DueRule[]> {
+async function takeDueRules(
+  { trx, now, userIds }: CommandTransaction,
+  machineIds: string[],
+): Promise<DueRule[]> {
   const rows = await trx
     .selectFrom('schedules')
     .select(['id', 'machine_id', 'rule'])
@@ -42,18 +49,18 @@ async function takeDueRules({ trx, now, userIds }: Desk, machineIds: string[]): 
   return due;
 }
 
-async function fire(desk: Desk, machineIds: string[]): Promise<void> {
-  const due = await takeDueRules(desk, machineIds);
+async function fire(tx: CommandTransaction, machineIds: string[]): Promise<void> {
+  const due = await takeDueRules(tx, machineIds);
   // Times that daylight saving skips fall on one instant, and the later on the clock wins.
   due.sort((a, b) => +a.last - +b.last || a.rule.time.localeCompare(b.rule.time));
   const latest = new Map(due.map((each) => [each.machine_id, each]));
-  const lines = await desk.load([...latest.keys()]);
-  const byUser = groupBy(lines, (line) => line.machine.user_id);
+  const queues = await tx.load([...latest.keys()]);
+  const byUser = groupBy(queues, (queue) => queue.machine.user_id);
   for (const [machineId, { rule, last }] of latest) {
-    const line = desk.lines.get(machineId);
-    if (!line) continue;
-    const userId = line.machine.user_id;
-    const command = enqueue(desk, line, {
+    const queue = tx.queues.get(machineId);
+    if (!queue) continue;
+    const userId = queue.machine.user_id;
+    const command = enqueue(tx, queue, {
       order: { type: 'setMode', payload: { mode: modeAfter[rule.action] } },
       origin: {
         user_id: userId,
@@ -64,24 +71,24 @@ async function fire(desk: Desk, machineIds: string[]): Promise<void> {
         group_size: byUser.get(userId)?.length ?? 1,
       },
     });
-    const refusal = line.refusalOf('setMode', 0);
-    if (after(last, GRACE_MS) <= desk.now) line.end(command, 'expired', 'not_started');
-    else if (refusal) line.end(command, 'failed', refusal);
+    const refusal = queue.refusalOf('setMode', 0);
+    if (after(last, GRACE_MS) <= tx.now) queue.end(command, 'expired', 'not_started');
+    else if (refusal) queue.end(command, 'failed', refusal);
   }
 }
 
 export async function fireDueRules(ctx: Context): Promise<void> {
-  for (let found = CHUNK; found === CHUNK;) {
+  for (let found = MACHINES_PER_TRANSACTION; found === MACHINES_PER_TRANSACTION;) {
     const due = await ctx.db
       .selectFrom('schedules')
       .select(['user_id', 'machine_id'])
       .where('next_run_at', '<=', ctx.clock.now())
-      .limit(CHUNK)
+      .limit(MACHINES_PER_TRANSACTION)
       .execute();
     found = due.length;
     if (found === 0) return;
     const machineIds = due.map((row) => row.machine_id);
     const userIds = due.map((row) => row.user_id);
-    await atDesk(ctx, userIds, (desk) => fire(desk, machineIds));
+    await inCommandTransaction(ctx, userIds, (tx) => fire(tx, machineIds));
   }
 }

@@ -9,7 +9,7 @@ import {
 import { scheduleConflictOf } from '@rigdeck/contract/schedule-conflicts';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
-import { CHUNK } from '../commands/desk';
+import { MACHINES_PER_TRANSACTION } from '../commands/store/transaction';
 import { lockFleets } from '../machines/fleet-lock';
 import type { Context } from '../platform/context';
 import { anyOf, jsonb, type Db } from '../platform/db/database';
@@ -109,7 +109,7 @@ export async function addToMany(
 ): Promise<Outcome> {
   const machineIds = [...new Set(named)];
   const skipped: Outcome['skipped'] = [];
-  for (const some of chunk(machineIds, CHUNK)) {
+  for (const some of chunk(machineIds, MACHINES_PER_TRANSACTION)) {
     await ctx.db.transaction().execute(async (trx) => {
       const timetables = await lockTimetables(trx, userId, some);
       const now = ctx.clock.now();

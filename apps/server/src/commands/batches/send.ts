@@ -8,16 +8,16 @@ import {
   type Order,
 } from '@rigdeck/contract';
 import { sql } from 'kysely';
-import type { Context } from '../platform/context';
-import { jsonb, type Db } from '../platform/db/database';
-import type { Caller } from '../platform/http/api';
-import { ApiError, notFound, refuseTakenId } from '../platform/http/api-error';
-import { olderThan, readPage } from '../platform/http/paging';
-import { cancelWhere } from './cancel';
-import { atDesk } from './desk';
-import { atCallersDesk, placeOrder } from './intake';
-import { isPending } from './tables';
-import { orderOf, PAGE_SIZE } from './view';
+import type { Context } from '../../platform/context';
+import { jsonb, type Db } from '../../platform/db/database';
+import type { Caller } from '../../platform/http/api';
+import { ApiError, notFound, refuseTakenId } from '../../platform/http/api-error';
+import { olderThan, readPage } from '../../platform/http/paging';
+import { cancelWhere } from '../cancel';
+import { inCommandTransaction } from '../store/transaction';
+import { inCallersTransaction, placeOrder } from '../send';
+import { isPending } from '../tables';
+import { orderOf, PAGE_SIZE } from '../view';
 
 const plainBatch = {
   source: 'user',
@@ -97,8 +97,8 @@ export async function sendBatch(
 ): Promise<Batch> {
   const order = orderOf(asked);
   const machineIds = [...new Set(named)];
-  await atCallersDesk(ctx, caller, async (desk) => {
-    const { trx } = desk;
+  await inCallersTransaction(ctx, caller, async (tx) => {
+    const { trx } = tx;
     const known = await trx
       .selectFrom('batches')
       .selectAll()
@@ -112,10 +112,10 @@ export async function sendBatch(
       if (isRepeat) return;
       throw new ApiError('id_taken');
     }
-    const lines = await desk.load(machineIds);
+    const queues = await tx.load(machineIds);
     const skipped: Record<string, string> = {};
-    for (const [line, outcome] of await placeOrder(desk, caller, lines, { order, batchId: id })) {
-      if (typeof outcome === 'string') skipped[line.machine.id] = outcome;
+    for (const [queue, outcome] of await placeOrder(tx, caller, queues, { order, batchId: id })) {
+      if (typeof outcome === 'string') skipped[queue.machine.id] = outcome;
     }
     await trx
       .insertInto('batches')
@@ -126,7 +126,7 @@ export async function sendBatch(
         total: machineIds.length,
         machine_ids: jsonb(machineIds),
         skipped,
-        created_at: desk.now,
+        created_at: tx.now,
       })
       .execute()
       .catch(refuseTakenId);
@@ -135,6 +135,8 @@ export async function sendBatch(
 }
 
 export async function stopBatch(ctx: Context, userId: string, id: string): Promise<Batch> {
-  await atDesk(ctx, [userId], (desk) => cancelWhere(desk, sql<boolean>`batch_id = ${id}`));
+  await inCommandTransaction(ctx, [userId], (tx) =>
+    cancelWhere(tx, sql<boolean>`batch_id = ${id}`),
+  );
   return readBatch(ctx.db, userId, id);
 }

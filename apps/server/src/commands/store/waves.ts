@@ -1,10 +1,10 @@
 import { defaultWaveSettings, SECOND, type WaveSettings } from '@rigdeck/contract';
 import { sql } from 'kysely';
-import { after } from '../platform/clock';
-import { jsonb, type Db } from '../platform/db/database';
-import { groupBy } from '../platform/group-by';
-import type { Line } from './line';
-import type { CommandRow } from './tables';
+import { after } from '../../platform/clock';
+import { jsonb, type Db } from '../../platform/db/database';
+import { groupBy } from '../../platform/group-by';
+import type { CommandQueue } from '../rules/queue';
+import type { CommandRow } from '../tables';
 
 interface Transaction {
   trx: Db;
@@ -22,15 +22,15 @@ export interface Wave {
 }
 
 export interface Waiter {
-  line: Line;
+  queue: CommandQueue;
   command: CommandRow;
 }
 
-export function waitersOf(lines: Line[]): Waiter[] {
-  return lines.flatMap((line) =>
-    line.pending
+export function waitersOf(queues: CommandQueue[]): Waiter[] {
+  return queues.flatMap((queue) =>
+    queue.pending
       .filter((each) => each.waiting_for === 'wave')
-      .map((command) => ({ line, command })),
+      .map((command) => ({ queue, command })),
   );
 }
 
@@ -58,7 +58,7 @@ export async function readWaves({ trx, now }: Transaction, userIds: string[]): P
 /** Gives the free places to the first waiters, and says whether that was all of them. */
 export function fill(wave: Wave, waiters: Waiter[]): boolean {
   const chosen = waiters.slice(0, wave.free);
-  for (const { line, command } of chosen) line.release(command);
+  for (const { queue, command } of chosen) queue.release(command);
   wave.free -= chosen.length;
   return chosen.length === waiters.length;
 }
@@ -71,8 +71,11 @@ export async function setWavesDue(db: Db, waves: Pick<Wave, 'userId' | 'dueAt'>[
 }
 
 /** Commands that have just become ready go at once where places are free and nobody else waits. */
-export async function fillOpenWaves(transaction: Transaction, lines: Line[]): Promise<void> {
-  const arrivals = waitersOf(lines).filter(({ line, command }) => line.changed.has(command));
+export async function fillOpenWaves(
+  transaction: Transaction,
+  queues: CommandQueue[],
+): Promise<void> {
+  const arrivals = waitersOf(queues).filter(({ queue, command }) => queue.changed.has(command));
   if (arrivals.length === 0) return;
   const byUser = groupBy(arrivals, ({ command }) => command.user_id);
   const waves = await readWaves(transaction, [...byUser.keys()]);

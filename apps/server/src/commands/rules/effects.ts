@@ -1,12 +1,12 @@
 import { goesInWaves, LOCATE_SECONDS, SECOND, type CommandError } from '@rigdeck/contract';
-import { after } from '../platform/clock';
-import type { Tables } from '../platform/db/database';
-import type { Keys } from '../platform/keys';
-import { unsealPools } from '../pools/slots';
-import type { CommandRow } from './tables';
+import { after } from '../../platform/clock';
+import type { Tables } from '../../platform/db/database';
+import type { Keys } from '../../platform/keys';
+import { unsealPools } from '../../pools/slots';
+import type { CommandRow } from '../tables';
 
 /** The columns of a machine that its commands keep. The alert rules and the app read them. */
-export const traceColumns = [
+export const effectColumns = [
   'commanded_mode',
   'commanded_mode_at',
   'disturbed_at',
@@ -14,7 +14,7 @@ export const traceColumns = [
   'active_pool_profile_id',
   'locate_until',
 ] as const;
-export type Traces = Pick<Tables['machines'], (typeof traceColumns)[number]>;
+export type CommandEffects = Pick<Tables['machines'], (typeof effectColumns)[number]>;
 
 /** An agent gives these only when it wrote nothing. */
 const leftUnchanged = new Set<string | null>([
@@ -31,7 +31,7 @@ const leftUnchanged = new Set<string | null>([
   'refused',
 ] satisfies CommandError[]);
 
-export function tracesOfStart(command: CommandRow, now: Date): Partial<Traces> {
+export function effectsOfStart(command: CommandRow, now: Date): Partial<CommandEffects> {
   return {
     ...(goesInWaves(command) && { disturbed_at: now }),
     ...(command.type === 'setPools' && { applied_pools: null }),
@@ -43,12 +43,12 @@ export function tracesOfStart(command: CommandRow, now: Date): Partial<Traces> {
 }
 
 /** For a command that was acked. No error means done. */
-export function tracesOfEnd(
+export function effectsOfEnd(
   keys: Keys,
   command: CommandRow,
   error: string | null,
   now: Date,
-): Partial<Traces> {
+): Partial<CommandEffects> {
   if (command.type === 'locate' && !error) {
     const offAt = after(command.acked_at ?? now, LOCATE_SECONDS * SECOND);
     return { locate_until: command.payload.on ? offAt : null };

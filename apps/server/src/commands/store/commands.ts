@@ -1,10 +1,10 @@
-import { insertRows, updateRows } from '../platform/db/bulk';
-import { anyOf, type Db } from '../platform/db/database';
-import { refuseTakenId } from '../platform/http/api-error';
-import { traceColumns } from './effects';
-import type { Target } from './line';
-import { isPending, type CommandRow, type Progress } from './tables';
-import { selectCommands } from './view';
+import { insertRows, updateRows } from '../../platform/db/bulk';
+import { anyOf, type Db } from '../../platform/db/database';
+import { refuseTakenId } from '../../platform/http/api-error';
+import { effectColumns } from '../rules/effects';
+import type { SwitchedMachine } from '../rules/queue';
+import { isPending, type CommandRow, type Progress } from '../tables';
+import { selectCommands } from '../view';
 
 const progressColumns = [
   'state',
@@ -21,12 +21,16 @@ const progressColumns = [
   'replaced_pools',
 ] satisfies (keyof Progress)[];
 
-export function loadTargets(db: Db, userIds: string[], machineIds: string[]): Promise<Target[]> {
+export function loadMachines(
+  db: Db,
+  userIds: string[],
+  machineIds: string[],
+): Promise<SwitchedMachine[]> {
   return db
     .selectFrom('machines')
     .leftJoin('latest_reports', 'machine_id', 'id')
     .select(['id', 'machines.user_id', 'machines.agent_id', 'machines.serial', 'abilities'])
-    .select(['mode', 'seen_at', ...traceColumns])
+    .select(['mode', 'seen_at', ...effectColumns])
     .where('id', '=', anyOf(machineIds))
     .where('machines.user_id', '=', anyOf(userIds))
     .execute();
@@ -50,5 +54,5 @@ export async function insertCommands(db: Db, commands: CommandRow[]): Promise<vo
 export const updateCommands = (db: Db, commands: CommandRow[]): Promise<void> =>
   updateRows(db, 'commands', 'id', progressColumns, commands);
 
-export const updateTraces = (db: Db, machines: Target[]): Promise<void> =>
-  updateRows(db, 'machines', 'id', traceColumns, machines);
+export const updateTraces = (db: Db, machines: SwitchedMachine[]): Promise<void> =>
+  updateRows(db, 'machines', 'id', effectColumns, machines);

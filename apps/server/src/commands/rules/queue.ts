@@ -11,14 +11,14 @@ import {
   type Order,
   type Refusal,
 } from '@rigdeck/contract';
-import type { Abilities } from '../machines/tables';
-import { after } from '../platform/clock';
-import type { Keys } from '../platform/keys';
-import { tracesOfEnd, tracesOfStart, type Traces } from './effects';
-import type { CommandRow, Progress } from './tables';
-import { HANDOVER_MS, isPatient } from './timing';
+import type { Abilities } from '../../machines/tables';
+import { after } from '../../platform/clock';
+import type { Keys } from '../../platform/keys';
+import { effectsOfEnd, effectsOfStart, type CommandEffects } from './effects';
+import type { CommandRow, Progress } from '../tables';
+import { HANDOVER_MS, isPatient } from '../timing';
 
-export interface Target extends Traces {
+export interface SwitchedMachine extends CommandEffects {
   id: string;
   user_id: string;
   agent_id: string;
@@ -32,15 +32,15 @@ export const setsMode = (order: Order, mode: Mode): boolean =>
   order.type === 'setMode' && order.payload.mode === mode;
 
 /**
- * The state machine: one machine's pending commands at one instant. It does no I/O. A `Desk`
+ * The state machine: one machine's pending commands at one instant. It does no I/O. A `CommandTransaction`
  * loads it under the account's lock, and stores what changed.
  */
-export class Line {
+export class CommandQueue {
   readonly changed = new Set<CommandRow>();
   hasNewTraces = false;
 
   constructor(
-    readonly machine: Target,
+    readonly machine: SwitchedMachine,
     /** Oldest first. */
     private readonly commands: CommandRow[],
     private readonly now: Date,
@@ -87,7 +87,7 @@ export class Line {
       wave_at: command.wave_at && now,
       replaced_pools: command.type === 'setPools' ? this.machine.applied_pools : null,
     });
-    this.trace(tracesOfStart(command, now));
+    this.trace(effectsOfStart(command, now));
     return true;
   }
 
@@ -204,7 +204,7 @@ export class Line {
     state: 'done' | 'failed' | 'expired',
     error: CommandError | (string & {}) | null,
   ): void {
-    if (command.acked_at) this.trace(tracesOfEnd(this.keys, command, error, this.now));
+    if (command.acked_at) this.trace(effectsOfEnd(this.keys, command, error, this.now));
     this.move(command, {
       state,
       error,
@@ -220,7 +220,7 @@ export class Line {
     this.changed.add(Object.assign(command, progress, { updated_at: this.now }));
   }
 
-  private trace(traces: Partial<Traces>): void {
+  private trace(traces: Partial<CommandEffects>): void {
     Object.assign(this.machine, traces);
     this.hasNewTraces ||= Object.keys(traces).length > 0;
   }

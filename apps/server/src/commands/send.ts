@@ -15,8 +15,8 @@ import { ApiError, notFound } from '../platform/http/api-error';
 import { announceApplied } from '../pools/notices';
 import { openProfile } from '../pools/profiles';
 import { sealPools, slotsFor } from '../pools/slots';
-import { atDesk, type Desk } from './desk';
-import { setsMode, type Line } from './line';
+import { inCommandTransaction, type CommandTransaction } from './store/transaction';
+import { setsMode, type CommandQueue } from './rules/queue';
 import type { CommandRow, Origin } from './tables';
 import { isPatient } from './timing';
 import { commandOf, orderOf, selectCommands } from './view';
@@ -31,8 +31,8 @@ interface Request {
 }
 
 /** The pending commands that this one cancels. */
-function displacedBy({ order, origin }: Request, line: Line): CommandRow[] {
-  return line.pending.filter(
+function displacedBy({ order, origin }: Request, queue: CommandQueue): CommandRow[] {
+  return queue.pending.filter(
     (other) =>
       other.state === 'queued' &&
       ((setsMode(order, 'hibernating') && setsMode(other, 'running')) ||
@@ -40,52 +40,52 @@ function displacedBy({ order, origin }: Request, line: Line): CommandRow[] {
   );
 }
 
-/** Puts a command at the end of a machine's line. */
-export function enqueue(desk: Desk, line: Line, request: Request): CommandRow {
+/** Puts a command at the end of a machine's queue. */
+export function enqueue(tx: CommandTransaction, queue: CommandQueue, request: Request): CommandRow {
   const { id = randomUUID(), order, origin, pools } = request;
-  for (const other of displacedBy(request, line)) line.cancel(other);
+  for (const other of displacedBy(request, queue)) queue.cancel(other);
   const command: CommandRow = {
     id,
-    machine_id: line.machine.id,
+    machine_id: queue.machine.id,
     ...order,
     ...origin,
     pool_count: pools?.length ?? 0,
-    created_at: desk.now,
+    created_at: tx.now,
     state: 'queued',
     waiting_for: 'turn',
     error: null,
-    updated_at: desk.now,
+    updated_at: tx.now,
     due_at: null,
     patience_ms: isPatient({ ...order, ...origin }) ? GRACE_MS : ACK_WINDOW_MS,
     sent_at: null,
     acked_at: null,
     acked_by: null,
     wave_at: null,
-    sealed_pools: pools ? sealPools(desk.ctx.keys, id, slotsFor(pools, line.machine.serial)) : null,
+    sealed_pools: pools ? sealPools(tx.ctx.keys, id, slotsFor(pools, queue.machine.serial)) : null,
     replaced_pools: null,
   };
-  desk.add(line, command);
+  tx.add(queue, command);
   return command;
 }
 
-function rejectionOf(request: Request, line: Line): Rejection | null {
+function rejectionOf(request: Request, queue: CommandQueue): Rejection | null {
   const { type } = request.order;
-  const displaced = displacedBy(request, line);
-  const clashes = line.pending.some((other) => other.type === type && !displaced.includes(other));
+  const displaced = displacedBy(request, queue);
+  const clashes = queue.pending.some((other) => other.type === type && !displaced.includes(other));
   return (
-    line.refusalOf(type, request.pools?.length ?? 0) ??
+    queue.refusalOf(type, request.pools?.length ?? 0) ??
     (type === 'setMode' && clashes ? 'command_pending' : null)
   );
 }
 
-/** A user's order. Gives each line's command, or the reason that it got none. */
+/** A user's order. Gives each queue's command, or the reason that it got none. */
 export async function placeOrder(
-  desk: Desk,
+  tx: CommandTransaction,
   caller: Caller,
-  lines: Line[],
+  queues: CommandQueue[],
   { order, id, batchId }: { order: Order; id?: string; batchId?: string },
-): Promise<Map<Line, CommandRow | Rejection>> {
-  const { ctx, trx } = desk;
+): Promise<Map<CommandQueue, CommandRow | Rejection>> {
+  const { ctx, trx } = tx;
   const profile =
     order.type === 'setPools'
       ? await openProfile(ctx, trx, caller.userId, order.payload.profileId)
@@ -96,11 +96,11 @@ export async function placeOrder(
     requested_by: caller.deviceLabel,
     rule: null,
     batch_id: batchId ?? null,
-    group_size: lines.length,
+    group_size: queues.length,
   };
   const request = { id, order, origin, pools: profile?.pools };
   const outcomes = new Map(
-    lines.map((line) => [line, rejectionOf(request, line) ?? enqueue(desk, line, request)]),
+    queues.map((queue) => [queue, rejectionOf(request, queue) ?? enqueue(tx, queue, request)]),
   );
   const count = [...outcomes.values()].filter((outcome) => typeof outcome !== 'string').length;
   if (profile && count > 0) await announceApplied(ctx, trx, caller, profile, count);
@@ -108,10 +108,10 @@ export async function placeOrder(
 }
 
 /** Holds the caller's session meanwhile, so that a revocation comes first or sees the commands. */
-export function atCallersDesk<T>(
+export function inCallersTransaction<T>(
   ctx: Context,
   caller: Caller,
-  work: (desk: Desk) => Promise<T>,
+  work: (tx: CommandTransaction) => Promise<T>,
 ): Promise<T> {
   const holdSession = (trx: Db): Promise<unknown> =>
     trx
@@ -120,7 +120,7 @@ export function atCallersDesk<T>(
       .where('id', '=', caller.sessionId)
       .forKeyShare()
       .executeTakeFirstOrThrow(() => new ApiError('invalid_token'));
-  return atDesk(ctx, [caller.userId], work, holdSession);
+  return inCommandTransaction(ctx, [caller.userId], work, holdSession);
 }
 
 export async function sendCommand(
@@ -130,13 +130,13 @@ export async function sendCommand(
   { id, ...asked }: Order & { id: string },
 ): Promise<Command> {
   const order = orderOf(asked);
-  const command = await atCallersDesk(ctx, caller, async (desk) => {
-    const [line] = await desk.load([machineId]);
-    if (!line) throw notFound();
-    const known = await selectCommands(desk.trx).where('id', '=', id).executeTakeFirst();
+  const command = await inCallersTransaction(ctx, caller, async (tx) => {
+    const [queue] = await tx.load([machineId]);
+    if (!queue) throw notFound();
+    const known = await selectCommands(tx.trx).where('id', '=', id).executeTakeFirst();
     if (known?.machine_id === machineId && isDeepStrictEqual(orderOf(known), order)) return known;
     if (known) throw new ApiError('id_taken');
-    const outcome = (await placeOrder(desk, caller, [line], { order, id })).get(line);
+    const outcome = (await placeOrder(tx, caller, [queue], { order, id })).get(queue);
     if (typeof outcome !== 'object') throw new ApiError(outcome ?? 'not_found');
     return outcome;
   });

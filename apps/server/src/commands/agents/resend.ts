@@ -1,10 +1,10 @@
 import { OFFLINE_AFTER_MS, SECOND } from '@rigdeck/contract';
 import { sql } from 'kysely';
-import { after } from '../platform/clock';
-import type { Context } from '../platform/context';
-import { anyOf } from '../platform/db/database';
-import { revisit } from './desk';
-import { isPending } from './tables';
+import { after } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { anyOf } from '../../platform/db/database';
+import { updateQueues } from '../store/transaction';
+import { isPending } from '../tables';
 
 /** Sends the commands that waited for a link or a machine which this server can now reach. */
 async function sendWaiting(ctx: Context, agentIds?: string[]): Promise<void> {
@@ -19,7 +19,7 @@ async function sendWaiting(ctx: Context, agentIds?: string[]): Promise<void> {
     .$if(!!agentIds, (query) => query.where('machines.agent_id', '=', anyOf(agentIds ?? [])))
     .orderBy('commands.seq')
     .execute();
-  await revisit(
+  await updateQueues(
     ctx,
     ready.filter((row) => ctx.agents.byAgentId.has(row.agent_id)),
   );
@@ -46,7 +46,7 @@ async function repeatOpen(ctx: Context, isNewLink: Map<string, boolean>): Promis
 }
 
 /** Follows the links of this server. However many agents turn up at once, a round is two queries. */
-export function followLinks(ctx: Context): void {
+export function resendWhenReachable(ctx: Context): void {
   const reachable = new Set<string>();
   const relinked = new Map<string, boolean>();
 

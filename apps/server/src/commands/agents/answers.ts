@@ -1,10 +1,10 @@
 import { SECOND, type AgentFrameOf } from '@rigdeck/contract';
-import type { Context } from '../platform/context';
-import { anyOf } from '../platform/db/database';
-import { unsealPools } from '../pools/slots';
-import { atDesk, type Desk } from './desk';
-import type { Line } from './line';
-import type { CommandRow } from './tables';
+import type { Context } from '../../platform/context';
+import { anyOf } from '../../platform/db/database';
+import { unsealPools } from '../../pools/slots';
+import { inCommandTransaction, type CommandTransaction } from '../store/transaction';
+import type { CommandQueue } from '../rules/queue';
+import type { CommandRow } from '../tables';
 
 /** How long a result waits for the report that was sent ahead of it to be stored. */
 const REPORT_LAG_MS = 3 * SECOND;
@@ -17,18 +17,18 @@ export interface Answer {
   receivedAt: number;
 }
 
-function proceed({ ctx, frames }: Desk, agentId: string, command: CommandRow): void {
+function proceed({ ctx, frames }: CommandTransaction, agentId: string, command: CommandRow): void {
   const payload =
     command.type === 'setPools' ? { pools: unsealPools(ctx.keys, command) } : command.payload;
   frames.push([agentId, { type: 'proceed', id: command.id, payload }]);
 }
 
 /** The phone, and the next command's checks, should see the mode no later than `done`. */
-function isAheadOfItsReport(line: Line, command: CommandRow, receivedAt: number): boolean {
+function isAheadOfItsReport(queue: CommandQueue, command: CommandRow, receivedAt: number): boolean {
   return (
     command.type === 'setMode' &&
     command.state === 'acked' &&
-    command.payload.mode !== line.machine.mode &&
+    command.payload.mode !== queue.machine.mode &&
     performance.now() - receivedAt < REPORT_LAG_MS
   );
 }
@@ -36,30 +36,30 @@ function isAheadOfItsReport(line: Line, command: CommandRow, receivedAt: number)
 /** Applies acks and results in their order, and returns those that should be tried again shortly. */
 export function applyAnswers(ctx: Context, answers: Answer[]): Promise<Answer[]> {
   const userIds = answers.map(({ userId }) => userId);
-  return atDesk(ctx, userIds, async (desk) => {
-    const rows = await desk.trx
+  return inCommandTransaction(ctx, userIds, async (tx) => {
+    const rows = await tx.trx
       .selectFrom('commands')
       .select(['id', 'machine_id', 'acked_by'])
       .where('id', '=', anyOf(answers.map(({ frame }) => frame.id)))
       .execute();
     const known = new Map(rows.map((row) => [row.id, row]));
-    await desk.load(rows.map((row) => row.machine_id));
+    await tx.load(rows.map((row) => row.machine_id));
 
     const early: Answer[] = [];
     for (const answer of answers) {
       const { agentId, frame, receivedAt } = answer;
       const row = known.get(frame.id);
-      const line = row && desk.lines.get(row.machine_id);
-      const command = line?.find(frame.id);
+      const queue = row && tx.queues.get(row.machine_id);
+      const command = queue?.find(frame.id);
       if (frame.type === 'result') {
-        if (!line || !command) continue;
-        if (frame.ok && isAheadOfItsReport(line, command, receivedAt)) early.push(answer);
-        else line.conclude(command, agentId, frame.ok ? null : frame.error || 'unconfirmed');
-      } else if (command && line?.machine.agent_id === agentId) {
+        if (!queue || !command) continue;
+        if (frame.ok && isAheadOfItsReport(queue, command, receivedAt)) early.push(answer);
+        else queue.conclude(command, agentId, frame.ok ? null : frame.error || 'unconfirmed');
+      } else if (command && queue?.machine.agent_id === agentId) {
         // A repeated ack gets nothing, nor does one for a command that a hibernate overtook.
-        if (line.ack(command, agentId)) proceed(desk, agentId, command);
+        if (queue.ack(command, agentId)) proceed(tx, agentId, command);
       } else if (row?.acked_by !== agentId) {
-        desk.frames.push([agentId, { type: 'drop', id: frame.id }]);
+        tx.frames.push([agentId, { type: 'drop', id: frame.id }]);
       }
     }
     return early;

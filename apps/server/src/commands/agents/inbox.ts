@@ -1,17 +1,17 @@
 import { limits, SECOND } from '@rigdeck/contract';
-import type { AgentLink } from '../platform/agent-links';
-import type { Context } from '../platform/context';
-import { DatabaseUnavailable } from '../platform/db/database';
-import type { Job } from '../platform/jobs';
+import type { AgentLink } from '../../platform/agent-links';
+import type { Context } from '../../platform/context';
+import { DatabaseUnavailable } from '../../platform/db/database';
+import type { Job } from '../../platform/jobs';
 import { applyAnswers, type Answer } from './answers';
-import { CHUNK } from './desk';
+import { MACHINES_PER_TRANSACTION } from '../store/transaction';
 
 const MAX_WAITING_PER_AGENT = 4 * limits.machinesPerAgent;
 const MAX_WAITING = 8 * limits.machinesPerAccount;
 const EARLY_RESULT_PAUSE_MS = 100;
 
 /** Agents' acks and results, kept until they are stored. Acks go first: they have ten seconds. */
-export class Inbox {
+export class AnswerInbox {
   private readonly acks: Answer[] = [];
   private readonly results: Answer[] = [];
   private readonly waitingByAgent = new Map<string, number>();
@@ -59,13 +59,13 @@ export class Inbox {
   private async drain(): Promise<void> {
     // Only what is here now, so that a busy inbox does not hold up whoever waits for a flush.
     for (let results = this.results.length; results > 0 || this.acks.length > 0;) {
-      const ackCount = Math.min(this.acks.length, CHUNK);
-      const resultCount = Math.min(results, CHUNK - ackCount);
+      const ackCount = Math.min(this.acks.length, MACHINES_PER_TRANSACTION);
+      const resultCount = Math.min(results, MACHINES_PER_TRANSACTION - ackCount);
       await this.apply([...this.acks.slice(0, ackCount), ...this.results.slice(0, resultCount)]);
       const handled = [...this.acks.splice(0, ackCount), ...this.results.splice(0, resultCount)];
       for (const answer of handled) this.count(answer, -1);
       results -= resultCount;
-      if (results === 0 && ackCount < CHUNK) return;
+      if (results === 0 && ackCount < MACHINES_PER_TRANSACTION) return;
     }
   }
 

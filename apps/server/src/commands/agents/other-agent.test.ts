@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { commandApi } from '@rigdeck/contract';
 import { expect, test } from 'vitest';
-import { newFleet, newUser, startTestServer, until } from '../testing';
+import { newFleet, newUser, startTestServer, until } from '../../testing';
 
 const server = await startTestServer();
 
