@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { colors, typography } from '@/lib/theme';
+import { Announcement } from './Announcement';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -32,12 +33,16 @@ export function AppText({
     textAlign: centered ? 'center' : undefined,
     fontVariant: tabular ? ['tabular-nums'] : undefined,
   };
+  const live = props['aria-live'] && props['aria-live'] !== 'off';
   return (
-    <Text
-      role={variant === 'title' || variant === 'section' ? 'heading' : undefined}
-      maxFontSizeMultiplier={growthLimits[variant] ?? 2}
-      style={[typography[variant], look, style]}
-      {...props}
-    />
+    <>
+      <Text
+        role={variant === 'title' || variant === 'section' ? 'heading' : undefined}
+        maxFontSizeMultiplier={growthLimits[variant] ?? 2}
+        style={[typography[variant], look, style]}
+        {...props}
+      />
+      {live && <Announcement message={Children.toArray(props.children).join('')} />}
+    </>
   );
 }

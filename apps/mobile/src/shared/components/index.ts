@@ -1,3 +1,4 @@
+export * from './Announcement';
 export * from './AppText';
 export * from './Banner';
 export * from './BrandMark';

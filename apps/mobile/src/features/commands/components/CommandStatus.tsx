@@ -70,7 +70,7 @@ function AttemptLine({ machine, attempt }: { machine: Machine; attempt: Attempt 
     : { step: t('notSent'), reason: describeError(error, locale), tone: 'danger' };
   const words: ProgressWords = error ? failure : { step: t('sending'), reason: null, tone: 'info' };
   return (
-    <ProgressLine title={t(nameOfOrder(order))} {...words}>
+    <ProgressLine announced title={t(nameOfOrder(order))} {...words}>
       {error ? (
         <RetryButtons machine={machine} order={order} dismissId={unanswered ? undefined : id} />
       ) : null}
@@ -86,6 +86,7 @@ function CommandLine({ machine, command }: { machine: Machine; command: Command 
   const name = t(nameOfOrder(command));
   return (
     <ProgressLine
+      announced
       title={command.source === 'schedule' ? `${name} · ${t('bySchedule')}` : name}
       aside={format.clock(command.updatedAt)}
       {...words}

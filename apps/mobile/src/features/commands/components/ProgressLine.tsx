@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, space, tones, type Tone } from '@/lib/theme';
-import { AppText, IconTile, type IconName } from '@/shared/components';
+import { Announcement, AppText, IconTile, type IconName } from '@/shared/components';
 import type { ProgressWords } from '../rules/wording';
 
 const TILE = 38;
@@ -19,6 +19,8 @@ interface ProgressLineProps extends ProgressWords {
   aside?: string;
   /** For long lists, where hundreds of spinners would only be noise. */
   still?: boolean;
+  /** VoiceOver reads out each step. */
+  announced?: boolean;
   children?: ReactNode;
 }
 
@@ -30,12 +32,14 @@ export function ProgressLine({
   reason,
   tone,
   still,
+  announced,
   children,
 }: ProgressLineProps): ReactElement {
   const icon = endIcons[tone] ?? (still ? 'hourglass-outline' : null);
   const { text, fill } = tones[tone];
   return (
     <View style={styles.line}>
+      {announced && <Announcement message={[title, step, reason].filter(Boolean).join('. ')} />}
       {icon ? (
         <IconTile name={icon} tone={tone} size={TILE} />
       ) : (
