@@ -1,27 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { colors, radius, space } from '@/lib/theme';
 import { AppText, IconTile } from '@/shared/components';
-import { houseAdSlot, type Ad, type AdSlot } from '../services/ad-slot';
+import { useAd, type AdSlot } from '../hooks/use-ad';
 import { adStrings } from '../strings';
 
 /** Lies in the page's flow, so it covers nothing, and takes no room until an ad has loaded. */
-export function AdSlotView({ slot = houseAdSlot }: { slot?: AdSlot }): ReactElement | null {
-  const { t, locale } = useStrings(adStrings);
-  const [ad, setAd] = useState<Ad | null>(null);
-
-  useEffect(() => {
-    let wanted = true;
-    void slot
-      .load(locale)
-      .catch(() => null)
-      .then((loaded) => wanted && setAd(loaded));
-    return () => {
-      wanted = false;
-    };
-  }, [slot, locale]);
-
+export function AdSlotView({ slot }: { slot?: AdSlot }): ReactElement | null {
+  const { t } = useStrings(adStrings);
+  const ad = useAd(slot);
   if (!ad) return null;
   return (
     <View role="complementary" aria-label={t('mark')} style={styles.banner}>
