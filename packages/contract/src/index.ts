@@ -9,6 +9,7 @@ export * from './commands';
 export * from './display-name';
 export * from './endpoint';
 export * from './errors';
+export * from './fault-wording';
 export * from './fold-text';
 export * from './holds';
 export * from './limits';
