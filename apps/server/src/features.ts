@@ -1,5 +1,5 @@
 import { installAccount } from './account/routes';
-import { installAlerts } from './alerts/routes';
+import { installAlerts } from './alerts/install';
 import { installAuth } from './auth/install';
 import { installCommands } from './commands/routes';
 import { installDelivery } from './delivery/install';

@@ -42,6 +42,8 @@ export const activityKindSchema = z.enum([
   'pool_saved',
   'pool_deleted',
   'pool_applied',
+  'pool_trusted',
+  'pool_guard_off',
 ]);
 export type ActivityKind = z.infer<typeof activityKindSchema>;
 

@@ -1,5 +1,6 @@
 import type { AlertCause, AlertKind } from './alerts';
-import type { Locale, Localized } from './locale';
+import { describeFault } from './fault-wording';
+import { inEachLocale, type Locale, type Localized } from './locale';
 import { scheduleActionNames } from './schedules';
 
 export const alertTitles: Record<AlertKind, Localized> = {
@@ -10,9 +11,15 @@ export const alertTitles: Record<AlertKind, Localized> = {
   scheduleMissed: { en: 'Schedule missed', 'pt-BR': 'Agendamento não executado' },
   unexpectedMode: { en: 'Unexpected mode change', 'pt-BR': 'Mudança de modo inesperada' },
   poolChanged: { en: 'Pool changed', 'pt-BR': 'Pool alterada' },
+  poolTrouble: { en: 'Pool trouble', 'pt-BR': 'Problema na pool' },
+  rebooting: { en: 'Keeps restarting', 'pt-BR': 'Reiniciando sem parar' },
 };
 
-function wordings({ type, params }: AlertCause, figure: (value: number) => string): Localized {
+function wordings(
+  { type, params }: AlertCause,
+  model: string,
+  figure: (value: number) => string,
+): Localized {
   switch (type) {
     case 'overTemp': {
       const [temp, limit] = [params.tempC, params.limitC].map((c) => `${figure(c)}\u00a0°C`);
@@ -28,20 +35,19 @@ function wordings({ type, params }: AlertCause, figure: (value: number) => strin
       }
       const [percent, min] = [figure(Math.floor(params.percent)), figure(params.minPercent)];
       return {
-        en: `Hashing at ${percent}% of its expected rate. The minimum is ${min}%.`,
-        'pt-BR': `Minerando a ${percent}% do esperado. O mínimo é ${min}%.`,
+        en: `Fell to ${percent}% of its expected rate. The minimum is ${min}%.`,
+        'pt-BR': `Caiu para ${percent}% do esperado. O mínimo é ${min}%.`,
       };
     }
     case 'offline':
       return {
-        en: `No report for ${figure(params.minutes)} min.`,
-        'pt-BR': `Sem enviar dados há ${figure(params.minutes)} min.`,
+        en: `No report for at least ${figure(params.minutes)} min.`,
+        'pt-BR': `Sem enviar dados há pelo menos ${figure(params.minutes)} min.`,
       };
     case 'hardwareFault':
-      return {
-        en: `The machine reports a fault: ${params.codes.join(', ')}.`,
-        'pt-BR': `A máquina informa uma falha: ${params.codes.join(', ')}.`,
-      };
+      return inEachLocale((locale) =>
+        params.codes.map((code) => `${describeFault(code, model, locale)}.`).join(' '),
+      );
     case 'scheduleMissed': {
       const action = scheduleActionNames[params.action];
       return {
@@ -50,6 +56,12 @@ function wordings({ type, params }: AlertCause, figure: (value: number) => strin
       };
     }
     case 'unexpectedMode':
+      if (params.putBackToSleep) {
+        return {
+          en: 'Woke up by itself, so Rigdeck told it to hibernate again.',
+          'pt-BR': 'Despertou sozinha, e o Rigdeck mandou que hibernasse de novo.',
+        };
+      }
       return params.mode === 'running'
         ? {
             en: 'Started running, and no command asked for it.',
@@ -60,9 +72,29 @@ function wordings({ type, params }: AlertCause, figure: (value: number) => strin
             'pt-BR': 'Entrou em hibernação sem que nenhum comando pedisse.',
           };
     case 'poolChanged':
+      return params.spare
+        ? {
+            en: `A pool slot holds ${params.url} as ${params.worker}, which you did not apply.`,
+            'pt-BR': `A lista de pools tem ${params.url} como ${params.worker}, o que você não aplicou.`,
+          }
+        : {
+            en: `Mining to ${params.url} as ${params.worker}, which you did not apply.`,
+            'pt-BR': `Minerando em ${params.url} como ${params.worker}, o que você não aplicou.`,
+          };
+    case 'poolTrouble':
+      return params.reason === 'backup'
+        ? {
+            en: `Mining to its backup pool, ${params.url}. Check its first pool.`,
+            'pt-BR': `Minerando na pool reserva, ${params.url}. Confira a pool principal.`,
+          }
+        : {
+            en: 'Its pool rejects more than half of its shares.',
+            'pt-BR': 'A pool rejeita mais da metade dos shares.',
+          };
+    case 'rebooting':
       return {
-        en: `Mining to ${params.url} as ${params.worker}, which you did not apply.`,
-        'pt-BR': `Minerando em ${params.url} como ${params.worker}, o que você não aplicou.`,
+        en: 'Restarted by itself at least three times in 30 minutes.',
+        'pt-BR': 'Reiniciou sozinha pelo menos três vezes em 30 minutos.',
       };
   }
 }
@@ -72,6 +104,6 @@ const figures: Localized<Intl.NumberFormat> = {
   'pt-BR': new Intl.NumberFormat('pt-BR', { maximumFractionDigits: 1 }),
 };
 
-export function alertMessage(cause: AlertCause, locale: Locale): string {
-  return wordings(cause, (value) => figures[locale].format(value))[locale];
+export function alertMessage(alert: AlertCause & { machineModel: string }, locale: Locale): string {
+  return wordings(alert, alert.machineModel, (value) => figures[locale].format(value))[locale];
 }

@@ -13,6 +13,8 @@ export const alertTypeSchema = z.enum([
   'scheduleMissed',
   'unexpectedMode',
   'poolChanged',
+  'poolTrouble',
+  'rebooting',
 ]);
 export type AlertKind = z.infer<typeof alertTypeSchema>;
 
@@ -33,11 +35,23 @@ export const alertCauseSchema = z.discriminatedUnion('type', [
     type: z.literal('scheduleMissed'),
     params: z.object({ action: scheduleActionSchema, time: z.string() }),
   }),
-  z.object({ type: z.literal('unexpectedMode'), params: z.object({ mode: modeSchema }) }),
+  z.object({
+    type: z.literal('unexpectedMode'),
+    params: z.object({ mode: modeSchema, putBackToSleep: z.boolean().optional() }),
+  }),
   z.object({
     type: z.literal('poolChanged'),
-    params: z.object({ url: z.string(), worker: z.string() }),
+    /** `spare`: the pool is in a slot, and not in use. */
+    params: z.object({ url: z.string(), worker: z.string(), spare: z.boolean().optional() }),
   }),
+  z.object({
+    type: z.literal('poolTrouble'),
+    params: z.discriminatedUnion('reason', [
+      z.object({ reason: z.literal('backup'), url: z.string() }),
+      z.object({ reason: z.literal('rejected') }),
+    ]),
+  }),
+  z.object({ type: z.literal('rebooting'), params: z.object({}) }),
 ]);
 export type AlertCause = z.infer<typeof alertCauseSchema>;
 
@@ -52,6 +66,8 @@ export const severityOf: Record<AlertKind, Severity> = {
   offline: 'warning',
   scheduleMissed: 'warning',
   unexpectedMode: 'warning',
+  poolTrouble: 'warning',
+  rebooting: 'warning',
 };
 
 /** An alert is active until it is acknowledged or cleared. */
@@ -60,6 +76,8 @@ export const alertSchema = z
     id: idSchema,
     machineId: idSchema,
     machineName: z.string(),
+    machineModel: z.string(),
+    agentId: idSchema,
     severity: severitySchema,
     message: z.string(),
     createdAt: instantSchema,
@@ -85,9 +103,16 @@ export const alertRulesSchema = z.object({
   offlineMinutes: between(1, 1440, problem('offline_minutes_range')).int(
     problem('offline_minutes_range'),
   ),
+  /** Hibernate and hold a machine that stays at its temperature limit. */
+  heatGuard: z.boolean(),
   enabled: z.record(alertTypeSchema, z.boolean()),
 });
 export type AlertRules = z.infer<typeof alertRulesSchema>;
+
+const alertRulesChangeSchema = alertRulesSchema
+  .extend({ enabled: z.partialRecord(alertTypeSchema, z.boolean()) })
+  .partial();
+export type AlertRulesChange = z.infer<typeof alertRulesChangeSchema>;
 
 const ownAlertRulesSchema = alertRulesSchema.extend({ userId: idSchema });
 
@@ -95,6 +120,7 @@ export const defaultAlertRules: AlertRules = {
   maxTempC: 85,
   minHashratePct: 80,
   offlineMinutes: 10,
+  heatGuard: false,
   enabled: {
     overTemp: true,
     lowHashrate: true,
@@ -103,8 +129,19 @@ export const defaultAlertRules: AlertRules = {
     scheduleMissed: true,
     unexpectedMode: true,
     poolChanged: true,
+    poolTrouble: true,
+    rebooting: true,
   },
 };
+
+/** The active alerts up to the newest one that the caller saw. Each other key narrows them. */
+const alertSelectionSchema = z.object({
+  upTo: instantSchema,
+  type: alertTypeSchema.optional(),
+  agentId: idSchema.optional(),
+  ids: z.array(idSchema).optional(),
+});
+export type AlertSelection = z.infer<typeof alertSelectionSchema>;
 
 export const alertApi = {
   list: {
@@ -126,9 +163,9 @@ export const alertApi = {
   acknowledgeAll: {
     method: 'POST',
     path: '/alerts/acknowledge-all',
-    summary: 'Acknowledge every alert up to the newest one that you saw.',
+    summary: 'Acknowledge the active alerts that you saw: all, a type, a site, or a set.',
     access: 'session',
-    body: z.object({ upTo: instantSchema }),
+    body: alertSelectionSchema,
     replies: { 204: noContent },
   },
   readRules: {
@@ -141,9 +178,10 @@ export const alertApi = {
   saveRules: {
     method: 'PUT',
     path: '/alert-rules',
-    summary: 'Set the thresholds and toggles. A type left out of `enabled` stays as it is.',
+    summary:
+      'Set the thresholds and toggles. What is left out keeps its value. Switching poolChanged off needs a recent password.',
     access: 'session',
-    body: alertRulesSchema.extend({ enabled: z.partialRecord(alertTypeSchema, z.boolean()) }),
+    body: alertRulesChangeSchema,
     replies: { 200: ownAlertRulesSchema },
   },
 } as const satisfies Record<string, Endpoint>;

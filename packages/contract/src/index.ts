@@ -28,4 +28,5 @@ export * from './schedules';
 export * from './server-info';
 export * from './status';
 export * from './time';
+export * from './trusted-pools';
 export * from './warranty';

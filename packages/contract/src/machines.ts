@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { alertTypeSchema } from './alerts';
 import type { Endpoint } from './endpoint';
 import { holdRequestSchema, holdSchema } from './holds';
 import { limits } from './limits';
@@ -16,7 +17,7 @@ import {
   serialSchema,
 } from './primitives';
 import { problem } from './problems';
-import { modeSchema, reportSchema } from './reports';
+import { modeSchema, reportedPoolSchema, reportSchema } from './reports';
 import { SECOND } from './time';
 
 export const BIND_TIMEOUT_MS = 120 * SECOND;
@@ -65,6 +66,13 @@ export const machineSchema = z.object({
   limitation: limitationSchema.nullable(),
   /** What its owner gave for its model. It counts while the machine hashes and reports no watts. */
   ratedPowerW: z.int().nullable(),
+  /** The types of its uncleared alerts, acknowledged or not. Left out when it has none. */
+  openAlerts: z.array(alertTypeSchema).optional(),
+  /** Its slots by priority, if it has reported them. */
+  pools: z.array(reportedPoolSchema).optional(),
+  /** A pool in use, or else in a slot, that is not among `trustedPools`. The two come together. */
+  foreignPool: reportedPoolSchema.optional(),
+  trustedPools: z.array(reportedPoolSchema).optional(),
   /** Its last report, however old. For an offline machine these are not current figures. */
   latest: reportSchema.nullable(),
 });

@@ -3,8 +3,27 @@ import { alertTypeSchema, severitySchema } from './alerts';
 import type { Endpoint } from './endpoint';
 import { idSchema, instantSchema, lineSchema, listOf, noContent } from './primitives';
 
+/** What an owner is told once, and is no alert: what became of a site, or what a hold did. */
+const fleetEventSchema = z.enum([
+  'agentDown',
+  'agentBack',
+  'machinesDown',
+  'machinesBack',
+  'faultHold',
+  'heatHold',
+  'wakeSkipped',
+  'putBackToSleep',
+  'keepsWaking',
+]);
+export type FleetEvent = z.infer<typeof fleetEventSchema>;
+
 /** What a notice is about: alerts of one type, or something that is no machine's alert. */
-const noticeTypeSchema = z.enum([...alertTypeSchema.options, 'test']);
+const noticeTypeSchema = z.enum([
+  ...alertTypeSchema.options,
+  ...fleetEventSchema.options,
+  'reminder',
+  'test',
+]);
 
 /** Where a tap on a notice leads. `machineId` is absent for a group. */
 export const noticeDataSchema = z.object({

@@ -1,64 +1,32 @@
-import { alertApi, DAY, HOUR, SECOND } from '@rigdeck/contract';
-import { sql, type RawBuilder } from 'kysely';
-import { after } from '../platform/clock';
+import { alertApi } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
-import { publishToOwners } from '../platform/events';
 import type { Api } from '../platform/http/api';
-import { notFound } from '../platform/http/api-error';
-import { releaseHeldGroups } from './notify';
-import { readAlertRules, saveAlertRules } from './rules';
+import { acknowledgeOne, acknowledgeSelection } from './acknowledge';
+import { readAlertRules, saveAlertRules } from './settings';
 import { listAlerts } from './view';
 
-const ALERTS_KEPT_MS = 30 * DAY;
-
-function acknowledge(ctx: Context, userId: string, which: RawBuilder<boolean>): Promise<number> {
-  return ctx.db.transaction().execute(async (trx) => {
-    const alerts = await trx
-      .updateTable('alerts')
-      .set({
-        acknowledged: true,
-        // Nothing else would ever clear it.
-        cleared_at: sql`coalesce(cleared_at,
-          case when type = 'scheduleMissed' then ${ctx.clock.now()}::timestamptz end)`,
-      })
-      .where('user_id', '=', userId)
-      .where(which)
-      .returning(['id', 'user_id'])
-      .execute();
-    await publishToOwners(trx, 'alerts', alerts);
-    return alerts.length;
-  });
-}
-
-async function dropOld({ db, clock }: Context): Promise<void> {
-  const now = clock.now();
-  await db.deleteFrom('alerts').where('cleared_at', '<', after(now, -ALERTS_KEPT_MS)).execute();
-}
-
-export function installAlerts(api: Api, ctx: Context): void {
-  const { db, jobs } = ctx;
+export function serveAlerts(api: Api, ctx: Context): void {
+  const { db } = ctx;
   api.serve(alertApi.list, ({ caller, query, locale }) =>
     listAlerts(db, caller.userId, locale, query),
   );
-  api.serve(alertApi.acknowledge, async ({ caller, params }) => {
-    if ((await acknowledge(ctx, caller.userId, sql`id = ${params.id}`)) === 0) throw notFound();
-  });
-  api.serve(alertApi.acknowledgeAll, async ({ caller, body }) => {
-    await acknowledge(
-      ctx,
-      caller.userId,
-      sql`not acknowledged and created_at <= ${new Date(body.upTo)}`,
-    );
-  });
+  api.serve(alertApi.acknowledge, ({ caller, params }) =>
+    acknowledgeOne(ctx, caller.userId, params.id),
+  );
+  api.serve(alertApi.acknowledgeAll, ({ caller, body }) =>
+    acknowledgeSelection(ctx, caller.userId, body),
+  );
+
   api.serve(alertApi.readRules, async ({ caller: { userId } }) => ({
     userId,
     ...(await readAlertRules(db, userId)),
   }));
-  api.serve(alertApi.saveRules, async ({ caller: { userId }, body }) => ({
-    userId,
-    ...(await saveAlertRules(db, userId, body)),
-  }));
-
-  jobs.every(SECOND, 'held alerts', () => releaseHeldGroups(ctx));
-  jobs.every(HOUR, 'old alerts', () => dropOld(ctx));
+  api.serve(alertApi.saveRules, async ({ caller, body, request }) => {
+    const { userId } = caller;
+    const { enabled } = await readAlertRules(db, userId);
+    if (enabled.poolChanged && body.enabled?.poolChanged === false) {
+      await api.authenticate(request, 'stepUp');
+    }
+    return { userId, ...(await saveAlertRules(ctx, caller, body)) };
+  });
 }

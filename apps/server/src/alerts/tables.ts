@@ -1,5 +1,15 @@
 import type { AlertCause, AlertKind, AlertRules } from '@rigdeck/contract';
-import type { Generated } from 'kysely';
+import { expressionBuilder, type Generated } from 'kysely';
+import type { Tables } from '../platform/db/database';
+
+/** Few enough that a tap gets its turn on the embedded database between two transactions. */
+export const ALERTS_PER_TRANSACTION = 500;
+
+const alert = expressionBuilder<Tables, 'alerts'>();
+export const isActive = alert.and([
+  alert('alerts.cleared_at', 'is', null),
+  alert.not('alerts.acknowledged').$castTo<boolean>(),
+]);
 
 declare module '../platform/db/database' {
   interface Tables {

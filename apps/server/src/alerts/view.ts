@@ -8,45 +8,49 @@ import {
   type Locale,
   type MachineAlert,
 } from '@rigdeck/contract';
-import { sql, type RawBuilder } from 'kysely';
 import { anyOf, type Db } from '../platform/db/database';
 import { olderThan, readPage } from '../platform/http/paging';
+import { isActive } from './tables';
 
-const PAGE_SIZE = 100;
+/** The app reads every active alert, to fold them by type and site. */
+const pageSizes: Record<AlertView, number> = { all: 100, active: 1000, critical: 1000 };
 
-const isActive = sql`cleared_at is null and not acknowledged`;
-const inView: Record<AlertView, RawBuilder<unknown>> = {
-  all: sql`true`,
-  active: isActive,
-  critical: sql`${isActive} and type = ${anyOf(alertTypesOf('critical'))}`,
-};
+interface AlertFilter {
+  ids?: string[];
+  after?: string;
+  show?: AlertView;
+}
 
 async function selectAlerts(
   db: Db,
   userId: string,
   locale: Locale,
-  filter: RawBuilder<boolean>,
+  { ids, after, show = 'all' }: AlertFilter,
   limit: number,
 ): Promise<MachineAlert[]> {
-  const rows = await db
+  let query = db
     .selectFrom('alerts')
     .innerJoin('machines', 'machines.id', 'machine_id')
-    .selectAll('alerts')
-    .select('name')
+    .select(['alerts.id', 'type', 'params', 'created_at', 'acknowledged', 'cleared_at'])
+    .select(['machine_id', 'name', 'model', 'agent_id'])
     .where('alerts.user_id', '=', userId)
-    .where(filter)
+    .where(olderThan('alerts', ['user_id', userId], after))
     .orderBy('seq', 'desc')
-    .limit(limit)
-    .execute();
-  return rows.map((row) => {
+    .limit(limit);
+  if (ids) query = query.where('alerts.id', '=', anyOf(ids));
+  if (show !== 'all') query = query.where(isActive);
+  if (show === 'critical') query = query.where('type', 'in', alertTypesOf('critical'));
+  return (await query.execute()).map((row) => {
     const cause = { type: row.type, params: row.params } as AlertCause;
+    const subject = { ...cause, machineModel: row.model };
     return {
       id: row.id,
       machineId: row.machine_id,
       machineName: row.name,
-      ...cause,
+      agentId: row.agent_id,
+      ...subject,
       severity: severityOf[row.type],
-      message: alertMessage(cause, locale),
+      message: alertMessage(subject, locale),
       createdAt: row.created_at.toISOString(),
       acknowledged: row.acknowledged,
       clearedAt: row.cleared_at?.toISOString() ?? null,
@@ -61,21 +65,25 @@ export function readAlerts(
   locale: Locale,
   ids: string[],
 ): Promise<MachineAlert[]> {
-  return selectAlerts(db, userId, locale, sql`alerts.id = ${anyOf(ids)}`, ids.length);
+  return selectAlerts(db, userId, locale, { ids }, ids.length);
 }
 
 export function listAlerts(
   db: Db,
   userId: string,
   locale: Locale,
-  { after, show = 'all' }: { after?: string; show?: AlertView },
+  filter: Omit<AlertFilter, 'ids'>,
 ): Promise<ListPage<MachineAlert>> {
-  const filter = sql<boolean>`${inView[show]} and ${olderThan('alerts', ['user_id', userId], after)}`;
-  return readPage(PAGE_SIZE, (limit) => selectAlerts(db, userId, locale, filter, limit));
+  const size = pageSizes[filter.show ?? 'all'];
+  return readPage(size, (limit) => selectAlerts(db, userId, locale, filter, limit));
 }
 
 export async function countActiveAlerts(db: Db, userId: string): Promise<number> {
-  const { rows } = await sql<{ count: number }>`select count(*)::int from alerts
-    where user_id = ${userId} and ${isActive}`.execute(db);
-  return rows[0]?.count ?? 0;
+  const { count } = await db
+    .selectFrom('alerts')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('user_id', '=', userId)
+    .where(isActive)
+    .executeTakeFirstOrThrow();
+  return Number(count);
 }

@@ -7,7 +7,7 @@ import {
   type MachineReading,
   type Totals,
 } from '@rigdeck/contract';
-import { readAlertRules } from '../alerts/rules';
+import { readAlertRules } from '../alerts/settings';
 import type { Context } from '../platform/context';
 import { inChunks } from '../platform/db/in-chunks';
 import { unpackKeyFigures } from '../machines/packed-report';

@@ -1,5 +1,5 @@
 import { statusOf, type Machine } from '@rigdeck/contract';
-import { readAlertRules } from '../alerts/rules';
+import { readAlertRules } from '../alerts/settings';
 import type { Context } from '../platform/context';
 import { anyOf } from '../platform/db/database';
 import { unpackReport } from '../machines/packed-report';

@@ -8,6 +8,7 @@ import { warranty } from './0006-warranty';
 import { holds } from './0008-holds';
 import { delivery } from './0009-delivery';
 import { history } from './0011-history';
+import { alerts } from './0010-alerts';
 
 export const migrations: Migrations = {
   '0001-accounts': accounts,
@@ -19,4 +20,5 @@ export const migrations: Migrations = {
   '0008-holds': holds,
   '0009-delivery': delivery,
   '0011-history': history,
+  '0010-alerts': alerts,
 };

@@ -31,6 +31,11 @@ export const activityStrings = defineStrings({
       one: 'Machine moved to another relay',
       other: '%{count} machines moved to another relay',
     },
+    pool_trusted: {
+      one: 'Pools accepted on a machine',
+      other: 'Pools accepted on %{count} machines',
+    },
+    pool_guard_off: 'Alert for a changed pool switched off',
     pool_saved: 'Pool profile saved',
     pool_deleted: 'Pool profile deleted',
     pool_applied: {
@@ -73,6 +78,11 @@ export const activityStrings = defineStrings({
       one: 'Máquina movida para outro relay',
       other: '%{count} máquinas movidas para outro relay',
     },
+    pool_trusted: {
+      one: 'Pools aceitas em uma máquina',
+      other: 'Pools aceitas em %{count} máquinas',
+    },
+    pool_guard_off: 'Alerta de pool alterada desativado',
     pool_saved: 'Perfil de pool salvo',
     pool_deleted: 'Perfil de pool excluído',
     pool_applied: {

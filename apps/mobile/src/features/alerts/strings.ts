@@ -38,6 +38,8 @@ export const alertStrings = defineStrings({
     hardwareFault: 'It reports an error code',
     scheduleMissed: 'A scheduled command did not finish',
     unexpectedMode: 'It woke or slept with no command',
+    poolTrouble: 'It is on a backup pool, or most of its shares are rejected',
+    rebooting: 'It restarted by itself three times in 30 minutes',
     poolChanged: 'It mines to a pool that you did not apply',
     saved: 'Alert settings saved.',
 
@@ -95,6 +97,8 @@ export const alertStrings = defineStrings({
     hardwareFault: 'Ela informa um código de erro',
     scheduleMissed: 'Um comando agendado não foi concluído',
     unexpectedMode: 'Ela despertou ou hibernou sem comando',
+    poolTrouble: 'Está na pool reserva, ou a maioria dos shares é rejeitada',
+    rebooting: 'Reiniciou sozinha três vezes em 30 minutos',
     poolChanged: 'Ela minera em uma pool que você não aplicou',
     saved: 'Configurações de alerta salvas.',
 

@@ -58,7 +58,8 @@ export class Api {
   constructor(
     /** For sockets and pages, which are not endpoints. */
     readonly app: FastifyInstance,
-    private readonly authenticate: Authenticate,
+    /** For a handler that needs more proof for some inputs than its endpoint does. */
+    readonly authenticate: Authenticate,
   ) {
     app.setSerializerCompiler<z.ZodType>(({ schema }) => replySerializer(schema));
   }

@@ -34,6 +34,8 @@ const looks: Record<ActivityKind, { icon: IconName; danger?: true }> = {
   pool_saved: { icon: 'layers-outline' },
   pool_deleted: { icon: 'layers-outline' },
   pool_applied: { icon: 'layers-outline' },
+  pool_trusted: { icon: 'layers-outline' },
+  pool_guard_off: { icon: 'notifications-off-outline' },
 };
 
 export function ActivityLine({ activity }: { activity: Activity }): ReactElement {

@@ -8,5 +8,7 @@ export const alertIcons: Record<AlertKind, IconName> = {
   hardwareFault: 'construct-outline',
   scheduleMissed: 'calendar-outline',
   unexpectedMode: 'power-outline',
+  poolTrouble: 'layers-outline',
+  rebooting: 'refresh-outline',
   poolChanged: 'swap-horizontal-outline',
 };

@@ -5,8 +5,8 @@ import { useForm, type Form } from '@/shared/hooks/use-form';
 import { saveRules } from '../services/alerts';
 import { alertStrings } from '../strings';
 
-type Threshold = Exclude<keyof AlertRules, 'enabled'>;
-type RulesDraft = Record<Threshold, string> & Pick<AlertRules, 'enabled'>;
+type Threshold = Exclude<keyof AlertRules, 'enabled' | 'heatGuard'>;
+type RulesDraft = Record<Threshold, string> & Omit<AlertRules, Threshold>;
 
 /** Either decimal mark. Three digits after one may be a thousands group, so that is no number. */
 function typedNumber(text: string): number {
@@ -20,16 +20,22 @@ function draftOf(rules: AlertRules, locale: Locale): RulesDraft {
     maxTempC: typed(rules.maxTempC),
     minHashratePct: typed(rules.minHashratePct),
     offlineMinutes: typed(rules.offlineMinutes),
+    heatGuard: rules.heatGuard,
     enabled: rules.enabled,
   };
 }
 
-function rulesOf({ maxTempC, minHashratePct, offlineMinutes, enabled }: RulesDraft): AlertRules {
+function rulesOf({
+  maxTempC,
+  minHashratePct,
+  offlineMinutes,
+  ...switches
+}: RulesDraft): AlertRules {
   return {
     maxTempC: typedNumber(maxTempC),
     minHashratePct: typedNumber(minHashratePct),
     offlineMinutes: typedNumber(offlineMinutes),
-    enabled,
+    ...switches,
   };
 }
 
