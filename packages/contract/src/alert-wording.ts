@@ -50,9 +50,12 @@ function wordings(
       );
     case 'scheduleMissed': {
       const action = scheduleActionNames[params.action];
+      const [when, quando] = params.time
+        ? [`at ${params.time}`, `às ${params.time}`]
+        : ['at the end of its pause', 'no fim da pausa'];
       return {
-        en: `“${action.en}” at ${params.time} was not confirmed. Check the machine.`,
-        'pt-BR': `“${action['pt-BR']}” às ${params.time} não foi confirmado. Confira a máquina.`,
+        en: `“${action.en}” ${when} was not confirmed. Check the machine.`,
+        'pt-BR': `“${action['pt-BR']}” ${quando} não foi confirmado. Confira a máquina.`,
       };
     }
     case 'unexpectedMode':

@@ -33,7 +33,8 @@ export const alertCauseSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hardwareFault'), params: z.object({ codes: z.array(z.string()) }) }),
   z.object({
     type: z.literal('scheduleMissed'),
-    params: z.object({ action: scheduleActionSchema, time: z.string() }),
+    /** `time` is null for the change of mode at the end of a hold. */
+    params: z.object({ action: scheduleActionSchema, time: z.string().nullable() }),
   }),
   z.object({
     type: z.literal('unexpectedMode'),

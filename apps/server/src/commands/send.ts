@@ -62,7 +62,6 @@ export function enqueue(tx: CommandTransaction, queue: CommandQueue, request: Re
     acked_by: null,
     wave_at: null,
     sealed_pools: pools ? sealPools(tx.ctx.keys, id, slotsFor(pools, queue.machine.serial)) : null,
-    replaced_pools: null,
   };
   tx.add(queue, command);
   return command;

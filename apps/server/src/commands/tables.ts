@@ -34,8 +34,6 @@ export interface Progress {
   wave_at: Date | null;
   /** The slots that a setPools applies, with their passwords. Wiped when it ends. */
   sealed_pools: string | null;
-  /** What the machine had before, in case the setPools turns out to have changed nothing. */
-  replaced_pools: Tables['machines']['applied_pools'];
 }
 
 interface Identity {

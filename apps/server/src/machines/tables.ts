@@ -1,4 +1,4 @@
-import type { HoldReason, ListedMachine, Machine, Mode } from '@rigdeck/contract';
+import type { HoldReason, ListedMachine, Machine, Mode, ReportedPool } from '@rigdeck/contract';
 import type { Generated } from 'kysely';
 import type { Actor } from '../activity/activity';
 
@@ -30,8 +30,11 @@ declare module '../platform/db/database' {
       abilities: Abilities;
       bound_at: Date;
       active_pool_profile_id: string | null;
-      /** The slots last applied. Null when that is not known for certain. */
-      applied_pools: { url: string; worker: string }[] | null;
+      /** The pools of its last done apply, or those that its owner accepted since. */
+      applied_pools: ReportedPool[] | null;
+      /** The pools of an apply under way, and of later applies that ended in an unknown state. */
+      applying_pools: ReportedPool[] | null;
+      unconfirmed_pools: ReportedPool[] | null;
       locate_until: Date | null;
       /** The mode that the latest setMode was allowed to start on, and when. */
       commanded_mode: Mode | null;

@@ -1,4 +1,11 @@
-import { goesInWaves, LOCATE_SECONDS, SECOND, type CommandError } from '@rigdeck/contract';
+import {
+  type CommandError,
+  goesInWaves,
+  LOCATE_SECONDS,
+  type ReportedPool,
+  SECOND,
+} from '@rigdeck/contract';
+import { isEqual, uniqWith } from 'es-toolkit';
 import { after } from '../../platform/clock';
 import type { Tables } from '../../platform/db/database';
 import type { Keys } from '../../platform/keys';
@@ -11,6 +18,8 @@ export const effectColumns = [
   'commanded_mode_at',
   'disturbed_at',
   'applied_pools',
+  'applying_pools',
+  'unconfirmed_pools',
   'active_pool_profile_id',
   'locate_until',
 ] as const;
@@ -31,10 +40,20 @@ const leftUnchanged = new Set<string | null>([
   'refused',
 ] satisfies CommandError[]);
 
-export function effectsOfStart(command: CommandRow, now: Date): Partial<CommandEffects> {
+/** Of applies with an unknown end, only the latest few stay trusted. */
+const UNCONFIRMED_POOLS_KEPT = 30;
+
+const poolsOf = (keys: Keys, command: CommandRow): ReportedPool[] =>
+  unsealPools(keys, command).map(({ url, worker }) => ({ url, worker }));
+
+export function effectsOfStart(
+  keys: Keys,
+  command: CommandRow,
+  now: Date,
+): Partial<CommandEffects> {
   return {
     ...(goesInWaves(command) && { disturbed_at: now }),
-    ...(command.type === 'setPools' && { applied_pools: null }),
+    ...(command.type === 'setPools' && { applying_pools: poolsOf(keys, command) }),
     ...(command.type === 'setMode' && {
       commanded_mode: command.payload.mode,
       commanded_mode_at: now,
@@ -48,6 +67,7 @@ export function effectsOfEnd(
   command: CommandRow,
   error: string | null,
   now: Date,
+  before: CommandEffects,
 ): Partial<CommandEffects> {
   if (command.type === 'locate' && !error) {
     const offAt = after(command.acked_at ?? now, LOCATE_SECONDS * SECOND);
@@ -55,11 +75,21 @@ export function effectsOfEnd(
   }
   const disturbed = goesInWaves(command) ? { disturbed_at: now } : {};
   if (command.type !== 'setPools') return disturbed;
-  if (leftUnchanged.has(error)) return { ...disturbed, applied_pools: command.replaced_pools };
-  if (error) return { ...disturbed, active_pool_profile_id: null };
+  const ended = { ...disturbed, applying_pools: null };
+  if (leftUnchanged.has(error)) return ended;
+  const pools = poolsOf(keys, command);
+  if (error) {
+    const unconfirmed = uniqWith([...pools, ...(before.unconfirmed_pools ?? [])], isEqual);
+    return {
+      ...ended,
+      unconfirmed_pools: unconfirmed.slice(0, UNCONFIRMED_POOLS_KEPT),
+      active_pool_profile_id: null,
+    };
+  }
   return {
-    ...disturbed,
-    applied_pools: unsealPools(keys, command).map(({ url, worker }) => ({ url, worker })),
+    ...ended,
+    applied_pools: pools,
+    unconfirmed_pools: null,
     active_pool_profile_id: command.payload.profileId,
   };
 }

@@ -85,9 +85,8 @@ export class CommandQueue {
       acked_at: now,
       acked_by: agentId,
       wave_at: command.wave_at && now,
-      replaced_pools: command.type === 'setPools' ? this.machine.applied_pools : null,
     });
-    this.trace(effectsOfStart(command, now));
+    this.trace(effectsOfStart(this.keys, command, now));
     return true;
   }
 
@@ -204,7 +203,8 @@ export class CommandQueue {
     state: 'done' | 'failed' | 'expired',
     error: CommandError | (string & {}) | null,
   ): void {
-    if (command.acked_at) this.trace(effectsOfEnd(this.keys, command, error, this.now));
+    if (command.acked_at)
+      this.trace(effectsOfEnd(this.keys, command, error, this.now, this.machine));
     this.move(command, {
       state,
       error,
@@ -212,7 +212,6 @@ export class CommandQueue {
       due_at: null,
       wave_at: command.wave_at && (command.acked_at ?? command.sent_at),
       sealed_pools: null,
-      replaced_pools: null,
     });
   }
 

@@ -18,7 +18,6 @@ const progressColumns = [
   'acked_by',
   'wave_at',
   'sealed_pools',
-  'replaced_pools',
 ] satisfies (keyof Progress)[];
 
 export function loadMachines(
