@@ -10,7 +10,7 @@ export const queryKeys = {
   machine: (machineId: string) => ['machine', machineId],
   history: (machineId: string) => ['history', 'machine', machineId],
   fleetHistory: ['history', 'fleet'],
-  relays: ['relays'],
+  agents: ['agents'],
   allAlerts: ['alerts'],
   alerts: (view: AlertView) => ['alerts', view],
   notifyPermission: ['notifyPermission'],

@@ -24,7 +24,7 @@ export type StackRoutes = {
   BatchProgress: { batchId: string };
   ApplyPools: { machineIds: string[] };
   AddMachine: undefined;
-  ReplaceRelay: undefined;
+  ReplaceAgent: undefined;
   AlertSettings: undefined;
   Warranty: { serial?: string } | undefined;
   Sessions: undefined;

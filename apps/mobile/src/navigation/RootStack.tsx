@@ -9,7 +9,7 @@ import { ResetPasswordScreen } from '@/features/auth/screens/ResetPasswordScreen
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { VerifyScreen } from '@/features/auth/screens/VerifyScreen';
 import { AddMachineScreen } from '@/features/binding/screens/AddMachineScreen';
-import { ReplaceRelayScreen } from '@/features/binding/screens/ReplaceRelayScreen';
+import { ReplaceAgentScreen } from '@/features/binding/screens/ReplaceAgentScreen';
 import { BatchProgressScreen } from '@/features/commands/screens/BatchProgressScreen';
 import { CommandHistoryScreen } from '@/features/commands/screens/CommandHistoryScreen';
 import { MachineDetailScreen } from '@/features/fleet/screens/MachineDetailScreen';
@@ -36,7 +36,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="BatchProgress" component={BatchProgressScreen} />
           <Stack.Screen name="ApplyPools" component={ApplyPoolsScreen} />
           <Stack.Screen name="AddMachine" component={AddMachineScreen} />
-          <Stack.Screen name="ReplaceRelay" component={ReplaceRelayScreen} />
+          <Stack.Screen name="ReplaceAgent" component={ReplaceAgentScreen} />
           <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
           <Stack.Screen name="Warranty" component={WarrantyScreen} />
           <Stack.Screen name="Sessions" component={SessionListScreen} />

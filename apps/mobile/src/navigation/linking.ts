@@ -21,7 +21,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Schedules: 'machines/:machineId/schedules',
       BatchProgress: 'batches/:batchId',
       AddMachine: 'add-machine',
-      ReplaceRelay: 'replace-relay',
+      ReplaceAgent: 'replace-relay',
       AlertSettings: 'alerts/settings',
       Warranty: 'warranty',
       Sessions: 'account/sessions',

@@ -56,7 +56,7 @@ export function AccountScreen(): ReactElement {
         <GroupRow
           icon="swap-horizontal-outline"
           title={t('replaceRelay')}
-          onPress={() => navigate('ReplaceRelay')}
+          onPress={() => navigate('ReplaceAgent')}
         />
       </RowGroup>
       <Button

@@ -7,24 +7,24 @@ import { bindingStrings } from '../strings';
 import { ClaimCodeField } from './ClaimCodeField';
 import { NetworkCard } from './NetworkCard';
 import { ScanButton } from './ScanButton';
-import { StartRelayCard } from './StartRelayCard';
+import { StartAgentCard } from './StartAgentCard';
 import { StepHeading } from './StepHeading';
 import { TaskCard } from './TaskCard';
 
 interface ConnectStepProps {
   flow: AddMachineFlow;
   lead: ConnectLead;
-  ownsRelay: boolean;
+  ownsAgent: boolean;
 }
 
 const setupCards = (
   <>
     <NetworkCard />
-    <StartRelayCard />
+    <StartAgentCard />
   </>
 );
 
-export function ConnectStep({ flow, lead, ownsRelay }: ConnectStepProps): ReactElement {
+export function ConnectStep({ flow, lead, ownsAgent }: ConnectStepProps): ReactElement {
   const { t } = useStrings(bindingStrings);
   const online = useOnline();
   const { form } = flow;
@@ -37,7 +37,7 @@ export function ConnectStep({ flow, lead, ownsRelay }: ConnectStepProps): ReactE
         {!scanned && <AppText muted>{t('claimHow')}</AppText>}
         <TextField label={t('serial')} kind="capitals" {...form.field('serial')} />
         <ClaimCodeField
-          hint={ownsRelay && !scanned ? t('claimOptional') : undefined}
+          hint={ownsAgent && !scanned ? t('claimOptional') : undefined}
           onSubmitEditing={form.submit}
           {...form.field('claimCode')}
         />
@@ -47,7 +47,7 @@ export function ConnectStep({ flow, lead, ownsRelay }: ConnectStepProps): ReactE
       </TaskCard>
       {lead === 'code' && (
         <>
-          <AppText variant="section">{t('noRelayYet')}</AppText>
+          <AppText variant="section">{t('noAgentYet')}</AppText>
           {setupCards}
         </>
       )}

@@ -12,16 +12,16 @@ import { Button, GroupRow, RowGroup } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import type { AddMachineFlow } from '../hooks/use-add-machine';
 import { bindingStrings } from '../strings';
-import { RelayOffer } from './RelayOffer';
+import { AgentOffer } from './AgentOffer';
 import { StepHeading } from './StepHeading';
 
 interface FailedStepProps {
   flow: AddMachineFlow;
   claim: Machine;
-  relays: Agent[];
+  agents: Agent[];
 }
 
-export function FailedStep({ flow, claim, relays }: FailedStepProps): ReactElement {
+export function FailedStep({ flow, claim, agents }: FailedStepProps): ReactElement {
   const { t, locale } = useStrings(bindingStrings);
   const { t: common } = useStrings(commonStrings);
   const online = useOnline();
@@ -34,11 +34,11 @@ export function FailedStep({ flow, claim, relays }: FailedStepProps): ReactEleme
     already_bound: { title: t('takenTitle'), intro: errorCatalog.already_bound[locale] },
   };
   const typedCode = claimCodeSchema.safeParse(flow.form.values.claimCode).data;
-  const relay = relays.find(({ id }) => id === claim.agentId);
+  const agent = agents.find(({ id }) => id === claim.agentId);
   return (
     <>
       <StepHeading step={3} {...wording[claim.bindError ?? 'timeout']} />
-      {relay && <RelayOffer relay={relay} />}
+      {agent && <AgentOffer agent={agent} />}
       {claim.bindError === 'timeout' && (
         <RowGroup>
           <GroupRow icon="barcode-outline" title={claim.serial} subtitle={t('serial')} />
@@ -53,7 +53,7 @@ export function FailedStep({ flow, claim, relays }: FailedStepProps): ReactEleme
       )}
       {claim.bindError !== 'already_bound' && (
         <Button
-          variant={relay?.offered.length ? 'secondary' : 'primary'}
+          variant={agent?.offered.length ? 'secondary' : 'primary'}
           icon="refresh"
           label={common('retry')}
           busy={flow.form.busy}

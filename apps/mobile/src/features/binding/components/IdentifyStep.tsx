@@ -9,16 +9,16 @@ import { Button, Card, FormFailure, GroupRow, RowGroup, TextField } from '@/shar
 import { useOnline } from '@/stores/connectivity';
 import type { AddMachineFlow } from '../hooks/use-add-machine';
 import { bindingStrings } from '../strings';
-import { RelayOffer } from './RelayOffer';
+import { AgentOffer } from './AgentOffer';
 import { ScanButton } from './ScanButton';
 import { StepHeading } from './StepHeading';
 
 interface IdentifyStepProps {
   flow: AddMachineFlow;
-  relays: Agent[];
+  agents: Agent[];
 }
 
-export function IdentifyStep({ flow, relays }: IdentifyStepProps): ReactElement {
+export function IdentifyStep({ flow, agents }: IdentifyStepProps): ReactElement {
   const { t } = useStrings(bindingStrings);
   const { t: common } = useStrings(commonStrings);
   const navigation = useNavigation();
@@ -27,8 +27,8 @@ export function IdentifyStep({ flow, relays }: IdentifyStepProps): ReactElement 
   return (
     <>
       <StepHeading step={1} title={t('identifyTitle')} intro={t('identifyIntro')} />
-      {relays.map((relay) => (
-        <RelayOffer key={relay.id} relay={relay} />
+      {agents.map((agent) => (
+        <AgentOffer key={agent.id} agent={agent} />
       ))}
       <Card style={styles.card}>
         <ScanButton onLabel={flow.takeLabel} />
@@ -51,16 +51,16 @@ export function IdentifyStep({ flow, relays }: IdentifyStepProps): ReactElement 
       <RowGroup>
         <GroupRow
           icon="compass-outline"
-          title={t(relays.length > 0 ? 'anotherRelay' : 'noRelay')}
-          subtitle={t('noRelayHint')}
+          title={t(agents.length > 0 ? 'anotherAgent' : 'noAgent')}
+          subtitle={t('noAgentHint')}
           onPress={() => flow.connect('setup')}
         />
-        {relays.length > 0 && (
+        {agents.length > 0 && (
           <GroupRow
             icon="swap-horizontal-outline"
-            title={t('replaceRelay')}
-            subtitle={t('replaceRelayHint')}
-            onPress={() => navigation.navigate('ReplaceRelay')}
+            title={t('replaceAgent')}
+            subtitle={t('replaceAgentHint')}
+            onPress={() => navigation.navigate('ReplaceAgent')}
           />
         )}
       </RowGroup>

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { Banner } from '@/shared/components';
 import { useJustBound } from '../hooks/use-open-bound';
-import { useRelays } from '../hooks/use-relays';
+import { useAgents } from '../hooks/use-agents';
 import { bindingStrings } from '../strings';
 
-function OfferCount({ relayId }: { relayId: string | null }): ReactElement | null {
+function OfferCount({ agentId }: { agentId: string | null }): ReactElement | null {
   const { t } = useStrings(bindingStrings);
   const navigation = useNavigation();
-  const count = useRelays().find(({ id }) => id === relayId)?.offered.length;
+  const count = useAgents().find(({ id }) => id === agentId)?.offered.length;
   if (!count) return null;
   const addMore = (): void => navigation.dispatch(StackActions.replace('AddMachine'));
   return (
@@ -22,8 +22,8 @@ function OfferCount({ relayId }: { relayId: string | null }): ReactElement | nul
   );
 }
 
-/** On the screen of the machine that was just bound: the way to its relay's other machines. */
+/** On the screen of the machine that was just bound: the way to its agent's other machines. */
 export function MoreMachinesBanner({ machine }: { machine: Machine }): ReactElement | null {
   const justBound = useJustBound(({ machineId }) => machineId === machine.id);
-  return justBound ? <OfferCount relayId={machine.agentId} /> : null;
+  return justBound ? <OfferCount agentId={machine.agentId} /> : null;
 }

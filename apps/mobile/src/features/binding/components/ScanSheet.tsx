@@ -7,7 +7,7 @@ import { colors, radius } from '@/lib/theme';
 import { AppText, Banner, Button, Sheet } from '@/shared/components';
 import { bindingStrings } from '../strings';
 
-// The relay's QR codes and makers' stickers. Retail barcodes would pass for serials.
+// The agent's QR codes and makers' stickers. Retail barcodes would pass for serials.
 const barcodes: BarcodeSettings = { barcodeTypes: ['qr', 'code128', 'code39', 'datamatrix'] };
 
 interface ScanSheetProps {

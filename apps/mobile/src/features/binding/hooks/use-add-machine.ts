@@ -1,10 +1,10 @@
 import { groupInFours, machineApi, type ClaimLabel, type Machine } from '@rigdeck/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type Form } from '@/shared/hooks/use-form';
-import { awaitBinding, refreshRelays, requestBinding } from '../services/bind';
+import { awaitBinding, refreshAgents, requestBinding } from '../services/bind';
 import { useOpenBound } from './use-open-bound';
 
-/** What step 2 opens with: setting a relay up, typing its code, or checking a scanned one. */
+/** What step 2 opens with: setting an agent up, typing its code, or checking a scanned one. */
 export type ConnectLead = 'setup' | 'code' | 'scanned';
 
 type BindStage = { step: 1 } | { step: 2; lead: ConnectLead } | { step: 3; claim: Machine };
@@ -18,7 +18,7 @@ export interface AddMachineFlow {
   stepBack: (() => void) | undefined;
 }
 
-export function useAddMachine(ownsRelay: boolean): AddMachineFlow {
+export function useAddMachine(ownsAgent: boolean): AddMachineFlow {
   const openBound = useOpenBound();
   const [stage, setStage] = useState<BindStage>({ step: 1 });
   const [triedSerial, setTriedSerial] = useState<string>();
@@ -27,12 +27,12 @@ export function useAddMachine(ownsRelay: boolean): AddMachineFlow {
 
   const follow = (claim: Machine): void => {
     if (claim.bindState === 'bound') return openBound(claim);
-    if (claim.agentId) refreshRelays();
+    if (claim.agentId) refreshAgents();
     setStage({ step: 3, claim });
   };
 
-  // The serial alone is enough for a relay that is ours, and it tells of another owner before
-  // anyone sets a relay up. The server counts these tries, so each serial gets one.
+  // The serial alone is enough for an agent that is ours, and it tells of another owner before
+  // anyone sets an agent up. The server counts these tries, so each serial gets one.
   const trySerial = async ({ serial }: ClaimLabel): Promise<void> => {
     const machine = serial === triedSerial ? null : await requestBinding({ serial });
     if (machine?.bindState === 'bound') return openBound(machine);
@@ -50,7 +50,7 @@ export function useAddMachine(ownsRelay: boolean): AddMachineFlow {
     schema: machineApi.bind.body,
     initial: { serial: '', claimCode: '' },
     toInput: ({ serial, claimCode }) =>
-      stage.step === 1 || (ownsRelay && !claimCode.trim()) ? { serial } : { serial, claimCode },
+      stage.step === 1 || (ownsAgent && !claimCode.trim()) ? { serial } : { serial, claimCode },
     fieldOfError: { already_bound: 'serial' },
     onSubmit: stage.step === 1 ? trySerial : claim,
   });

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Machine } from '@rigdeck/contract';
 import { create } from 'zustand';
 import { upsertMachines } from '@/stores/fleet';
-import { refreshRelays } from '../services/bind';
+import { refreshAgents } from '../services/bind';
 
 export const useJustBound = create<{ machineId: string | null }>(() => ({ machineId: null }));
 
@@ -11,7 +11,7 @@ export function useOpenBound(): (machine: Machine) => void {
   const navigation = useNavigation();
   return (machine) => {
     upsertMachines([machine]);
-    refreshRelays();
+    refreshAgents();
     useJustBound.setState({ machineId: machine.id });
     if (!navigation.isFocused()) return;
     navigation.dispatch(StackActions.replace('MachineDetail', { machineId: machine.id }));

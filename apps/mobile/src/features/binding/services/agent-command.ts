@@ -2,7 +2,7 @@ import type { ServerInfo } from '@rigdeck/contract';
 
 export const INSTALL_COMMAND = ['npm install -g', './rigdeck-agent-*.tgz'];
 
-/** The program, then each option. It opens the relay's page to the LAN, for a phone to reach. */
+/** The program, then each option. It opens the agent's page to the LAN, for a phone to reach. */
 export function agentCommand({ publicUrl, privateCa }: ServerInfo, minerAddress: string): string[] {
   const { origin } = new URL(publicUrl);
   // A shell would take the brackets of an IPv6 address for a pattern.

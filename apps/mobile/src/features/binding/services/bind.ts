@@ -31,22 +31,22 @@ export async function awaitBinding(pending: Machine, signal: AbortSignal): Promi
   return latest;
 }
 
-export async function fetchRelays(): Promise<Agent[]> {
+export async function fetchAgents(): Promise<Agent[]> {
   return (await callApi(machineApi.listAgents)).items;
 }
 
-export function refreshRelays(): void {
-  void queryCache.invalidateQueries({ queryKey: queryKeys.relays });
+export function refreshAgents(): void {
+  void queryCache.invalidateQueries({ queryKey: queryKeys.agents });
 }
 
-export async function bindAllOffered(relayId: string): Promise<number> {
-  const { bound } = await callApi(machineApi.bindAll, { params: { id: relayId } });
-  refreshRelays();
+export async function bindAllOffered(agentId: string): Promise<number> {
+  const { bound } = await callApi(machineApi.bindAll, { params: { id: agentId } });
+  refreshAgents();
   return bound;
 }
 
-export async function moveToRelay(claimCode: string): Promise<number> {
+export async function moveToAgent(claimCode: string): Promise<number> {
   const { moved } = await callApi(machineApi.moveToAgent, { body: { claimCode } });
-  refreshRelays();
+  refreshAgents();
   return moved;
 }

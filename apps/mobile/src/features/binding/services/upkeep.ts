@@ -1,7 +1,7 @@
 import { machineApi } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
 import { applyChanges, upsertMachines } from '@/stores/fleet';
-import { refreshRelays } from './bind';
+import { refreshAgents } from './bind';
 
 export async function renameMachine(id: string, name: string): Promise<void> {
   const renamed = await callApi(machineApi.rename, { params: { id }, body: { name } });
@@ -11,5 +11,5 @@ export async function renameMachine(id: string, name: string): Promise<void> {
 export async function unbindMachine(id: string): Promise<void> {
   await callApi(machineApi.unbind, { params: { id } });
   applyChanges([{ removedMachineIds: [id] }]);
-  refreshRelays();
+  refreshAgents();
 }

@@ -12,11 +12,11 @@ import { bindAllOffered, requestBinding } from '../services/bind';
 import { bindingStrings } from '../strings';
 import { TaskCard } from './TaskCard';
 
-/** A relay may offer thousands: the search reaches the rest. */
+/** An agent may offer thousands: the search reaches the rest. */
 const ROWS_SHOWN = 4;
 
-/** The machines that one of the user's relays lists and nobody has bound. */
-export function RelayOffer({ relay }: { relay: Agent }): ReactElement | null {
+/** The machines that one of the user's agents lists and nobody has bound. */
+export function AgentOffer({ agent }: { agent: Agent }): ReactElement | null {
   const { t } = useStrings(bindingStrings);
   const navigation = useNavigation();
   const openBound = useOpenBound();
@@ -32,7 +32,7 @@ export function RelayOffer({ relay }: { relay: Agent }): ReactElement | null {
     onError: showErrorToast,
   });
   const addAll = useMutation({
-    mutationFn: () => bindAllOffered(relay.id),
+    mutationFn: () => bindAllOffered(agent.id),
     onSuccess: (count) => {
       showToast(t('added', { count }));
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Fleet' }));
@@ -40,10 +40,10 @@ export function RelayOffer({ relay }: { relay: Agent }): ReactElement | null {
     onError: showErrorToast,
   });
 
-  const count = relay.offered.length;
+  const count = agent.offered.length;
   if (count === 0) return null;
   const wanted = foldText(search);
-  const matches = relay.offered.filter(({ name, serial }) =>
+  const matches = agent.offered.filter(({ name, serial }) =>
     foldText(`${name ?? ''} ${serial}`).includes(wanted),
   );
   const disabled = !online || addOne.isPending || addAll.isPending;

@@ -2,16 +2,16 @@ import type { ServerInfo } from '@rigdeck/contract';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import { showToast } from '@/lib/toast';
 import { AppText, Banner, Button, QueryView } from '@/shared/components';
 import { useServerInfoQuery } from '@/shared/hooks/use-server-info';
-import { relayStrings } from '../relay-strings';
+import { showToast } from '@/lib/toast';
 import { agentCommand, INSTALL_COMMAND, servesOnlyItself } from '../services/agent-command';
+import { agentStrings } from '../agent-strings';
 import { ShellCommand } from './ShellCommand';
 import { TaskCard } from './TaskCard';
 
 function Instructions({ server }: { server: ServerInfo }): ReactElement {
-  const { t } = useStrings(relayStrings);
+  const { t } = useStrings(agentStrings);
   const placeholder = t('addressPlaceholder');
   const command = agentCommand(server, placeholder);
   const copy = async (): Promise<void> => {
@@ -31,8 +31,8 @@ function Instructions({ server }: { server: ServerInfo }): ReactElement {
   );
 }
 
-export function StartRelayCard(): ReactElement {
-  const { t } = useStrings(relayStrings);
+export function StartAgentCard(): ReactElement {
+  const { t } = useStrings(agentStrings);
   return (
     <TaskCard icon="terminal-outline" title={t('title')}>
       <QueryView query={useServerInfoQuery()}>

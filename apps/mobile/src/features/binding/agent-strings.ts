@@ -1,6 +1,6 @@
 import { defineStrings } from '@/lib/i18n';
 
-export const relayStrings = defineStrings({
+export const agentStrings = defineStrings({
   en: {
     title: 'Start the relay',
     localOnly: 'This server’s address works only on its own computer, so run the relay there.',

@@ -16,12 +16,12 @@ import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
 import { ClaimCodeField } from '../components/ClaimCodeField';
 import { ScanButton } from '../components/ScanButton';
-import { StartRelayCard } from '../components/StartRelayCard';
+import { StartAgentCard } from '../components/StartAgentCard';
 import { TaskCard } from '../components/TaskCard';
-import { moveToRelay } from '../services/bind';
+import { moveToAgent } from '../services/bind';
 import { upkeepStrings } from '../upkeep-strings';
 
-export function ReplaceRelayScreen({ navigation }: RouteProps<'ReplaceRelay'>): ReactElement {
+export function ReplaceAgentScreen({ navigation }: RouteProps<'ReplaceAgent'>): ReactElement {
   const { t } = useStrings(upkeepStrings);
   const online = useOnline();
   const form = useForm({
@@ -29,7 +29,7 @@ export function ReplaceRelayScreen({ navigation }: RouteProps<'ReplaceRelay'>): 
     initial: { claimCode: '' },
     fieldOfError: { claim_code_unknown: 'claimCode' },
     onSubmit: async ({ claimCode }) => {
-      showToast(t('moved', { count: await moveToRelay(claimCode) }));
+      showToast(t('moved', { count: await moveToAgent(claimCode) }));
       navigation.popTo('Tabs', { screen: 'Fleet' });
     },
   });
@@ -42,7 +42,7 @@ export function ReplaceRelayScreen({ navigation }: RouteProps<'ReplaceRelay'>): 
     <ScrollPage header={<TopBar title={t('replaceTitle')} />}>
       <OfflineNotice />
       <AppText muted>{t('replaceIntro')}</AppText>
-      <StartRelayCard />
+      <StartAgentCard />
       <TaskCard icon="key-outline" title={t('replaceTask')}>
         <AppText muted>{t('replaceWait')}</AppText>
         <ScanButton onLabel={takeLabel} />
