@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ownTroubleSchema } from './agents';
 import { limits } from './limits';
 import { claimCodeSchema, limitationSchema, machineNameSchema } from './machines';
 import { commandTypeSchema } from './orders';
@@ -18,6 +19,7 @@ export const listedMachineSchema = z.object({
   model: lineSchema.max(80),
   capabilities: z.array(commandTypeSchema).max(8),
   name: machineNameSchema.optional(),
+  firmware: lineSchema.max(80).optional(),
   address: lineSchema.max(255).optional(),
   /** Which of restart and setPools leave it asleep. By default neither. */
   whileHibernating: z.array(commandTypeSchema).max(8).optional(),
@@ -31,6 +33,8 @@ export const agentFrameSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('hello'),
     protocol: z.literal(AGENT_PROTOCOL),
+    version: lineSchema.max(40).optional().catch(undefined),
+    trouble: ownTroubleSchema.optional().catch(undefined),
     claimCode: claimCodeSchema.optional(),
     machines: z.array(listedMachineSchema).max(limits.machinesPerAgent),
     /** The list is too long for one frame, and goes on in the next hello. */

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './agent-frames';
+export * from './agents';
 export * from './alert-wording';
 export * from './alerts';
 export * from './auth';

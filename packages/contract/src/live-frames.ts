@@ -34,6 +34,8 @@ export interface LiveChanges {
   /** Newly bound, or changed in another way than by a report. */
   machines?: Machine[];
   removedMachineIds?: string[];
+  /** Read these from `GET /agents` again. */
+  changedAgentIds?: string[];
   totals?: Totals;
   commands?: Command[];
   /** Raised, acknowledged or cleared. */

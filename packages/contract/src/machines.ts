@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { agentNameSchema, agentSchema } from './agents';
 import { alertTypeSchema } from './alerts';
 import type { Endpoint } from './endpoint';
 import { holdRequestSchema, holdSchema } from './holds';
@@ -49,6 +50,9 @@ export const machineSchema = z.object({
   serial: z.string(),
   name: z.string(),
   model: z.string(),
+  firmware: z.string().nullable(),
+  /** On its own network, where its agent last found it. */
+  address: z.string().nullable(),
   bindState: z.enum(['pending', 'bound', 'failed']),
   /** `not_listed`: the code was right, and the agent (`agentId`) has other machines to offer. */
   bindError: z.enum(['timeout', 'not_listed', 'already_bound']).nullable(),
@@ -99,16 +103,6 @@ export const fleetPageSchema = listOf(machineSchema).extend({
 });
 export type FleetPage = z.infer<typeof fleetPageSchema>;
 
-export const agentSchema = z.object({
-  id: idSchema,
-  boundCount: z.int(),
-  /** Machines that it lists and nobody has bound. */
-  offered: z.array(
-    z.object({ serial: z.string(), model: z.string(), name: z.string().nullable() }),
-  ),
-});
-export type Agent = z.infer<typeof agentSchema>;
-
 export const machineApi = {
   list: {
     method: 'GET',
@@ -132,7 +126,12 @@ export const machineApi = {
     path: '/machines/bind',
     summary: 'Bind a machine. One that an agent of yours lists needs no claim code.',
     access: 'session',
-    body: z.object({ serial: serialSchema, claimCode: claimCodeSchema.optional() }),
+    body: z.object({
+      serial: serialSchema,
+      claimCode: claimCodeSchema.optional(),
+      /** For the agent that the code claims. */
+      agentName: agentNameSchema.optional(),
+    }),
     replies: { 202: machineSchema },
   },
   rename: {
@@ -172,9 +171,18 @@ export const machineApi = {
   listAgents: {
     method: 'GET',
     path: '/agents',
-    summary: 'List your agents with the machines that they offer.',
+    summary: 'List your agents with their link state and the machines that they offer.',
     access: 'session',
     replies: { 200: listOf(agentSchema) },
+  },
+  renameAgent: {
+    method: 'PATCH',
+    path: '/agents/:id',
+    summary: 'Rename an agent.',
+    access: 'session',
+    params: idParams,
+    body: z.object({ name: agentNameSchema }),
+    replies: { 200: agentSchema },
   },
   bindAll: {
     method: 'POST',

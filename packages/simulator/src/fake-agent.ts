@@ -9,6 +9,7 @@ import {
   proceedPayloadSchemas,
   REPORT_INTERVAL_MS,
   type AgentFrame,
+  type AgentFrameOf,
   type ListedMachine,
   type Report,
   type ServerFrame,
@@ -25,6 +26,8 @@ export interface FakeAgentOptions {
   url: string;
   ca: string;
   machines: (Pick<ListedMachine, 'serial'> & Partial<ListedMachine>)[];
+  /** More fields for its hello. */
+  hello?: Partial<AgentFrameOf<'hello'>>;
   /** False leaves all reporting to calls of `report`. */
   reportsByItself?: boolean;
   now?: () => Date;
@@ -97,7 +100,13 @@ export class FakeAgent {
       capabilities: commandTypeSchema.options,
       ...machine,
     }));
-    this.send({ type: 'hello', protocol: AGENT_PROTOCOL, claimCode: this.claimCode, machines });
+    this.send({
+      type: 'hello',
+      protocol: AGENT_PROTOCOL,
+      claimCode: this.claimCode,
+      machines,
+      ...this.options.hello,
+    });
   }
 
   send(frame: AgentFrame): void {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useLanguageSync } from '@/features/account/hooks/use-language-sync';
 import { usePushes } from '@/features/alerts/hooks/use-pushes';
+import { useFollowAgents } from '@/features/binding/hooks/use-agents';
 import { useFollowCommands } from '@/features/commands/hooks/use-follow-commands';
 import { useLiveFleet } from '@/features/fleet/hooks/use-live-fleet';
 import { liveResync } from '@/lib/live-changes';
@@ -10,6 +11,7 @@ import { queryCache } from '@/lib/query-cache';
 export function SignedInEffects(): null {
   useEffect(() => liveResync.subscribe(() => void queryCache.invalidateQueries()), []);
   useLiveFleet();
+  useFollowAgents();
   useFollowCommands();
   usePushes();
   useLanguageSync();

@@ -16,7 +16,7 @@ export async function readMachines(
   let query = ctx.db
     .selectFrom('machines')
     .leftJoin('latest_reports', 'machine_id', 'id')
-    .select(['id', 'agent_id', 'serial', 'name', 'model', 'abilities'])
+    .select(['id', 'agent_id', 'serial', 'name', 'model', 'firmware', 'address', 'abilities'])
     .select(['active_pool_profile_id', 'locate_until', 'seen_at', 'mode', 'report'])
     .select(['hold_reason', 'hold_until'])
     .where('user_id', '=', userId)
@@ -38,6 +38,8 @@ export async function readMachines(
       serial,
       name: row.name,
       model: row.model,
+      firmware: row.firmware,
+      address: row.address,
       bindState: 'bound',
       bindError: null,
       status: statusOf(latest, now.getTime() - (seenAt?.getTime() ?? 0), maxTempC),

@@ -15,7 +15,14 @@ import { FleetFigures } from '../fleet/fleet-figures';
 import { readMachines } from '../fleet/view';
 import type { Context } from '../platform/context';
 
-export const changeKinds = ['machines', 'readings', 'commands', 'alerts', 'pushes'] as const;
+export const changeKinds = [
+  'machines',
+  'readings',
+  'commands',
+  'alerts',
+  'pushes',
+  'agents',
+] as const;
 type ChangeKind = (typeof changeKinds)[number];
 
 /** `worded` is the part that differs with a phone's language. */
@@ -153,8 +160,10 @@ export class FleetFeed {
   private async sendSome(): Promise<boolean> {
     const { ctx, userId } = this;
     const taken = changeKinds.map((kind) => this.take(kind));
-    const [changed = [], reported = [], commands = [], alerts = [], pushes = []] = taken;
+    const [changed = [], reported = [], commands = [], alerts = [], pushes = [], agents = []] =
+      taken;
     const changes: LiveChanges = {};
+    if (agents.length > 0) changes.changedAgentIds = agents;
     if (commands.length > 0) changes.commands = await readCommands(ctx.db, userId, commands);
     const worded = await this.readWorded(alerts, pushes);
     if (alerts.length + changed.length > 0) {

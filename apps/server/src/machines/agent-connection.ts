@@ -9,7 +9,9 @@ import {
 import type { RawData, WebSocket } from 'ws';
 import { describeBreach, type AgentLink } from '../platform/agent-links';
 import type { Context } from '../platform/context';
-import { findAgent, forgetIfUnclaimed, recordHello } from './agents';
+import { forgetIfUnclaimed } from './agents';
+import { findAgent, recordHello } from './hello';
+import type { LinkState } from './link-state';
 
 const MAX_UNSENT_BYTES = 8 * limits.messageBytes;
 const TRY_AGAIN_LATER = 1013;
@@ -30,18 +32,22 @@ export class AgentConnection implements AgentLink {
   machineIds = new Map<string, string>();
   readonly openedAt = Date.now();
 
+  private heardAt = performance.now();
   private listedSoFar: ListedMachine[] = [];
   private work = Promise.resolve();
   private unfinishedSteps = 0;
 
   constructor(
     private readonly ctx: Context,
+    private readonly linkState: LinkState,
     private readonly socket: WebSocket,
     private readonly secretHash: string,
     /** Whether there is room for this agent while it belongs to nobody. */
     private readonly admitUnclaimed: () => boolean,
   ) {
     socket.on('message', (data) => this.receive(parseFrame(data)));
+    for (const event of ['message', 'ping', 'pong'])
+      socket.on(event, () => (this.heardAt = performance.now()));
     socket.on('close', () => this.inTurn(() => this.leave()));
   }
 
@@ -102,7 +108,7 @@ export class AgentConnection implements AgentLink {
     });
   }
 
-  private async greet({ machines, more, claimCode }: AgentFrameOf<'hello'>): Promise<void> {
+  private async greet({ machines, more, ...hello }: AgentFrameOf<'hello'>): Promise<void> {
     const listed = this.listedSoFar.concat(machines);
     this.listedSoFar = [];
     if (listed.length > limits.machinesPerAgent) {
@@ -117,7 +123,7 @@ export class AgentConnection implements AgentLink {
 
     const isFirst = this.agentId === '';
     const agentId = await recordHello(this.ctx, this.secretHash, known, {
-      claimCode,
+      ...hello,
       machines: listed,
     });
     if (agentId !== this.agentId) this.register(agentId);
@@ -132,6 +138,7 @@ export class AgentConnection implements AgentLink {
     byAgentId.get(agentId)?.close();
     byAgentId.set(agentId, this);
     this.agentId = agentId;
+    this.linkState.changed(agentId);
   }
 
   private async readBinding(): Promise<void> {
@@ -151,7 +158,10 @@ export class AgentConnection implements AgentLink {
     if (!this.agentId) return;
     const { agents } = this.ctx;
     const wasReplaced = agents.byAgentId.get(this.agentId) !== this;
-    if (!wasReplaced) agents.byAgentId.delete(this.agentId);
+    if (!wasReplaced) {
+      agents.byAgentId.delete(this.agentId);
+      this.linkState.changed(this.agentId, performance.now() - this.heardAt);
+    }
     agents.emit('closed', this);
     if (!wasReplaced && !this.userId) await forgetIfUnclaimed(this.ctx, this.agentId);
   }

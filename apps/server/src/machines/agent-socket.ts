@@ -3,7 +3,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../platform/context';
 import { ApiError } from '../platform/http/api-error';
 import { AgentConnection } from './agent-connection';
-import { sha256 } from './agents';
+import { sha256 } from './hello';
+import { LinkState } from './link-state';
 
 /** Anyone may connect an agent, so those that belong to nobody are counted and capped. */
 export const UNCLAIMED_LIMIT = { inAll: 500, perAddress: 50 };
@@ -17,6 +18,7 @@ function secretOf(request: FastifyRequest): string {
 }
 
 export function serveAgentSocket(app: FastifyInstance, ctx: Context): void {
+  const linkState = new LinkState(ctx);
   const connections = new Set<AgentConnection>();
   const unclaimedAddresses = new Map<AgentConnection, string>();
 
@@ -35,6 +37,7 @@ export function serveAgentSocket(app: FastifyInstance, ctx: Context): void {
     const address = request.ip;
     const connection: AgentConnection = new AgentConnection(
       ctx,
+      linkState,
       socket,
       sha256(secretOf(request)),
       () => admitUnclaimed(connection, address),
@@ -64,6 +67,7 @@ export function serveAgentSocket(app: FastifyInstance, ctx: Context): void {
   const announcement = ctx.jobs.every(SECOND, 'new agent links', async () => {
     const links = [...newLinks];
     newLinks.clear();
+    await linkState.job.run();
     await ctx.events.publishToOthers(ctx.db, 'agent_link', links);
   });
   ctx.agents.on('opened', ({ agentId }) => {
@@ -72,7 +76,10 @@ export function serveAgentSocket(app: FastifyInstance, ctx: Context): void {
   });
   ctx.events.on('agent_link', (agentId, [openedAt]) => {
     const connection = connectionOf(agentId);
-    if (connection && connection.openedAt < Number(openedAt)) connection.close();
+    if (!connection) return;
+    if (connection.openedAt < Number(openedAt)) connection.close();
+    // The other server may have stored its older link after this one.
+    else linkState.changed(agentId);
   });
   ctx.events.onResync(() => connections.forEach((each) => each.agentId && each.refresh()));
   app.addHook('preClose', async () => connections.forEach((each) => each.close()));

@@ -1,74 +1,15 @@
-import { createHash } from 'node:crypto';
-import type { ListedMachine, Agent } from '@rigdeck/contract';
+import type { Agent } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { recordActivity } from '../activity/activity';
 import type { Context } from '../platform/context';
-import { anyOf, jsonb } from '../platform/db/database';
+import { anyOf } from '../platform/db/database';
 import { publish } from '../platform/events';
 import type { Caller } from '../platform/http/api';
 import { ApiError, notFound } from '../platform/http/api-error';
 import { refundAttempt, spendAttempt } from '../platform/throttle';
 import { applyListing, bindListed, releaseEmptyAgents } from './binding';
-import { claimAgent, claimHash, claimThrottle, settleWaitingClaims } from './claims';
+import { claimAgent, claimHash, claimThrottle } from './claims';
 import { lockFleets } from './fleet-lock';
-
-export const sha256 = (text: string): string =>
-  createHash('sha256').update(text).digest('base64url');
-
-export interface KnownAgent {
-  id: string;
-  user_id: string | null;
-  listing_hash: string;
-}
-
-export function findAgent(ctx: Context, secretHash: string): Promise<KnownAgent | undefined> {
-  return ctx.db
-    .selectFrom('agents')
-    .select(['id', 'user_id', 'listing_hash'])
-    .where('secret_hash', '=', secretHash)
-    .executeTakeFirst();
-}
-
-/** Stores what an agent said in its hello, and gives its id. */
-export async function recordHello(
-  ctx: Context,
-  secretHash: string,
-  known: KnownAgent | undefined,
-  hello: { claimCode?: string; machines: ListedMachine[] },
-): Promise<string> {
-  const listing = [...new Map(hello.machines.map((each) => [each.serial, each])).values()];
-  const listingHash = sha256(JSON.stringify(listing));
-  // A reconnect changes nothing, and thousands of them come at once.
-  if (known?.user_id && known.listing_hash === listingHash) return known.id;
-
-  const agent = await ctx.db.transaction().execute(async (trx) => {
-    const showsNewCode = sql`agents.user_id is null
-      and agents.claim_hash is distinct from excluded.claim_hash`;
-    const stored = await trx
-      .insertInto('agents')
-      .values({
-        secret_hash: secretHash,
-        claim_hash: hello.claimCode ? claimHash(ctx, hello.claimCode) : null,
-        since: ctx.clock.now(),
-        listing: jsonb(listing),
-        listing_hash: listingHash,
-      })
-      .onConflict((conflict) =>
-        conflict.column('secret_hash').doUpdateSet({
-          claim_hash: sql`case when agents.user_id is null then excluded.claim_hash end`,
-          since: sql`case when ${showsNewCode} then excluded.since else agents.since end`,
-          listing: sql`excluded.listing`,
-          listing_hash: listingHash,
-        }),
-      )
-      .returning(['id', 'user_id', 'claim_hash'])
-      .executeTakeFirstOrThrow();
-    if (stored.user_id) await applyListing(trx, stored.user_id, { id: stored.id, listing });
-    return stored;
-  });
-  await settleWaitingClaims(ctx, agent);
-  return agent.id;
-}
 
 export async function forgetIfUnclaimed(ctx: Context, agentId: string): Promise<void> {
   await ctx.db
@@ -78,16 +19,53 @@ export async function forgetIfUnclaimed(ctx: Context, agentId: string): Promise<
     .execute();
 }
 
+type Offer = Agent['offered'][number];
+
 export async function listAgents(ctx: Context, userId: string): Promise<Agent[]> {
-  const { rows } = await sql<Agent>`
-    select id,
-      (select count(*)::int from machines where agent_id = agents.id) as "boundCount",
-      (select coalesce(jsonb_agg(to_jsonb(listed) - 'place' order by place), '[]')
-        from rows from (jsonb_to_recordset(listing) as (serial text, model text, name text))
+  const rows = await ctx.db
+    .selectFrom('agents')
+    .select(['id', 'name', 'version', 'trouble', 'server_id', 'last_contact_at'])
+    .select((eb) => [
+      eb
+        .selectFrom('machines')
+        .select(({ cast, fn }) => cast<number>(fn.countAll(), 'integer').as('count'))
+        .whereRef('agent_id', '=', 'agents.id')
+        .as('boundCount'),
+      sql<Offer[]>`(select coalesce(jsonb_agg(to_jsonb(listed) - 'place' order by place), '[]')
+        from rows from (jsonb_to_recordset(${eb.ref('listing')}) as (serial text, model text, name text))
           with ordinality as listed (serial, model, name, place)
-        where not exists (select from machines where serial = listed.serial)) as offered
-    from agents where user_id = ${userId} order by since`.execute(ctx.db);
-  return rows;
+        where not exists (select from machines where serial = listed.serial))`.as('offered'),
+    ])
+    .where('user_id', '=', userId)
+    .orderBy('since')
+    .execute();
+  return rows.map(({ server_id: serverId, last_contact_at: lastContactAt, ...row }) => ({
+    ...row,
+    boundCount: row.boundCount ?? 0,
+    connected: serverId !== null,
+    lastContactAt: (serverId ? ctx.clock.now() : lastContactAt)?.toISOString() ?? null,
+  }));
+}
+
+export async function renameAgent(
+  ctx: Context,
+  userId: string,
+  id: string,
+  name: string,
+): Promise<Agent> {
+  await ctx.db.transaction().execute(async (trx) => {
+    await trx
+      .updateTable('agents')
+      .set({ name })
+      .where('id', '=', id)
+      .where('user_id', '=', userId)
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+    await publish(trx, 'agents', userId, [id]);
+  });
+  const renamed = (await listAgents(ctx, userId)).find((agent) => agent.id === id);
+  if (!renamed) throw notFound();
+  return renamed;
 }
 
 export function bindAll(ctx: Context, caller: Caller, agentId: string): Promise<number> {

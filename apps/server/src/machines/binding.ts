@@ -1,26 +1,45 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type ListedMachine } from '@rigdeck/contract';
-import { sql } from 'kysely';
+import { sortBy } from 'es-toolkit';
+import type { Expression, ExpressionBuilder, Selectable, SqlBool } from 'kysely';
 import { recordActivity, type Actor } from '../activity/activity';
 import type { Context } from '../platform/context';
-import { anyOf, jsonb, type Db } from '../platform/db/database';
+import { givenRows, insertRows } from '../platform/db/bulk';
+import { anyOf, type Db, type Tables } from '../platform/db/database';
 import { publish, publishEach } from '../platform/events';
 import { ApiError } from '../platform/http/api-error';
 import { lockFleets } from './fleet-lock';
-import type { Abilities } from './tables';
 
 export interface OwnedAgent {
   id: string;
   listing: ListedMachine[];
 }
 
-function abilitiesOf(listed: ListedMachine): Abilities {
+/** The columns of a machine that follow its agent's hello. */
+const described = ['model', 'firmware', 'address', 'abilities'] as const;
+type Description = Pick<Selectable<Tables['machines']>, 'serial' | (typeof described)[number]>;
+
+function describe(listed: ListedMachine): Description {
   return {
-    capabilities: listed.capabilities,
-    whileHibernating: listed.whileHibernating ?? [],
-    poolSlots: listed.poolSlots ?? limits.poolsPerProfile,
-    limitation: listed.limitation ?? null,
+    serial: listed.serial,
+    model: listed.model,
+    firmware: listed.firmware ?? null,
+    address: listed.address ?? null,
+    abilities: {
+      capabilities: listed.capabilities,
+      whileHibernating: listed.whileHibernating ?? [],
+      poolSlots: listed.poolSlots ?? limits.poolsPerProfile,
+      limitation: listed.limitation ?? null,
+    },
   };
+}
+
+export function hasNoMachines(eb: ExpressionBuilder<Tables, 'agents'>): Expression<SqlBool> {
+  return eb.not(
+    eb.exists(
+      eb.selectFrom('machines').select('machines.id').whereRef('agent_id', '=', 'agents.id'),
+    ),
+  );
 }
 
 async function withoutBound(db: Db, listing: ListedMachine[]): Promise<ListedMachine[]> {
@@ -43,49 +62,74 @@ export async function bindListed(
   const free = await withoutBound(trx, agent.listing);
   const { count } = await trx
     .selectFrom('machines')
-    .select(sql<number>`count(*)::int`.as('count'))
+    .select(({ cast, fn }) => cast<number>(fn.countAll(), 'integer').as('count'))
     .where('user_id', '=', actor.userId)
     .executeTakeFirstOrThrow();
   if (count + free.length > limits.machinesPerAccount) throw new ApiError('too_many_machines');
 
-  const rows = free.map((listed) => ({
-    id: randomUUID(),
-    serial: listed.serial,
+  const claims = await trx
+    .selectFrom('claims')
+    .select(['id', 'serial'])
+    .where('user_id', '=', actor.userId)
+    .execute();
+  const claimIds = new Map(claims.map(({ serial, id }) => [serial, id]));
+  // In one order, so that two accounts that bind the same serials cannot deadlock.
+  const rows = sortBy(free, ['serial']).map((listed) => ({
+    ...describe(listed),
+    id: claimIds.get(listed.serial) ?? randomUUID(),
+    user_id: actor.userId,
+    agent_id: agent.id,
     name: listed.name ?? listed.serial,
-    model: listed.model,
-    abilities: abilitiesOf(listed),
+    bound_at: ctx.clock.now(),
   }));
-  const { rows: bound } = await sql<{ id: string; name: string }>`
-    insert into machines (id, user_id, agent_id, serial, name, model, abilities, bound_at)
-    select coalesce(claims.id, new.id), ${actor.userId}, ${agent.id}, new.serial, name, model,
-      abilities, ${ctx.clock.now()}
-    from jsonb_to_recordset(${jsonb(rows)})
-      as new (id uuid, serial text, name text, model text, abilities jsonb)
-    left join claims on claims.user_id = ${actor.userId} and claims.serial = new.serial
-    order by new.serial
-    on conflict (serial) do nothing
-    returning id, name`.execute(trx);
+  const columns = [
+    'id',
+    'user_id',
+    'agent_id',
+    'serial',
+    'name',
+    'bound_at',
+    ...described,
+  ] as const;
+  const bound = await insertRows(trx, 'machines', columns, rows)
+    .onConflict((conflict) => conflict.column('serial').doNothing())
+    .returning(['id', 'name'])
+    .execute();
   if (bound.length === 0) return 0;
 
   const ids = bound.map(({ id }) => id);
-  await sql`insert into latest_reports select unnest(${ids}::uuid[])`.execute(trx);
+  await insertRows(
+    trx,
+    'latest_reports',
+    ['machine_id'],
+    ids.map((id) => ({ machine_id: id })),
+  ).execute();
   await trx.deleteFrom('claims').where('id', '=', anyOf(ids)).execute();
   const subject = bound.length === 1 ? bound[0]?.name : undefined;
   await recordActivity(ctx, trx, actor, { kind: 'machines_bound', count: ids.length, subject });
   await publish(trx, 'machines', actor.userId, ids);
+  await publish(trx, 'agents', actor.userId, [agent.id]);
   await publish(trx, 'binding', agent.id);
   return ids.length;
 }
 
-/** Brings the bound machines' models and abilities up to what their agent now lists. */
+/** Brings the bound machines' descriptions up to what their agent now lists. */
 export async function applyListing(db: Db, userId: string, agent: OwnedAgent): Promise<void> {
-  const rows = agent.listing.map((listed) => ({ ...listed, abilities: abilitiesOf(listed) }));
-  const { rows: changed } = await sql<{ id: string }>`
-    update machines set model = listed.model, abilities = listed.abilities
-    from jsonb_to_recordset(${jsonb(rows)}) as listed (serial text, model text, abilities jsonb)
-    where agent_id = ${agent.id} and machines.serial = listed.serial
-      and (machines.model, machines.abilities) <> (listed.model, listed.abilities)
-    returning id`.execute(db);
+  const changed = await db
+    .updateTable('machines')
+    .from(givenRows('machines', ['serial', ...described], agent.listing.map(describe)))
+    .set(({ ref }) => Object.fromEntries(described.map((name) => [name, ref(`given.${name}`)])))
+    .where('machines.agent_id', '=', agent.id)
+    .whereRef('machines.serial', '=', 'given.serial')
+    .where((eb) =>
+      eb.or(
+        described.map((name) =>
+          eb(`machines.${name}`, 'is distinct from', eb.ref(`given.${name}`)),
+        ),
+      ),
+    )
+    .returning('machines.id')
+    .execute();
   const ids = changed.map(({ id }) => id);
   if (ids.length > 0) await publish(db, 'machines', userId, ids);
 }
@@ -94,9 +138,9 @@ export async function applyListing(db: Db, userId: string, agent: OwnedAgent): P
 export async function releaseEmptyAgents(ctx: Context, trx: Db, agentIds: string[]): Promise<void> {
   await trx
     .updateTable('agents')
-    .set({ user_id: null, since: ctx.clock.now() })
+    .set({ user_id: null, name: '', since: ctx.clock.now() })
     .where('id', '=', anyOf(agentIds))
-    .where(sql<boolean>`not exists (select from machines where agent_id = agents.id)`)
+    .where(hasNoMachines)
     .execute();
   await publishEach(
     trx,
@@ -121,14 +165,12 @@ export async function unbindMachines(
     .execute();
   if (gone.length === 0) return 0;
   const ids = gone.map(({ id }) => id);
-  await sql`insert into unbound_machines select unnest(${ids}::uuid[])`.execute(trx);
+  await insertRows(trx, 'unbound_machines', ['id'], gone).execute();
   const subject = gone.length === 1 ? gone[0]?.name : undefined;
   await recordActivity(ctx, trx, actor, { kind: 'machine_unbound', count: gone.length, subject });
   await publish(trx, 'machines', actor.userId, ids);
-  await releaseEmptyAgents(
-    ctx,
-    trx,
-    gone.map(({ agent_id }) => agent_id),
-  );
+  const agentIds = [...new Set(gone.map(({ agent_id }) => agent_id))];
+  await publish(trx, 'agents', actor.userId, agentIds);
+  await releaseEmptyAgents(ctx, trx, agentIds);
   return gone.length;
 }

@@ -1,5 +1,5 @@
 import { BIND_TIMEOUT_MS, HOUR, MINUTE, type Machine } from '@rigdeck/contract';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { jsonb, type Db, type Tables } from '../platform/db/database';
@@ -7,7 +7,7 @@ import { publish } from '../platform/events';
 import type { Caller } from '../platform/http/api';
 import { ApiError } from '../platform/http/api-error';
 import { refundAttempt, spendAttempt, type Throttle } from '../platform/throttle';
-import { bindListed, releaseEmptyAgents, type OwnedAgent } from './binding';
+import { bindListed, hasNoMachines, releaseEmptyAgents, type OwnedAgent } from './binding';
 import { lockFleets } from './fleet-lock';
 
 type Claim = Selectable<Tables['claims']>;
@@ -21,28 +21,54 @@ export function claimThrottle(userId: string): Throttle {
   return { key: `claim:${userId}`, limit: 10, windowMs: 15 * MINUTE };
 }
 
+/** "Relay" is the same word in both languages. */
+async function unusedName(db: Db, userId: string): Promise<string> {
+  const owned = await db
+    .selectFrom('agents')
+    .select('name')
+    .where('user_id', '=', userId)
+    .execute();
+  const taken = new Set(owned.map(({ name }) => name));
+  let number = 1;
+  while (taken.has(`Relay ${number}`)) number += 1;
+  return `Relay ${number}`;
+}
+
 /** Makes the agent that shows this code the account's. Of racing claims, one gets it. */
 export async function claimAgent(
   ctx: Context,
   trx: Db,
   userId: string,
   hash: string,
+  name?: string | null,
 ): Promise<OwnedAgent | undefined> {
   const now = ctx.clock.now();
   const agent = await trx
     .updateTable('agents')
-    .set({ user_id: userId, claim_hash: null, since: now })
+    .set({
+      user_id: userId,
+      claim_hash: null,
+      since: now,
+      name: name ?? (await unusedName(trx, userId)),
+    })
     // Should two agents show one code, the later one copied it.
     .where(
       'id',
       '=',
-      sql<string>`(select id from agents where claim_hash = ${hash} order by since limit 1)`,
+      trx
+        .selectFrom('agents')
+        .select('id')
+        .where('claim_hash', '=', hash)
+        .orderBy('since')
+        .limit(1),
     )
     .where('user_id', 'is', null)
     .where('since', '>', after(now, -CODE_LIFETIME_MS))
     .returning(['id', 'listing'])
     .executeTakeFirst();
-  if (agent) await publish(trx, 'binding', agent.id);
+  if (!agent) return undefined;
+  await publish(trx, 'binding', agent.id);
+  await publish(trx, 'agents', userId, [agent.id]);
   return agent;
 }
 
@@ -50,7 +76,7 @@ export async function claimAgent(
 async function settle(ctx: Context, trx: Db, claim: Claim): Promise<boolean> {
   const { user_id: userId, serial } = claim;
   const claimed = claim.claim_hash
-    ? await claimAgent(ctx, trx, userId, claim.claim_hash)
+    ? await claimAgent(ctx, trx, userId, claim.claim_hash, claim.agent_name)
     : undefined;
   const agent =
     claimed ??
@@ -79,7 +105,7 @@ async function settle(ctx: Context, trx: Db, claim: Claim): Promise<boolean> {
 export async function openClaim(
   ctx: Context,
   { userId, deviceLabel, place }: Caller,
-  { serial, claimCode }: { serial: string; claimCode?: string },
+  { serial, claimCode, agentName }: { serial: string; claimCode?: string; agentName?: string },
 ): Promise<string> {
   await spendAttempt(ctx, claimThrottle(userId));
   return ctx.db.transaction().execute(async (trx) => {
@@ -97,6 +123,7 @@ export async function openClaim(
     }
     const attempt = {
       claim_hash: claimCode ? claimHash(ctx, claimCode) : null,
+      agent_name: agentName ?? null,
       deadline: after(ctx.clock.now(), BIND_TIMEOUT_MS),
       error: null,
       caller: { userId, deviceLabel, place },
@@ -158,6 +185,8 @@ export async function readClaim(ctx: Context, userId: string, id: string): Promi
     serial: claim.serial,
     name: claim.serial,
     model: '',
+    firmware: null,
+    address: null,
     bindState: bindError ? 'failed' : 'pending',
     bindError,
     status: 'offline',
@@ -188,7 +217,7 @@ export async function tidyClaims(ctx: Context): Promise<void> {
     .selectFrom('agents')
     .select(['id', 'user_id'])
     .where('since', '<', hourAgo)
-    .where(sql<boolean>`not exists (select from machines where agent_id = agents.id)`)
+    .where(hasNoMachines)
     .execute();
   for (const { id, user_id } of unused) {
     await ctx.db.transaction().execute(async (trx) => {

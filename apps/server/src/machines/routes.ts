@@ -1,13 +1,17 @@
 import { machineApi } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
-import { bindAll, listAgents, moveToAgent } from './agents';
+import { bindAll, listAgents, moveToAgent, renameAgent } from './agents';
 
 export function serveAgents(api: Api, ctx: Context): void {
   api.serve(machineApi.listAgents, async ({ caller }) => ({
     items: await listAgents(ctx, caller.userId),
     next: null,
   }));
+
+  api.serve(machineApi.renameAgent, ({ caller, params, body }) =>
+    renameAgent(ctx, caller.userId, params.id, body.name),
+  );
 
   api.serve(machineApi.bindAll, async ({ caller, params }) => ({
     bound: await bindAll(ctx, caller, params.id),

@@ -1,4 +1,4 @@
-import type { HoldReason, ListedMachine, Machine, Mode, ReportedPool } from '@rigdeck/contract';
+import type { HoldReason, ListedMachine, Machine, Mode, OwnTrouble, ReportedPool } from '@rigdeck/contract';
 import type { Generated } from 'kysely';
 import type { Actor } from '../activity/activity';
 
@@ -9,6 +9,8 @@ export type Abilities = Pick<
 
 declare module '../platform/db/database' {
   interface Tables {
+    /** The running servers, each with its latest heartbeat. */
+    servers: { id: string; seen_at: Date };
     agents: {
       id: Generated<string>;
       secret_hash: string;
@@ -16,8 +18,18 @@ declare module '../platform/db/database' {
       claim_hash: string | null;
       /** When it was claimed or, while it has no owner, when it first showed its code. */
       since: Date;
+      /** The machines in its latest hello. */
       listing: ListedMachine[];
+      /** Of all that is stored from that hello. */
       listing_hash: string;
+      /** Empty while it has no owner. */
+      name: Generated<string>;
+      version: string | null;
+      /** The server that holds its link. Null while it has none. */
+      server_id: string | null;
+      /** Without a link, when it was last heard. With one, when that opened. */
+      last_contact_at: Date | null;
+      trouble: OwnTrouble | null;
     };
     /** Bound machines only. One that is pending or failed is a row in `claims`. */
     machines: {
@@ -27,6 +39,8 @@ declare module '../platform/db/database' {
       serial: string;
       name: string;
       model: string;
+      firmware: string | null;
+      address: string | null;
       abilities: Abilities;
       bound_at: Date;
       active_pool_profile_id: string | null;
@@ -52,6 +66,7 @@ declare module '../platform/db/database' {
       serial: string;
       claim_hash: string | null;
       agent_id: string | null;
+      agent_name: string | null;
       deadline: Date;
       error: Machine['bindError'];
       caller: Actor;

@@ -5,6 +5,7 @@ import { machines } from './0003-machines';
 import { watching } from './0004-watching';
 import { switching } from './0005-switching';
 import { warranty } from './0006-warranty';
+import { sites } from './0007-sites';
 import { holds } from './0008-holds';
 import { delivery } from './0009-delivery';
 import { history } from './0011-history';
@@ -17,6 +18,7 @@ export const migrations: Migrations = {
   '0004-watching': watching,
   '0005-switching': switching,
   '0006-warranty': warranty,
+  '0007-sites': sites,
   '0008-holds': holds,
   '0009-delivery': delivery,
   '0011-history': history,

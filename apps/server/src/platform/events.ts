@@ -12,6 +12,8 @@ export type Topic =
   | 'sessions'
   // Scope: a user. Ids: machines that were bound, unbound or changed other than by a report.
   | 'machines'
+  // Scope: a user. Ids: agents that were claimed or freed, or whose name, link or hello changed.
+  | 'agents'
   // Scope: an agent, whose owner or bound machines changed.
   | 'binding'
   // Scope: an agent. Ids: the time at which it opened a new link.

@@ -3,6 +3,7 @@ import { defineStrings } from '@/lib/i18n';
 export const upkeepStrings = defineStrings({
   en: {
     renameTitle: 'Rename machine',
+    renameAgentTitle: 'Rename site',
     name: 'Name',
     unbindTitle: 'Unbind %{name}?',
     unbind: 'Unbind',
@@ -28,6 +29,7 @@ export const upkeepStrings = defineStrings({
   },
   'pt-BR': {
     renameTitle: 'Renomear máquina',
+    renameAgentTitle: 'Renomear local',
     name: 'Nome',
     unbindTitle: 'Desvincular %{name}?',
     unbind: 'Desvincular',

@@ -1,31 +1,28 @@
-import { machineApi, type Machine } from '@rigdeck/contract';
+import type { Agent, Machine } from '@rigdeck/contract';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { Button, FormFailure, Sheet, TextField } from '@/shared/components';
-import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
-import { renameMachine } from '../services/upkeep';
+import { useRenameAgent, useRenameMachine, type NameForm } from '../hooks/use-rename';
 import { upkeepStrings } from '../upkeep-strings';
 
-interface RenameSheetProps {
-  machine: Machine;
+interface Closable {
   onClose: () => void;
 }
 
-export function RenameSheet({ machine, onClose }: RenameSheetProps): ReactElement {
+function NameSheet({
+  title,
+  form,
+  onClose,
+}: Closable & { title: string; form: NameForm }): ReactElement {
   const { t } = useStrings(upkeepStrings);
   const { t: common } = useStrings(commonStrings);
   const online = useOnline();
   const input = useRef<TextInput>(null);
-  const form = useForm({
-    schema: machineApi.rename.body,
-    initial: { name: machine.name },
-    onSubmit: ({ name }) => renameMachine(machine.id, name).then(onClose),
-  });
   return (
-    <Sheet title={t('renameTitle')} dirty={form.dirty} firstInput={input} onClose={onClose}>
+    <Sheet title={title} dirty={form.dirty} firstInput={input} onClose={onClose}>
       <TextField
         label={t('name')}
         ref={input}
@@ -38,4 +35,16 @@ export function RenameSheet({ machine, onClose }: RenameSheetProps): ReactElemen
       <Button label={common('save')} busy={form.busy} disabled={!online} onPress={form.submit} />
     </Sheet>
   );
+}
+
+export function RenameSheet({ machine, onClose }: Closable & { machine: Machine }): ReactElement {
+  const { t } = useStrings(upkeepStrings);
+  const form = useRenameMachine(machine, onClose);
+  return <NameSheet title={t('renameTitle')} form={form} onClose={onClose} />;
+}
+
+export function RenameAgentSheet({ agent, onClose }: Closable & { agent: Agent }): ReactElement {
+  const { t } = useStrings(upkeepStrings);
+  const form = useRenameAgent(agent, onClose);
+  return <NameSheet title={t('renameAgentTitle')} form={form} onClose={onClose} />;
 }

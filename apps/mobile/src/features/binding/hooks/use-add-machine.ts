@@ -1,7 +1,8 @@
 import { groupInFours, machineApi, type ClaimLabel, type Machine } from '@rigdeck/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type Form } from '@/shared/hooks/use-form';
-import { awaitBinding, refreshAgents, requestBinding } from '../services/bind';
+import { refreshAgents } from '../services/agents';
+import { awaitBinding, requestBinding } from '../services/bind';
 import { useOpenBound } from './use-open-bound';
 
 /** What step 2 opens with: setting an agent up, typing its code, or checking a scanned one. */

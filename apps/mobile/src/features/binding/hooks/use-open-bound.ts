@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Machine } from '@rigdeck/contract';
 import { create } from 'zustand';
 import { upsertMachines } from '@/stores/fleet';
-import { refreshAgents } from '../services/bind';
+import { refreshAgents } from '../services/agents';
 
 export const useJustBound = create<{ machineId: string | null }>(() => ({ machineId: null }));
 

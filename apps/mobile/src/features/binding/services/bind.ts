@@ -4,11 +4,9 @@ import {
   SECOND,
   type ClaimLabel,
   type Machine,
-  type Agent,
 } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
-import { queryCache } from '@/lib/query-cache';
-import { queryKeys } from '@/lib/query-keys';
+import { refreshAgents } from './agents';
 
 const ASK_EVERY_MS = 1.5 * SECOND;
 
@@ -29,14 +27,6 @@ export async function awaitBinding(pending: Machine, signal: AbortSignal): Promi
     );
   }
   return latest;
-}
-
-export async function fetchAgents(): Promise<Agent[]> {
-  return (await callApi(machineApi.listAgents)).items;
-}
-
-export function refreshAgents(): void {
-  void queryCache.invalidateQueries({ queryKey: queryKeys.agents });
 }
 
 export async function bindAllOffered(agentId: string): Promise<number> {

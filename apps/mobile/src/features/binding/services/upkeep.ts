@@ -1,7 +1,7 @@
 import { machineApi } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
 import { applyChanges, upsertMachines } from '@/stores/fleet';
-import { refreshAgents } from './bind';
+import { refreshAgents } from './agents';
 
 export async function renameMachine(id: string, name: string): Promise<void> {
   const renamed = await callApi(machineApi.rename, { params: { id }, body: { name } });

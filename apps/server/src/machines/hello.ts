@@ -1,0 +1,66 @@
+import { createHash } from 'node:crypto';
+import type { AgentFrameOf, ListedMachine } from '@rigdeck/contract';
+import type { Selectable } from 'kysely';
+import type { Context } from '../platform/context';
+import { jsonb, type Tables } from '../platform/db/database';
+import { publish } from '../platform/events';
+import { applyListing } from './binding';
+import { claimHash, settleWaitingClaims } from './claims';
+
+export type Hello = Omit<AgentFrameOf<'hello'>, 'machines'> & { machines: ListedMachine[] };
+
+const knownColumns = ['id', 'user_id', 'listing_hash'] as const;
+type KnownAgent = Pick<Selectable<Tables['agents']>, (typeof knownColumns)[number]>;
+
+export const sha256 = (text: string): string =>
+  createHash('sha256').update(text).digest('base64url');
+
+export function findAgent(ctx: Context, secretHash: string): Promise<KnownAgent | undefined> {
+  return ctx.db
+    .selectFrom('agents')
+    .select(knownColumns)
+    .where('secret_hash', '=', secretHash)
+    .executeTakeFirst();
+}
+
+/** Stores what an agent said in its hello, and gives its id. */
+export async function recordHello(
+  ctx: Context,
+  secretHash: string,
+  known: KnownAgent | undefined,
+  { machines, claimCode, version, trouble }: Hello,
+): Promise<string> {
+  const listing = [...new Map(machines.map((each) => [each.serial, each])).values()];
+  const hash = sha256(JSON.stringify([listing, version, trouble]));
+  // A reconnect changes nothing, and thousands of them come at once.
+  if (known?.user_id && known.listing_hash === hash) return known.id;
+
+  const said = { listing_hash: hash, version: version ?? null, trouble: trouble ?? null };
+  const shownCode = {
+    claim_hash: claimCode ? claimHash(ctx, claimCode) : null,
+    since: ctx.clock.now(),
+  };
+  const agent = await ctx.db.transaction().execute(async (trx) => {
+    const stored = await trx
+      .insertInto('agents')
+      .values({ secret_hash: secretHash, listing: jsonb(listing), ...said, ...shownCode })
+      .onConflict((conflict) =>
+        conflict
+          .column('secret_hash')
+          .doUpdateSet(({ ref }) => ({ listing: ref('excluded.listing'), ...said })),
+      )
+      .returning(['id', 'user_id', 'claim_hash'])
+      .executeTakeFirstOrThrow();
+    if (stored.user_id) {
+      await applyListing(trx, stored.user_id, { id: stored.id, listing });
+      await publish(trx, 'agents', stored.user_id, [stored.id]);
+      return stored;
+    }
+    if (stored.claim_hash !== shownCode.claim_hash) {
+      await trx.updateTable('agents').set(shownCode).where('id', '=', stored.id).execute();
+    }
+    return { ...stored, ...shownCode };
+  });
+  await settleWaitingClaims(ctx, agent);
+  return agent.id;
+}
