@@ -1,6 +1,6 @@
 import { backgroundCheck } from '@/features/alerts/push/background-check';
 import { forgetPushes } from '@/features/alerts/push/delivery';
-import { forgetCommandNews } from '@/features/commands/services/commands';
+import { forgetHandledOutcomes } from '@/features/commands/services/handled-outcomes';
 import { forgetOwnCommands } from '@/features/commands/services/own-commands';
 import { removeSnapshot } from '@/features/fleet/services/snapshot';
 import { forgetWarranties } from '@/features/warranty/services/look-up';
@@ -18,7 +18,7 @@ export const signOutWipes: readonly SignOutHook[] = [
   stopSelecting,
   forgetFleet,
   removeSnapshot,
-  forgetCommandNews,
+  forgetHandledOutcomes,
   forgetOwnCommands,
   forgetPushes,
   forgetWarranties,

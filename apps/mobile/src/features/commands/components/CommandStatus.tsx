@@ -5,108 +5,90 @@ import {
   type Machine,
   type Order,
 } from '@rigdeck/contract';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError, failedWith } from '@/lib/api-error';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { showErrorToast } from '@/lib/toast';
 import { Button, RowGroup } from '@/shared/components';
 import { useServerNow } from '@/shared/hooks/use-server-now';
 import { useOnline } from '@/stores/connectivity';
 import { useCanSwitch } from '@/stores/fleet';
-import { useCommands } from '../hooks/use-commands';
-import { nameOfOrder, obstacleTo } from '../rules/orders';
+import { useCancelCommand, useCommands } from '../hooks/use-commands';
+import { useHandledOutcomes } from '../hooks/use-handled-outcomes';
+import { useSettled } from '../hooks/use-settled';
+import { nameOfOrder, obstacleTo, type Attempt, type OrderRequest } from '../rules/orders';
 import {
   endedUndone,
   isCancellable,
   isPending,
-  wasCancelled,
+  wasSetAside,
   worthShowing,
 } from '../rules/progress';
-import { wordProgress, type ProgressWords } from '../rules/wording';
-import {
-  cancelCommand,
-  dismissOutcome,
-  sendOrder,
-  useCommandNews,
-  type Attempt,
-} from '../services/commands';
+import { wordAsker, wordProgress, type ProgressWords } from '../rules/wording';
 import { commandStrings } from '../strings';
 import { ProgressLine } from './ProgressLine';
+import { RestartSheet } from './RestartSheet';
 
-interface RetryProps {
-  machine: Machine;
-  order: Order;
-  dismissId: string | undefined;
-}
-
-function RetryButtons({ machine, order, dismissId }: RetryProps): ReactElement {
-  const { t } = useStrings(commandStrings);
-  const canSwitch = useCanSwitch();
-  return (
-    <View style={styles.buttons}>
-      <Button
-        compact
-        icon="refresh"
-        label={t('retry')}
-        disabled={!canSwitch || obstacleTo(machine, order.type) !== null}
-        onPress={() => sendOrder(machine.id, order)}
-      />
-      {dismissId && (
-        <Button variant="plain" label={t('dismiss')} onPress={() => dismissOutcome(dismissId)} />
-      )}
-    </View>
-  );
-}
-
-function AttemptLine({ machine, attempt }: { machine: Machine; attempt: Attempt }): ReactElement {
+function AttemptLine({
+  attempt,
+  remedies,
+}: {
+  attempt: Attempt;
+  remedies: ReactNode;
+}): ReactElement {
   const { t, locale } = useStrings(commandStrings);
-  const { id, order, error } = attempt;
-  const unanswered = failedWith(error, 'network');
-  const failure: ProgressWords = unanswered
+  const { request, error } = attempt;
+  const failure: ProgressWords = failedWith(error, 'network')
     ? { step: t('noReply'), reason: t('noReplyAdvice'), tone: 'warning' }
     : { step: t('notSent'), reason: describeError(error, locale), tone: 'danger' };
   const words: ProgressWords = error ? failure : { step: t('sending'), reason: null, tone: 'info' };
   return (
-    <ProgressLine announced title={t(nameOfOrder(order))} {...words}>
-      {error ? (
-        <RetryButtons machine={machine} order={order} dismissId={unanswered ? undefined : id} />
-      ) : null}
+    <ProgressLine announced title={t(nameOfOrder(request))} {...words}>
+      {error ? remedies : null}
     </ProgressLine>
   );
 }
 
-function CommandLine({ machine, command }: { machine: Machine; command: Command }): ReactElement {
-  const { t, locale, format } = useStrings(commandStrings);
+function CancelButton({ command }: { command: Command }): ReactElement {
+  const { t } = useStrings(commandStrings);
   const online = useOnline();
-  const cancelling = useMutation({ mutationFn: cancelCommand, onError: showErrorToast });
+  const settled = useSettled('cancel', 'retry');
+  const cancelling = useCancelCommand();
+  return (
+    <View style={styles.buttons}>
+      <Button
+        compact
+        variant="secondary"
+        label={t('cancel')}
+        busy={cancelling.isPending}
+        disabled={!online || !settled}
+        onPress={() => cancelling.mutate(command)}
+      />
+    </View>
+  );
+}
+
+function CommandLine({
+  command,
+  remedies,
+}: {
+  command: Command;
+  remedies: ReactNode;
+}): ReactElement {
+  const { t, locale, format } = useStrings(commandStrings);
   const words = wordProgress(command, locale);
   const name = t(nameOfOrder(command));
   return (
     <ProgressLine
       announced
-      title={command.source === 'schedule' ? `${name} · ${t('bySchedule')}` : name}
+      title={command.source === 'user' ? name : `${name} · ${wordAsker(command, locale)}`}
       aside={format.clock(command.updatedAt)}
       {...words}
       step={command.state === 'done' ? t('confirmed') : words.step}
     >
-      {isCancellable(command) && (
-        <View style={styles.buttons}>
-          <Button
-            compact
-            variant="secondary"
-            label={t('cancel')}
-            busy={cancelling.isPending}
-            disabled={!online}
-            onPress={() => cancelling.mutate(command)}
-          />
-        </View>
-      )}
-      {endedUndone(command) && !wasCancelled(command) && (
-        <RetryButtons machine={machine} order={command} dismissId={command.id} />
-      )}
+      {isCancellable(command) && <CancelButton command={command} />}
+      {endedUndone(command) && !wasSetAside(command) && remedies}
     </ProgressLine>
   );
 }
@@ -120,26 +102,54 @@ export function CommandStatus({
   only?: CommandType;
 }): ReactElement | null {
   const { t } = useStrings(commandStrings);
-  const { commands, attempt } = useCommands(machine.id);
-  const dismissedIds = useCommandNews((news) => news.dismissedIds);
+  const canSwitch = useCanSwitch();
+  const { commands, attempt, send } = useCommands(machine.id);
+  const { isHandled, markHandled } = useHandledOutcomes();
+  const [confirmingRestart, setConfirmingRestart] = useState(false);
   const now = useServerNow(30 * SECOND);
   const wanted = ({ type }: Order): boolean => !only || type === only;
-  const request =
-    attempt && wanted(attempt.order) && !dismissedIds.includes(attempt.id) ? attempt : undefined;
+  const unsent =
+    attempt && wanted(attempt.request) && !isHandled(attempt.request.id) ? attempt : null;
   const shown = worthShowing(commands.filter(wanted), now).filter(
     (command) =>
-      isPending(command) ||
-      (!dismissedIds.includes(command.id) && command.type !== request?.order.type),
+      isPending(command) || (!isHandled(command.id) && command.type !== unsent?.request.type),
   );
-  if (!request && shown.length === 0) return null;
+  if (!unsent && shown.length === 0) return null;
+
+  const remediesFor = (
+    order: OrderRequest & { id: string },
+    dismissible: boolean,
+  ): ReactElement => (
+    <View style={styles.buttons}>
+      <Button
+        compact
+        icon="refresh"
+        label={t('retry')}
+        disabled={!canSwitch || obstacleTo(machine, order.type) !== null}
+        onPress={() => (order.type === 'restart' ? setConfirmingRestart(true) : send(order))}
+      />
+      {dismissible && (
+        <Button variant="plain" label={t('dismiss')} onPress={() => markHandled(order.id)} />
+      )}
+    </View>
+  );
   return (
     <View role="status" aria-live="polite" aria-label={t('commands')}>
       <RowGroup>
-        {request && <AttemptLine key={request.id} machine={machine} attempt={request} />}
+        {unsent && (
+          <AttemptLine
+            key={unsent.request.id}
+            attempt={unsent}
+            remedies={remediesFor(unsent.request, !failedWith(unsent.error, 'network'))}
+          />
+        )}
         {shown.map((command) => (
-          <CommandLine key={command.id} machine={machine} command={command} />
+          <CommandLine key={command.id} command={command} remedies={remediesFor(command, true)} />
         ))}
       </RowGroup>
+      {confirmingRestart && (
+        <RestartSheet machine={machine} onClose={() => setConfirmingRestart(false)} />
+      )}
     </View>
   );
 }

@@ -3,15 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { Banner, Button, ConfirmSheet } from '@/shared/components';
+import { Banner, Button } from '@/shared/components';
 import { useServerNow } from '@/shared/hooks/use-server-now';
 import { useCanSwitch } from '@/stores/fleet';
 import { useCommands } from '../hooks/use-commands';
+import { useSettled } from '../hooks/use-settled';
 import { reasonStrings } from '../reason-strings';
 import { obstacleTo, plainOrders } from '../rules/orders';
 import { isPending } from '../rules/progress';
-import { sendOrder } from '../services/commands';
 import { commandStrings } from '../strings';
+import { RestartSheet } from './RestartSheet';
 
 const minutesAndSeconds = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
@@ -22,22 +23,26 @@ interface LocateProps {
   disabled: boolean;
 }
 
-function LocateButton({ machine, ...state }: LocateProps): ReactElement {
+function LocateButton({ machine, busy, disabled }: LocateProps): ReactElement {
   const { t } = useStrings(commandStrings);
+  const { send } = useCommands(machine.id);
   const now = useServerNow();
   const secondsLeft = machine.locateUntil
     ? Math.floor((Date.parse(machine.locateUntil) - now) / SECOND)
     : 0;
   const lit = secondsLeft > 0;
+  const name = lit ? 'lightOff' : 'locate';
+  const settled = useSettled(name);
   return (
     <Button
       compact
       variant={lit ? 'primary' : 'secondary'}
       icon={lit ? 'bulb' : 'bulb-outline'}
       label={lit ? t('lightOffIn', { left: minutesAndSeconds(secondsLeft) }) : t('locate')}
-      onPress={() => sendOrder(machine.id, plainOrders[lit ? 'lightOff' : 'locate'])}
+      onPress={() => send(plainOrders[name])}
       style={styles.button}
-      {...state}
+      busy={busy}
+      disabled={disabled || !settled}
     />
   );
 }
@@ -89,16 +94,7 @@ export function MachineActions({ machine }: { machine: Machine }): ReactElement 
         />
       </View>
       <Obstacles machine={machine} />
-      {confirming && (
-        <ConfirmSheet
-          title={t('restartTitle', { name: machine.name })}
-          message={t('restartMessage')}
-          confirmLabel={t('restart')}
-          disabled={stateOf('restart').disabled}
-          onConfirm={() => sendOrder(machine.id, plainOrders.restart)}
-          onClose={() => setConfirming(false)}
-        />
-      )}
+      {confirming && <RestartSheet machine={machine} onClose={() => setConfirming(false)} />}
     </View>
   );
 }

@@ -6,24 +6,27 @@ import { colors, radius, shadows, space } from '@/lib/theme';
 import { AppText, Icon, Tappable } from '@/shared/components';
 import { useCanSwitch } from '@/stores/fleet';
 import { useCommands } from '../hooks/use-commands';
+import { useSettled } from '../hooks/use-settled';
 import { obstacleTo, orderIcons, plainOrders } from '../rules/orders';
 import { powerChoice } from '../rules/progress';
-import { sendOrder } from '../services/commands';
 import { commandStrings } from '../strings';
 
 /** One tap and no dialog. It offers the opposite of the mode that the machine last reported. */
 export function PowerButton({ machine }: { machine: Machine }): ReactElement {
   const { t } = useStrings(commandStrings);
   const canSwitch = useCanSwitch();
-  const { commands, attempt, sending } = useCommands(machine.id);
+  const { commands, attempt, sending, send } = useCommands(machine.id);
   const { name, busy } = powerChoice(machine.mode, commands);
-  const spinning = busy || (sending && attempt?.order.type === 'setMode');
+  const spinning = busy || (sending && attempt?.request.type === 'setMode');
+  const settled = useSettled(name);
   return (
     <Tappable
       aria-label={t(name)}
       aria-busy={spinning}
-      disabled={busy || sending || !canSwitch || obstacleTo(machine, 'setMode') !== null}
-      onPress={() => sendOrder(machine.id, plainOrders[name])}
+      disabled={
+        busy || sending || !settled || !canSwitch || obstacleTo(machine, 'setMode') !== null
+      }
+      onPress={() => send(plainOrders[name])}
       style={styles.button}
     >
       <View style={styles.disc}>

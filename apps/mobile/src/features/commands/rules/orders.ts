@@ -1,10 +1,11 @@
 import {
-  refusalOf,
+  type CommandRequest,
   type CommandType,
   type Limitation,
   type Machine,
   type Order,
   type PoolProfile,
+  refusalOf,
 } from '@rigdeck/contract';
 import type { IconName } from '@/shared/components';
 
@@ -33,9 +34,24 @@ export const orderToApply = ({ id }: PoolProfile): Order => ({
 });
 
 export function nameOfOrder(order: Order): OrderName {
-  if (order.type === 'setMode') return order.payload.mode === 'running' ? 'run' : 'hibernate';
-  if (order.type === 'locate') return order.payload.on ? 'locate' : 'lightOff';
-  return order.type === 'restart' ? 'restart' : 'applyPools';
+  switch (order.type) {
+    case 'setMode':
+      return order.payload.mode === 'running' ? 'run' : 'hibernate';
+    case 'locate':
+      return order.payload.on ? 'locate' : 'lightOff';
+    case 'restart':
+      return 'restart';
+    case 'setPools':
+      return 'applyPools';
+  }
+}
+
+export type OrderRequest = Order & Pick<CommandRequest, 'endHold'>;
+
+/** A request that the server is not known to hold. With no `error` it is still on its way. */
+export interface Attempt {
+  request: CommandRequest;
+  error?: unknown;
 }
 
 export type Obstacle = NonNullable<ReturnType<typeof refusalOf>> | Limitation;

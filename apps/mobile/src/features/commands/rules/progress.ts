@@ -1,25 +1,29 @@
 import {
-  DAY,
-  isPendingState,
-  MINUTE,
   type Batch,
   type BatchResult,
   type Command,
+  DAY,
+  isPendingState,
+  MINUTE,
+  pendingStates,
 } from '@rigdeck/contract';
 
 /** What a command and a batch's result have in common. */
 export type Progress = Pick<BatchResult, 'state' | 'waitingFor' | 'error'>;
 
-const STEPS = ['queued', 'sent', 'acked'];
+const STEPS: readonly string[] = pendingStates;
 const stepOf = ({ state }: Progress): number =>
   isPendingState(state) ? STEPS.indexOf(state) : STEPS.length;
 
 export const isPending = ({ state }: Progress): boolean => isPendingState(state);
 export const isCancellable = (progress: Progress): boolean =>
   stepOf(progress) < STEPS.indexOf('acked');
-export const wasCancelled = ({ error }: Progress): boolean => error === 'cancelled';
+export const wasNotNeeded = ({ error }: Progress): boolean => error === 'not_needed';
+/** Not done on purpose, so no failure. */
+export const wasSetAside = (progress: Progress): boolean =>
+  progress.error === 'cancelled' || progress.error === 'held' || wasNotNeeded(progress);
 export const endedUndone = (progress: Progress): boolean =>
-  !isPending(progress) && progress.state !== 'done';
+  !isPending(progress) && progress.state !== 'done' && !wasNotNeeded(progress);
 
 function isOlder(heard: Command, known: Command): boolean {
   const ahead = stepOf(heard) - stepOf(known);
@@ -56,7 +60,7 @@ export function worthShowing(newestFirst: readonly Command[], nowMs: number): Co
   return newestFirst.filter((command, index) => {
     if (isPending(command)) return true;
     const age = nowMs - Date.parse(command.updatedAt);
-    if (command.state === 'done' || wasCancelled(command)) {
+    if (command.state === 'done' || wasSetAside(command)) {
       return index === 0 && age < SUCCESS_SHOWN_MS;
     }
     return (

@@ -1,8 +1,8 @@
-import { commandErrors, type BatchResult, type Locale } from '@rigdeck/contract';
+import { type BatchResult, type Command, commandErrors, type Locale } from '@rigdeck/contract';
 import type { Tone } from '@/lib/theme';
 import { reasonStrings } from '../reason-strings';
 import { commandStrings } from '../strings';
-import { wasCancelled, type Progress } from './progress';
+import { wasSetAside, type Progress } from './progress';
 
 /** Text that some other firmware sent is shown as it came. */
 function explainError(error: string, locale: Locale): string {
@@ -10,12 +10,11 @@ function explainError(error: string, locale: Locale): string {
   return code ? reasonStrings[locale](code) : error;
 }
 
-const endTones: Partial<Record<BatchResult['state'] | 'cancelled', Tone>> = {
+const endTones: Partial<Record<BatchResult['state'], Tone>> = {
   done: 'good',
   failed: 'danger',
   expired: 'warning',
   skipped: 'warning',
-  cancelled: 'neutral',
 };
 
 export interface ProgressWords {
@@ -26,11 +25,22 @@ export interface ProgressWords {
 }
 
 export function wordProgress(progress: Progress, locale: Locale): ProgressWords {
-  const { waitingFor, error } = progress;
-  const state = wasCancelled(progress) ? 'cancelled' : progress.state;
+  const { state, waitingFor, error } = progress;
+  const reason = error && explainError(error, locale);
+  const t = commandStrings[locale];
+  if (wasSetAside(progress))
+    return { step: t(error === 'cancelled' ? error : 'skipped'), reason, tone: 'neutral' };
   return {
-    step: commandStrings[locale](state === 'queued' ? (waitingFor ?? state) : state),
-    reason: error && explainError(error, locale),
+    step: t(state === 'queued' ? (waitingFor ?? state) : state),
+    reason,
     tone: endTones[state] ?? 'info',
   };
+}
+
+/** Who or what asked for a command or a batch. */
+export function wordAsker(
+  { source, requestedBy }: Pick<Command, 'source' | 'requestedBy'>,
+  locale: Locale,
+): string {
+  return requestedBy ?? commandStrings[locale](`${source}Source`);
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Command } from '@rigdeck/contract';
+import { type Command, displayNameOf } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/lib/i18n';
@@ -18,16 +18,16 @@ import {
 import { useMachine } from '@/stores/fleet';
 import { CardRow } from '../components/CardRow';
 import { ProgressLine } from '../components/ProgressLine';
-import { useCommands } from '../hooks/use-commands';
+import { useCommandHistory } from '../hooks/use-commands';
 import { nameOfOrder } from '../rules/orders';
-import { wordProgress } from '../rules/wording';
+import { wordAsker, wordProgress } from '../rules/wording';
 import { commandStrings } from '../strings';
 
 function HistoryLine({ command }: { command: Command }): ReactElement {
   const { t, locale, format } = useStrings(commandStrings);
   const navigation = useNavigation();
-  const { source, requestedBy, batchId, createdAt } = command;
-  const asker = source === 'schedule' ? t('bySchedule') : (requestedBy ?? t('byUnknown'));
+  const { batchId, createdAt } = command;
+  const asker = wordAsker(command, locale);
   return (
     <ProgressLine
       title={t(nameOfOrder(command))}
@@ -51,7 +51,7 @@ export function CommandHistoryScreen({ route }: RouteProps<'CommandHistory'>): R
   const { t } = useStrings(commandStrings);
   const { machineId } = route.params;
   const machine = useMachine(machineId);
-  const { commands, query } = useCommands(machineId);
+  const { commands, query } = useCommandHistory(machineId);
   const older = query.hasNextPage ? (
     <Button
       compact
@@ -63,7 +63,7 @@ export function CommandHistoryScreen({ route }: RouteProps<'CommandHistory'>): R
     />
   ) : null;
   return (
-    <Page header={<TopBar title={t('history')} subject={machine?.name} />}>
+    <Page header={<TopBar title={t('history')} subject={machine && displayNameOf(machine)} />}>
       <QueryView query={query}>
         {() =>
           commands.length === 0 ? (

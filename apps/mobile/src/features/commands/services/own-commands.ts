@@ -3,7 +3,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { reportCommandFailure } from '@/lib/crash-reports';
 import { fleetOutdated } from '@/lib/live-changes';
 import { useConnectivity } from '@/stores/connectivity';
-import { isPending, wasCancelled, type Progress } from '../rules/progress';
+import { isPending, wasSetAside, type Progress } from '../rules/progress';
 
 type Outcome = Pick<Command, 'id' | 'batchId' | 'type' | keyof Progress>;
 
@@ -19,7 +19,7 @@ export function noticeEnds(commands: readonly Outcome[]): void {
   for (const command of commands) {
     const seen = endsSeen.get(command.batchId ?? command.id);
     const end = command.error ?? command.state;
-    if (!seen || seen.has(end) || isPending(command) || wasCancelled(command)) continue;
+    if (!seen || seen.has(end) || isPending(command) || wasSetAside(command)) continue;
     seen.add(end);
     const done = command.state === 'done';
     if (!done) reportCommandFailure(command);

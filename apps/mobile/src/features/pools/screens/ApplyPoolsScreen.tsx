@@ -6,7 +6,6 @@ import { useCommands } from '@/features/commands/hooks/use-commands';
 import { reasonStrings } from '@/features/commands/reason-strings';
 import { obstacleTo, orderToApply } from '@/features/commands/rules/orders';
 import { isPending } from '@/features/commands/rules/progress';
-import { sendOrder } from '@/features/commands/services/commands';
 import { useStrings } from '@/lib/i18n';
 import type { RouteProps } from '@/lib/routes';
 import { AppText, ScrollPage, TopBar } from '@/shared/components';
@@ -18,7 +17,7 @@ import { poolStrings } from '../strings';
 
 function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
   const { t, locale } = useStrings(poolStrings);
-  const { commands, sending } = useCommands(machine.id);
+  const { commands, sending, send } = useCommands(machine.id);
   const applying = commands.some((command) => command.type === 'setPools' && isPending(command));
   return (
     <ScrollPage
@@ -35,7 +34,7 @@ function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
             disabled: sending || applying,
           };
         }}
-        onApply={(profile) => sendOrder(machine.id, orderToApply(profile))}
+        onApply={(profile) => send(orderToApply(profile))}
       />
     </ScrollPage>
   );
