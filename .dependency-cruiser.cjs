@@ -2,6 +2,7 @@ const testCode = '(\\.test\\.tsx?$|/testing/)';
 
 /** For each program, its folders from the lowest to the highest. A folder imports only lower ones. */
 const folderOrders = {
+  'apps/agent/src': ['platform', 'drivers', 'switching', 'fleet', 'link', 'page', 'cli'],
   'apps/server/src': [
     'platform',
     'migrations',

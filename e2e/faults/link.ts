@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { AGENT_PROTOCOL, SECOND, type AgentFrame, type ServerFrame } from '@rigdeck/contract';
 import type { FakeAgent } from '@rigdeck/simulator';
 import { WebSocket } from 'ws';
-import type { CommandFrame } from '../../apps/agent/src/switching/switchboard';
+import type { CommandFrame } from '../../apps/agent/src/switching/command-runner';
 import type { World } from './world';
 
 const commandFrames = ['command', 'proceed', 'drop', 'ask'];

@@ -1,9 +1,9 @@
 import { DAY, SECOND, type AgentFrameOf, type Report } from '@rigdeck/contract';
-import type { Clock } from '../../apps/agent/src/clock';
+import type { Clock } from '../../apps/agent/src/platform/clock';
 import type { Reading } from '../../apps/agent/src/drivers/driver';
 import { Journal } from '../../apps/agent/src/switching/journal';
 import type { SwitchTarget } from '../../apps/agent/src/switching/ports';
-import { Switchboard, type CommandFrame } from '../../apps/agent/src/switching/switchboard';
+import { CommandRunner, type CommandFrame } from '../../apps/agent/src/switching/command-runner';
 import type { Link } from './link';
 import type { Rig } from './rig';
 import { driverFor } from './rig-driver';
@@ -27,7 +27,7 @@ export interface Sabotage {
 
 interface Life {
   isOver: boolean;
-  switchboard?: Switchboard;
+  runner?: CommandRunner;
 }
 
 /** The agent's real switching code, in a process that keeps crashing. */
@@ -85,7 +85,7 @@ export class Relay {
       replace: (text: string) => this.store(life, clock, text, false),
     };
     if (this.sabotage.forgetsJournal) this.disk = '';
-    life.switchboard = new Switchboard({
+    life.runner = new CommandRunner({
       clock,
       journal: new Journal(storage, this.disk, KEPT_ENTRIES_PER_MACHINE * this.rigs.length),
       send: (frame) => this.send(life, frame),
@@ -127,7 +127,7 @@ export class Relay {
     const { life, world } = this;
     if (!this.survives(life, `before ${frame.type}`)) return;
     const start = { commandId: frame.id, at: world.timeline.now };
-    const deliver = () => life.switchboard!.receive(frame);
+    const deliver = () => life.runner!.receive(frame);
     if (frame.type === 'proceed') world.currentStart.run(start, deliver);
     else deliver();
     this.survives(life, `after ${frame.type}`);

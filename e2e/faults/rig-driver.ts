@@ -1,5 +1,5 @@
 import { SECOND } from '@rigdeck/contract';
-import { sleep, type Clock } from '../../apps/agent/src/clock';
+import { sleep, type Clock } from '../../apps/agent/src/platform/clock';
 import {
   MinerError,
   type Miner,

@@ -1,15 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { SECOND } from '@rigdeck/contract';
-import { sleep, type Clock } from './clock';
-import { holdDataFolder, readOrCreate } from './data-folder';
+import { sleep, type Clock } from './platform/clock';
+import { holdDataFolder, readOrCreate } from './platform/data-folder';
 import { recognise } from './drivers/recognise';
 import { Fleet } from './fleet/fleet';
-import type { ListingSet } from './fleet/listing';
+import type { AddressList } from './fleet/address-list';
 import { Roster } from './fleet/roster';
 import { Link } from './link/link';
 import { openJournalFile } from './switching/journal-file';
-import { Switchboard } from './switching/switchboard';
+import { CommandRunner } from './switching/command-runner';
 
 const FIRST_LOOK_MS = 3 * SECOND;
 const DRAIN_COMMANDS_MS = 10 * SECOND;
@@ -20,7 +20,7 @@ export interface AgentOptions {
   serverUrl: URL;
   ca?: string;
   dataDir: string;
-  listings: ListingSet;
+  entries: AddressList;
   clock: Clock;
   /** The link's state, the claim code or the list of machines may have changed. */
   onChange(): void;
@@ -61,10 +61,10 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     bound: roster.all().flatMap(({ bound, listed }) => (bound ? [listed.serial] : [])),
     listMachines: () => fleet.list(),
     onBound: (serials) => fleet.setBound(serials),
-    onCommand: (frame) => switchboard.receive(frame),
+    onCommand: (frame) => runner.receive(frame),
     onChange: options.onChange,
   });
-  const switchboard = new Switchboard({
+  const runner = new CommandRunner({
     clock,
     journal,
     log,
@@ -82,13 +82,13 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     fleet,
     link,
     start() {
-      fleet.watch(options.listings);
+      fleet.watch(options.entries);
       // A first hello that already lists the miners spares a prompt claim the answer "not listed".
       void waitUntil(() => fleet.hasLookedEverywhere, FIRST_LOOK_MS).then(() => link.start());
     },
     async stop() {
       fleet.stop();
-      await Promise.race([switchboard.drain(), sleep(clock, DRAIN_COMMANDS_MS)]);
+      await Promise.race([runner.drain(), sleep(clock, DRAIN_COMMANDS_MS)]);
       link.outbox.flush();
       await waitUntil(() => !link.outbox.awaitsServer, DRAIN_REPORTS_MS);
       await link.stop();

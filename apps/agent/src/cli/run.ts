@@ -1,7 +1,7 @@
 import { RemedyError, say, shutdownSignal } from '@rigdeck/cli-kit';
 import { openAgent } from '../agent';
-import { startSystemClock } from '../clock';
-import { ListingSet, listingsOf } from '../fleet/listing';
+import { startSystemClock } from '../platform/clock';
+import { AddressList, entriesOf } from '../fleet/address-list';
 import { readMinersFile, watchMinersFile } from '../fleet/miners-file';
 import { agentSocketUrl, readCaFile } from '../link/server-address';
 import { startPage } from '../page/page-server';
@@ -21,16 +21,16 @@ export async function run(options: RunOptions): Promise<void> {
   const { dataDir, miners: minersPath } = options;
   const serverUrl = agentSocketUrl(options.server);
   const ca = options.ca === undefined ? undefined : await readCaFile(options.ca);
-  const named = (options.miner ?? []).flatMap((host) => listingsOf(host));
+  const named = (options.miner ?? []).flatMap((host) => entriesOf(host));
   if (named.length === 0 && !minersPath) {
     throw new RemedyError(
       'No miner is listed. Add --miner with an address or a range, or --miners with a CSV file.',
       'Nenhuma máquina foi listada. Use --miner com um endereço ou uma faixa, ou --miners com um arquivo CSV.',
     );
   }
-  const listings = minersPath
+  const entries = minersPath
     ? await readMinersFile(minersPath, named)
-    : new ListingSet().add(named);
+    : new AddressList().add(named);
 
   const stopRequested = shutdownSignal();
   const announce = announcer();
@@ -38,7 +38,7 @@ export async function run(options: RunOptions): Promise<void> {
     serverUrl,
     ca,
     dataDir,
-    listings,
+    entries,
     clock: startSystemClock(),
     onChange: () => announce(agent.link, agent.fleet.list()),
     log: console.error,

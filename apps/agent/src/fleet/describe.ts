@@ -1,5 +1,5 @@
 import type { ListedMachine, Report } from '@rigdeck/contract';
-import { abilitiesOf } from '../abilities';
+import { abilitiesOf } from '../switching/abilities';
 import type { Identity, Miner } from '../drivers/driver';
 import { hasMarks, marksOf } from './identity';
 

@@ -6,13 +6,13 @@ import { answering } from '../drivers/testing/miners';
 import { ownHost, scratchFolder, someFigures, startMiner } from '../testing/fixtures';
 import { ManualClock } from '../testing/manual-clock';
 import { Fleet } from './fleet';
-import { ListingSet, listingsOf } from './listing';
+import { AddressList, entriesOf } from './address-list';
 import { Roster } from './roster';
 
 const ZERO_MAC = '00:00:00:00:00:00';
 
 const at = ({ host, ports }, details = {}) =>
-  listingsOf(host, {
+  entriesOf(host, {
     httpPort: ports.http,
     cgminerPort: ports.cgminer,
     whatsminerPort: ports.whatsminer,
@@ -20,7 +20,7 @@ const at = ({ host, ports }, details = {}) =>
   });
 
 /** A fleet that has polled once, with everything that it found bound. */
-async function watching(listings, { folder = scratchFolder(), hangsOn = '' } = {}) {
+async function watching(entries, { folder = scratchFolder(), hangsOn = '' } = {}) {
   const clock = new ManualClock();
   const roster = await Roster.open(join(folder, 'machines.json'));
   onTestFinished(roster.save);
@@ -38,7 +38,7 @@ async function watching(listings, { folder = scratchFolder(), hangsOn = '' } = {
     onListChange: () => {},
     log: () => {},
   });
-  fleet.watch(new ListingSet().add(listings));
+  fleet.watch(new AddressList().add(entries));
   await clock.advance(1000);
   const ids = () => fleet.list().map(({ serial }) => serial);
   fleet.setBound(new Set(ids()));
@@ -53,7 +53,7 @@ async function watching(listings, { folder = scratchFolder(), hangsOn = '' } = {
 test('reports at once after binding and then every 15 s, while a dead miner hangs', async () => {
   const miner = await startMiner({ family: 'antminer' });
   const { fleet, nextRound } = await watching(
-    [...listingsOf('127.0.0.9'), ...at(miner, { name: 'Garage' })],
+    [...entriesOf('127.0.0.9'), ...at(miner, { name: 'Garage' })],
     { hangsOn: '127.0.0.9' },
   );
   expect((await nextRound(45_000)).map((report) => report.at)).toEqual([
@@ -95,12 +95,12 @@ test('an id does not change when a serial appears', async () => {
 
 test('two miners with an all-zero MAC stay two machines, watched only, across a restart', async () => {
   const start = (powerW) => startMiner({ family: 'bitaxe', state: { mac: ZERO_MAC, powerW } });
-  const listings = [...at(await start(11)), ...at(await start(22))];
+  const entries = [...at(await start(11)), ...at(await start(22))];
   const wattsById = async ({ nextRound }) =>
     Object.fromEntries(
       (await nextRound()).map(({ serial, powerW }) => [serial, Math.round(powerW)]),
     );
-  const first = await watching(listings);
+  const first = await watching(entries);
   const watchOnly = {
     serial: expect.stringMatching(serialPattern),
     capabilities: [],
@@ -113,7 +113,7 @@ test('two miners with an all-zero MAC stay two machines, watched only, across a 
   const before = await wattsById(first);
   expect(Object.values(before).sort()).toEqual([11, 22]);
   await first.roster.save();
-  expect(await wattsById(await watching(listings, first))).toEqual(before);
+  expect(await wattsById(await watching(entries, first))).toEqual(before);
 });
 
 test('two miners that share a serial stay two machines', async () => {
@@ -178,7 +178,7 @@ test('a bound miner that is down stays listed, gets no report, and is noticed on
 
 test('a bound miner whose address has left the list is not said to give no answer', async () => {
   const { fleet } = await watching(at(await startMiner({ family: 'bitaxe' })));
-  fleet.watch(new ListingSet());
+  fleet.watch(new AddressList());
   expect(fleet.rows()).toMatchObject([{ machine: { bound: true }, problem: 'no_address' }]);
 });
 
@@ -215,7 +215,7 @@ test('a miner whose password changes is not taken for a new machine', async () =
   await nextRound(20 * MINUTE);
   expect(ids()).toEqual([miner.state.serial]);
   expect(fleet.rows()).toMatchObject([{ problem: 'wrong_password' }]);
-  fleet.watch(new ListingSet().add(at(miner, { password: 'changed' })));
+  fleet.watch(new AddressList().add(at(miner, { password: 'changed' })));
   expect(await nextRound(1000)).toMatchObject([{ serial: miner.state.serial }]);
 });
 
@@ -224,7 +224,7 @@ test('a miner that was bound while locked keeps its id once the password is righ
   const { fleet, ids, nextRound } = await watching(at(miner));
   const [id] = ids();
   expect(fleet.list()).toMatchObject([{ capabilities: [], limitation: 'wrong_password' }]);
-  fleet.watch(new ListingSet().add(at(miner, { password: 'changed' })));
+  fleet.watch(new AddressList().add(at(miner, { password: 'changed' })));
   await nextRound();
   expect(fleet.list()).toMatchObject([
     { serial: id, capabilities: expect.arrayContaining(['setMode']) },

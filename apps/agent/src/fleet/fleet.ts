@@ -1,16 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
 import { MINUTE, SECOND, type ListedMachine } from '@rigdeck/contract';
-import { coalesced, every, type Clock } from '../clock';
+import { coalesced, every, type Clock } from '../platform/clock';
 import type { Miner, Reading } from '../drivers/driver';
 import { FaultDetector } from '../drivers/fault-detector';
 import type { SwitchTarget } from '../switching/ports';
 import { describeMiner, type Figures } from './describe';
 import { identityOf, whoAnswered } from './identify';
 import { marksMatch, marksOf } from './identity';
-import { addressLabel, type ListingSet } from './listing';
-import { PollRota } from './poll-rota';
+import { addressLabel, type AddressList } from './address-list';
+import { PollScheduler } from './poll-scheduler';
 import type { KnownMachine, Roster } from './roster';
-import { readProblemOf, Station, type Recognise, type StationProblem } from './station';
+import {
+  readProblemOf,
+  PolledAddress,
+  type Recognise,
+  type AddressProblem,
+} from './polled-address';
 
 /** A machine that nobody has bound is offered for this long after its last answer. */
 const OFFERED_FOR_MS = 10 * MINUTE;
@@ -24,7 +29,7 @@ export interface FleetOptions {
   log(message: string): void;
 }
 
-export type RowProblem = StationProblem | 'no_address';
+export type RowProblem = AddressProblem | 'no_address';
 
 /** A machine, or a listed address where none could be read. */
 export interface FleetRow {
@@ -44,22 +49,22 @@ interface Latest {
 
 /** Polls the listed addresses, and knows which machine is where. */
 export class Fleet {
-  readonly stations = new Map<string, Station>();
+  readonly addresses = new Map<string, PolledAddress>();
   readonly roster: Roster;
   private readonly latest = new Map<KnownMachine, Latest>();
   /** With when each last answered. */
   private readonly listed = new Map<KnownMachine, number>();
-  private readonly rota: PollRota<Station>;
+  private readonly scheduler: PollScheduler<PolledAddress>;
   private readonly saveSoon: () => void;
 
   constructor(private readonly options: FleetOptions) {
     const { clock, roster, log } = options;
     this.roster = roster;
     for (const machine of roster.all()) if (machine.bound) this.listed.set(machine, -Infinity);
-    this.rota = new PollRota<Station>(
+    this.scheduler = new PollScheduler<PolledAddress>(
       clock,
-      (station) => this.poll(station),
-      (station) => station.listing.inRange && !station.miner && !roster.at(station.key),
+      (polled) => this.poll(polled),
+      (polled) => polled.entry.inRange && !polled.miner && !roster.at(polled.key),
     );
     this.saveSoon = coalesced(clock, SECOND, () => {
       roster.save().catch((error: Error) => log(`Cannot save the machines: ${error.message}`));
@@ -68,20 +73,20 @@ export class Fleet {
   }
 
   /** From now on these are the only addresses that the agent talks to. */
-  watch({ byKey }: ListingSet): void {
-    for (const [key, { listing }] of this.stations) {
-      if (!isDeepStrictEqual(listing, byKey.get(key))) this.stations.delete(key);
+  watch({ byKey }: AddressList): void {
+    for (const [key, { entry }] of this.addresses) {
+      if (!isDeepStrictEqual(entry, byKey.get(key))) this.addresses.delete(key);
     }
-    for (const [key, listing] of byKey) {
-      if (this.stations.has(key)) continue;
-      this.stations.set(key, new Station(listing, this.options.clock, this.options.recognise));
+    for (const [key, entry] of byKey) {
+      if (this.addresses.has(key)) continue;
+      this.addresses.set(key, new PolledAddress(entry, this.options.clock, this.options.recognise));
     }
-    this.rota.seat(new Set(this.stations.values()));
+    this.scheduler.setSubjects(new Set(this.addresses.values()));
   }
 
   /** Whether every address has been tried once. */
   get hasLookedEverywhere(): boolean {
-    return [...this.stations.values()].every(({ machine, problem }) => machine ?? problem);
+    return [...this.addresses.values()].every(({ machine, problem }) => machine ?? problem);
   }
 
   list(): ListedMachine[] {
@@ -101,14 +106,14 @@ export class Fleet {
       if (machine.bound === serials.has(machine.listed.serial)) continue;
       machine.bound = !machine.bound;
       this.saveSoon();
-      const station = this.stationOf(machine);
-      if (machine.bound && station) this.rota.hurry(station);
+      const polled = this.addressOf(machine);
+      if (machine.bound && polled) this.scheduler.pollSoon(polled);
     }
   }
 
   target(serial: string): SwitchTarget | undefined {
     const machine = this.roster.get(serial);
-    const miner = machine?.bound && this.stationOf(machine)?.miner;
+    const miner = machine?.bound && this.addressOf(machine)?.miner;
     if (!machine || !miner) return undefined;
     return {
       miner,
@@ -131,64 +136,64 @@ export class Fleet {
   rows(): FleetRow[] {
     const rows: FleetRow[] = [...this.listed.keys()].map((machine) => {
       const { name, address } = machine.listed;
-      const station = this.stationOf(machine);
-      return station?.machine === machine
+      const polled = this.addressOf(machine);
+      return polled?.machine === machine
         ? { machine, name, address, figures: this.latest.get(machine)?.figures }
-        : { machine, name, address, problem: station ? station.problem : 'no_address' };
+        : { machine, name, address, problem: polled ? polled.problem : 'no_address' };
     });
-    for (const { key, listing, problem } of this.stations.values()) {
+    for (const { key, entry, problem } of this.addresses.values()) {
       const resident = this.roster.at(key);
       if (resident && this.listed.has(resident)) continue;
       // A range also covers empty addresses, routers and printers.
       const holdsNoMiner = !problem || problem === 'unreachable' || problem === 'unknown_firmware';
-      if (listing.inRange && holdsNoMiner) continue;
-      rows.push({ name: listing.name, address: addressLabel(listing.address), problem });
+      if (entry.inRange && holdsNoMiner) continue;
+      rows.push({ name: entry.name, address: addressLabel(entry.address), problem });
     }
     return rows;
   }
 
   stop(): void {
-    this.rota.stop();
+    this.scheduler.stop();
   }
 
-  private stationOf(machine: KnownMachine): Station | undefined {
-    return this.stations.get(machine.addressKey ?? '');
+  private addressOf(machine: KnownMachine): PolledAddress | undefined {
+    return this.addresses.get(machine.addressKey ?? '');
   }
 
   /** A reading counts only when the same machine answered before it and after it. */
-  private async poll(station: Station): Promise<void> {
-    if (station.isPolling) return;
-    station.isPolling = true;
+  private async poll(polled: PolledAddress): Promise<void> {
+    if (polled.isPolling) return;
+    polled.isPolling = true;
     try {
-      const miner = await station.currentMiner();
-      const before = station.machine ?? (await this.identify(station, miner));
+      const miner = await polled.currentMiner();
+      const before = polled.machine ?? (await this.identify(polled, miner));
       if (!before) return;
       const beganAt = this.options.clock.monotonicMs();
       const reading = await miner.read();
-      const after = await this.identify(station, miner);
+      const after = await this.identify(polled, miner);
       if (after === before) {
-        station.noteReading(reading);
+        polled.noteReading(reading);
         this.report(after.listed.serial, reading, beganAt);
       } else if (after) {
-        station.doubtFirmware();
-        this.rota.hurry(station);
+        polled.recogniseAgain();
+        this.scheduler.pollSoon(polled);
       }
     } catch (error) {
-      station.noteProblem(readProblemOf(error));
+      polled.noteProblem(readProblemOf(error));
     } finally {
-      station.isPolling = false;
+      polled.isPolling = false;
     }
   }
 
-  private async identify(station: Station, miner: Miner): Promise<KnownMachine | undefined> {
+  private async identify(polled: PolledAddress, miner: Miner): Promise<KnownMachine | undefined> {
     const identity = await identityOf(miner);
     const marks = marksOf(identity);
     const now = this.options.clock.monotonicMs();
-    if (this.stations.get(station.key) !== station) return undefined;
-    const machine = await whoAnswered(station, miner, marks, now, this);
-    if (typeof machine === 'string') return void station.noteProblem(machine);
+    if (this.addresses.get(polled.key) !== polled) return undefined;
+    const machine = await whoAnswered(polled, miner, marks, now, this);
+    if (typeof machine === 'string') return void polled.noteProblem(machine);
 
-    const { name, address } = station.listing;
+    const { name, address } = polled.entry;
     const { serial, model } = machine.listed;
     const listed = {
       serial,
@@ -197,8 +202,8 @@ export class Fleet {
       name,
       address: addressLabel(address),
     };
-    const resident = this.roster.at(station.key);
-    const hasMoved = this.roster.place(machine, station.key, marks);
+    const resident = this.roster.at(polled.key);
+    const hasMoved = this.roster.place(machine, polled.key, marks);
     if (hasMoved || !this.listed.has(machine) || !isDeepStrictEqual(listed, machine.listed)) {
       machine.listed = listed;
       this.saveSoon();
@@ -206,7 +211,7 @@ export class Fleet {
     }
     if (resident && !this.roster.get(resident.listed.serial)) this.listed.delete(resident);
     this.listed.set(machine, now);
-    station.machine = machine;
+    polled.machine = machine;
     return machine;
   }
 

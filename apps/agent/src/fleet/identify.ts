@@ -2,14 +2,14 @@ import { limits, MINUTE } from '@rigdeck/contract';
 import { MinerError, type Identity, type Miner } from '../drivers/driver';
 import { hasMarks, marksMatch, marksOf, type Marks } from './identity';
 import type { KnownMachine, Roster } from './roster';
-import type { Station, StationProblem } from './station';
+import type { PolledAddress, AddressProblem } from './polled-address';
 
 /** Marks that vanish usually come back with the end of a boot. After this, it is a new machine. */
 const IDENTITY_LOST_MS = 10 * MINUTE;
 
 export interface Surroundings {
   roster: Roster;
-  stations: ReadonlyMap<string, Station>;
+  addresses: ReadonlyMap<string, PolledAddress>;
   listedCount(): number;
   isListed(machine: KnownMachine): boolean;
 }
@@ -25,30 +25,30 @@ export async function identityOf(miner: Miner): Promise<Identity> {
   }
 }
 
-/** Decides which machine has answered at a station with these marks, or why none can be named. */
+/** Decides which machine has answered at an address with these marks, or why none can be named. */
 export async function whoAnswered(
-  station: Station,
+  polled: PolledAddress,
   miner: Miner,
   marks: Marks,
   now: number,
   surroundings: Surroundings,
-): Promise<KnownMachine | StationProblem> {
-  const { roster, stations } = surroundings;
-  const resident = roster.at(station.key);
+): Promise<KnownMachine | AddressProblem> {
+  const { roster, addresses } = surroundings;
+  const resident = roster.at(polled.key);
   let machine: KnownMachine | undefined;
   if (hasMarks(marks)) {
-    station.identityLostAt = undefined;
+    polled.identityLostAt = undefined;
     machine = roster.withMarks(marks) ?? (wasLockedWhenBound(resident) ? resident : undefined);
   } else if (resident && hasMarks(resident.marks)) {
     if (miner.limitation === 'wrong_password') return 'wrong_password';
-    station.identityLostAt ??= now;
-    if (now - station.identityLostAt < IDENTITY_LOST_MS) return 'identity_lost';
+    polled.identityLostAt ??= now;
+    if (now - polled.identityLostAt < IDENTITY_LOST_MS) return 'identity_lost';
   } else {
     machine = resident;
   }
 
   if (machine && machine !== resident) {
-    const home = stations.get(machine.addressKey ?? '');
+    const home = addresses.get(machine.addressKey ?? '');
     if (home?.machine === machine && (await stillAnswers(home, marks))) return 'duplicate';
   }
   const needsRoom = !machine || !surroundings.isListed(machine);
@@ -61,7 +61,7 @@ const wasLockedWhenBound = (machine: KnownMachine | undefined): boolean =>
   !!machine?.bound && !hasMarks(machine.marks) && machine.listed.limitation === 'wrong_password';
 
 /** Tells a machine that is listed twice from one that has moved. */
-async function stillAnswers({ miner }: Station, marks: Marks): Promise<boolean> {
+async function stillAnswers({ miner }: PolledAddress, marks: Marks): Promise<boolean> {
   const identity = await miner?.identify().catch(() => undefined);
   return identity !== undefined && marksMatch(marksOf(identity), marks);
 }

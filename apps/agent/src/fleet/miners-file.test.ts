@@ -57,8 +57,8 @@ test('reads a sheet as Excel saves it in Brazil', async () => {
 });
 
 test('reads a plain list of addresses', async () => {
-  const listings = await read('# garage, top shelf\n127.0.0.5\n\n127.0.0.6:8080\n127.0.0.5\n');
-  expect(listings.map(({ address }) => [address.host, address.ports.http])).toEqual([
+  const entries = await read('# garage, top shelf\n127.0.0.5\n\n127.0.0.6:8080\n127.0.0.5\n');
+  expect(entries.map(({ address }) => [address.host, address.ports.http])).toEqual([
     ['127.0.0.5', 80],
     ['127.0.0.6', 8080],
   ]);

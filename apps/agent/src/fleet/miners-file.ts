@@ -2,7 +2,7 @@ import { unwatchFile, watchFile } from 'node:fs';
 import { readSpreadsheet, RemedyError, rowError, type SpreadsheetRow } from '@rigdeck/cli-kit';
 import { coalesce, limits, machineNameSchema } from '@rigdeck/contract';
 import { MAX_ADDRESSES, parsePort } from './hosts';
-import { addressKey, ListingSet, listingsOf, type Listing } from './listing';
+import { addressKey, AddressList, entriesOf, type AddressEntry } from './address-list';
 
 const CHECK_EVERY_MS = 1000;
 
@@ -17,9 +17,12 @@ const columns = {
 };
 type Cells = SpreadsheetRow<keyof typeof columns>['cells'];
 
-/** The listings of the file, laid over those of the command line. */
-export async function readMinersFile(path: string, others: Listing[] = []): Promise<ListingSet> {
-  const listings = new ListingSet().add(others);
+/** The entries of the file, laid over those of the command line. */
+export async function readMinersFile(
+  path: string,
+  others: AddressEntry[] = [],
+): Promise<AddressList> {
+  const entries = new AddressList().add(others);
   const rowByAddress = new Map<string, { number: number; text: string }>();
   const layout = {
     columns,
@@ -30,8 +33,8 @@ export async function readMinersFile(path: string, others: Listing[] = []): Prom
   for await (const { number, cells } of readSpreadsheet(path, layout)) {
     if (cells.host.startsWith('#')) continue;
     try {
-      const found = listingsOfRow(cells);
-      listings.add(found);
+      const found = entriesOfRow(cells);
+      entries.add(found);
       const [single] = found;
       if (!single || single.inRange) continue;
       const text = JSON.stringify(single);
@@ -43,14 +46,14 @@ export async function readMinersFile(path: string, others: Listing[] = []): Prom
       throw rowError(path, number, message, message);
     }
   }
-  if (listings.byKey.size > 0) return listings;
+  if (entries.byKey.size > 0) return entries;
   throw new RemedyError(
     `${path} lists no miner. Add a row with a miner's address.`,
     `${path} não lista nenhuma máquina. Inclua uma linha com o endereço de uma delas.`,
   );
 }
 
-function listingsOfRow(cells: Cells): Listing[] {
+function entriesOfRow(cells: Cells): AddressEntry[] {
   // A spreadsheet may format a port as 4028.0, 4,028 or 4.028.
   const port = (text: string): number | undefined =>
     text ? parsePort(text.replace(/[.,]0{1,2}$|[.,\s](?=\d{3})/g, '')) : undefined;
@@ -61,7 +64,7 @@ function listingsOfRow(cells: Cells): Listing[] {
       `o nome tem no máximo ${limits.machineName.max} caracteres, e nenhum oculto.`,
     );
   }
-  return listingsOf(cells.host, {
+  return entriesOf(cells.host, {
     name: name || undefined,
     username: cells.username || undefined,
     password: cells.password || undefined,

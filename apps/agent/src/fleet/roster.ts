@@ -1,9 +1,9 @@
 import { RemedyError, writeSecretFile } from '@rigdeck/cli-kit';
 import { coalesce, listedMachineSchema } from '@rigdeck/contract';
 import { z } from 'zod';
-import { readOrCreate } from '../data-folder';
+import { readOrCreate } from '../platform/data-folder';
 import type { MachineNotes } from '../drivers/driver';
-import { randomCode } from '../random-code';
+import { randomCode } from '../platform/random-code';
 import { hasMarks, marksMatch, type Marks } from './identity';
 
 const knownMachineSchema = z.object({

@@ -1,6 +1,6 @@
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { HOUR, limits } from '@rigdeck/contract';
-import type { Clock } from '../clock';
+import type { Clock } from '../platform/clock';
 
 const KEPT_FOR_MS = HOUR;
 const MAX_BYTES = 64 * 1024 * 1024;

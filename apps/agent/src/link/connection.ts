@@ -1,6 +1,6 @@
 import { limits, SECOND, serverFrameSchema, type ServerFrame } from '@rigdeck/contract';
 import WebSocket from 'ws';
-import { every, type Cancel, type Clock } from '../clock';
+import { every, type Cancel, type Clock } from '../platform/clock';
 import { linkProblemOf, type LinkProblem } from './link-problems';
 import type { Wire } from './outbox';
 

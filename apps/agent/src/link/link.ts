@@ -6,9 +6,9 @@ import {
   type ListedMachine,
   type ServerFrame,
 } from '@rigdeck/contract';
-import { coalesced, type Cancel, type Clock } from '../clock';
-import { randomCode } from '../random-code';
-import type { CommandFrame } from '../switching/switchboard';
+import { coalesced, type Cancel, type Clock } from '../platform/clock';
+import { randomCode } from '../platform/random-code';
+import type { CommandFrame } from '../switching/command-runner';
 import { Connection, type ServerAccess } from './connection';
 import { helloFrames } from './frames';
 import type { LinkProblem } from './link-problems';

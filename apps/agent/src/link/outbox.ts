@@ -1,5 +1,5 @@
 import { limits, REPORT_INTERVAL_MS, SECOND, type AgentFrameOf } from '@rigdeck/contract';
-import { coalesced, every, type Cancel, type Clock } from '../clock';
+import { coalesced, every, type Cancel, type Clock } from '../platform/clock';
 import type { Figures } from '../fleet/describe';
 import { Backlog, type HeldReport } from './backlog';
 import { splitToFit } from './frames';

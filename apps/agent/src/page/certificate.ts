@@ -3,7 +3,7 @@ import { isIP } from 'node:net';
 import { writeSecretFile } from '@rigdeck/cli-kit';
 import { DAY } from '@rigdeck/contract';
 import { generate } from 'selfsigned';
-import { readOrCreate } from '../data-folder';
+import { readOrCreate } from '../platform/data-folder';
 
 /** Apple's devices refuse a certificate that lasts over 825 days. */
 const LIFE_MS = 820 * DAY;

@@ -1,6 +1,6 @@
 import { appendFile } from 'node:fs/promises';
 import { writeSecretFile } from '@rigdeck/cli-kit';
-import { readOrCreate } from '../data-folder';
+import { readOrCreate } from '../platform/data-folder';
 import { Journal } from './journal';
 
 export async function openJournalFile(path: string): Promise<Journal> {

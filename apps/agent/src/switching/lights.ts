@@ -1,6 +1,6 @@
 import { LOCATE_SECONDS, SECOND } from '@rigdeck/contract';
-import type { Cancel } from '../clock';
-import { Lanes } from '../lanes';
+import type { Cancel } from '../platform/clock';
+import { KeyedQueue } from '../platform/keyed-queue';
 import { CommandFailure, Operation, required, type Write } from './operation';
 import type { SwitchingPorts } from './ports';
 
@@ -16,7 +16,7 @@ const journalKey = (serial: string): string => `light:${serial}`;
 
 /** Carries out locate, and then keeps each light on for its five minutes and no longer. */
 export class Lights {
-  private readonly lanes = new Lanes();
+  private readonly queue = new KeyedQueue();
   private readonly latest = new Map<string, Operation>();
   private readonly timers = new Map<string, Cancel>();
 
@@ -61,7 +61,7 @@ export class Lights {
     this.latest.get(serial)?.abandon();
     this.latest.set(serial, operation);
     try {
-      await this.lanes.run(serial, task);
+      await this.queue.run(serial, task);
     } finally {
       if (this.latest.get(serial) === operation) this.latest.delete(serial);
     }

@@ -1,5 +1,5 @@
 import { SECOND, type CommandError } from '@rigdeck/contract';
-import { sleep } from '../clock';
+import { sleep } from '../platform/clock';
 import {
   MinerError,
   type Controls,

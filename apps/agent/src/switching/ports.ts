@@ -1,5 +1,5 @@
 import type { AgentFrameOf } from '@rigdeck/contract';
-import type { Clock } from '../clock';
+import type { Clock } from '../platform/clock';
 import type { Identity, MachineNotes, Miner, Reading } from '../drivers/driver';
 import type { Journal } from './journal';
 

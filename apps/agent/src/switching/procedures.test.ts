@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { abilitiesOf } from '../abilities';
+import { abilitiesOf } from './abilities';
 import { families } from '../drivers/testing/miners';
 import { eventually, ownHost } from '../testing/fixtures';
 import { switchingRig } from '../testing/switching-rig';

@@ -1,5 +1,5 @@
 import { isSamePoolUrl, type Mode, type PoolSlot, SECOND } from '@rigdeck/contract';
-import { abilitiesOf } from '../abilities';
+import { abilitiesOf } from './abilities';
 import {
   CommandFailure,
   required,

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Clock } from '../clock';
+import type { Clock } from '../platform/clock';
 
 /** Time that passes only when told to, and stands still while watched I/O is under way. */
 export class ManualClock implements Clock {

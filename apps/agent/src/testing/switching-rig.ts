@@ -4,7 +4,7 @@ import type { SimulatedMinerOptions } from '@rigdeck/simulator';
 import { recognise } from '../drivers/recognise';
 import { marksMatch, marksOf } from '../fleet/identity';
 import { Journal } from '../switching/journal';
-import { Switchboard } from '../switching/switchboard';
+import { CommandRunner } from '../switching/command-runner';
 import { startMiner } from './fixtures';
 import { ManualClock } from './manual-clock';
 
@@ -30,7 +30,7 @@ export async function switchingRig(options: SimulatedMinerOptions) {
       },
       replace: async (text: string) => void (disk.text = text),
     };
-    return new Switchboard({
+    return new CommandRunner({
       clock,
       journal: new Journal(storage, disk.text),
       send: (frame) => sent.push(frame),
@@ -51,10 +51,10 @@ export async function switchingRig(options: SimulatedMinerOptions) {
     sent,
     disk,
     resultsOf,
-    switchboard: boot(),
+    runner: boot(),
     writes: () => machine.writes.map(({ kind }) => kind),
     async receive(frame) {
-      rig.switchboard.receive(frame);
+      rig.runner.receive(frame);
       await clock.advance(0);
     },
     async offer(commandType: CommandType, id: string = randomUUID()) {
@@ -74,7 +74,7 @@ export async function switchingRig(options: SimulatedMinerOptions) {
       rig.outcomeOf(await rig.begin(type, payload)),
     crashAndRestart() {
       clock.dropTimers();
-      rig.switchboard = boot();
+      rig.runner = boot();
     },
   };
   return rig;

@@ -1,4 +1,4 @@
-import { Lanes } from '../../lanes';
+import { KeyedQueue } from '../../platform/keyed-queue';
 import type { MinerAddress } from '../driver';
 import { parseCgminerReply } from '../parsing/cgminer-reply';
 import type { Fields } from '../parsing/values';
@@ -19,7 +19,7 @@ export function cgminerClient({ host, ports }: MinerAddress): CgminerClient {
   };
 }
 
-const lines = new Lanes();
+const lines = new KeyedQueue();
 
 /** For firmware that takes one connection at a time. All such clients of an address share a line. */
 export function queuedCgminerClient(address: MinerAddress): CgminerClient {

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@rigdeck/contract';
-import type { Clock } from '../clock';
+import type { Clock } from '../platform/clock';
 import { MinerError, type Miner, type MinerAddress, type Reading } from '../drivers/driver';
-import { addressKey, type Listing } from './listing';
+import { addressKey, type AddressEntry } from './address-list';
 import type { KnownMachine } from './roster';
 
 const RECOGNISE_EVERY_MS = 30 * MINUTE;
@@ -12,32 +12,32 @@ const BOOTING_MS = 5 * MINUTE;
 export type Recognise = (address: MinerAddress) => Promise<Miner>;
 
 /** Why an address gives no report. */
-export type StationProblem =
+export type AddressProblem =
   Exclude<MinerError['code'], 'pool_field_rejected'> | 'duplicate' | 'identity_lost' | 'over_limit';
 
-export function readProblemOf(error: unknown): StationProblem {
+export function readProblemOf(error: unknown): AddressProblem {
   if (!(error instanceof MinerError)) return 'unknown_firmware';
   return error.code === 'pool_field_rejected' ? 'refused' : error.code;
 }
 
 /** One listed address, and whatever answers there. */
-export class Station {
+export class PolledAddress {
   readonly key: string;
   miner?: Miner;
   /** Who answered the last poll, if it succeeded. */
   machine?: KnownMachine;
-  problem?: StationProblem;
+  problem?: AddressProblem;
   isPolling = false;
   identityLostAt?: number;
   private recogniseAt = -Infinity;
   private uptimeS: number | null = null;
 
   constructor(
-    readonly listing: Listing,
+    readonly entry: AddressEntry,
     private readonly clock: Clock,
     private readonly recognise: Recognise,
   ) {
-    this.key = addressKey(listing.address);
+    this.key = addressKey(entry.address);
   }
 
   /** The driver for this address, chosen afresh whenever the firmware may have changed. */
@@ -45,7 +45,7 @@ export class Station {
     const now = this.clock.monotonicMs();
     if (this.miner && now < this.recogniseAt) return this.miner;
     try {
-      this.miner = await this.recognise(this.listing.address);
+      this.miner = await this.recognise(this.entry.address);
     } catch (error) {
       // A sleeping miner may hide what it was recognised by, and must still be woken.
       const hidesItself = error instanceof MinerError && error.code === 'unknown_firmware';
@@ -59,18 +59,19 @@ export class Station {
 
   /** New firmware comes with a reboot, which shows as a failed poll or as a lower uptime. */
   noteReading({ uptimeS }: Reading): void {
-    if (this.uptimeS !== null && (uptimeS === null || uptimeS < this.uptimeS)) this.doubtFirmware();
+    if (this.uptimeS !== null && (uptimeS === null || uptimeS < this.uptimeS))
+      this.recogniseAgain();
     this.uptimeS = uptimeS;
     this.problem = undefined;
   }
 
-  noteProblem(problem: StationProblem): void {
+  noteProblem(problem: AddressProblem): void {
     this.problem = problem;
     this.machine = undefined;
-    this.doubtFirmware();
+    this.recogniseAgain();
   }
 
-  doubtFirmware(): void {
+  recogniseAgain(): void {
     this.recogniseAt = -Infinity;
   }
 }

@@ -3,14 +3,14 @@ import { usualPorts, type MinerAddress } from '../drivers/driver';
 import { MAX_ADDRESSES, parseHosts, tooManyAddresses } from './hosts';
 
 /** One address that the owner allowed the agent to talk to. */
-export interface Listing {
+export interface AddressEntry {
   address: MinerAddress;
   name?: string;
   /** Most addresses of a range hold nothing, and that is not a problem to show. */
   inRange: boolean;
 }
 
-export interface ListingDetails {
+export interface EntryDetails {
   name?: string;
   username?: string;
   password?: string;
@@ -19,7 +19,7 @@ export interface ListingDetails {
   whatsminerPort?: number;
 }
 
-export function listingsOf(hostText: string, details: ListingDetails = {}): Listing[] {
+export function entriesOf(hostText: string, details: EntryDetails = {}): AddressEntry[] {
   const { hosts, isRange, httpPort } = parseHosts(hostText);
   const { username, password } = details;
   const ports = {
@@ -43,14 +43,14 @@ export function addressLabel({ host, ports }: MinerAddress): string {
 }
 
 /** By address. One listed by itself wins over a range that also covers it; otherwise the later. */
-export class ListingSet {
-  readonly byKey = new Map<string, Listing>();
+export class AddressList {
+  readonly byKey = new Map<string, AddressEntry>();
 
-  add(listings: Iterable<Listing>): this {
-    for (const listing of listings) {
-      const key = addressKey(listing.address);
-      if (listing.inRange && this.byKey.get(key)?.inRange === false) continue;
-      this.byKey.set(key, listing);
+  add(entries: Iterable<AddressEntry>): this {
+    for (const entry of entries) {
+      const key = addressKey(entry.address);
+      if (entry.inRange && this.byKey.get(key)?.inRange === false) continue;
+      this.byKey.set(key, entry);
       if (this.byKey.size > MAX_ADDRESSES) throw tooManyAddresses();
     }
     return this;

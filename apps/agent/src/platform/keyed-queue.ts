@@ -1,5 +1,5 @@
 /** Runs the tasks of one key in order. Different keys never wait for each other. */
-export class Lanes {
+export class KeyedQueue {
   private readonly tails = new Map<string, Promise<unknown>>();
 
   run<T>(key: string, task: () => Promise<T>): Promise<T> {

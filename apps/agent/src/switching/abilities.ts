@@ -1,5 +1,5 @@
 import type { CommandType, ListedMachine } from '@rigdeck/contract';
-import type { Controls } from './drivers/driver';
+import type { Controls } from '../drivers/driver';
 
 export type Abilities = Required<
   Pick<ListedMachine, 'capabilities' | 'whileHibernating' | 'poolSlots'>

@@ -40,7 +40,7 @@ describe('never starts', () => {
     'after a drop': (rig, id) => rig.receive({ type: 'drop', id }),
     'after an ask': (rig, id) => rig.receive({ type: 'ask', id }),
     'when the journal cannot be written': (rig) => (rig.disk.isFull = true),
-    'while shutting down': (rig) => rig.switchboard.drain(),
+    'while shutting down': (rig) => rig.runner.drain(),
   };
   test.each(Object.entries(cases))('%s', async (_, interfere) => {
     const rig = await antminer();

@@ -9,8 +9,8 @@ import {
   type Mode,
   type ServerFrame,
 } from '@rigdeck/contract';
-import { sleep, type Cancel } from '../clock';
-import { Lanes } from '../lanes';
+import { sleep, type Cancel } from '../platform/clock';
+import { KeyedQueue } from '../platform/keyed-queue';
 import { Lights } from './lights';
 import { failureCodeOf, Operation } from './operation';
 import type { SwitchingPorts } from './ports';
@@ -44,10 +44,10 @@ interface Plan {
  * offer, which exists once, in memory, for ten seconds. The journal knows every id that ever had
  * an offer, so no repeat of a frame, before or after a restart, can make a second one.
  */
-export class Switchboard {
+export class CommandRunner {
   private readonly offers = new Map<string, Offer>();
   private readonly running = new Set<Promise<void>>();
-  private readonly lanes = new Lanes();
+  private readonly queue = new KeyedQueue();
   private readonly lights: Lights;
   private draining = false;
 
@@ -126,7 +126,7 @@ export class Switchboard {
       return this.end(id, 'not_started');
     }
     const perform = (): Promise<CommandError | undefined> => this.perform(plan, operation);
-    await this.end(id, await (type === 'locate' ? perform() : this.lanes.run(serial, perform)));
+    await this.end(id, await (type === 'locate' ? perform() : this.queue.run(serial, perform)));
   }
 
   private planOf(type: CommandType, payload: unknown): Plan | undefined {

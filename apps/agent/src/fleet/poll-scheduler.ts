@@ -1,6 +1,6 @@
 import { REPORT_INTERVAL_MS } from '@rigdeck/contract';
 import pLimit from 'p-limit';
-import type { Cancel, Clock } from '../clock';
+import type { Cancel, Clock } from '../platform/clock';
 
 const TICK_MS = 100;
 const TICKS_A_ROUND = REPORT_INTERVAL_MS / TICK_MS;
@@ -9,7 +9,7 @@ const SMALLEST_SHARE_A_TICK = 10;
 const SCAN_EVERY_ROUNDS = 4;
 const SCANS_AT_ONCE = 256;
 
-interface Seat<T> {
+interface Slot<T> {
   subject: T;
   tick: number;
   isQueued: boolean;
@@ -20,9 +20,9 @@ interface Seat<T> {
  * or slow miner delays no other. Empty addresses of a range are tried less often, through a queue
  * of their own.
  */
-export class PollRota<T> {
-  private readonly seats = new Map<T, Seat<T>>();
-  private readonly byTick = Array.from({ length: TICKS_A_ROUND }, () => new Set<Seat<T>>());
+export class PollScheduler<T> {
+  private readonly slots = new Map<T, Slot<T>>();
+  private readonly byTick = Array.from({ length: TICKS_A_ROUND }, () => new Set<Slot<T>>());
   private readonly scans = pLimit(SCANS_AT_ONCE);
   private readonly extra = new Set<T>();
   private readonly startedAt: number;
@@ -39,60 +39,60 @@ export class PollRota<T> {
   }
 
   /** Those that stay keep their moment. */
-  seat(subjects: Set<T>): void {
-    for (const [subject, seat] of this.seats) {
+  setSubjects(subjects: Set<T>): void {
+    for (const [subject, slot] of this.slots) {
       if (subjects.has(subject)) continue;
-      this.seats.delete(subject);
-      this.byTick[seat.tick % TICKS_A_ROUND]?.delete(seat);
+      this.slots.delete(subject);
+      this.byTick[slot.tick % TICKS_A_ROUND]?.delete(slot);
     }
-    const newcomers = [...subjects].filter((subject) => !this.seats.has(subject));
+    const newcomers = [...subjects].filter((subject) => !this.slots.has(subject));
     const shareATick = Math.max(SMALLEST_SHARE_A_TICK, newcomers.length / TICKS_A_ROUND);
     newcomers.forEach((subject, position) => {
-      const seat = {
+      const slot = {
         subject,
         tick: this.tick + Math.floor(position / shareATick),
         isQueued: false,
       };
-      this.seats.set(subject, seat);
-      this.byTick[seat.tick % TICKS_A_ROUND]?.add(seat);
+      this.slots.set(subject, slot);
+      this.byTick[slot.tick % TICKS_A_ROUND]?.add(slot);
     });
   }
 
   /** One poll out of turn. */
-  hurry(subject: T): void {
+  pollSoon(subject: T): void {
     this.extra.add(subject);
   }
 
   stop(): void {
     this.cancel();
-    this.seat(new Set());
+    this.setSubjects(new Set());
   }
 
   private advance(): void {
     const dueTick = Math.floor((this.clock.monotonicMs() - this.startedAt) / TICK_MS);
     // After a long stall one round makes up for all that were missed.
     for (let tick = Math.max(this.tick, dueTick - TICKS_A_ROUND + 1); tick <= dueTick; tick += 1) {
-      for (const seat of this.byTick[tick % TICKS_A_ROUND] ?? []) this.visit(seat, tick);
+      for (const slot of this.byTick[tick % TICKS_A_ROUND] ?? []) this.visit(slot, tick);
     }
     this.tick = dueTick + 1;
     for (const subject of [...this.extra].slice(0, SMALLEST_SHARE_A_TICK)) {
       this.extra.delete(subject);
-      if (this.seats.has(subject)) void this.poll(subject);
+      if (this.slots.has(subject)) void this.poll(subject);
     }
     const nextInMs = this.startedAt + this.tick * TICK_MS - this.clock.monotonicMs();
     this.cancel = this.clock.after(nextInMs, () => this.advance());
   }
 
-  private visit(seat: Seat<T>, tick: number): void {
-    const { subject } = seat;
+  private visit(slot: Slot<T>, tick: number): void {
+    const { subject } = slot;
     this.extra.delete(subject);
     if (!this.isVacant(subject)) return void this.poll(subject);
-    const round = (tick - seat.tick) / TICKS_A_ROUND;
-    if (seat.isQueued || round % SCAN_EVERY_ROUNDS !== 0) return;
-    seat.isQueued = true;
+    const round = (tick - slot.tick) / TICKS_A_ROUND;
+    if (slot.isQueued || round % SCAN_EVERY_ROUNDS !== 0) return;
+    slot.isQueued = true;
     void this.scans(async () => {
-      if (this.seats.has(subject)) await this.poll(subject);
-      seat.isQueued = false;
+      if (this.slots.has(subject)) await this.poll(subject);
+      slot.isQueued = false;
     });
   }
 }
