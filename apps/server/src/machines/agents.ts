@@ -7,7 +7,7 @@ import { publish } from '../platform/events';
 import type { Caller } from '../platform/http/api';
 import { ApiError, notFound } from '../platform/http/api-error';
 import { refundAttempt, spendAttempt } from '../platform/throttle';
-import { applyListing, bindListed, releaseEmptyAgents } from './binding';
+import { updateDescriptions, bindListed, releaseEmptyAgents } from './binding';
 import { claimAgent, claimHash, claimThrottle } from './claims';
 import { lockFleets } from './fleet-lock';
 
@@ -32,7 +32,7 @@ export async function listAgents(ctx: Context, userId: string): Promise<Agent[]>
         .whereRef('agent_id', '=', 'agents.id')
         .as('boundCount'),
       sql<Offer[]>`(select coalesce(jsonb_agg(to_jsonb(listed) - 'place' order by place), '[]')
-        from rows from (jsonb_to_recordset(${eb.ref('listing')}) as (serial text, model text, name text))
+        from rows from (jsonb_to_recordset(${eb.ref('hello_machines')}) as (serial text, model text, name text))
           with ordinality as listed (serial, model, name, place)
         where not exists (select from machines where serial = listed.serial))`.as('offered'),
     ])
@@ -73,7 +73,7 @@ export function bindAll(ctx: Context, caller: Caller, agentId: string): Promise<
     await lockFleets(trx, caller.userId);
     const agent = await trx
       .selectFrom('agents')
-      .select(['id', 'listing'])
+      .select(['id', 'hello_machines as machines'])
       .where('id', '=', agentId)
       .where('user_id', '=', caller.userId)
       .executeTakeFirstOrThrow(notFound);
@@ -97,7 +97,7 @@ export async function moveToAgent(
       .selectFrom('machines')
       .select(['id', 'agent_id'])
       .where('user_id', '=', userId)
-      .where('serial', '=', anyOf(agent.listing.map(({ serial }) => serial)))
+      .where('serial', '=', anyOf(agent.machines.map(({ serial }) => serial)))
       .execute();
     if (moving.length === 0) throw new ApiError('nothing_to_move');
 
@@ -107,7 +107,7 @@ export async function moveToAgent(
       .set({ agent_id: agent.id })
       .where('id', '=', anyOf(ids))
       .execute();
-    await applyListing(trx, userId, agent);
+    await updateDescriptions(trx, userId, agent);
     await releaseEmptyAgents(
       ctx,
       trx,

@@ -12,7 +12,7 @@ import { lockFleets } from './fleet-lock';
 
 export interface OwnedAgent {
   id: string;
-  listing: ListedMachine[];
+  machines: ListedMachine[];
 }
 
 /** The columns of a machine that follow its agent's hello. */
@@ -42,14 +42,14 @@ export function hasNoMachines(eb: ExpressionBuilder<Tables, 'agents'>): Expressi
   );
 }
 
-async function withoutBound(db: Db, listing: ListedMachine[]): Promise<ListedMachine[]> {
+async function withoutBound(db: Db, machines: ListedMachine[]): Promise<ListedMachine[]> {
   const bound = await db
     .selectFrom('machines')
     .select('serial')
-    .where('serial', '=', anyOf(listing.map(({ serial }) => serial)))
+    .where('serial', '=', anyOf(machines.map(({ serial }) => serial)))
     .execute();
   const taken = new Set(bound.map(({ serial }) => serial));
-  return listing.filter(({ serial }) => !taken.has(serial));
+  return machines.filter(({ serial }) => !taken.has(serial));
 }
 
 /** Binds those of the listed machines that nobody has, and says how many. Needs `lockFleets`. */
@@ -59,7 +59,7 @@ export async function bindListed(
   actor: Actor,
   agent: OwnedAgent,
 ): Promise<number> {
-  const free = await withoutBound(trx, agent.listing);
+  const free = await withoutBound(trx, agent.machines);
   const { count } = await trx
     .selectFrom('machines')
     .select(({ cast, fn }) => cast<number>(fn.countAll(), 'integer').as('count'))
@@ -114,10 +114,10 @@ export async function bindListed(
 }
 
 /** Brings the bound machines' descriptions up to what their agent now lists. */
-export async function applyListing(db: Db, userId: string, agent: OwnedAgent): Promise<void> {
+export async function updateDescriptions(db: Db, userId: string, agent: OwnedAgent): Promise<void> {
   const changed = await db
     .updateTable('machines')
-    .from(givenRows('machines', ['serial', ...described], agent.listing.map(describe)))
+    .from(givenRows('machines', ['serial', ...described], agent.machines.map(describe)))
     .set(({ ref }) => Object.fromEntries(described.map((name) => [name, ref(`given.${name}`)])))
     .where('machines.agent_id', '=', agent.id)
     .whereRef('machines.serial', '=', 'given.serial')

@@ -64,7 +64,7 @@ export async function claimAgent(
     )
     .where('user_id', 'is', null)
     .where('since', '>', after(now, -CODE_LIFETIME_MS))
-    .returning(['id', 'listing'])
+    .returning(['id', 'hello_machines as machines'])
     .executeTakeFirst();
   if (!agent) return undefined;
   await publish(trx, 'binding', agent.id);
@@ -82,20 +82,20 @@ async function settle(ctx: Context, trx: Db, claim: Claim): Promise<boolean> {
     claimed ??
     (await trx
       .selectFrom('agents')
-      .select(['id', 'listing'])
+      .select(['id', 'hello_machines as machines'])
       .where('user_id', '=', userId)
-      .where('listing', '@>', jsonb([{ serial }]) as never)
+      .where('hello_machines', '@>', jsonb([{ serial }]) as never)
       .orderBy('since', 'desc')
       .executeTakeFirst());
   if (!agent) return false;
 
-  const listing = agent.listing.filter((listed) => listed.serial === serial);
-  if (await bindListed(ctx, trx, claim.caller, { id: agent.id, listing })) return true;
+  const machines = agent.machines.filter((listed) => listed.serial === serial);
+  if (await bindListed(ctx, trx, claim.caller, { id: agent.id, machines })) return true;
   // An agent that lists nothing yet may still be looking for its miners.
-  const notListed = agent.listing.length > 0 ? 'not_listed' : null;
+  const notListed = agent.machines.length > 0 ? 'not_listed' : null;
   await trx
     .updateTable('claims')
-    .set({ agent_id: agent.id, error: listing.length > 0 ? 'already_bound' : notListed })
+    .set({ agent_id: agent.id, error: machines.length > 0 ? 'already_bound' : notListed })
     .where('id', '=', claim.id)
     .execute();
   return true;

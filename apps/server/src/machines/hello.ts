@@ -4,12 +4,12 @@ import type { Selectable } from 'kysely';
 import type { Context } from '../platform/context';
 import { jsonb, type Tables } from '../platform/db/database';
 import { publish } from '../platform/events';
-import { applyListing } from './binding';
+import { updateDescriptions } from './binding';
 import { claimHash, settleWaitingClaims } from './claims';
 
 export type Hello = Omit<AgentFrameOf<'hello'>, 'machines'> & { machines: ListedMachine[] };
 
-const knownColumns = ['id', 'user_id', 'listing_hash'] as const;
+const knownColumns = ['id', 'user_id', 'hello_hash'] as const;
 type KnownAgent = Pick<Selectable<Tables['agents']>, (typeof knownColumns)[number]>;
 
 export const sha256 = (text: string): string =>
@@ -28,14 +28,14 @@ export async function recordHello(
   ctx: Context,
   secretHash: string,
   known: KnownAgent | undefined,
-  { machines, claimCode, version, trouble }: Hello,
+  { machines: given, claimCode, version, trouble }: Hello,
 ): Promise<string> {
-  const listing = [...new Map(machines.map((each) => [each.serial, each])).values()];
-  const hash = sha256(JSON.stringify([listing, version, trouble]));
+  const machines = [...new Map(given.map((each) => [each.serial, each])).values()];
+  const hash = sha256(JSON.stringify([machines, version, trouble]));
   // A reconnect changes nothing, and thousands of them come at once.
-  if (known?.user_id && known.listing_hash === hash) return known.id;
+  if (known?.user_id && known.hello_hash === hash) return known.id;
 
-  const said = { listing_hash: hash, version: version ?? null, trouble: trouble ?? null };
+  const said = { hello_hash: hash, version: version ?? null, trouble: trouble ?? null };
   const shownCode = {
     claim_hash: claimCode ? claimHash(ctx, claimCode) : null,
     since: ctx.clock.now(),
@@ -43,16 +43,16 @@ export async function recordHello(
   const agent = await ctx.db.transaction().execute(async (trx) => {
     const stored = await trx
       .insertInto('agents')
-      .values({ secret_hash: secretHash, listing: jsonb(listing), ...said, ...shownCode })
+      .values({ secret_hash: secretHash, hello_machines: jsonb(machines), ...said, ...shownCode })
       .onConflict((conflict) =>
         conflict
           .column('secret_hash')
-          .doUpdateSet(({ ref }) => ({ listing: ref('excluded.listing'), ...said })),
+          .doUpdateSet(({ ref }) => ({ hello_machines: ref('excluded.hello_machines'), ...said })),
       )
       .returning(['id', 'user_id', 'claim_hash'])
       .executeTakeFirstOrThrow();
     if (stored.user_id) {
-      await applyListing(trx, stored.user_id, { id: stored.id, listing });
+      await updateDescriptions(trx, stored.user_id, { id: stored.id, machines });
       await publish(trx, 'agents', stored.user_id, [stored.id]);
       return stored;
     }

@@ -1,4 +1,11 @@
-import type { HoldReason, ListedMachine, Machine, Mode, OwnTrouble, ReportedPool } from '@rigdeck/contract';
+import type {
+  HoldReason,
+  ListedMachine,
+  Machine,
+  Mode,
+  OwnTrouble,
+  ReportedPool,
+} from '@rigdeck/contract';
 import type { Generated } from 'kysely';
 import type { Actor } from '../activity/activity';
 
@@ -19,9 +26,9 @@ declare module '../platform/db/database' {
       /** When it was claimed or, while it has no owner, when it first showed its code. */
       since: Date;
       /** The machines in its latest hello. */
-      listing: ListedMachine[];
+      hello_machines: ListedMachine[];
       /** Of all that is stored from that hello. */
-      listing_hash: string;
+      hello_hash: string;
       /** Empty while it has no owner. */
       name: Generated<string>;
       version: string | null;

@@ -1,6 +1,8 @@
 export const sites = `
 create table servers (id uuid primary key, seen_at timestamptz not null);
 
+alter table agents rename listing to hello_machines;
+alter table agents rename listing_hash to hello_hash;
 alter table agents
   add name text not null default '',
   add version text,
