@@ -12,4 +12,6 @@ alter table pushes alter severity set not null, alter words set not null, drop t
 alter table push_tokens add locale text not null default 'en';
 update push_tokens set locale = users.locale from users where users.id = user_id;
 alter table push_tokens alter locale drop default;
+
+alter table outbox add queue text not null default '';
 `;

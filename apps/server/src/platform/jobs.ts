@@ -11,6 +11,7 @@ export class Jobs {
   private readonly jobs: (Job & { intervalMs: number; idle(): Promise<void> })[] = [];
   private readonly timers: NodeJS.Timeout[] = [];
   private readonly finishers: (() => Promise<void>)[] = [];
+  private readonly unawaited: (() => Promise<unknown>)[] = [];
   private stopped = false;
 
   constructor(private readonly log: Logger) {}
@@ -34,9 +35,15 @@ export class Jobs {
     this.finishers.push(finish);
   }
 
+  /** For work that a job starts and leaves running. `runAll` and `stop` wait for it. */
+  alsoAwait(underWay: () => Promise<unknown>): void {
+    this.unawaited.push(underWay);
+  }
+
   /** Runs each job once, in the order of their registration. */
   async runAll(): Promise<void> {
     for (const job of this.jobs) await job.run();
+    for (const underWay of this.unawaited) await underWay();
   }
 
   start(): void {
@@ -51,5 +58,6 @@ export class Jobs {
     this.timers.forEach(clearInterval);
     await Promise.all(this.finishers.map((finish) => finish()));
     await Promise.all(this.jobs.map((job) => job.idle()));
+    for (const underWay of this.unawaited) await underWay();
   }
 }

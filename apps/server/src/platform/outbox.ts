@@ -1,5 +1,4 @@
 import { DAY, MINUTE, SECOND } from '@rigdeck/contract';
-import { sql } from 'kysely';
 import { after } from './clock';
 import type { Context } from './context';
 import type { Db } from './db/database';
@@ -9,7 +8,16 @@ const PARALLEL_DELIVERIES = 10;
 /** Longer than any delivery may take. If its server dies, another tries after this. */
 const LEASE_MS = 2 * MINUTE;
 
-const retryDelayMs = (attempts: number): number => Math.min(2 ** attempts * SECOND, 5 * MINUTE);
+interface OutboxOptions<Message> {
+  /** Each queue is sent apart, so that a slow one delays no other. By default there is one. */
+  queueOf?: (message: Message) => string;
+  /** A message waits until the earlier ones of its queue are sent or given up. */
+  inOrder?: boolean;
+  longestRetryDelayMs?: number;
+}
+
+/** Throws to have the message tried again. `attempt` counts from 1. */
+type Send<Message> = (message: Message, attempt: number) => Promise<void>;
 
 interface Envelope {
   /** The message is erased with this account. */
@@ -20,7 +28,10 @@ interface Envelope {
 
 /** Messages that leave the server: stored with the change that caused them, retried until sent. */
 export class Outbox<Message> {
-  constructor(private readonly kind: string) {}
+  constructor(
+    private readonly kind: string,
+    private readonly options: OutboxOptions<Message> = {},
+  ) {}
 
   async enqueue(ctx: Context, db: Db, message: Message, envelope: Envelope): Promise<void> {
     const now = ctx.clock.now();
@@ -28,6 +39,7 @@ export class Outbox<Message> {
       .insertInto('outbox')
       .values({
         kind: this.kind,
+        queue: this.options.queueOf?.(message),
         user_id: envelope.userId,
         // Mail holds sign-in codes.
         sealed: ctx.keys.seal(JSON.stringify(message), this.kind),
@@ -38,27 +50,56 @@ export class Outbox<Message> {
     await publish(db, 'outbox', this.kind);
   }
 
-  /** A message is sent at least once. `send` throws to have it tried again. */
-  deliverWith(ctx: Context, send: (message: Message) => Promise<void>): void {
-    const job = ctx.jobs.every(2 * SECOND, `${this.kind} outbox`, async () => {
-      while ((await this.deliverSome(ctx, send)) === PARALLEL_DELIVERIES);
+  /** A message is sent at least once. */
+  deliverWith(ctx: Context, send: Send<Message>): void {
+    const due = new Set<string>();
+    const sending = new Map<string, Promise<void>>();
+    const drain = async (queue: string): Promise<void> => {
+      try {
+        while (due.delete(queue)) while ((await this.deliverSome(ctx, queue, send)) > 0);
+      } catch (err) {
+        ctx.log.error({ err, kind: this.kind }, 'outbox failed');
+      }
+      sending.delete(queue);
+    };
+    const start = ctx.jobs.every(2 * SECOND, `${this.kind} outbox`, async () => {
+      for (const { queue } of await this.dueQueues(ctx)) {
+        due.add(queue);
+        if (!sending.has(queue)) sending.set(queue, drain(queue));
+      }
     });
-    ctx.events.on('outbox', (kind) => kind === this.kind && job.run());
+    ctx.events.on('outbox', (kind) => kind === this.kind && start.run());
+    ctx.jobs.alsoAwait(() => Promise.all(sending.values()));
+  }
+
+  private dueQueues({ db, clock }: Context): Promise<{ queue: string }[]> {
+    return db
+      .selectFrom('outbox')
+      .select('queue')
+      .distinct()
+      .where('kind', '=', this.kind)
+      .where('due_at', '<=', clock.now())
+      .execute();
   }
 
   private async deliverSome(
     { db, clock, keys, log }: Context,
-    send: (message: Message) => Promise<void>,
+    queue: string,
+    send: Send<Message>,
   ): Promise<number> {
+    const { inOrder = false, longestRetryDelayMs = 5 * MINUTE } = this.options;
+    const queued = db
+      .selectFrom('outbox')
+      .select('id')
+      .where('kind', '=', this.kind)
+      .where('queue', '=', queue)
+      .orderBy('id');
     const now = clock.now();
     const leased = await db
-      .with('due', (query) =>
-        query
-          .selectFrom('outbox')
-          .select('id')
-          .where('kind', '=', this.kind)
+      .with('due', () =>
+        queued
           .where('due_at', '<=', now)
-          .orderBy('id')
+          .$if(inOrder, (query) => query.where('id', '=', queued.limit(1)))
           .limit(PARALLEL_DELIVERIES)
           .forUpdate()
           .skipLocked(),
@@ -66,18 +107,19 @@ export class Outbox<Message> {
       .updateTable('outbox')
       .from('due')
       .whereRef('outbox.id', '=', 'due.id')
-      .set({ due_at: after(now, LEASE_MS), attempts: sql`attempts + 1` })
+      .set((eb) => ({ due_at: after(now, LEASE_MS), attempts: eb('attempts', '+', 1) }))
       .returning(['outbox.id', 'sealed', 'attempts', 'expires_at'])
       .execute();
     leased.sort((a, b) => Number(a.id) - Number(b.id));
     await Promise.all(
       leased.map(async ({ id, sealed, attempts, expires_at }) => {
         try {
-          if (expires_at > now) await send(JSON.parse(keys.unseal(sealed, this.kind)) as Message);
+          if (expires_at > now)
+            await send(JSON.parse(keys.unseal(sealed, this.kind)) as Message, attempts);
           else log.warn({ kind: this.kind, attempts }, 'gave up a delivery');
         } catch (error) {
           log.warn({ kind: this.kind, cause: (error as Error).message }, 'delivery failed');
-          const due_at = after(clock.now(), retryDelayMs(attempts));
+          const due_at = after(clock.now(), Math.min(2 ** attempts * SECOND, longestRetryDelayMs));
           return db.updateTable('outbox').set({ due_at }).where('id', '=', id).execute();
         }
         return db.deleteFrom('outbox').where('id', '=', id).execute();

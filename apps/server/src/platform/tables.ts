@@ -7,6 +7,7 @@ declare module './db/database' {
     outbox: {
       id: Generated<string>;
       kind: string;
+      queue: Generated<string>;
       user_id: string | null;
       sealed: string;
       attempts: Generated<number>;

@@ -14,4 +14,7 @@ export interface Mailer {
 }
 
 /** `mailOutbox.enqueue(ctx, trx, mail, { userId })` is the one way to send mail. */
-export const mailOutbox = new Outbox<Mail>('mail');
+export const mailOutbox = new Outbox<Mail>('mail', {
+  // Someone is waiting for a code, so it never stands behind alerts.
+  queueOf: ({ code }) => (code ? 'codes' : 'notices'),
+});
