@@ -44,6 +44,8 @@ export const activityKindSchema = z.enum([
   'pool_applied',
   'pool_trusted',
   'pool_guard_off',
+  'destination_saved',
+  'destination_removed',
 ]);
 export type ActivityKind = z.infer<typeof activityKindSchema>;
 

@@ -129,6 +129,11 @@ export const errorCatalog = {
     `An account holds at most ${limits.poolProfilesPerAccount} pool profiles.`,
     `Uma conta tem no máximo ${limits.poolProfilesPerAccount} perfis de pool.`,
   ),
+  too_many_destinations: refusal(
+    409,
+    `An account holds at most ${limits.destinationsPerAccount} destinations.`,
+    `Uma conta tem no máximo ${limits.destinationsPerAccount} destinos.`,
+  ),
   too_many_schedules: refusal(
     409,
     `A machine has at most ${limits.schedulesPerMachine} rules.`,

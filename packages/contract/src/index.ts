@@ -8,6 +8,7 @@ export * from './claim-label';
 export * from './coalesce';
 export * from './commands';
 export * from './display-name';
+export * from './destinations';
 export * from './endpoint';
 export * from './errors';
 export * from './fault-wording';

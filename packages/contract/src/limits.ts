@@ -6,6 +6,7 @@ export const limits = {
   messageBytes: 1024 * 1024,
   readingsPerList: 64,
   poolProfilesPerAccount: 200,
+  destinationsPerAccount: 10,
   poolsPerProfile: 3,
   schedulesPerMachine: 100,
   importRows: 1_000_000,

@@ -40,6 +40,31 @@ const problemWording = {
     en: `Use ${worker.min} to ${worker.max} characters.`,
     'pt-BR': `Use de ${worker.min} a ${worker.max} caracteres.`,
   },
+  destination_url_invalid: {
+    en: 'Enter a whole address that starts with https://.',
+    'pt-BR': 'Digite um endereço completo que comece com https://.',
+  },
+  destination_not_encrypted: {
+    en: 'Use https://. Plain http:// is only for the computer that the server runs on.',
+    'pt-BR': 'Use https://. O http:// simples só vale para o computador em que o servidor roda.',
+  },
+  destination_unknown_host: {
+    en: 'The server cannot find that host name. Check its spelling.',
+    'pt-BR': 'O servidor não encontra esse nome de host. Confira como está escrito.',
+  },
+  destination_not_allowed: {
+    en: 'That is a private address. To allow it, list it in the server’s RIGDECK_PRIVATE_DESTINATIONS.',
+    'pt-BR':
+      'Esse endereço é privado. Para permiti-lo, inclua-o em RIGDECK_PRIVATE_DESTINATIONS no servidor.',
+  },
+  ntfy_topic_missing: {
+    en: 'End the address with a slash and your topic.',
+    'pt-BR': 'Termine o endereço com uma barra e o seu tópico.',
+  },
+  token_invalid: {
+    en: 'Paste the token alone, with no spaces or accents.',
+    'pt-BR': 'Cole só o token, sem espaços nem acentos.',
+  },
   days_empty: { en: 'Pick at least one day.', 'pt-BR': 'Escolha pelo menos um dia.' },
   time_invalid: { en: 'Use a time like 22:00.', 'pt-BR': 'Use um horário como 22:00.' },
   timezone_invalid: {
@@ -82,6 +107,8 @@ export function problem(name: Problem): { error: Problem } {
   return { error: name };
 }
 
+export const wordProblem = (name: Problem, locale: Locale): string => problemWording[name][locale];
+
 const zodWording = { en: z.locales.en().localeError, 'pt-BR': z.locales.pt().localeError };
 
 /** Messages by field path, such as `pools.0.url`. */
@@ -100,7 +127,7 @@ export function checkInput<S extends z.ZodType>(
   const fields: FieldProblems = {};
   for (const { path, message } of result.error.issues.slice(0, 50)) {
     fields[path.join('.')] ??=
-      message in problemWording ? problemWording[message as Problem][locale] : message;
+      message in problemWording ? wordProblem(message as Problem, locale) : message;
   }
   return { ok: false, fields };
 }

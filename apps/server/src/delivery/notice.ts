@@ -11,3 +11,8 @@ export interface Notice {
   words: Localized<NoticeWords>;
   data: NoticeData;
 }
+
+export interface DatedNotice extends Notice {
+  id: string;
+  createdAt: string;
+}

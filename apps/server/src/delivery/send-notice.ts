@@ -1,5 +1,6 @@
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
+import { queueForDestinations } from './destination-delivery';
 import { addToFeed } from './feed';
 import type { Notice } from './notice';
 import { queuePushes } from './pushes';
@@ -11,6 +12,8 @@ export async function sendNotice(
   userId: string,
   notice: Notice,
 ): Promise<void> {
-  await addToFeed(ctx, trx, userId, notice);
+  const id = await addToFeed(ctx, trx, userId, notice);
   await queuePushes(ctx, trx, userId, notice);
+  const createdAt = ctx.clock.now().toISOString();
+  await queueForDestinations(ctx, trx, userId, { id, createdAt, ...notice });
 }

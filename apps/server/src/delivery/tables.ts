@@ -1,4 +1,4 @@
-import type { Locale, PushToken } from '@rigdeck/contract';
+import type { Destination, Locale, PushToken } from '@rigdeck/contract';
 import type { Generated } from 'kysely';
 import type { Notice } from './notice';
 
@@ -10,6 +10,18 @@ declare module '../platform/db/database' {
       token: string;
       platform: PushToken['platform'];
       locale: Locale;
+    };
+    destinations: {
+      id: string;
+      user_id: string;
+      host: string;
+      /** Its URL and token. */
+      sealed: string;
+      format: Destination['format'];
+      min_severity: Destination['minSeverity'];
+      created_at: Date;
+      delivered_at: Date | null;
+      last_failure: Destination['lastFailure'];
     };
     pushes: {
       id: Generated<string>;

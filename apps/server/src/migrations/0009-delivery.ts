@@ -14,4 +14,17 @@ update push_tokens set locale = users.locale from users where users.id = user_id
 alter table push_tokens alter locale drop default;
 
 alter table outbox add queue text not null default '';
+
+create table destinations (
+  id uuid primary key,
+  user_id uuid not null references users on delete cascade,
+  host text not null,
+  sealed text not null,
+  format text not null,
+  min_severity text not null,
+  created_at timestamptz not null,
+  delivered_at timestamptz,
+  last_failure jsonb
+);
+create index on destinations (user_id);
 `;

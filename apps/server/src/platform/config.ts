@@ -20,6 +20,10 @@ export interface Config {
   trustedProxies: string[];
   registration: 'open' | 'closed';
   pushWebhookUrl: URL | null;
+  /** Loopback or private addresses and ranges that destinations may use. */
+  privateDestinations: string[];
+  destinationCaFile: string | null;
+  heartbeatUrl: URL | null;
   crashReportDsn: URL | null;
 }
 
@@ -74,11 +78,11 @@ function certificateSetting(env: Environment): Config['ownCertificate'] {
   );
 }
 
-function proxiesSetting(env: Environment): string[] {
-  const proxies = env.RIGDECK_TRUSTED_PROXIES?.split(/[\s,]+/).filter(Boolean) ?? [];
-  if (proxies.every((proxy) => ipaddr.isValid(proxy) || ipaddr.isValidCIDR(proxy))) return proxies;
+function addressesSetting(env: Environment, name: string): string[] {
+  const entries = env[name]?.split(/[\s,]+/).filter(Boolean) ?? [];
+  if (entries.every((entry) => ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry))) return entries;
   throw invalid(
-    'RIGDECK_TRUSTED_PROXIES',
+    name,
     'addresses or CIDR ranges with commas between them',
     'uma lista de endereços ou faixas CIDR separados por vírgula',
   );
@@ -90,19 +94,20 @@ function registrationSetting(env: Environment): Config['registration'] {
   throw invalid('RIGDECK_REGISTRATION', 'open or closed', 'open ou closed');
 }
 
-function webhookSetting(env: Environment): URL | null {
-  const url = urlSetting(env, 'RIGDECK_PUSH_WEBHOOK_URL', ['https', 'http']);
+function webhookSetting(env: Environment, name: string): URL | null {
+  const url = urlSetting(env, name, ['https', 'http']);
   if (url?.protocol !== 'http:' || isThisHost(url.hostname)) return url;
   throw invalid(
-    'RIGDECK_PUSH_WEBHOOK_URL',
+    name,
     'an https:// URL, unless it is on this computer',
     'uma URL https://, a menos que fique neste computador',
   );
 }
 
-function smtpCaSetting({ RIGDECK_SMTP_CA: file }: Environment): string | null {
+function caSetting(env: Environment, name: string): string | null {
+  const file = env[name];
   if (!file || existsSync(file)) return file || null;
-  throw invalid('RIGDECK_SMTP_CA', 'the path of a PEM file', 'o caminho de um arquivo PEM');
+  throw invalid(name, 'the path of a PEM file', 'o caminho de um arquivo PEM');
 }
 
 function geoSetting({ RIGDECK_GEO_DIR: folder }: Environment): string | null {
@@ -129,12 +134,15 @@ export function readConfig(env: Environment): Config {
     masterKeyFile: resolve(env.RIGDECK_MASTER_KEY_FILE || join(dataDir, 'master.key')),
     ownCertificate: certificateSetting(env),
     smtpUrl: urlSetting(env, 'RIGDECK_SMTP_URL', ['smtp', 'smtps']),
-    smtpCaFile: smtpCaSetting(env),
+    smtpCaFile: caSetting(env, 'RIGDECK_SMTP_CA'),
     mailFrom: env.RIGDECK_MAIL_FROM || `Rigdeck <rigdeck@${publicUrl.hostname}>`,
     geoFolder: geoSetting(env),
-    trustedProxies: proxiesSetting(env),
+    trustedProxies: addressesSetting(env, 'RIGDECK_TRUSTED_PROXIES'),
     registration: registrationSetting(env),
-    pushWebhookUrl: webhookSetting(env),
+    pushWebhookUrl: webhookSetting(env, 'RIGDECK_PUSH_WEBHOOK_URL'),
+    privateDestinations: addressesSetting(env, 'RIGDECK_PRIVATE_DESTINATIONS'),
+    destinationCaFile: caSetting(env, 'RIGDECK_DESTINATION_CA'),
+    heartbeatUrl: webhookSetting(env, 'RIGDECK_HEARTBEAT_URL'),
     crashReportDsn: urlSetting(env, 'EXPO_PUBLIC_SENTRY_DSN', ['https']),
   };
 }

@@ -38,6 +38,8 @@ export const activityStrings = defineStrings({
     pool_guard_off: 'Alert for a changed pool switched off',
     pool_saved: 'Pool profile saved',
     pool_deleted: 'Pool profile deleted',
+    destination_saved: 'Alert destination saved',
+    destination_removed: 'Alert destination removed',
     pool_applied: {
       one: 'Pools applied to a machine',
       other: 'Pools applied to %{count} machines',
@@ -85,6 +87,8 @@ export const activityStrings = defineStrings({
     pool_guard_off: 'Alerta de pool alterada desativado',
     pool_saved: 'Perfil de pool salvo',
     pool_deleted: 'Perfil de pool excluído',
+    destination_saved: 'Destino de alertas salvo',
+    destination_removed: 'Destino de alertas removido',
     pool_applied: {
       one: 'Pools aplicadas a uma máquina',
       other: 'Pools aplicadas a %{count} máquinas',

@@ -31,6 +31,8 @@ const looks: Record<ActivityKind, { icon: IconName; danger?: true }> = {
   machines_bound: { icon: 'link-outline' },
   machine_unbound: { icon: 'unlink-outline' },
   machines_moved: { icon: 'swap-horizontal-outline' },
+  destination_saved: { icon: 'notifications-outline' },
+  destination_removed: { icon: 'notifications-off-outline' },
   pool_saved: { icon: 'layers-outline' },
   pool_deleted: { icon: 'layers-outline' },
   pool_applied: { icon: 'layers-outline' },
