@@ -35,10 +35,10 @@ export const newPasswordSchema = z
 export const givenPasswordSchema = z
   .string()
   .normalize('NFC')
-  .min(1, problem('required'))
+  .min(1)
   .max(limits.password.max * 2, problem('password_length'));
 
-const deviceLabelSchema = lineSchema.min(1, problem('required')).max(80);
+const deviceLabelSchema = lineSchema.min(1).max(80);
 const opaqueSchema = z.string().min(1).max(256);
 const challengeRef = z.object({ challengeId: idSchema });
 

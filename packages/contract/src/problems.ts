@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import { wordIssue } from './issue-wording';
 import { limits } from './limits';
 import type { Locale, Localized } from './locale';
 
 const { serial, machineName, worker, password } = limits;
 
 const problemWording = {
-  required: { en: 'Fill this in.', 'pt-BR': 'Preencha este campo.' },
   control_characters: {
     en: 'Remove the line breaks or hidden characters.',
     'pt-BR': 'Remova as quebras de linha ou os caracteres ocultos.',
@@ -109,8 +109,6 @@ export function problem(name: Problem): { error: Problem } {
 
 export const wordProblem = (name: Problem, locale: Locale): string => problemWording[name][locale];
 
-const zodWording = { en: z.locales.en().localeError, 'pt-BR': z.locales.pt().localeError };
-
 /** Messages by field path, such as `pools.0.url`. */
 export type FieldProblems = Record<string, string>;
 
@@ -122,7 +120,7 @@ export function checkInput<S extends z.ZodType>(
   input: unknown,
   locale: Locale,
 ): Checked<z.output<S>> {
-  const result = schema.safeParse(input, { error: zodWording[locale] });
+  const result = schema.safeParse(input, { error: (issue) => wordIssue(issue)[locale] });
   if (result.success) return { ok: true, value: result.data };
   const fields: FieldProblems = {};
   for (const { path, message } of result.error.issues.slice(0, 50)) {
