@@ -7,9 +7,10 @@ import { DAY, MINUTE } from '@rigdeck/contract';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { callsTo, newEmail, outcome } from '../../auth/testing/accounts';
-import { startTestServer } from '../../testing';
+import { startTestServer, until } from '../../testing';
 import { newCertificate } from '../../testing/certificates';
 import { freePort } from '../../testing/free-port';
+import { mailOutbox } from './mailer';
 import { smtpOptions } from './smtp';
 import { MailSpool } from './spool';
 
@@ -80,6 +81,26 @@ describe.each(['smtp', 'smtps'])('over %s', async (scheme) => {
     expect(server.logs.join()).toContain('delivery failed');
     expect(seen).toEqual({ logins: [], mails: [] });
   });
+});
+
+test('a sign-in code overtakes alert mail that the mail server is slow to take', async () => {
+  const port = await freePort();
+  const server = await startTestServer({ env: { RIGDECK_SMTP_URL: `smtp://127.0.0.1:${port}` } });
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const { mails } = await startMailServer(port, {
+    authOptional: true,
+    onRcptTo: ({ address }, _, done) =>
+      address === 'slow@example.com' ? released.then(done) : done(),
+  });
+  const alert = { to: 'slow@example.com', subject: 'Too hot', text: '' };
+  for (let count = 0; count < 30; count += 1)
+    await mailOutbox.enqueue(server.ctx, server.ctx.db, alert, { userId: null });
+  const email = newEmail();
+  await callsTo(server).register(email);
+  expect((await until(() => mails[0])).raw).toContain(`To: ${email}`);
+  release();
+  await until(() => mails.length === 31);
 });
 
 test('only a mail server on this computer may go without TLS', () => {
