@@ -55,7 +55,7 @@ test.skipIf(!program && !process.env.CI)(
     await until(latestReport);
     await owner.call(machineApi.rename, { params, body: { name: 'Galpão nº 1 🔥' } });
 
-    miner.state.tempC = 90.5;
+    miner.state.boardTempC = 90.5;
     const rung = await until(() => ntfy.messages[0], 60_000);
     expect(rung).toMatchObject({
       title: 'Muito quente: Galpão nº 1 🔥',

@@ -34,6 +34,11 @@ export const noticeDataSchema = z.object({
 });
 export type NoticeData = z.infer<typeof noticeDataSchema>;
 
+/** What a notice that is not about one machine opens. */
+export function tabOfNotice({ type }: Pick<NoticeData, 'type'>): 'Fleet' | 'Alerts' {
+  return fleetEventSchema.safeParse(type).success ? 'Fleet' : 'Alerts';
+}
+
 /** One notice, as the server grouped it, in the reader's language. */
 export const pushNoticeSchema = z.object({
   id: idSchema,

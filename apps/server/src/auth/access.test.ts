@@ -37,6 +37,7 @@ const idByCollection: Ids = {
   agents: 'agentId',
   sessions: 'sessionId',
   alerts: 'alertId',
+  'alert-destinations': 'destinationId',
   batches: 'batchId',
   pools: 'profileId',
 };
@@ -86,11 +87,13 @@ test('pools, bindings and other sessions need a fresh password, and nothing else
       .map(({ name }) => name)
       .sort(),
   ).toEqual([
+    'DELETE /alert-destinations/{id}',
     'DELETE /machines/{id}',
     'DELETE /pools/{id}',
     'DELETE /sessions/{id}',
     'POST /agents/replace',
     'POST /auth/logout-all',
+    'PUT /alert-destinations/{id}',
     'PUT /pools/{id}',
   ]);
   const user = await newUser(server);

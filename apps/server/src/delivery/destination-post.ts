@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { rootCertificates } from 'node:tls';
-import { SECOND, type DeliveryFailure, type NoticeData } from '@rigdeck/contract';
+import { type DeliveryFailure, type NoticeData, SECOND, tabOfNotice } from '@rigdeck/contract';
 import { accountLocale } from '../activity/account-locale';
 import type { Context } from '../platform/context';
 import { resolveAllowed } from './address-guard';
@@ -9,9 +9,11 @@ import { unsealSecrets, type DestinationRow } from './destination-rows';
 import { RequestRefused, sendRequest } from './http-request';
 import type { DatedNotice } from './notice';
 
-function linkTo({ machineId }: NoticeData, publicUrl: URL): string {
-  return new URL(machineId ? `/app/machines/${machineId}` : '/app/alerts?show=active', publicUrl)
-    .href;
+const tabPaths = { Fleet: '/app/', Alerts: '/app/alerts?show=active' };
+
+function linkTo(data: NoticeData, publicUrl: URL): string {
+  const path = data.machineId ? `/app/machines/${data.machineId}` : tabPaths[tabOfNotice(data)];
+  return new URL(path, publicUrl).href;
 }
 
 function failureOf(error: NodeJS.ErrnoException): DeliveryFailure {

@@ -9,6 +9,7 @@ import {
   scheduleApi,
   type ScheduleRule,
 } from '@rigdeck/contract';
+import { addIdleDestination } from '../../delivery/testing/notices';
 import { newFleet, newUser, until } from '../../testing';
 import type { ApiClient } from '../../testing/client';
 import type { StandIn } from '../../testing/stand-in';
@@ -59,6 +60,7 @@ export async function furnishedAccount(server: StandIn) {
     machineId: machine.id,
     alertId: alert.id,
     commandId: command.id,
+    destinationId: await addIdleDestination(server, user),
     agentId,
     profileId,
     scheduleId,
