@@ -27,5 +27,6 @@ export const queryKeys = {
   pools: ['pools'],
   allSchedules: ['schedules'],
   schedules: (machineId: string) => ['schedules', machineId],
+  nextSwitch: (machineId: string) => ['schedules', 'next', machineId],
   warranty: (serial: string) => ['warranty', serial],
 } as const;

@@ -7,6 +7,7 @@ import { AppText, Icon, Tappable } from '@/shared/components';
 import { useCanSwitch } from '@/stores/fleet';
 import { useCommands } from '../hooks/use-commands';
 import { useSettled } from '../hooks/use-settled';
+import { orderToRun } from '../rules/holds';
 import { obstacleTo, orderIcons, plainOrders } from '../rules/orders';
 import { powerChoice } from '../rules/progress';
 import { commandStrings } from '../strings';
@@ -26,7 +27,7 @@ export function PowerButton({ machine }: { machine: Machine }): ReactElement {
       disabled={
         busy || sending || !settled || !canSwitch || obstacleTo(machine, 'setMode') !== null
       }
-      onPress={() => send(plainOrders[name])}
+      onPress={() => send(name === 'run' ? orderToRun(machine) : plainOrders.hibernate)}
       style={styles.button}
     >
       <View style={styles.disc}>

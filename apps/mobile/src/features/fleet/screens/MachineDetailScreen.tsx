@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MoreMachinesBanner } from '@/features/binding/components/MoreMachinesBanner';
 import { CommandStatus } from '@/features/commands/components/CommandStatus';
+import { HoldBanner } from '@/features/commands/components/HoldBanner';
+import { HoldCard } from '@/features/commands/components/HoldCard';
 import { MachineActions } from '@/features/commands/components/MachineActions';
+import { NextSwitchRow } from '@/features/schedules/components/NextSwitchRow';
 import { useStrings } from '@/lib/i18n';
 import type { RouteProps } from '@/lib/routes';
 import { space } from '@/lib/theme';
@@ -57,10 +60,14 @@ export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): Rea
       {machine ? (
         <>
           <MoreMachinesBanner machine={machine} />
+          <HoldBanner machine={machine} />
           <MachineHero machine={machine} />
           <CommandStatus machine={machine} />
           <MachineActions machine={machine} />
           <MachineFigures report={report} />
+          <HoldCard machine={machine}>
+            <NextSwitchRow machine={machine} />
+          </HoldCard>
           <MachineDayCard machine={machine} />
           {report && <SensorsCard report={report} />}
           <MachineFacts machine={machine} />

@@ -1,7 +1,8 @@
 import {
-  scheduleApi,
   type EndpointReply,
+  type NextSwitch,
   type Schedule,
+  scheduleApi,
   type ScheduleRule,
 } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
@@ -35,4 +36,8 @@ export async function addToMachines(
   const outcome = await callApi(scheduleApi.addToMany, { body: { machineIds, rule } });
   await queryCache.invalidateQueries({ queryKey: queryKeys.allSchedules });
   return outcome;
+}
+
+export async function fetchNextSwitch(machineId: string): Promise<NextSwitch | null> {
+  return (await callApi(scheduleApi.nextSwitch, { params: { id: machineId } })).next;
 }

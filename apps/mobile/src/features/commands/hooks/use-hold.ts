@@ -1,0 +1,44 @@
+import { DAY, MINUTE, type HoldRequest } from '@rigdeck/contract';
+import { useState } from 'react';
+import { useStrings } from '@/lib/i18n';
+import { useServerNow } from '@/shared/hooks/use-server-now';
+import { holdStrings } from '../hold-strings';
+import { saveHold } from '../services/holds';
+
+const MOST_MINUTES = (30 * DAY) / MINUTE;
+
+/** A number is that many minutes. */
+export type SpanChoice = 'untilWoken' | 'untilRule' | 'otherSpan' | number;
+
+export interface SleepSpan {
+  choice: SpanChoice;
+  choose: (choice: SpanChoice) => void;
+  minutesField: { value: string; error?: string; onChangeText: (text: string) => void };
+  /** Null when no hold is wanted, and undefined while the minutes are missing or wrong. */
+  hold: HoldRequest | null | undefined;
+}
+
+/** The answer to "for how long". */
+export function useSleepSpan(): SleepSpan {
+  const { t } = useStrings(holdStrings);
+  const now = useServerNow();
+  const [choice, choose] = useState<SpanChoice>('untilWoken');
+  const [typed, onChangeText] = useState('');
+  const minutes = typeof choice === 'number' ? choice : Number(typed);
+  const valid =
+    typeof choice === 'number' ||
+    (/^\d+$/.test(typed.trim()) && minutes >= 1 && minutes <= MOST_MINUTES);
+  const error = typed && !valid ? t('minutesRange', { max: MOST_MINUTES }) : undefined;
+  const holdOf = (): SleepSpan['hold'] => {
+    if (choice === 'untilRule') return null;
+    if (choice === 'untilWoken') return { reason: 'manual', until: null };
+    return valid
+      ? { reason: 'manual', until: new Date(now + minutes * MINUTE).toISOString() }
+      : undefined;
+  };
+  return { choice, choose, minutesField: { value: typed, error, onChangeText }, hold: holdOf() };
+}
+
+export function useSaveHold(machineId: string): (hold: HoldRequest | null) => Promise<void> {
+  return (hold) => saveHold(machineId, hold);
+}
