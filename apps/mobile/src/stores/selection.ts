@@ -1,5 +1,6 @@
 import type { PoolProfile } from '@rigdeck/contract';
 import { create } from 'zustand';
+import { useFleet } from './fleet';
 
 interface Selection {
   selecting: boolean;
@@ -26,6 +27,10 @@ export function selectOnly(ids: Iterable<string>): void {
   useSelection.setState({ selecting: true, ids: new Set(ids) });
 }
 
+export function addToSelection(ids: Iterable<string>): void {
+  selectOnly([...useSelection.getState().ids, ...ids]);
+}
+
 export function toggleSelected(id: string): void {
   const ids = new Set(useSelection.getState().ids);
   if (!ids.delete(id)) ids.add(id);
@@ -35,3 +40,11 @@ export function toggleSelected(id: string): void {
 export function stopSelecting(): void {
   useSelection.setState(useSelection.getInitialState());
 }
+
+// A machine that leaves the fleet leaves the selection.
+useFleet.subscribe(({ machines }, before) => {
+  if (machines === before.machines) return;
+  const { ids } = useSelection.getState();
+  const kept = [...ids].filter((id) => machines.has(id));
+  if (kept.length < ids.size) useSelection.setState({ ids: new Set(kept) });
+});

@@ -5,7 +5,7 @@ import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Button, RoundButton, TextField } from '@/shared/components';
 import { useCanSwitch } from '@/stores/fleet';
-import { selectOnly, startSelecting, useSelection } from '@/stores/selection';
+import { addToSelection, startSelecting, useSelection } from '@/stores/selection';
 import type { ListFilter, StandingCounts } from '../rules/listing';
 import { fleetStrings } from '../strings';
 import { FleetDayCard } from './FleetDayCard';
@@ -47,7 +47,7 @@ export function FleetListHead({
             variant="plain"
             label={selecting ? t('selectMatching', { count: matching.length }) : t('select')}
             disabled={!canSwitch || matching.length === 0}
-            onPress={selecting ? () => selectOnly(matching) : startSelecting}
+            onPress={selecting ? () => addToSelection(matching) : startSelecting}
           />
         </View>
         <TextField
