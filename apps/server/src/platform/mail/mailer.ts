@@ -5,8 +5,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
-  /** The code in the text, if it has one. */
-  code?: string;
+  /** The code in the text. Null if one was asked for, and this mail says why there is none. */
+  code?: string | null;
 }
 
 export interface Mailer {
