@@ -10,6 +10,8 @@ export const userSchema = z.object({
   locale: localeSchema,
   createdAt: instantSchema,
   deletionRequestedAt: instantSchema.nullable(),
+  /** From "Not me" or a reset until the owner has looked at what was changed before it. */
+  reviewDue: z.boolean(),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -85,6 +87,21 @@ export const accountApi = {
     access: 'session',
     query: pageQuery,
     replies: { 200: listOf(activitySchema) },
+  },
+  listChangesToReview: {
+    method: 'GET',
+    path: '/account/review',
+    summary: 'List the changes to pools and schedules of the last 30 days, newest first.',
+    access: 'session',
+    query: pageQuery,
+    replies: { 200: listOf(activitySchema) },
+  },
+  finishReview: {
+    method: 'DELETE',
+    path: '/account/review',
+    summary: 'Say that the owner has looked at those changes.',
+    access: 'session',
+    replies: { 204: noContent },
   },
   requestDeletion: {
     method: 'POST',

@@ -42,12 +42,25 @@ const deviceLabelSchema = lineSchema.min(1).max(80);
 const opaqueSchema = z.string().min(1).max(256);
 const challengeRef = z.object({ challengeId: idSchema });
 
-export const emailCodeSchema = z
+export const sixDigitCodeSchema = z
   .string()
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, problem('code_invalid'));
 
+/** Of a reset code and of a recovery code, in Crockford base32: 80 bits. */
+export const LONG_CODE_LENGTH = 16;
+
+/** The six digits of an authenticator app, or a recovery code. */
+export const authenticatorCodeSchema = crockfordCode(
+  [6, LONG_CODE_LENGTH],
+  problem('authenticator_code_invalid'),
+);
+
+export const CODE_LIFETIME_S = 600;
 export const RESEND_COOLDOWN_S = 60;
+
+/** The web app sends this header, and so gets its lasting secrets as cookies. */
+export const WEB_CLIENT_HEADER = { name: 'x-rigdeck-client', value: 'web' } as const;
 
 /** `city` and `country` (a two-letter code) are null unless `kind` is `located`. */
 export const placeSchema = z.object({
@@ -61,10 +74,22 @@ export const challengeSchema = z.object({
   challengeId: idSchema,
   deviceLabel: z.string(),
   location: placeSchema,
+  /** Both are 0 once that time has passed. */
+  codeExpiresInS: z.int(),
+  resendInS: z.int(),
 });
 export type Challenge = z.infer<typeof challengeSchema>;
 
-/** A browser (a request with an Origin) gets the last two as HttpOnly cookies instead. */
+/**
+ * Why no code can be accepted for a challenge.
+ * - `code_expired`: ask for a new code.
+ * - `too_many_codes`: wrong codes ended the registration, or the session that waited.
+ * - `ended`: it is too old, was used, or was cancelled. Start again.
+ */
+export const challengeStateSchema = z.enum(['code_expired', 'too_many_codes', 'ended']);
+export type ChallengeState = z.infer<typeof challengeStateSchema>;
+
+/** A browser gets the last two as HttpOnly cookies instead. */
 export const tokensSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string().optional(),
@@ -117,7 +142,12 @@ export const authApi = {
     path: '/auth/verify-code',
     summary: 'Answer a challenge with its mailed code. The tokens replace any held before.',
     access: 'public',
-    body: challengeRef.extend({ code: emailCodeSchema }),
+    body: challengeRef.extend({
+      code: sixDigitCodeSchema,
+      authenticatorCode: authenticatorCodeSchema.optional(),
+      /** A request whose reply was lost gets the same tokens when it is sent again with this. */
+      attemptId: idSchema.optional(),
+    }),
     replies: { 200: tokensSchema },
   },
   resendCode: {
@@ -171,7 +201,8 @@ export const authApi = {
     access: 'public',
     body: z.object({
       email: emailSchema,
-      code: crockfordCode(16, problem('reset_code_invalid')),
+      code: crockfordCode(LONG_CODE_LENGTH, problem('reset_code_invalid')),
+      authenticatorCode: authenticatorCodeSchema.optional(),
       password: newPasswordSchema,
     }),
     replies: { 204: noContent },

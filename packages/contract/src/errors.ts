@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { challengeSchema } from './auth';
+import { challengeSchema, challengeStateSchema } from './auth';
 import { limits } from './limits';
 import type { Localized } from './locale';
 import { scheduleConflictSchema } from './schedules';
@@ -42,6 +42,21 @@ export const errorCatalog = {
     'Sign-in is closed until the password is reset.',
     'O acesso está bloqueado até que a senha seja redefinida.',
   ),
+  authenticator_required: refusal(
+    403,
+    'Also enter a code from your authenticator app, or a recovery code.',
+    'Digite também um código do seu app autenticador ou um código de recuperação.',
+  ),
+  recovery_code_required: refusal(
+    403,
+    'Too many wrong authenticator codes. Enter a recovery code instead.',
+    'Códigos errados demais do autenticador. Digite um código de recuperação.',
+  ),
+  token_blocked: refusal(
+    403,
+    'This script token is refused in this location until its owner approves it in the app.',
+    'Este token de script é recusado neste local até que o dono o aprove no app.',
+  ),
   token_not_allowed: refusal(
     403,
     'This script token may not do that.',
@@ -62,6 +77,21 @@ export const errorCatalog = {
     404,
     'No relay shows that code. Check that it is running and connected.',
     'Nenhum relay mostra esse código. Confira se ele está ligado e conectado.',
+  ),
+  challenge_ended: refusal(
+    409,
+    'This verification has ended, and nothing was changed. Start again.',
+    'Esta verificação terminou e nada foi alterado. Comece de novo.',
+  ),
+  authenticator_exists: refusal(
+    409,
+    'This account already has an authenticator app. Remove it first.',
+    'Esta conta já tem um app autenticador. Remova-o primeiro.',
+  ),
+  too_many_tokens: refusal(
+    409,
+    `An account holds at most ${limits.apiTokensPerAccount} script tokens.`,
+    `Uma conta tem no máximo ${limits.apiTokensPerAccount} tokens de script.`,
   ),
   already_bound: refusal(
     409,
@@ -161,6 +191,12 @@ export const errorBodySchema = z.object({
     retryAfterS: z.int().optional(),
     /** With `verification_required`. */
     challenge: challengeSchema.optional(),
+    /** With `wrong_code` and `challenge_ended`, when typing the code again cannot help. */
+    challengeState: challengeStateSchema.optional(),
+    /** With those two, when new sign-ins are closed until the password is reset. */
+    resetRequired: z.boolean().optional(),
+    /** With `invalid_token` from a refresh that carried the last access token as its bearer. */
+    accountDeleted: z.boolean().optional(),
     /** With `schedule_conflict`. */
     conflict: scheduleConflictSchema.optional(),
   }),

@@ -9,6 +9,7 @@ export const limits = {
   destinationsPerAccount: 10,
   poolsPerProfile: 3,
   schedulesPerMachine: 100,
+  apiTokensPerAccount: 20,
   importRows: 1_000_000,
   serial: { min: 8, max: 32 },
   machineName: { min: 1, max: 40 },

@@ -23,13 +23,17 @@ export const serialSchema = z
 export const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 /** A typed Crockford base32 code: case, dashes, spaces and look-alike letters do not matter. */
-export function crockfordCode(length: number, onMismatch: { error: string }): z.ZodString {
+export function crockfordCode(
+  lengths: number | number[],
+  onMismatch: { error: string },
+): z.ZodString {
+  const forms = [lengths].flat().map((length) => `[${CROCKFORD_ALPHABET}]{${length}}`);
   return z
     .string()
     .overwrite((typed) =>
       typed.toUpperCase().replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1'),
     )
-    .regex(new RegExp(`^[${CROCKFORD_ALPHABET}]{${length}}$`), onMismatch);
+    .regex(new RegExp(`^(${forms.join('|')})$`), onMismatch);
 }
 
 /** `7K2M9QXD4TBH` becomes `7K2M-9QXD-4TBH`. */

@@ -16,6 +16,10 @@ const problemWording = {
     'pt-BR': `Use de ${password.min} a ${password.max} caracteres.`,
   },
   code_invalid: { en: 'Enter the six digits.', 'pt-BR': 'Digite os seis dígitos.' },
+  authenticator_code_invalid: {
+    en: 'Enter the six digits from the app, or a whole recovery code.',
+    'pt-BR': 'Digite os seis dígitos do app ou um código de recuperação completo.',
+  },
   reset_code_invalid: {
     en: 'Enter the 16 characters from the email.',
     'pt-BR': 'Digite os 16 caracteres do e-mail.',

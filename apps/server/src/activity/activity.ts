@@ -1,5 +1,4 @@
 import { DAY, type Activity, type ActivityKind, type ListPage } from '@rigdeck/contract';
-import { sql } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
@@ -35,16 +34,18 @@ export function listActivity(
   db: Db,
   userId: string,
   afterId?: string,
+  only?: { kinds: ActivityKind[]; since: Date },
 ): Promise<ListPage<Activity>> {
   return readPage(PAGE_SIZE, async (limit) => {
-    const rows = await db
+    let query = db
       .selectFrom('activity')
       .selectAll()
       .where('user_id', '=', userId)
       .where(olderThan('activity', ['user_id', userId], afterId))
       .orderBy('seq', 'desc')
-      .limit(limit)
-      .execute();
+      .limit(limit);
+    if (only) query = query.where('kind', 'in', only.kinds).where('created_at', '>', only.since);
+    const rows = await query.execute();
     return rows.map((row) => ({
       id: row.id,
       kind: row.kind,
@@ -59,10 +60,18 @@ export function listActivity(
 
 /** The cap is for each kind, so that a stranger's failed sign-ins cannot push out the rest. */
 export async function dropOldActivity({ db, clock }: Context): Promise<void> {
-  await sql`delete from activity using (
-      select id, row_number() over (partition by user_id, kind order by seq desc) as age
-      from activity
-    ) as ranked
-    where activity.id = ranked.id
-      and (age > ${KEPT_PER_KIND} or created_at < ${after(clock.now(), -KEPT_FOR_MS)})`.execute(db);
+  const ranked = db.selectFrom('activity').select(({ fn }) => [
+    'id',
+    fn
+      .agg<number>('row_number')
+      .over((rows) => rows.partitionBy(['user_id', 'kind']).orderBy('seq', 'desc'))
+      .as('position'),
+  ]);
+  const oldest = after(clock.now(), -KEPT_FOR_MS);
+  await db
+    .deleteFrom('activity')
+    .using(ranked.as('ranked'))
+    .whereRef('activity.id', '=', 'ranked.id')
+    .where((eb) => eb('position', '>', KEPT_PER_KIND).or('created_at', '<', oldest))
+    .execute();
 }

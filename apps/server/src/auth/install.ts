@@ -1,6 +1,8 @@
 import { MINUTE } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
+import { serveApiTokens } from './api-tokens/routes';
+import { serveAuthenticator } from './authenticator/routes';
 import { serveChangePassword } from './recovery/change-password';
 import { dropExpiredCredentials } from './cleanup';
 import { serveLogin } from './sign-in/login';
@@ -26,5 +28,7 @@ export function installAuth(api: Api, ctx: Context): void {
   serveChangePassword(api, ctx);
   serveStepUp(api, ctx);
   serveSessions(api, ctx);
-  ctx.jobs.every(10 * MINUTE, 'lapsed credentials', () => dropExpiredCredentials(ctx));
+  serveAuthenticator(api, ctx);
+  serveApiTokens(api, ctx);
+  ctx.jobs.every(10 * MINUTE, 'expired credentials', () => dropExpiredCredentials(ctx));
 }

@@ -10,6 +10,7 @@ import { holds } from './0008-holds';
 import { delivery } from './0009-delivery';
 import { history } from './0011-history';
 import { alerts } from './0010-alerts';
+import { protection } from './0012-protection';
 
 export const migrations: Migrations = {
   '0001-accounts': accounts,
@@ -23,4 +24,5 @@ export const migrations: Migrations = {
   '0009-delivery': delivery,
   '0011-history': history,
   '0010-alerts': alerts,
+  '0012-protection': protection,
 };

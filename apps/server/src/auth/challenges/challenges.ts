@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { HOUR, MINUTE, type Challenge } from '@rigdeck/contract';
+import { CODE_LIFETIME_S, HOUR, SECOND, type Challenge } from '@rigdeck/contract';
 import { mailNotice } from '../../activity/mail-notice';
 import { after } from '../../platform/clock';
 import type { Context } from '../../platform/context';
@@ -10,25 +10,21 @@ import { hashSecret } from '../users/secrets';
 import type { ChallengeRow, UserRow } from '../users/tables';
 import { findUser, lockUser } from '../users/users';
 import { warnOwner } from '../mail/warn-owner';
+import { viewChallenge } from './state';
 
-const CODE_LIFETIME_MS = 10 * MINUTE;
 /** For how long a new code can be asked for, without giving the password again. */
 const CHALLENGE_LIFETIME_MS = HOUR;
 
 type NewChallenge = Pick<ChallengeRow, 'email' | 'device_label' | 'place' | 'region'> &
-  Partial<Pick<ChallengeRow, 'user_id' | 'session_id' | 'registration' | 'expires_at'>>;
-
-export const viewChallenge = ({ id, device_label, place }: ChallengeRow): Challenge => ({
-  challengeId: id,
-  deviceLabel: device_label,
-  location: place,
-});
+  Partial<
+    Pick<
+      ChallengeRow,
+      'user_id' | 'session_id' | 'registration' | 'expires_at' | 'device_established_at'
+    >
+  >;
 
 const hashCode = (ctx: Context, challenge: ChallengeRow, code: string): string =>
   hashSecret(ctx, 'email code', `${challenge.id} ${code}`);
-
-export const hasLiveCode = (ctx: Context, challenge: ChallengeRow): boolean =>
-  after(challenge.code_sent_at, CODE_LIFETIME_MS) > ctx.clock.now();
 
 export const codeFits = (ctx: Context, challenge: ChallengeRow, code: string): boolean =>
   challenge.code_hash === hashCode(ctx, challenge, code);
@@ -45,11 +41,16 @@ export async function mailCode(ctx: Context, trx: Db, challenge: ChallengeRow): 
 
   const user = await findUser(trx, 'email', email);
   if (registration && user) {
-    await mailNotice(ctx, trx, user.id, (locale) => wordMail('addressTaken', locale, {}));
+    await mailNotice(ctx, trx, user.id, (locale) =>
+      wordMail('addressTaken', locale, { code: null }),
+    );
   } else if (registration) {
     // Anyone can have this sent to any address, so it carries none of their words.
     const mail = { to: email, ...wordMail('registration', registration.locale, { code }) };
-    await mailOutbox.enqueue(ctx, trx, mail, { userId: null, usefulForMs: CODE_LIFETIME_MS });
+    await mailOutbox.enqueue(ctx, trx, mail, {
+      userId: null,
+      usefulForMs: CODE_LIFETIME_S * SECOND,
+    });
   } else if (user) {
     const kind = session_id ? 'newCountry' : 'signIn';
     await warnOwner(ctx, trx, user, kind, { code, deviceLabel, place });
@@ -69,26 +70,30 @@ export async function openChallenge(
     .returningAll()
     .executeTakeFirstOrThrow();
   await mailCode(ctx, trx, challenge);
-  return viewChallenge(challenge);
+  return viewChallenge(ctx, challenge);
 }
 
-export function findChallenge(ctx: Context, db: Db, id: string): Promise<ChallengeRow | undefined> {
-  return db
+export interface FoundChallenge {
+  /** It may have ended: see `stateOf`. */
+  challenge?: ChallengeRow;
+  /** Absent for a registration. */
+  user?: UserRow;
+}
+
+export async function findChallenge(db: Db, id: string): Promise<FoundChallenge> {
+  const challenge = await db
     .selectFrom('challenges')
     .selectAll()
     .where('id', '=', id)
-    .where('expires_at', '>', ctx.clock.now())
     .executeTakeFirst();
+  const user = challenge?.user_id ? await findUser(db, 'id', challenge.user_id) : undefined;
+  return { challenge, user };
 }
 
 /** Locks a challenge and, unless it is a registration, its account first. */
-export async function lockChallenge(
-  ctx: Context,
-  trx: Db,
-  id: string,
-): Promise<{ challenge?: ChallengeRow; user?: UserRow }> {
-  const userId = (await findChallenge(ctx, trx, id))?.user_id;
-  const user = userId ? await lockUser(trx, userId) : undefined;
+export async function lockChallenge(trx: Db, id: string): Promise<FoundChallenge> {
+  const { user } = await findChallenge(trx, id);
+  if (user) await lockUser(trx, user.id);
   await trx.selectFrom('challenges').select('id').where('id', '=', id).forUpdate().execute();
-  return { challenge: await findChallenge(ctx, trx, id), user };
+  return findChallenge(trx, id);
 }

@@ -1,11 +1,11 @@
 import { DAY, MINUTE } from '@rigdeck/contract';
-import { recordActivity } from '../../activity/activity';
+import { recordActivity, type Actor } from '../../activity/activity';
 import { after } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { jsonb, type Db } from '../../platform/db/database';
 import { ApiError } from '../../platform/http/api-error';
 import { secondsUntil } from '../../platform/throttle';
-import type { ChallengeRow, UserRow } from '../users/tables';
+import type { UserRow } from '../users/tables';
 import { warnOwner } from '../mail/warn-owner';
 
 export const WRONG_CODES_TO_LOCK = 5;
@@ -20,14 +20,12 @@ export const NO_LOCKS = {
   sign_in_closed: false,
 };
 
-export const lockedUntil = (ctx: Context, end: Date): ApiError =>
-  new ApiError('account_locked', { retryAfterS: secondsUntil(ctx, end) });
-
-/** For new sign-ins only. */
+/** The refusal that a new sign-in would get now. Sessions are never locked. */
 export function signInLock(ctx: Context, user: UserRow): ApiError | undefined {
-  if (user.sign_in_closed) return new ApiError('password_reset_required');
+  if (user.sign_in_closed || user.password_disabled) return new ApiError('password_reset_required');
   const { locked_until: end } = user;
-  return end && end > ctx.clock.now() ? lockedUntil(ctx, end) : undefined;
+  if (!end || end <= ctx.clock.now()) return undefined;
+  return new ApiError('account_locked', { retryAfterS: secondsUntil(ctx, end) });
 }
 
 export function refuseIfLocked(ctx: Context, user: UserRow): void {
@@ -35,20 +33,20 @@ export function refuseIfLocked(ctx: Context, user: UserRow): void {
   if (lock) throw lock;
 }
 
-/** Needs `lockUser`. */
+/** Returns the account as it is afterwards. Needs `lockUser`. */
 export async function countWrongCode(
   ctx: Context,
   trx: Db,
   user: UserRow,
-  { device_label: deviceLabel, place }: ChallengeRow,
-): Promise<void> {
+  actor: Actor,
+): Promise<UserRow> {
   const now = ctx.clock.now();
   const recent = [...user.wrong_code_times, now.getTime()]
     .filter((time) => time > now.getTime() - CLOSING_WINDOW_MS)
     .slice(-WRONG_CODES_TO_CLOSE);
   const locks = user.wrong_codes + 1 >= WRONG_CODES_TO_LOCK;
   const closes = recent.length >= WRONG_CODES_TO_CLOSE && !user.sign_in_closed;
-  await trx
+  const counted = await trx
     .updateTable('users')
     .set({
       wrong_code_times: jsonb(recent),
@@ -57,11 +55,12 @@ export async function countWrongCode(
       ...(closes && { sign_in_closed: true }),
     })
     .where('id', '=', user.id)
-    .execute();
+    .returningAll()
+    .executeTakeFirstOrThrow();
 
-  const actor = { userId: user.id, deviceLabel, place };
   await recordActivity(ctx, trx, actor, { kind: 'code_failed' });
-  if (!locks && !closes) return;
+  if (!locks && !closes) return counted;
   await recordActivity(ctx, trx, actor, { kind: 'locked' });
   await warnOwner(ctx, trx, user, closes ? 'closed' : 'locked', actor);
+  return counted;
 }

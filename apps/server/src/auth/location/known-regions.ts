@@ -1,5 +1,4 @@
 import { DAY } from '@rigdeck/contract';
-import { sql } from 'kysely';
 import { after } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
@@ -46,7 +45,8 @@ export async function rememberRegion(
     .values({ user_id: userId, region, known_until: after(ctx.clock.now(), KNOWN_FOR_MS) })
     .onConflict((conflict) =>
       conflict.columns(['user_id', 'region']).doUpdateSet({
-        known_until: sql`greatest(known_regions.known_until, excluded.known_until)`,
+        known_until: ({ fn }) =>
+          fn<Date>('greatest', ['known_regions.known_until', 'excluded.known_until']),
       }),
     )
     .execute();

@@ -8,7 +8,8 @@ import { hashSecret, newSecret } from '../users/secrets';
 import type { UserRow } from '../users/tables';
 
 export const NOT_ME_PATH = '/not-me';
-const LINK_LIFETIME_MS = 7 * DAY;
+/** For how long "Not me" works, both in a mail and on the verification screen. */
+export const NOT_ME_LIFETIME_MS = 7 * DAY;
 
 /** Mails the owner about something that may not have been them, with a "Not me" link. */
 export async function warnOwner(
@@ -17,6 +18,7 @@ export async function warnOwner(
   user: UserRow,
   kind: MailKind,
   facts: MailFacts,
+  undoesAuthenticatorId?: string,
 ): Promise<void> {
   const token = newSecret();
   await trx
@@ -25,7 +27,8 @@ export async function warnOwner(
       token_hash: hashSecret(ctx, 'not-me link', token),
       user_id: user.id,
       password_hash: user.password_hash,
-      expires_at: after(ctx.clock.now(), LINK_LIFETIME_MS),
+      authenticator_id: undoesAuthenticatorId,
+      expires_at: after(ctx.clock.now(), NOT_ME_LIFETIME_MS),
     })
     .execute();
   // A browser never sends the fragment, so the token reaches no proxy's log.

@@ -1,6 +1,5 @@
 import type { Locale, Localized } from '@rigdeck/contract';
 import { ZxcvbnFactory, type ZxcvbnResult } from '@zxcvbn-ts/core';
-import { adjacencyGraphs, dictionary } from '@zxcvbn-ts/language-common';
 import { ApiError } from '../../platform/http/api-error';
 import { passwordMatches } from './hashing';
 import type { UserRow } from '../users/tables';
@@ -28,18 +27,25 @@ const reasons = {
   },
 } satisfies Record<string, Localized>;
 
-let estimator: ZxcvbnFactory | undefined;
+let estimator: Promise<ZxcvbnFactory> | undefined;
 
-function estimate(password: string, email: string): ZxcvbnResult {
-  // It runs on the event loop. The two bounds keep its worst case to a few milliseconds.
-  estimator ??= new ZxcvbnFactory({
-    dictionary,
-    graphs: adjacencyGraphs,
+/** The word lists are large and seldom needed, so they are loaded at the first new password. */
+async function loadEstimator(): Promise<ZxcvbnFactory> {
+  const common = await import('@zxcvbn-ts/language-common');
+  const portuguese = await import('@zxcvbn-ts/language-pt-br');
+  return new ZxcvbnFactory({
+    dictionary: { ...common.dictionary, ...portuguese.dictionary },
+    graphs: common.adjacencyGraphs,
+    // It runs on the event loop, so its worst case is bounded.
     maxLength: 64,
     l33tMaxSubstitutions: 8,
   });
+}
+
+async function estimate(password: string, email: string): Promise<ZxcvbnResult> {
+  estimator ??= loadEstimator();
   const ownWords = [email, ...email.split('@'), ...email.split(/[^a-z]+/)].filter(Boolean);
-  return estimator.check(password, [...ownWords, ...PRODUCT_WORDS]);
+  return (await estimator).check(password, [...ownWords, ...PRODUCT_WORDS]);
 }
 
 function weaknessOf({ sequence }: ZxcvbnResult): Localized {
@@ -50,8 +56,12 @@ function weaknessOf({ sequence }: ZxcvbnResult): Localized {
 const refusal = (reason: string): ApiError =>
   new ApiError('weak_password', { fields: { password: reason } });
 
-export function refuseWeakPassword(password: string, email: string, locale: Locale): void {
-  const result = estimate(password, email);
+export async function refuseWeakPassword(
+  password: string,
+  email: string,
+  locale: Locale,
+): Promise<void> {
+  const result = await estimate(password, email);
   if (result.score < LEAST_SCORE) throw refusal(weaknessOf(result)[locale]);
 }
 

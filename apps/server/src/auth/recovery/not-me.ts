@@ -4,8 +4,11 @@ import { mailNotice } from '../../activity/mail-notice';
 import type { Context } from '../../platform/context';
 import { jsonb, type Db } from '../../platform/db/database';
 import type { Api } from '../../platform/http/api';
-import { notFound } from '../../platform/http/api-error';
+import { ApiError, notFound } from '../../platform/http/api-error';
+import { findAuthenticator } from '../authenticator/codes';
+import { deleteAuthenticator } from '../authenticator/removal';
 import { lockChallenge } from '../challenges/challenges';
+import { allowsNotMe } from '../challenges/state';
 import { wordMail } from '../mail/wording';
 import { revokeAllAccess } from '../sessions/revocation';
 import { hashSecret } from '../users/secrets';
@@ -15,27 +18,30 @@ import { lockUser } from '../users/users';
 const REMEMBERED_PASSWORDS = 6;
 
 /** An intruder may be the one who presses it, so it only ever takes access away. */
-async function disown(ctx: Context, trx: Db, user: UserRow, leakedHash: string): Promise<void> {
+async function applyNotMe(ctx: Context, trx: Db, user: UserRow, leakedHash: string): Promise<void> {
   const disowned = new Set([leakedHash, user.password_hash, ...user.disowned_hashes]);
   await trx
     .updateTable('users')
     .set({
       password_disabled: true,
+      review_due: true,
       disowned_hashes: jsonb([...disowned].slice(0, REMEMBERED_PASSWORDS)),
     })
     .where('id', '=', user.id)
     .execute();
   await revokeAllAccess(ctx, trx, user.id);
+  if (user.password_disabled) return;
   await recordActivity(ctx, trx, { userId: user.id }, { kind: 'not_me' });
   await mailNotice(ctx, trx, user.id, (locale) => wordMail('disowned', locale, {}));
 }
 
 export function serveNotMe(api: Api, ctx: Context): void {
-  // The reply is the same whether or not the challenge is an account's.
   api.serve(authApi.notMe, ({ body }) =>
     ctx.db.transaction().execute(async (trx) => {
-      const { challenge, user } = await lockChallenge(ctx, trx, body.challengeId);
-      if (challenge && user) await disown(ctx, trx, user, user.password_hash);
+      const { challenge, user } = await lockChallenge(trx, body.challengeId);
+      if (!challenge || !user || !allowsNotMe(ctx, challenge))
+        throw new ApiError('challenge_ended');
+      await applyNotMe(ctx, trx, user, user.password_hash);
     }),
   );
 
@@ -49,7 +55,9 @@ export function serveNotMe(api: Api, ctx: Context): void {
         .executeTakeFirstOrThrow(notFound);
       const user = await lockUser(trx, link.user_id);
       if (!user) throw notFound();
-      await disown(ctx, trx, user, link.password_hash);
+      const authenticator = await findAuthenticator(trx, user.id);
+      if (authenticator?.id === link.authenticator_id) await deleteAuthenticator(ctx, trx, user);
+      await applyNotMe(ctx, trx, user, link.password_hash);
     }),
   );
 }

@@ -1,59 +1,74 @@
-import { randomInt } from 'node:crypto';
-import { authApi, CROCKFORD_ALPHABET, groupInFours, MINUTE } from '@rigdeck/contract';
+import { authApi, type EndpointRequest, type Locale, type Place } from '@rigdeck/contract';
 import { recordActivity } from '../../activity/activity';
 import { mailNotice } from '../../activity/mail-notice';
-import { after } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
 import type { Api } from '../../platform/http/api';
 import { ApiError } from '../../platform/http/api-error';
+import { spendAttempt } from '../../platform/throttle';
+import { findAuthenticator, spendCode, wrongAuthenticatorCode } from '../authenticator/codes';
+import { checkAuthenticatorForReset } from '../authenticator/reset-check';
+import { locateCaller } from '../location/caller-location';
 import { spendMailOfNetwork } from '../mail/limits';
 import { wordMail } from '../mail/wording';
-import { refuseWeakPassword, refuseOldPassword } from '../passwords/strength';
-import { hashPassword } from '../passwords/hashing';
-import { replacePassword } from './replace-password';
-import { hashSecret } from '../users/secrets';
+import { hashPassword, passwordMatches } from '../passwords/hashing';
+import { refuseOldPassword, refuseWeakPassword } from '../passwords/strength';
 import { findUser, lockUser } from '../users/users';
-import { locateCaller } from '../location/caller-location';
+import { replacePassword } from './replace-password';
+import {
+  mailResetCode,
+  RESET_CODE_LIFETIME_MS,
+  resetCodeState,
+  storeResetCode,
+} from './reset-codes';
 
-const CODE_LENGTH = 16;
-const CODE_LIFETIME_MS = 30 * MINUTE;
-/** No more is mailed while the owner holds this many, so the limit never leaves them with none. */
-const MAX_LIVE_CODES = 5;
+type Reset = EndpointRequest<typeof authApi.resetPassword>['body'];
 
-async function liveCodeHashes(ctx: Context, db: Db, userId: string | null): Promise<string[]> {
-  const codes = await db
-    .selectFrom('reset_codes')
-    .select('code_hash')
-    .where('user_id', '=', userId)
-    .where('expires_at', '>', ctx.clock.now())
-    .execute();
-  return codes.map(({ code_hash }) => code_hash);
+/** Returns false unless the reset code is right and unused. */
+async function resetPassword(
+  ctx: Context,
+  { email, code, authenticatorCode, password }: Reset,
+  place: Place,
+  locale: Locale,
+): Promise<boolean> {
+  const user = await findUser(ctx.db, 'email', email);
+  // An 80-bit code needs no limit on guesses, and one would let a stranger block the reset.
+  if ((await resetCodeState(ctx, ctx.db, user?.id, code)) !== 'unused' || !user) return false;
+  const actor = { userId: user.id, place };
+  await checkAuthenticatorForReset(ctx, actor, authenticatorCode, locale);
+  await refuseWeakPassword(password, email, locale);
+  await refuseOldPassword(password, user, locale);
+  const passwordHash = await hashPassword(password);
+
+  return ctx.db.transaction().execute(async (trx) => {
+    if (!(await lockUser(trx, user.id))) return false;
+    if ((await resetCodeState(ctx, trx, user.id, code)) !== 'unused') return false;
+    const authenticator = await findAuthenticator(trx, user.id);
+    if (
+      authenticator &&
+      !(await spendCode(ctx, trx, authenticator, authenticatorCode ?? '', actor))
+    ) {
+      throw wrongAuthenticatorCode(locale);
+    }
+    await replacePassword(ctx, trx, user.id, passwordHash);
+    await storeResetCode(ctx, trx, user.id, { code, used: true });
+    await trx.updateTable('users').set({ review_due: true }).where('id', '=', user.id).execute();
+    await recordActivity(ctx, trx, actor, { kind: 'password_reset' });
+    await mailNotice(ctx, trx, user.id, (language) => wordMail('passwordReset', language, {}));
+    return true;
+  });
 }
 
-async function mailResetCode(ctx: Context, trx: Db, userId: string): Promise<void> {
-  if (!(await lockUser(trx, userId))) return;
-  if ((await liveCodeHashes(ctx, trx, userId)).length >= MAX_LIVE_CODES) return;
-  const code = Array.from(
-    { length: CODE_LENGTH },
-    () => CROCKFORD_ALPHABET[randomInt(CROCKFORD_ALPHABET.length)],
-  ).join('');
-  await trx
-    .insertInto('reset_codes')
-    .values({
-      code_hash: hashSecret(ctx, 'reset code', code),
-      user_id: userId,
-      expires_at: after(ctx.clock.now(), CODE_LIFETIME_MS),
-    })
-    .execute();
-  const facts = { code: groupInFours(code) };
-  await mailNotice(
-    ctx,
-    trx,
-    userId,
-    (locale) => wordMail('reset', locale, facts),
-    CODE_LIFETIME_MS,
-  );
+/** True if this very reset has worked already, as when its reply was lost. */
+async function isAlreadyDone(ctx: Context, { email, code, password }: Reset): Promise<boolean> {
+  const user = await findUser(ctx.db, 'email', email);
+  if ((await resetCodeState(ctx, ctx.db, user?.id, code)) !== 'used' || !user) return false;
+  // Otherwise a used code would let its holder guess the new password without limit.
+  await spendAttempt(ctx, {
+    key: `reset repeat ${code}`,
+    limit: 10,
+    windowMs: RESET_CODE_LIFETIME_MS,
+  });
+  return !user.password_disabled && passwordMatches(user.password_hash, password);
 }
 
 export function serveResetPassword(api: Api, ctx: Context): void {
@@ -63,25 +78,9 @@ export function serveResetPassword(api: Api, ctx: Context): void {
     if (user) await ctx.db.transaction().execute((trx) => mailResetCode(ctx, trx, user.id));
   });
 
-  // An 80-bit code needs no limit on guesses, and one would let a stranger block the reset.
-  api.serve(authApi.resetPassword, async ({ body: { email, code, password }, locale, request }) => {
-    const user = await findUser(ctx.db, 'email', email);
-    const codeFits = async (db: Db): Promise<boolean> =>
-      (await liveCodeHashes(ctx, db, user?.id ?? null)).includes(
-        hashSecret(ctx, 'reset code', code),
-      );
-    if (!(await codeFits(ctx.db)) || !user) throw new ApiError('wrong_code');
-    refuseWeakPassword(password, email, locale);
-    await refuseOldPassword(password, user, locale);
-    const passwordHash = await hashPassword(password);
+  api.serve(authApi.resetPassword, async ({ body, locale, request }) => {
     const { place } = await locateCaller(ctx, request);
-
-    await ctx.db.transaction().execute(async (trx) => {
-      if (!(await lockUser(trx, user.id)) || !(await codeFits(trx)))
-        throw new ApiError('wrong_code');
-      await replacePassword(ctx, trx, user.id, passwordHash);
-      await recordActivity(ctx, trx, { userId: user.id, place }, { kind: 'password_reset' });
-      await mailNotice(ctx, trx, user.id, (language) => wordMail('passwordReset', language, {}));
-    });
+    if (await resetPassword(ctx, body, place, locale)) return;
+    if (!(await isAlreadyDone(ctx, body))) throw new ApiError('wrong_code');
   });
 }

@@ -1,8 +1,8 @@
 import { MINUTE } from '@rigdeck/contract';
+import type { FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import { after } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { ApiError } from '../../platform/http/api-error';
 
 const LIFETIME_MS = 10 * MINUTE;
 const ISSUER = 'rigdeck';
@@ -25,15 +25,29 @@ export function signAccessToken(ctx: Context, subject: TokenSubject): Promise<st
     .sign(ctx.keys.derive('access token'));
 }
 
-export async function readAccessToken(ctx: Context, token: string): Promise<TokenSubject> {
+export const bearerOf = ({ headers }: FastifyRequest): string =>
+  headers.authorization?.replace(/^Bearer /i, '') ?? '';
+
+/** Returns nothing unless this server signed the token, and it is within its lifetime. */
+export async function readAccessToken(
+  ctx: Context,
+  token: string,
+  { evenIfExpired = false } = {},
+): Promise<TokenSubject | undefined> {
   try {
     const { payload } = await jwtVerify<{ sub: string; sid: string }>(
       token,
       ctx.keys.derive('access token'),
-      { algorithms: ['HS256'], issuer: ISSUER, audience: AUDIENCE, currentDate: ctx.clock.now() },
+      {
+        algorithms: ['HS256'],
+        issuer: ISSUER,
+        audience: AUDIENCE,
+        currentDate: ctx.clock.now(),
+        clockTolerance: evenIfExpired ? '1 year' : 0,
+      },
     );
     return { userId: payload.sub, sessionId: payload.sid };
   } catch {
-    throw new ApiError('invalid_token');
+    return undefined;
   }
 }

@@ -9,8 +9,8 @@ function tagged(ctx: Context, sessionId: string, secret: string): string {
   return `${body}.${ctx.keys.hmac('refresh tag', body)}`;
 }
 
-export const firstRefreshToken = (ctx: Context, sessionId: string): string =>
-  tagged(ctx, sessionId, newSecret());
+export const firstRefreshToken = (ctx: Context, sessionId: string, secret = newSecret()): string =>
+  tagged(ctx, sessionId, secret);
 
 /** Always the same for the same token, so a lost reply can be given again without being stored. */
 export const successorOf = (ctx: Context, sessionId: string, token: string): string =>

@@ -1,18 +1,20 @@
 import { authApi, SECOND } from '@rigdeck/contract';
+import type { FastifyRequest } from 'fastify';
 import { recordActivity } from '../../activity/activity';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import type { Api } from '../../platform/http/api';
 import { ApiError } from '../../platform/http/api-error';
+import { bearerOf, readAccessToken } from './access-token';
 import { findDevice } from './devices';
 import { deviceKeyInCookie, deliverTokens, refreshTokenInCookie } from './token-delivery';
 import { sessionIdOf, successorOf } from './refresh-token';
-import { revokeSessions } from './revocation';
+import { revokeSession } from './revocation';
 import { hashSecret } from '../users/secrets';
 import { reviewTrust } from './trust';
 import { actorOf, findSession } from './sessions';
 import type { SessionRow } from '../users/tables';
-import { lockUser } from '../users/users';
+import { findUser, lockUser } from '../users/users';
 import { warnOwner } from '../mail/warn-owner';
 import { locateCaller } from '../location/caller-location';
 
@@ -53,12 +55,19 @@ async function rotate(
   return successor;
 }
 
+/** An app that never got the reply to its deletion learns here that it worked. */
+async function refusal(ctx: Context, request: FastifyRequest): Promise<ApiError> {
+  const subject = await readAccessToken(ctx, bearerOf(request), { evenIfExpired: true });
+  const accountDeleted = subject && !(await findUser(ctx.db, 'id', subject.userId));
+  return new ApiError('invalid_token', { accountDeleted });
+}
+
 export function serveRefresh(api: Api, ctx: Context): void {
   api.serve(authApi.refresh, async ({ body, request, reply }) => {
     const token = body.refreshToken ?? refreshTokenInCookie(request) ?? '';
     const sessionId = sessionIdOf(ctx, token);
     const seen = sessionId && (await findSession(ctx, ctx.db, sessionId));
-    if (!seen) throw new ApiError('invalid_token');
+    if (!seen) throw await refusal(ctx, request);
     const location = await locateCaller(ctx, request);
 
     const grant = await ctx.db.transaction().execute(async (trx) => {
@@ -76,12 +85,12 @@ export function serveRefresh(api: Api, ctx: Context): void {
         return { user, sessionId: session.id, refreshToken, deviceKey: device.key };
       }
       const actor = actorOf({ ...session, place: location.place });
-      await revokeSessions(ctx, trx, user.id, { only: session.id, forced: true });
+      await revokeSession(ctx, trx, user.id, session.id);
       await recordActivity(ctx, trx, actor, { kind: 'token_reused' });
       await warnOwner(ctx, trx, user, 'tokenReused', actor);
       return undefined;
     });
-    if (!grant) throw new ApiError('invalid_token');
+    if (!grant) throw await refusal(ctx, request);
     return deliverTokens(ctx, reply, grant);
   });
 }

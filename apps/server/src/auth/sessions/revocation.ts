@@ -1,41 +1,84 @@
 import { cancelCommandsOfSessions } from '../../commands/cancel';
 import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
+import { anyOf, type Db } from '../../platform/db/database';
 import { publish } from '../../platform/events';
+import type { SessionRow } from '../users/tables';
 
-interface Revocation {
-  /** With neither `only` nor `except`, every session of the account ends. */
-  only?: string;
-  except?: string;
-  /** The session did not end by its own wish, so what it asked of machines is taken back. */
-  forced: boolean;
-}
+// Every function here needs `lockUser`.
 
-/**
- * The one way in which sessions end. Their push tokens and challenges go with their rows, and every
- * server closes their sockets on the event. Needs `lockUser`.
- */
-export async function revokeSessions(
-  ctx: Context,
+/** Push tokens are deleted with the rows, and every server closes the sockets on the event. */
+async function deleteSessions(
   trx: Db,
   userId: string,
-  { only, except, forced }: Revocation,
-): Promise<{ id: string; device_label: string }[]> {
+  { only, except }: { only?: string; except?: string },
+): Promise<SessionRow[]> {
   let query = trx.deleteFrom('sessions').where('user_id', '=', userId);
   if (only) query = query.where('id', '=', only);
   if (except) query = query.where('id', '<>', except);
-  const ended = await query.returning(['id', 'device_label']).execute();
+  const ended = await query.returningAll().execute();
   if (ended.length === 0) return ended;
   const ids = ended.map(({ id }) => id);
-  if (forced) await cancelCommandsOfSessions(ctx, trx, ids);
+  await trx
+    .updateTable('challenges')
+    .set({ ended: true })
+    .where('user_id', '=', userId)
+    .where('session_id', '=', anyOf(ids))
+    .execute();
   await publish(trx, 'sessions', userId, ids);
   return ended;
 }
 
-/** Leaves nobody signed in or half signed in, and no device known. Needs `lockUser`. */
-export async function revokeAllAccess(ctx: Context, trx: Db, userId: string): Promise<number> {
-  const ended = await revokeSessions(ctx, trx, userId, { forced: true });
-  await trx.deleteFrom('challenges').where('user_id', '=', userId).execute();
-  await trx.deleteFrom('devices').where('user_id', '=', userId).execute();
-  return ended.length;
+/** For a session that signed itself out or expired. Its device stays known. */
+export async function endSession(
+  trx: Db,
+  userId: string,
+  sessionId: string,
+): Promise<SessionRow | undefined> {
+  return (await deleteSessions(trx, userId, { only: sessionId }))[0];
+}
+
+/** For a session that may be an intruder's: also cancels its commands and forgets its device. */
+export async function revokeSession(
+  ctx: Context,
+  trx: Db,
+  userId: string,
+  sessionId: string,
+): Promise<SessionRow | undefined> {
+  const ended = await endSession(trx, userId, sessionId);
+  if (!ended) return undefined;
+  await trx
+    .updateTable('devices')
+    .set({ known: false })
+    .where('id', '=', ended.device_id)
+    .execute();
+  await cancelCommandsOfSessions(ctx, trx, [ended.id]);
+  return ended;
+}
+
+/**
+ * Ends every session, challenge and script token and forgets every device, except the `kept`
+ * session and its device. Returns the number of sessions that ended.
+ */
+export async function revokeAllAccess(
+  ctx: Context,
+  trx: Db,
+  userId: string,
+  kept?: SessionRow,
+): Promise<number> {
+  const sessions = await deleteSessions(trx, userId, { except: kept?.id });
+  const tokens = await trx
+    .deleteFrom('api_tokens')
+    .where('user_id', '=', userId)
+    .returning('id')
+    .execute();
+  await trx.updateTable('challenges').set({ ended: true }).where('user_id', '=', userId).execute();
+  await trx
+    .updateTable('devices')
+    .set({ known: false })
+    .where('user_id', '=', userId)
+    .where('id', 'is distinct from', kept?.device_id ?? null)
+    .execute();
+  const callerIds = [...sessions, ...tokens].map(({ id }) => id);
+  await cancelCommandsOfSessions(ctx, trx, callerIds);
+  return sessions.length;
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import type { Api, Caller } from '../../platform/http/api';
 import { notFound } from '../../platform/http/api-error';
 import { clearRefreshCookie } from './token-delivery';
-import { revokeSessions } from './revocation';
+import { endSession, revokeAllAccess, revokeSession } from './revocation';
 import type { SessionRow } from '../users/tables';
 import { lockUser } from '../users/users';
 
@@ -21,21 +21,31 @@ const viewSession = (session: SessionRow, caller: Caller): DeviceSession => ({
   current: session.id === caller.sessionId,
 });
 
-/** Ends one of the caller's sessions or all of them, and says how many that was. */
-function signOut(ctx: Context, caller: Caller, only?: string): Promise<number> {
-  const forced = only !== caller.sessionId;
+/** Returns false if the caller has no such session. */
+function signOut(ctx: Context, caller: Caller, sessionId: string): Promise<boolean> {
   return ctx.db.transaction().execute(async (trx) => {
     await lockUser(trx, caller.userId);
-    const ended = await revokeSessions(ctx, trx, caller.userId, { only, forced });
-    if (ended.length === 0) return 0;
-    const subject = only && ended[0]?.device_label;
+    const isOwn = sessionId === caller.sessionId;
+    const ended = isOwn
+      ? await endSession(trx, caller.userId, sessionId)
+      : await revokeSession(ctx, trx, caller.userId, sessionId);
+    if (!ended) return false;
+    const subject = ended.device_label;
     await recordActivity(
       ctx,
       trx,
       caller,
-      forced ? { kind: 'session_revoked', subject } : { kind: 'signed_out' },
+      isOwn ? { kind: 'signed_out' } : { kind: 'session_revoked', subject },
     );
-    return ended.length;
+    return true;
+  });
+}
+
+function signOutEverywhere(ctx: Context, caller: Caller): Promise<void> {
+  return ctx.db.transaction().execute(async (trx) => {
+    await lockUser(trx, caller.userId);
+    await revokeAllAccess(ctx, trx, caller.userId);
+    await recordActivity(ctx, trx, caller, { kind: 'session_revoked' });
   });
 }
 
@@ -57,11 +67,11 @@ export function serveSessions(api: Api, ctx: Context): void {
   });
 
   api.serve(authApi.logoutAll, async ({ caller, reply }) => {
-    await signOut(ctx, caller);
+    await signOutEverywhere(ctx, caller);
     clearRefreshCookie(reply);
   });
 
   api.serve(authApi.endSession, async ({ caller, params }) => {
-    if ((await signOut(ctx, caller, params.id)) === 0) throw notFound();
+    if (!(await signOut(ctx, caller, params.id))) throw notFound();
   });
 }

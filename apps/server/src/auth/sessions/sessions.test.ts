@@ -81,10 +81,18 @@ describe('in a new country', () => {
     expect(await outcome(berlin.verify(challenge, code))).toBe(200);
   });
 
-  test('five wrong codes end the session', async () => {
+  test('five wrong codes end the session, and each later answer says so and for how long', async () => {
     const owner = await traveller();
-    await tally(times(5, () => berlin.verify(owner.challenge, otherThan(owner.code))));
-    expect(await outcome(berlin.verify(owner.challenge, owner.code))).toBe('wrong_code');
+    const guess = () => berlin.verify(owner.challenge, otherThan(owner.code));
+    await tally(times(4, guess));
+    const ended = { challengeState: 'too_many_codes', retryAfterS: expect.closeTo(900, -2) };
+    expect((await guess()).error).toMatchObject({ code: 'wrong_code', ...ended });
+    for (const { error } of [
+      await berlin.verify(owner.challenge, owner.code),
+      await berlin.resend(owner.challenge),
+    ]) {
+      expect(error).toMatchObject({ code: 'challenge_ended', ...ended });
+    }
     expect(await outcome(berlin.read(owner))).toBe('invalid_token');
   });
 
@@ -141,9 +149,15 @@ describe('activity', () => {
     await berlin.login(owner.email, { password: 'a guess', deviceLabel: 'Galaxy' });
     await berlin.guessWrong(owner.email, 5);
     const { items } = await rio.as(owner).call(accountApi.listActivity);
-    const kinds = ['locked', ...times(5, () => 'code_failed'), 'sign_in_failed', 'signed_in'];
+    const kinds = [
+      'locked',
+      ...times(5, () => 'code_failed'),
+      'code_requested',
+      'sign_in_failed',
+      'signed_in',
+    ];
     expect(items.map(({ kind }) => kind)).toEqual(kinds);
-    expect(items[6]).toMatchObject({ deviceLabel: 'Galaxy', location: { country: 'DE' } });
+    expect(items[7]).toMatchObject({ deviceLabel: 'Galaxy', location: { country: 'DE' } });
   });
 
   test('is paged, and a flood of one kind pushes out no other', async () => {

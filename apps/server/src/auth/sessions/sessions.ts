@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@rigdeck/contract';
-import { sql } from 'kysely';
 import { recordActivity, type Actor } from '../../activity/activity';
 import { after } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import type { Location } from '../../platform/geo';
+import { ApiError } from '../../platform/http/api-error';
+import { lockUser } from '../users/users';
+import type { TokenSubject } from './access-token';
 import type { Device } from './devices';
 import { firstRefreshToken } from './refresh-token';
 import { rememberRegion } from '../location/known-regions';
@@ -23,10 +25,16 @@ export interface Grant {
   deviceKey: string;
 }
 
+export interface SessionSecrets {
+  deviceKey: string;
+  refreshSecret: string;
+}
+
 interface SignIn extends Location {
   device: Device;
   deviceLabel: string;
   passwordGivenAt: Date;
+  refreshSecret?: string;
 }
 
 export function actorOf(row: Pick<SessionRow, 'user_id' | 'device_label' | 'place'>): Actor {
@@ -42,15 +50,27 @@ export function findSession(ctx: Context, db: Db, id: string): Promise<SessionRo
     .executeTakeFirst();
 }
 
+/** `lockUser` for a signed-in caller. Throws if the session has ended since the request began. */
+export async function lockSession(
+  ctx: Context,
+  trx: Db,
+  { userId, sessionId }: TokenSubject,
+): Promise<{ user: UserRow; session: SessionRow }> {
+  const user = await lockUser(trx, userId);
+  const session = await findSession(ctx, trx, sessionId);
+  if (!user || !session) throw new ApiError('invalid_token');
+  return { user, session };
+}
+
 export async function openSession(
   ctx: Context,
   trx: Db,
   user: Grant['user'],
-  { device, deviceLabel, place, region, passwordGivenAt }: SignIn,
+  { device, deviceLabel, place, region, passwordGivenAt, refreshSecret }: SignIn,
 ): Promise<Grant> {
   const now = ctx.clock.now();
   const sessionId = randomUUID();
-  const refreshToken = firstRefreshToken(ctx, sessionId);
+  const refreshToken = firstRefreshToken(ctx, sessionId, refreshSecret);
   await trx
     .insertInto('sessions')
     .values({
@@ -81,11 +101,11 @@ export async function touchSession(
   { place, region }: Location,
 ): Promise<void> {
   const now = ctx.clock.now();
-  const renewed = sql<Date>`greatest(expires_at,
-    least(${after(now, IDLE_MS)}::timestamptz, ${after(session.created_at, LIFETIME_MS)}))`;
+  const renewed = Math.min(now.getTime() + IDLE_MS, session.created_at.getTime() + LIFETIME_MS);
+  const expires_at = new Date(Math.max(session.expires_at.getTime(), renewed));
   await trx
     .updateTable('sessions')
-    .set({ place, region, last_seen_at: now, expires_at: renewed })
+    .set({ place, region, last_seen_at: now, expires_at })
     .where('id', '=', session.id)
     .execute();
   await rememberRegion(ctx, trx, session.user_id, region);

@@ -1,8 +1,11 @@
-import { DAY, SECOND, type Tokens } from '@rigdeck/contract';
+import { DAY, SECOND, type Tokens, WEB_CLIENT_HEADER } from '@rigdeck/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../platform/context';
+import { lockUser } from '../users/users';
 import { signAccessToken } from './access-token';
-import type { Grant } from './sessions';
+import { sessionIdOf } from './refresh-token';
+import { endSession } from './revocation';
+import { findSession, type Grant } from './sessions';
 
 const REFRESH_COOKIE = '__Host-rigdeck-refresh';
 const cookieOptions = {
@@ -18,8 +21,12 @@ const cookieOptions = {
 const deviceCookie = (ctx: Context, email: string): string =>
   `__Host-rigdeck-device-${ctx.keys.hmac('device cookie', email).slice(0, 12)}`;
 
-/** Browsers send an Origin with every POST, and a foreign one was refused before this. */
-const isBrowser = (request: FastifyRequest): boolean => Boolean(request.headers.origin);
+/**
+ * Another site can send neither: the header needs a preflight that we never allow, and a foreign
+ * Origin was refused before this. A page of release 0.1.0 that is still open sends only its Origin.
+ */
+const isBrowser = ({ headers }: FastifyRequest): boolean =>
+  headers[WEB_CLIENT_HEADER.name] === WEB_CLIENT_HEADER.value || Boolean(headers.origin);
 
 const cookieOf = (request: FastifyRequest, name: string): string | undefined =>
   isBrowser(request) ? request.cookies[name] : undefined;
@@ -33,6 +40,21 @@ export const deviceKeyInCookie = (
   email: string,
 ): string | undefined => cookieOf(request, deviceCookie(ctx, email));
 
+/** A browser has one refresh cookie, so it could never again sign out of the session that it replaces. */
+async function endReplacedSession(
+  ctx: Context,
+  request: FastifyRequest,
+  newSessionId: string,
+): Promise<void> {
+  const id = sessionIdOf(ctx, refreshTokenInCookie(request) ?? '');
+  const replaced = id && id !== newSessionId && (await findSession(ctx, ctx.db, id));
+  if (!replaced) return;
+  await ctx.db.transaction().execute(async (trx) => {
+    await lockUser(trx, replaced.user_id);
+    await endSession(trx, replaced.user_id, replaced.id);
+  });
+}
+
 /** A browser gets the lasting secrets only where no script can read them. */
 export async function deliverTokens(
   ctx: Context,
@@ -42,6 +64,7 @@ export async function deliverTokens(
   const { user, sessionId, refreshToken, deviceKey } = grant;
   const accessToken = await signAccessToken(ctx, { userId: user.id, sessionId });
   if (!isBrowser(reply.request)) return { accessToken, refreshToken, deviceKey };
+  await endReplacedSession(ctx, reply.request, sessionId);
   reply.setCookie(REFRESH_COOKIE, refreshToken, cookieOptions);
   reply.setCookie(deviceCookie(ctx, user.email), deviceKey, cookieOptions);
   return { accessToken };

@@ -4,11 +4,12 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { publish } from '../../platform/events';
 import type { Location } from '../../platform/geo';
-import { openChallenge, viewChallenge } from '../challenges/challenges';
+import { openChallenge } from '../challenges/challenges';
+import { viewChallenge } from '../challenges/state';
 import { firstRefreshToken } from './refresh-token';
 import { isKnownOnlyLocally, knowsRegion } from '../location/known-regions';
-import { hashSecret, newSecret } from '../users/secrets';
-import { actorOf, findSession, touchSession, type Grant } from './sessions';
+import { hashSecret } from '../users/secrets';
+import { actorOf, findSession, touchSession, type Grant, type SessionSecrets } from './sessions';
 import type { SessionRow, UserRow } from '../users/tables';
 import { warnOwner } from '../mail/warn-owner';
 
@@ -27,7 +28,7 @@ async function distrust(
   await recordActivity(ctx, trx, actorOf({ ...session, place }), { kind: 'new_country' });
   await publish(trx, 'sessions', user.id, [session.id]);
   const { id: session_id, user_id, device_label, expires_at } = session;
-  // It lasts as long as the session, so a phone that polls in a pocket causes one mail.
+  // The challenge lasts as long as the session, so background requests cause only one mail.
   const wanted = { session_id, user_id, device_label, expires_at, place, region };
   return openChallenge(ctx, trx, { ...wanted, email: user.email });
 }
@@ -41,8 +42,12 @@ export async function reviewTrust(
   location: Location,
 ): Promise<Challenge | undefined> {
   if (!session.trusted) {
-    const waiting = trx.selectFrom('challenges').selectAll().where('session_id', '=', session.id);
-    return viewChallenge(await waiting.executeTakeFirstOrThrow());
+    const waiting = trx
+      .selectFrom('challenges')
+      .selectAll()
+      .where('session_id', '=', session.id)
+      .where('ended', '=', false);
+    return viewChallenge(ctx, await waiting.executeTakeFirstOrThrow());
   }
   if (!(await knowsRegion(ctx, trx, user.id, location.region))) {
     const adopts = location.place.kind === 'located' && (await isKnownOnlyLocally(trx, user.id));
@@ -55,24 +60,24 @@ export async function reviewTrust(
   return undefined;
 }
 
-/** After the right code. Both lasting secrets are replaced, in case it was a copy that travelled. */
+/** After the right code. Both secrets are replaced, in case a thief's copy is what was seen abroad. */
 export async function restoreTrust(
   ctx: Context,
   trx: Db,
   user: UserRow,
   sessionId: string,
   location: Location,
+  { deviceKey, refreshSecret }: SessionSecrets,
 ): Promise<Grant | undefined> {
   const session = await findSession(ctx, trx, sessionId);
   if (!session) return undefined;
-  const refreshToken = firstRefreshToken(ctx, sessionId);
+  const refreshToken = firstRefreshToken(ctx, sessionId, refreshSecret);
   const refresh_hash = hashSecret(ctx, 'refresh token', refreshToken);
   await trx
     .updateTable('sessions')
     .set({ trusted: true, refresh_hash, last_rotation: null })
     .where('id', '=', sessionId)
     .execute();
-  const deviceKey = newSecret();
   await trx
     .updateTable('devices')
     .set({ key_hash: hashSecret(ctx, 'device key', deviceKey) })

@@ -1,4 +1,5 @@
 import { authApi } from '@rigdeck/contract';
+import { recordActivity } from '../../activity/activity';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { ApiError } from '../../platform/http/api-error';
@@ -14,7 +15,7 @@ import {
   lockIfSamePassword,
 } from '../passwords/check';
 import { knowsRegion } from '../location/known-regions';
-import { openSession } from '../sessions/sessions';
+import { actorOf, openSession } from '../sessions/sessions';
 import { findUser } from '../users/users';
 import { locateCaller } from '../location/caller-location';
 
@@ -28,9 +29,11 @@ export function serveLogin(api: Api, ctx: Context): void {
     const { place, region, network, hidden } = await locateCaller(ctx, request);
     const deviceKey = body.deviceKey ?? deviceKeyInCookie(ctx, request, email);
     const found = await findUser(ctx.db, 'email', email);
-    const known = await findDevice(ctx, ctx.db, found?.id, deviceKey);
+    const presented = await findDevice(ctx, ctx.db, found?.id, deviceKey);
     const throttles =
-      found && known ? deviceThrottles(found, known.id) : strangerThrottles(email, network, found);
+      found && presented?.known
+        ? deviceThrottles(found, presented.id)
+        : strangerThrottles(email, network, found);
     const user = await checkPassword(ctx, { user: found, password, throttles, deviceLabel, place });
     if (!user) throw new ApiError('invalid_credentials');
     if (hidden) ctx.log.warn({ proxy: request.ip }, UNLISTED_PROXY_ADVICE);
@@ -38,7 +41,8 @@ export function serveLogin(api: Api, ctx: Context): void {
     const grant = await ctx.db.transaction().execute(async (trx) => {
       refuseIfLocked(ctx, await lockIfSamePassword(trx, user, 'invalid_credentials'));
       const device = await findDevice(ctx, trx, user.id, deviceKey);
-      if (!device || hidden || !(await knowsRegion(ctx, trx, user.id, region))) return undefined;
+      if (!device?.known || hidden || !(await knowsRegion(ctx, trx, user.id, region)))
+        return undefined;
       const passwordGivenAt = ctx.clock.now();
       return openSession(ctx, trx, user, { device, deviceLabel, place, region, passwordGivenAt });
     });
@@ -49,7 +53,9 @@ export function serveLogin(api: Api, ctx: Context): void {
     return ctx.db.transaction().execute(async (trx) => {
       await lockIfSamePassword(trx, user, 'invalid_credentials');
       const wanted = { user_id: user.id, email, device_label: deviceLabel, place, region };
-      return openChallenge(ctx, trx, wanted);
+      const device_established_at = presented?.known ? presented.established_at : null;
+      await recordActivity(ctx, trx, actorOf(wanted), { kind: 'code_requested' });
+      return openChallenge(ctx, trx, { ...wanted, device_established_at });
     });
   });
 }

@@ -17,7 +17,7 @@ export function serveRegister(api: Api, ctx: Context): void {
   api.serve(authApi.register, async ({ body, locale, request }) => {
     const { email, password, deviceLabel } = body;
     refuseIfRegistrationClosed(ctx);
-    refuseWeakPassword(password, email, locale);
+    await refuseWeakPassword(password, email, locale);
     const from = await locateCaller(ctx, request);
     await spendMailOfNetwork(ctx, from);
     await spendRegistrationMail(ctx, email);

@@ -1,94 +1,91 @@
-import { authApi } from '@rigdeck/contract';
+import { randomUUID } from 'node:crypto';
+import { authApi, type EndpointRequest, type Locale } from '@rigdeck/contract';
 import { recordActivity } from '../../activity/activity';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import type { Api } from '../../platform/http/api';
 import { ApiError } from '../../platform/http/api-error';
-import { codeFits, hasLiveCode, lockChallenge } from '../challenges/challenges';
-import {
-  countWrongCode,
-  lockedUntil,
-  signInLock,
-  WRONG_CODES_TO_LOCK,
-} from '../challenges/code-lock';
-import { insertUser } from './create-account';
-import { addDevice } from '../sessions/devices';
+import { findAuthenticator, spendCode, wrongAuthenticatorCode } from '../authenticator/codes';
+import { codeFits, lockChallenge } from '../challenges/challenges';
+import { countWrongCode, signInLock } from '../challenges/code-lock';
+import { hasEnded, refusalDetails, stateOf } from '../challenges/state';
+import { revokeSession } from '../sessions/revocation';
+import { actorOf, type Grant } from '../sessions/sessions';
 import { deliverTokens } from '../sessions/token-delivery';
-import { refuseIfRegistrationClosed } from './register';
-import { revokeSessions } from '../sessions/revocation';
-import { restoreTrust } from '../sessions/trust';
-import { actorOf, openSession, type Grant } from '../sessions/sessions';
 import type { ChallengeRow, UserRow } from '../users/tables';
+import { acceptChallenge, repeatAcceptance } from './accept-challenge';
+import { refuseIfRegistrationClosed } from './register';
 
-/** The account's lock spares a session that waits in a new country: it has five tries of its own. */
-function barOn(ctx: Context, challenge: ChallengeRow, user?: UserRow): ApiError | undefined {
-  if (!challenge.registration)
-    return user && !challenge.session_id ? signInLock(ctx, user) : undefined;
-  const isSpent = challenge.wrong_codes >= WRONG_CODES_TO_LOCK;
-  return isSpent ? lockedUntil(ctx, challenge.expires_at) : undefined;
-}
+type Answer = EndpointRequest<typeof authApi.verifyCode>['body'];
 
-async function reject(
+/** Counts a wrong code, and adds to its refusal any lock or end that it has just caused. */
+async function countAndRefuse(
   ctx: Context,
   trx: Db,
-  challenge: ChallengeRow,
-  user?: UserRow,
-): Promise<void> {
-  const wrong_codes = challenge.wrong_codes + 1;
-  await trx.updateTable('challenges').set({ wrong_codes }).where('id', '=', challenge.id).execute();
-  if (!user) return;
-  await countWrongCode(ctx, trx, user, challenge);
-  if (challenge.session_id && wrong_codes >= WRONG_CODES_TO_LOCK) {
-    await revokeSessions(ctx, trx, user.id, { only: challenge.session_id, forced: true });
-    const actor = actorOf({ ...challenge, user_id: user.id });
+  before: ChallengeRow,
+  user: UserRow | undefined,
+  { code, details }: ApiError,
+): Promise<ApiError> {
+  const challenge = await trx
+    .updateTable('challenges')
+    .set({ wrong_codes: before.wrong_codes + 1 })
+    .where('id', '=', before.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (!user) return new ApiError(code, refusalDetails(ctx, challenge));
+  const actor = actorOf({ ...challenge, user_id: user.id });
+  const counted = await countWrongCode(ctx, trx, user, actor);
+  if (challenge.session_id && hasEnded(ctx, challenge)) {
+    await revokeSession(ctx, trx, user.id, challenge.session_id);
     await recordActivity(ctx, trx, actor, { kind: 'session_revoked' });
   }
+  return new ApiError(code, { ...details, ...refusalDetails(ctx, challenge, counted) });
 }
 
-async function accept(
+/** A refusal is returned, not thrown, so that the count of wrong codes is committed. */
+async function checkAnswer(
   ctx: Context,
   trx: Db,
-  challenge: ChallengeRow,
-  existing?: UserRow,
-): Promise<Grant | undefined> {
-  const { email, registration, session_id, place, region } = challenge;
-  const user = registration ? await insertUser(ctx, trx, { email, ...registration }) : existing;
-  if (!user) return undefined;
-  await trx.deleteFrom('challenges').where('id', '=', challenge.id).execute();
-  await trx.updateTable('users').set({ wrong_codes: 0 }).where('id', '=', user.id).execute();
-  if (session_id) return restoreTrust(ctx, trx, user, session_id, challenge);
-  return openSession(ctx, trx, user, {
-    device: await addDevice(ctx, trx, user.id),
-    deviceLabel: challenge.device_label,
-    place,
-    region,
-    passwordGivenAt: challenge.created_at,
-  });
-}
+  { challengeId, code, authenticatorCode, attemptId = randomUUID() }: Answer,
+  locale: Locale,
+): Promise<Grant | ApiError> {
+  const { challenge, user } = await lockChallenge(trx, challengeId);
+  if (!challenge) return new ApiError('wrong_code', { challengeState: 'ended' });
+  const seed = `${challengeId} ${code} ${attemptId}`;
+  const repeated = await repeatAcceptance(ctx, trx, challenge, seed);
+  if (repeated) return repeated;
 
-/** A wrong code's refusal is returned, not thrown, so that its count is committed. */
-async function judgeCode(
-  ctx: Context,
-  trx: Db,
-  { challengeId, code }: { challengeId: string; code: string },
-): Promise<Grant | ApiError | undefined> {
-  const { challenge, user } = await lockChallenge(ctx, trx, challengeId);
-  if (!challenge) return undefined;
   if (challenge.registration) refuseIfRegistrationClosed(ctx);
-  const bar = barOn(ctx, challenge, user);
-  if (bar || !hasLiveCode(ctx, challenge)) return bar;
-  if (codeFits(ctx, challenge, code)) return accept(ctx, trx, challenge, user);
-  await reject(ctx, trx, challenge, user);
-  // The code that brings the lock also tells how long it lasts.
-  const counted = await lockChallenge(ctx, trx, challengeId);
-  const newBar = counted.challenge && barOn(ctx, counted.challenge, counted.user);
-  return new ApiError('wrong_code', newBar?.details);
+  // The lock spares a session that waits in a new country, which has five tries of its own.
+  const lock = user && !challenge.session_id && !hasEnded(ctx, challenge) && signInLock(ctx, user);
+  if (lock) return lock;
+  const state = stateOf(ctx, challenge);
+  if (state) {
+    const refusal = state === 'too_many_codes' ? 'challenge_ended' : 'wrong_code';
+    return new ApiError(refusal, refusalDetails(ctx, challenge, user));
+  }
+  if (!codeFits(ctx, challenge, code)) {
+    return countAndRefuse(ctx, trx, challenge, user, new ApiError('wrong_code'));
+  }
+
+  const authenticator = user && (await findAuthenticator(trx, user.id));
+  if (authenticator) {
+    if (!authenticatorCode) return new ApiError('authenticator_required');
+    const actor = actorOf({ ...challenge, user_id: user.id });
+    if (!(await spendCode(ctx, trx, authenticator, authenticatorCode, actor))) {
+      return countAndRefuse(ctx, trx, challenge, user, wrongAuthenticatorCode(locale));
+    }
+  }
+  const grant = await acceptChallenge(ctx, trx, challenge, user, seed);
+  return grant ?? new ApiError('wrong_code', { challengeState: 'ended' });
 }
 
 export function serveVerifyCode(api: Api, ctx: Context): void {
-  api.serve(authApi.verifyCode, async ({ body, reply }) => {
-    const outcome = await ctx.db.transaction().execute((trx) => judgeCode(ctx, trx, body));
-    if (!outcome || outcome instanceof ApiError) throw outcome ?? new ApiError('wrong_code');
+  api.serve(authApi.verifyCode, async ({ body, locale, reply }) => {
+    const outcome = await ctx.db
+      .transaction()
+      .execute((trx) => checkAnswer(ctx, trx, body, locale));
+    if (outcome instanceof ApiError) throw outcome;
     return deliverTokens(ctx, reply, outcome);
   });
 }

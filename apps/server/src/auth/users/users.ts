@@ -1,7 +1,7 @@
 import type { Db } from '../../platform/db/database';
 import type { UserRow } from './tables';
 
-/** An account that waits to be erased is as good as gone. */
+/** Does not find an account whose deletion was requested. */
 export function findUser(db: Db, by: 'id' | 'email', value: string): Promise<UserRow | undefined> {
   return db
     .selectFrom('users')
