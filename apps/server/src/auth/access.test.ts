@@ -40,13 +40,21 @@ const idByCollection: Ids = {
   'alert-destinations': 'destinationId',
   batches: 'batchId',
   pools: 'profileId',
+  'api-tokens': 'tokenId',
 };
 
 /** Answers with the refusal's code, or with the reply's text. One body suits every route. */
 async function send(client: ApiClient, { method, path }: Route, ids: Ids = {}) {
   const values: Ids = { ...ids, id: ids[idByCollection[path.split('/')[1]!]!]! };
   const url = path.replace(/\{(\w+)\}/g, (_, name) => values[name] ?? randomUUID());
-  const body = { id: randomUUID(), name: 'Renamed', ...LOCATE, ...NIGHTLY, ...PROFILE };
+  const body = {
+    id: randomUUID(),
+    name: 'Renamed',
+    region: 'DE',
+    ...LOCATE,
+    ...NIGHTLY,
+    ...PROFILE,
+  };
   const response = await client.fetch(url, {
     method,
     headers: { 'content-type': 'application/json' },
@@ -91,7 +99,11 @@ test('pools, bindings and other sessions need a fresh password, and nothing else
     'DELETE /machines/{id}',
     'DELETE /pools/{id}',
     'DELETE /sessions/{id}',
+    'POST /account/authenticator',
+    'POST /account/authenticator/confirm',
     'POST /agents/replace',
+    'POST /api-tokens',
+    'POST /api-tokens/{id}/approve',
     'POST /auth/logout-all',
     'PUT /alert-destinations/{id}',
     'PUT /pools/{id}',

@@ -72,13 +72,16 @@ test("a stranger's earlier registration gives nothing once the owner finishes th
   expect(await outcome(home.login(email, { password: NEW_PASSWORD }))).toBe('invalid_credentials');
 });
 
-test("a registration's code can be guessed five times, also in parallel", async () => {
+test("a registration's code can be guessed five times, also in parallel, and starting again works", async () => {
   const email = newEmail();
   const { body: challenge } = await home.register(email);
   const code = await home.codeFor(email);
   const guesses = times(20, () => home.verify(challenge, otherThan(code)));
-  expect(await tally(guesses)).toEqual({ wrong_code: 5, account_locked: 15 });
-  expect(await outcome(home.verify(challenge, code))).toBe('account_locked');
+  expect(await tally(guesses)).toEqual({ wrong_code: 5, challenge_ended: 15 });
+  expect(await outcome(home.verify(challenge, code))).toBe('challenge_ended');
+  const { error } = await home.resend(challenge);
+  expect([error.challengeState, error.retryAfterS]).toEqual(['too_many_codes', undefined]);
+  expect(await outcome(home.read(await home.signUp(email)))).toBe(200);
 });
 
 test.each([

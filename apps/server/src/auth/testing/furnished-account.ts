@@ -8,8 +8,11 @@ import {
   poolApi,
   scheduleApi,
   type ScheduleRule,
+  tokenApi,
 } from '@rigdeck/contract';
 import { addIdleDestination } from '../../delivery/testing/notices';
+import { jsonb } from '../../platform/db/database';
+import { UNKNOWN_PLACE } from '../../platform/geo';
 import { newFleet, newUser, until } from '../../testing';
 import type { ApiClient } from '../../testing/client';
 import type { StandIn } from '../../testing/stand-in';
@@ -54,7 +57,16 @@ export async function furnishedAccount(server: StandIn) {
   await user.call(commandApi.sendBatch, {
     body: { id: batchId, machineIds: [machine.id], ...HIBERNATE },
   });
+  const { id: tokenId } = await user.call(tokenApi.create, {
+    body: { label: 'Grafana', scope: 'watch' },
+  });
+  await server.ctx.db
+    .updateTable('api_tokens')
+    .set({ blocked_in: jsonb([{ region: 'DE', place: UNKNOWN_PLACE }]) })
+    .where('id', '=', tokenId)
+    .execute();
   const ids = {
+    tokenId,
     userId: user.userId,
     sessionId: user.sessionId,
     machineId: machine.id,
