@@ -1,5 +1,5 @@
 import { RemedyError, say } from '@rigdeck/cli-kit';
-import { revokeSessionsOf } from '../auth/recovery/host-remedies';
+import { removeAuthenticatorOf, revokeSessionsOf } from '../auth/recovery/host-remedies';
 import { releaseSerial } from '../machines/release-serial';
 import { createContext, reachDatabase } from '../open-context';
 import { readConfig } from '../platform/config';
@@ -40,13 +40,24 @@ export async function release(typedSerial: string): Promise<void> {
   console.log(say(`${serial} can be bound again.`, `${serial} pode ser vinculada de novo.`));
 }
 
+const noSuchAccount = (address: string): RemedyError =>
+  new RemedyError(
+    `No account has the address ${address}. Check its spelling.`,
+    `Nenhuma conta tem o endereço ${address}. Confira a grafia.`,
+  );
+
 export async function revokeSessions(address: string): Promise<void> {
   const ended = await withContext((ctx) => revokeSessionsOf(ctx, address));
-  if (ended === null) {
-    throw new RemedyError(
-      `No account has the address ${address}. Check its spelling.`,
-      `Nenhuma conta tem o endereço ${address}. Confira a grafia.`,
-    );
-  }
+  if (ended === null) throw noSuchAccount(address);
   console.log(say(`Sessions ended: ${ended}`, `Sessões encerradas: ${ended}`));
+}
+
+export async function removeAuthenticator(address: string): Promise<void> {
+  const hadOne = await withContext((ctx) => removeAuthenticatorOf(ctx, address));
+  if (hadOne === null) throw noSuchAccount(address);
+  console.log(
+    hadOne
+      ? say('The authenticator app was removed.', 'O app autenticador foi removido.')
+      : say('That account has no authenticator app.', 'Essa conta não tem app autenticador.'),
+  );
 }

@@ -65,6 +65,13 @@ program
   .action(async (address) => (await import('./host-commands')).revokeSessions(address));
 
 program
+  .command('remove-authenticator <address>')
+  .description(
+    say("remove an account's authenticator app", 'remove o app autenticador de uma conta'),
+  )
+  .action(async (address) => (await import('./host-commands')).removeAuthenticator(address));
+
+program
   .command('backup <file>')
   .description(
     say('write all data and keys to one file', 'grava todos os dados e chaves em um arquivo'),
