@@ -4,7 +4,7 @@ import type { RowProblem } from '../fleet/fleet';
 /** Each gives the cause and then the remedy. */
 export const troubleWording = {
   unreachable: {
-    en: 'No answer. Check that the miner is on, on the same network as this relay, and still at this address. AddressEntry a range lets the relay follow a miner that moves.',
+    en: 'No answer. Check that the miner is on, on the same network as this relay, and still at this address. Listing a range lets the relay follow a miner that moves.',
     'pt-BR':
       'Sem resposta. Confira se a máquina está ligada, na mesma rede do relay e ainda neste endereço. Com uma faixa de endereços na lista, o relay encontra a máquina quando o endereço dela muda.',
   },
