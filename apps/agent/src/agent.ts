@@ -20,7 +20,7 @@ export interface AgentOptions {
   serverUrl: URL;
   ca?: string;
   dataDir: string;
-  entries: AddressList;
+  addresses: AddressList;
   clock: Clock;
   /** The link's state, the claim code or the list of machines may have changed. */
   onChange(): void;
@@ -82,7 +82,7 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     fleet,
     link,
     start() {
-      fleet.watch(options.entries);
+      fleet.watch(options.addresses);
       // A first hello that already lists the miners spares a prompt claim the answer "not listed".
       void waitUntil(() => fleet.hasLookedEverywhere, FIRST_LOOK_MS).then(() => link.start());
     },

@@ -28,7 +28,7 @@ export async function run(options: RunOptions): Promise<void> {
       'Nenhuma máquina foi listada. Use --miner com um endereço ou uma faixa, ou --miners com um arquivo CSV.',
     );
   }
-  const entries = minersPath
+  const addresses = minersPath
     ? await readMinersFile(minersPath, named)
     : new AddressList().add(named);
 
@@ -38,7 +38,7 @@ export async function run(options: RunOptions): Promise<void> {
     serverUrl,
     ca,
     dataDir,
-    entries,
+    addresses,
     clock: startSystemClock(),
     onChange: () => announce(agent.link, agent.fleet.list()),
     log: console.error,

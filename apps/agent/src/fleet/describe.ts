@@ -1,9 +1,7 @@
-import type { ListedMachine, Report } from '@rigdeck/contract';
+import type { ListedMachine } from '@rigdeck/contract';
 import { abilitiesOf } from '../switching/abilities';
 import type { Identity, Miner } from '../drivers/driver';
 import { hasMarks, marksOf } from './identity';
-
-export type Figures = Omit<Report, 'serial' | 'ts'>;
 
 /** A machine that cannot be told from another is never switched. */
 export function describeMiner(

@@ -1,17 +1,17 @@
-import { limits, MINUTE } from '@rigdeck/contract';
+import { MINUTE } from '@rigdeck/contract';
 import { MinerError, type Identity, type Miner } from '../drivers/driver';
 import { hasMarks, marksMatch, marksOf, type Marks } from './identity';
+import type { MachineList } from './machine-list';
 import type { KnownMachine, Roster } from './roster';
 import type { PolledAddress, AddressProblem } from './polled-address';
 
 /** Marks that vanish usually come back with the end of a boot. After this, it is a new machine. */
 const IDENTITY_LOST_MS = 10 * MINUTE;
 
-export interface Surroundings {
+interface Surroundings {
   roster: Roster;
   addresses: ReadonlyMap<string, PolledAddress>;
-  listedCount(): number;
-  isListed(machine: KnownMachine): boolean;
+  machines: MachineList;
 }
 
 /** A miner that hides its marks behind a password can still be watched, by its address. */
@@ -51,8 +51,7 @@ export async function whoAnswered(
     const home = addresses.get(machine.addressKey ?? '');
     if (home?.machine === machine && (await stillAnswers(home, marks))) return 'duplicate';
   }
-  const needsRoom = !machine || !surroundings.isListed(machine);
-  if (needsRoom && surroundings.listedCount() >= limits.machinesPerAgent) return 'over_limit';
+  if (!surroundings.machines.hasRoomFor(machine)) return 'over_limit';
   return machine ?? roster.enrol(marks);
 }
 

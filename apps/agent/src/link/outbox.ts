@@ -1,6 +1,6 @@
 import { limits, REPORT_INTERVAL_MS, SECOND, type AgentFrameOf } from '@rigdeck/contract';
 import { coalesced, every, type Cancel, type Clock } from '../platform/clock';
-import type { Figures } from '../fleet/describe';
+import type { Reading } from '../drivers/driver';
 import { Backlog, type HeldReport } from './backlog';
 import { splitToFit } from './frames';
 
@@ -61,7 +61,7 @@ export class Outbox {
     }
   }
 
-  report(serial: string, figures: Figures): void {
+  report(serial: string, figures: Reading): void {
     this.fresh.push([Math.floor(this.clock.monotonicMs()), serial, JSON.stringify(figures)]);
     this.flushReportsSoon();
   }
@@ -136,7 +136,7 @@ export class Outbox {
         reports: reports.map(([takenAt, serial, figures]) => ({
           serial,
           ts: instant(takenAt),
-          ...(JSON.parse(figures) as Figures),
+          ...(JSON.parse(figures) as Reading),
         })),
         sentAt: instant(this.clock.monotonicMs()),
         backfill: backfill || undefined,

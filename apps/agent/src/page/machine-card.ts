@@ -1,6 +1,6 @@
 import { writeClaimLabel, type Locale } from '@rigdeck/contract';
 import { encode } from 'uqr';
-import type { FleetRow } from '../fleet/fleet';
+import type { FleetRow } from '../fleet/rows';
 import { html, type Html } from './html';
 import { pageWording, troubleWording } from './wording';
 

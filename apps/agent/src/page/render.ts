@@ -1,5 +1,5 @@
 import { foldText, groupInFours, type Locale } from '@rigdeck/contract';
-import type { FleetRow } from '../fleet/fleet';
+import type { FleetRow } from '../fleet/rows';
 import type { LinkState } from '../link/link';
 import { linkProblemWording } from '../link/link-problems';
 import { html, type Html } from './html';

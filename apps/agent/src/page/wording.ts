@@ -1,5 +1,5 @@
 import type { Limitation, Locale, Localized } from '@rigdeck/contract';
-import type { RowProblem } from '../fleet/fleet';
+import type { RowProblem } from '../fleet/rows';
 
 /** Each gives the cause and then the remedy. */
 export const troubleWording = {

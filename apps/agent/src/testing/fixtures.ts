@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startSimulatedMiner, type SimulatedMinerOptions } from '@rigdeck/simulator';
 import { onTestFinished, vi } from 'vitest';
-import type { Figures } from '../fleet/describe';
+import type { Reading } from '../drivers/driver';
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'rigdeck-agent-'));
@@ -30,7 +30,7 @@ export const ownHost = () =>
 export const eventually = <T>(check: () => T | Promise<T>) =>
   vi.waitFor(check, { timeout: 45_000, interval: 25 });
 
-export const someFigures: Figures = {
+export const someFigures: Reading = {
   hashrateThs: 198.4,
   expectedHashrateThs: 200,
   tempsC: [61, 62, 60],
