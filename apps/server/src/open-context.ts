@@ -3,7 +3,7 @@ import { connectToHolder, lockFolder, RemedyError } from '@rigdeck/cli-kit';
 import type { Logger } from 'pino';
 import { migrations } from './migrations';
 import { AgentLinks } from './platform/agent-links';
-import { systemClock, type Clock } from './platform/clock';
+import { Clock, systemTime, type TimeSource } from './platform/clock';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
 import type { Database, Db } from './platform/db/database';
@@ -61,10 +61,15 @@ export async function createContext(
   config: Config,
   db: Db,
   log: Logger,
-  clock: Clock = systemClock,
+  time: TimeSource = systemTime,
 ): Promise<Context> {
   await migrate(db, migrations);
   const keys = await loadKeys(db, config.masterKeyFile);
-  const services = { events: new Events(log), jobs: new Jobs(log), agents: new AgentLinks() };
+  const clock = new Clock(time);
+  const services = {
+    events: new Events(log),
+    jobs: new Jobs(log, clock),
+    agents: new AgentLinks(),
+  };
   return { config, db, clock, log, keys, geo: new Geo(config.geoFolder, log), ...services };
 }

@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 import { authenticate } from './auth/authenticate';
 import { features } from './features';
 import { createContext, holdDatabase } from './open-context';
-import type { Clock } from './platform/clock';
+import type { TimeSource } from './platform/clock';
 import type { Database } from './platform/db/database';
 import type { Config } from './platform/config';
 import type { Context } from './platform/context';
@@ -14,6 +14,7 @@ import { Api } from './platform/http/api';
 import { createApp } from './platform/http/create-app';
 import { serveOpenApi } from './platform/http/openapi';
 import { serveWebApp } from './platform/http/web-app';
+import { keepLastCertainTime } from './platform/last-certain-time';
 import { deliverMail } from './platform/mail/delivery';
 import { dropLapsedThrottles } from './platform/throttle';
 import { version } from './version';
@@ -26,7 +27,7 @@ export interface RunningServer {
 
 export interface ServerOptions {
   log: Logger;
-  clock?: Clock;
+  time?: TimeSource;
   /** Used in place of the configured one, and left open. */
   database?: Database;
   /** The folder with the app's web build. */
@@ -65,7 +66,8 @@ export async function startServer(config: Config, options: ServerOptions): Promi
     for (const closer of closers.splice(0)) await closer();
   };
   try {
-    const ctx = await createContext(config, database.db, options.log, options.clock);
+    const ctx = await createContext(config, database.db, options.log, options.time);
+    await keepLastCertainTime(ctx);
     closers.unshift(await database.listen(ctx.events));
     const app = await createApp(ctx);
     closers.unshift(

@@ -37,5 +37,5 @@ export function installAccount(api: Api, ctx: Context): void {
   api.serve(accountApi.finishReview, ({ caller }) => finishReview(ctx.db, caller.userId));
 
   serveDeletion(api, ctx);
-  ctx.jobs.every(HOUR, 'old activity', () => dropOldActivity(ctx));
+  ctx.jobs.retention(HOUR, 'old activity', () => dropOldActivity(ctx));
 }

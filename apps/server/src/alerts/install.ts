@@ -15,5 +15,5 @@ async function dropOld({ db, clock }: Context): Promise<void> {
 export function installAlerts(api: Api, ctx: Context): void {
   serveAlerts(api, ctx);
   ctx.jobs.every(SECOND, 'held alerts', () => releaseHeldGroups(ctx));
-  ctx.jobs.every(HOUR, 'old alerts', () => dropOld(ctx));
+  ctx.jobs.retention(HOUR, 'old alerts', () => dropOld(ctx));
 }

@@ -30,5 +30,5 @@ export function installAuth(api: Api, ctx: Context): void {
   serveSessions(api, ctx);
   serveAuthenticator(api, ctx);
   serveApiTokens(api, ctx);
-  ctx.jobs.every(10 * MINUTE, 'expired credentials', () => dropExpiredCredentials(ctx));
+  ctx.jobs.retention(10 * MINUTE, 'expired credentials', () => dropExpiredCredentials(ctx));
 }

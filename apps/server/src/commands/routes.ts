@@ -54,5 +54,5 @@ export function installCommands(api: Api, ctx: Context): void {
   jobs.every(SECOND, 'lapsed commands', async () => (await inbox.flush()) && sweepLapsed(ctx));
   resendWhenReachable(ctx);
   jobs.every(SECOND / 4, 'waves', () => sendDueWaves(ctx));
-  jobs.every(HOUR, 'old commands', () => dropOldCommands(ctx));
+  jobs.retention(HOUR, 'old commands', () => dropOldCommands(ctx));
 }

@@ -11,7 +11,7 @@ export function installDelivery(api: Api, ctx: Context): void {
   serveDelivery(api, ctx);
   deliverPushes(ctx);
   deliverToDestinations(ctx);
-  ctx.jobs.every(HOUR, 'old notices', () => dropOldNotices(ctx));
+  ctx.jobs.retention(HOUR, 'old notices', () => dropOldNotices(ctx));
   const { heartbeatUrl } = ctx.config;
   if (heartbeatUrl) ctx.jobs.every(MINUTE, 'heartbeat', () => sendHeartbeat(ctx, heartbeatUrl));
 }

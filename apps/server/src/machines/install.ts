@@ -8,5 +8,5 @@ import { serveAgents } from './routes';
 export function installMachines(api: Api, ctx: Context): void {
   serveAgents(api, ctx);
   serveAgentSocket(api.app, ctx);
-  ctx.jobs.every(5 * MINUTE, 'tidy claims', () => tidyClaims(ctx));
+  ctx.jobs.retention(5 * MINUTE, 'tidy claims', () => tidyClaims(ctx));
 }

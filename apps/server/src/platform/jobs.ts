@@ -1,5 +1,6 @@
-import { coalesce } from '@rigdeck/contract';
+import { coalesce, SECOND } from '@rigdeck/contract';
 import type { Logger } from 'pino';
+import type { Clock } from './clock';
 
 export interface Job {
   /** Resolves after a run that began after this call. Runs never overlap, and never throw. */
@@ -14,7 +15,10 @@ export class Jobs {
   private readonly unawaited: (() => Promise<unknown>)[] = [];
   private stopped = false;
 
-  constructor(private readonly log: Logger) {}
+  constructor(
+    private readonly log: Logger,
+    private readonly clock: Clock,
+  ) {}
 
   every(intervalMs: number, name: string, work: () => Promise<unknown>): Job {
     let latest = Promise.resolve();
@@ -28,6 +32,21 @@ export class Jobs {
     const run = (): Promise<void> => (latest = runInTurn());
     this.jobs.push({ run, intervalMs, idle: () => latest });
     return { run };
+  }
+
+  /** For work that deletes by age. It waits while the date may be wrong. */
+  retention(intervalMs: number, name: string, work: () => Promise<unknown>): void {
+    this.every(intervalMs, name, async () => this.clock.isCertain() && work());
+  }
+
+  /** For mending the stored times that lie in the future once a wrong date has been put right. */
+  afterClockSetBack(name: string, mend: (setBackMs: number) => Promise<unknown>): void {
+    let mendedMs = 0;
+    this.every(SECOND, name, async () => {
+      const owedMs = this.clock.isSteady() ? this.clock.setBackMs - mendedMs : 0;
+      if (owedMs > 0) await mend(owedMs);
+      mendedMs += owedMs;
+    });
   }
 
   /** For work that must end before the sockets close. */

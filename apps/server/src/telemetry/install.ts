@@ -23,6 +23,6 @@ export function installTelemetry(api: Api, ctx: Context): void {
     await rollUp(ctx, tables);
     await dropOldHistory(ctx, tables);
   });
-  ctx.jobs.every(HOUR, 'old fleet rollups', () => dropOldFleetRollups(ctx));
+  ctx.jobs.retention(HOUR, 'old fleet rollups', () => dropOldFleetRollups(ctx));
   ctx.jobs.every(MINUTE, 'unbound history', () => eraseUnbound(ctx));
 }

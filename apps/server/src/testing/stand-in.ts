@@ -16,8 +16,12 @@ function movableClock() {
   let offsetMs = 0;
   let frozenAt: number | undefined;
   const now = () => new Date((frozenAt ?? Date.now()) + offsetMs);
+  let errorMs = 0;
   return {
     now,
+    /** The server's own computer, whose date `setWrongBy` can falsify. */
+    ofServer: { now: () => new Date(+now() + errorMs), uptimeMs: () => +now() },
+    setWrongBy: (spanMs: number) => void (errorMs = spanMs),
     jump: (spanMs: number) => void (offsetMs += spanMs),
     jumpTo: (instant: string | Date) => void (offsetMs += +new Date(instant) - +now()),
     freeze: () => void (frozenAt ??= Date.now()),
@@ -51,7 +55,7 @@ export async function startStandIn({ env, webRoot, clock = movableClock() }: Sta
   const database = config.databaseUrl
     ? undefined
     : openEmbedded({ image: await migratedImage() }, log);
-  const start = () => startServer(config, { log, clock, database, webRoot });
+  const start = () => startServer(config, { log, time: clock.ofServer, database, webRoot });
 
   let running = await start();
   const url = `https://localhost:${config.port}`;

@@ -11,7 +11,7 @@ export function deliverMail(ctx: Context): void {
   // It is kept clean also with SMTP, since it may hold mail from before that was set.
   const spool = new MailSpool(config.dataDir);
   ctx.events.on('mailbox_erased', (mailbox) => spool.erase(mailbox));
-  ctx.jobs.every(HOUR, 'mail spool', () => spool.dropOld());
+  ctx.jobs.retention(HOUR, 'mail spool', () => spool.dropOld());
 
   const smtp = config.smtpUrl && smtpMailer(config.smtpUrl, config);
   mailOutbox.deliverWith(ctx, async (mail) => {
