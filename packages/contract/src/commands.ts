@@ -43,6 +43,8 @@ export const commandErrors = [
   'unsupported',
   'machine_hibernating',
   'too_many_pools',
+  'worker_too_long',
+  'worker_has_braces',
   'not_started',
   'unconfirmed',
   // From the agent.

@@ -134,6 +134,16 @@ export const errorCatalog = {
     'That would wake the machine. Run it first.',
     'Isso despertaria a máquina. Coloque-a para minerar primeiro.',
   ),
+  worker_too_long: refusal(
+    409,
+    `With the machine’s serial filled in, the worker has over ${limits.worker.max} characters. Shorten it.`,
+    `Com o número de série da máquina, o worker passa de ${limits.worker.max} caracteres. Encurte-o.`,
+  ),
+  worker_has_braces: refusal(
+    409,
+    'The worker has braces that would not be filled in. Edit the profile.',
+    'O worker tem chaves que não seriam preenchidas. Edite o perfil.',
+  ),
   too_many_pools: refusal(
     409,
     'This machine has fewer pool slots than the profile has pools.',

@@ -34,3 +34,4 @@ export * from './status';
 export * from './time';
 export * from './trusted-pools';
 export * from './warranty';
+export * from './workers';

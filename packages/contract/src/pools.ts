@@ -4,6 +4,7 @@ import { limits } from './limits';
 import { machineNameSchema } from './machines';
 import { idParams, idSchema, lineSchema, listOf, noContent } from './primitives';
 import { problem } from './problems';
+import { keepsBraces } from './workers';
 
 const HOST_LABEL = '[a-zA-Z0-9](?:[a-zA-Z0-9-]{0,61}[a-zA-Z0-9])?';
 const POOL_URL = new RegExp(
@@ -41,7 +42,8 @@ export const poolUrlSchema = z
 
 const workerSchema = lineSchema
   .min(limits.worker.min, problem('worker_length'))
-  .max(limits.worker.max, problem('worker_length'));
+  .max(limits.worker.max, problem('worker_length'))
+  .refine((worker) => !keepsBraces(worker), problem('worker_has_braces'));
 
 export const poolProfileInputSchema = z.object({
   label: machineNameSchema,
@@ -78,10 +80,11 @@ export const poolApi = {
   save: {
     method: 'PUT',
     path: '/pools/:id',
-    summary: 'Add or edit a pool profile. No machine changes until it is applied.',
+    summary:
+      'Add a pool profile, or edit its label, its pools or both. No machine changes until it is applied.',
     access: 'stepUp',
     params: idParams,
-    body: poolProfileInputSchema,
+    body: poolProfileInputSchema.partial(),
     replies: { 200: poolProfileSchema },
   },
   remove: {

@@ -44,6 +44,10 @@ const problemWording = {
     en: `Use ${worker.min} to ${worker.max} characters.`,
     'pt-BR': `Use de ${worker.min} a ${worker.max} caracteres.`,
   },
+  worker_has_braces: {
+    en: 'Only {serial} is filled in, and only after the first dot, as in account.{serial}.',
+    'pt-BR': 'Só {serial} é preenchido, e só depois do primeiro ponto, como em conta.{serial}.',
+  },
   destination_url_invalid: {
     en: 'Enter a whole address that starts with https://.',
     'pt-BR': 'Digite um endereço completo que comece com https://.',

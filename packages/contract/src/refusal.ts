@@ -4,7 +4,7 @@ import { commandTraits, type CommandType } from './orders';
 
 export type Refusal = Extract<
   CommandError,
-  'unsupported' | 'machine_hibernating' | 'too_many_pools'
+  'unsupported' | 'machine_hibernating' | 'too_many_pools' | 'worker_too_long' | 'worker_has_braces'
 >;
 
 /** Why this machine cannot take this command now. The app disables what the server refuses. */

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   ACK_WINDOW_MS,
-  GRACE_MS,
   type Command,
+  GRACE_MS,
   type Order,
   type PoolSlot,
   type Refusal,
+  workerRefusalOf,
 } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
@@ -73,6 +74,7 @@ function rejectionOf(request: Request, queue: CommandQueue): Rejection | null {
   const clashes = queue.pending.some((other) => other.type === type && !displaced.includes(other));
   return (
     queue.refusalOf(type, request.pools?.length ?? 0) ??
+    workerRefusalOf(request.pools ?? [], queue.machine.serial) ??
     (type === 'setMode' && clashes ? 'command_pending' : null)
   );
 }

@@ -1,5 +1,4 @@
 import {
-  checkInput,
   destinationInputSchema,
   limits,
   wordProblem,
@@ -15,7 +14,7 @@ import { lockFleets } from '../machines/fleet-lock';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import type { Caller } from '../platform/http/api';
-import { ApiError, notFound } from '../platform/http/api-error';
+import { ApiError, notFound, requireValid } from '../platform/http/api-error';
 import { resolveAllowed } from './address-guard';
 import {
   findDestination,
@@ -68,12 +67,11 @@ async function checkChange(
   // A token is never sent to another URL than the one that it was given for.
   const kept = (change.url ?? secrets?.url) === secrets?.url ? secrets : undefined;
   const whole = { ...kept, format: old?.format, minSeverity: old?.min_severity, ...change };
-  const checked = checkInput(destinationInputSchema, whole, locale);
-  if (!checked.ok) throw new ApiError('bad_request', { fields: checked.fields });
+  const input = requireValid(destinationInputSchema, whole, locale);
   const found = change.url
     ? await resolveAllowed(new URL(change.url), ctx.config.privateDestinations)
     : [];
-  if (typeof found !== 'string') return checked.value;
+  if (typeof found !== 'string') return input;
   throw new ApiError('bad_request', {
     fields: { url: wordProblem(`destination_${found}`, locale) },
   });

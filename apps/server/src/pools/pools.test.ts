@@ -18,7 +18,7 @@ const server = await startTestServer();
 server.clock.freeze();
 
 const MARKER = 'marker-pool-password';
-const main = { url: 'stratum+tcp://localhost:3333', worker: '{serial}.rig-{serial}' };
+const main = { url: 'stratum+tcp://localhost:3333', worker: 'owner.rig-{serial}' };
 const backup = { url: 'stratum+ssl://localhost:4444', worker: 'owner' };
 
 async function siteWithProfile(listed?: Parameters<typeof newSite>[1]) {
@@ -52,7 +52,7 @@ test('a password reaches the agent and nothing else, even after its profile is g
   site.agent.send({ type: 'ack', id: command.id });
   await site.reaches(command, 'done');
 
-  const worker = `{serial}.rig-${site.machine.serial}`;
+  const worker = `owner.rig-${site.machine.serial}`;
   expect(site.agent.framesOf('proceed')[0]?.payload).toEqual({
     pools: [
       { url: main.url, worker, password: MARKER },
@@ -86,6 +86,32 @@ test('a password that is left out follows its URL, and goes when the URL changes
     (await site.save(pools)).pools.map(({ hasPassword }) => hasPassword);
   expect(await kept([backup, { ...main, worker: 'renamed' }])).toEqual([false, true]);
   expect(await kept([backup, { ...main, url: `${main.url}1` }])).toEqual([false, false]);
+});
+
+test.each(['maria_{serial}', 'farm.{name}', 'farm.{SERIAL}'])(
+  'the worker %s is refused, with the reason',
+  async (worker) => {
+    const site = await siteWithProfile();
+    await expect(site.save([{ ...main, worker }])).rejects.toThrow('Only {serial} is filled in');
+  },
+);
+
+test("a worker that a machine's serial grows past 64 characters is refused for that machine", async () => {
+  const site = await siteWithProfile([{ serial: 'S'.repeat(20) }]);
+  const saveWithAccountOf = (length) =>
+    site.save([{ ...main, worker: `${'a'.repeat(length)}.{serial}` }]);
+  await saveWithAccountOf(44);
+  expect((await site.attempt(site.apply)).error?.code).toBe('worker_too_long');
+  await saveWithAccountOf(43);
+  expect((await site.attempt(site.apply)).status).toBe(202);
+});
+
+test('a new name leaves the pools as they are, and a new profile needs both', async () => {
+  const { user, params, saved } = await siteWithProfile();
+  const body = { label: 'Renamed' };
+  expect(await user.call(poolApi.save, { params, body })).toEqual({ ...saved, ...body });
+  const { error } = await user.attempt(poolApi.save, { params: { id: randomUUID() }, body });
+  expect(error?.fields).toEqual({ pools: 'Fill this in.' });
 });
 
 test("too few slots, and another account's profile, are refused", async () => {

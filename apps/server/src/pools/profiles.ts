@@ -1,10 +1,17 @@
-import { limits, type PoolProfile, type PoolProfileInput, type PoolSlot } from '@rigdeck/contract';
+import {
+  limits,
+  type Locale,
+  type PoolProfile,
+  type PoolProfileInput,
+  poolProfileInputSchema,
+  type PoolSlot,
+} from '@rigdeck/contract';
 import { recordActivity } from '../activity/activity';
 import { lockFleets } from '../machines/fleet-lock';
 import type { Context } from '../platform/context';
 import { jsonb, type Db } from '../platform/db/database';
 import type { Caller } from '../platform/http/api';
-import { ApiError, notFound } from '../platform/http/api-error';
+import { ApiError, notFound, requireValid } from '../platform/http/api-error';
 import { announceSaved } from './notices';
 import { sealPools, unsealPools, withKeptPasswords } from './slots';
 
@@ -37,7 +44,8 @@ export function saveProfile(
   ctx: Context,
   caller: Caller,
   id: string,
-  input: PoolProfileInput,
+  change: Partial<PoolProfileInput>,
+  locale: Locale,
 ): Promise<PoolProfile> {
   const { userId } = caller;
   return ctx.db.transaction().execute(async (trx) => {
@@ -47,8 +55,11 @@ export function saveProfile(
     if (!isEdit && own.length >= limits.poolProfilesPerAccount) {
       throw new ApiError('too_many_profiles');
     }
-    const old = isEdit ? (await openProfile(ctx, trx, userId, id)).pools : [];
-    const slots = withKeptPasswords(input.pools, old);
+    const old = isEdit ? await openProfile(ctx, trx, userId, id) : undefined;
+    const input = old
+      ? { ...old, ...change }
+      : requireValid(poolProfileInputSchema, change, locale);
+    const slots = withKeptPasswords(input.pools, old?.pools ?? []);
     const pools = slots.map(({ password, ...pool }) => ({ ...pool, hasPassword: password !== '' }));
     const profile = { id, userId, label: input.label, pools };
     const values = {

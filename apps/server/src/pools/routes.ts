@@ -8,6 +8,8 @@ export function installPools(api: Api, ctx: Context): void {
     items: await listProfiles(ctx.db, caller.userId),
     next: null,
   }));
-  api.serve(poolApi.save, ({ caller, params, body }) => saveProfile(ctx, caller, params.id, body));
+  api.serve(poolApi.save, ({ caller, params, body, locale }) =>
+    saveProfile(ctx, caller, params.id, body, locale),
+  );
   api.serve(poolApi.remove, ({ caller, params }) => removeProfile(ctx, caller, params.id));
 }

@@ -1,4 +1,4 @@
-import type { PoolProfileInput, PoolSlot } from '@rigdeck/contract';
+import { fillWorker, type PoolProfileInput, type PoolSlot } from '@rigdeck/contract';
 import type { Keys } from '../platform/keys';
 
 export function sealPools(keys: Keys, rowId: string, pools: PoolSlot[]): string {
@@ -13,12 +13,8 @@ export function unsealPools(
   return JSON.parse(keys.unseal(row.sealed_pools ?? '', row.id)) as PoolSlot[];
 }
 
-/** What comes before a worker's first dot says who is paid, so only the rest is filled in. */
 export function slotsFor(pools: PoolSlot[], serial: string): PoolSlot[] {
-  return pools.map((pool) => ({
-    ...pool,
-    worker: pool.worker.replace(/\..*/s, (suffix) => suffix.replaceAll('{serial}', serial)),
-  }));
+  return pools.map((pool) => ({ ...pool, worker: fillWorker(pool.worker, serial) }));
 }
 
 /** A password that was left out stays with its URL, wherever that now stands in the list. */

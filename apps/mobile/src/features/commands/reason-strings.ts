@@ -1,4 +1,4 @@
-import type { CommandError, Limitation } from '@rigdeck/contract';
+import { type CommandError, errorCatalog, type Limitation } from '@rigdeck/contract';
 import { defineStrings } from '@/lib/i18n';
 
 /** What went wrong, then what to do about it. */
@@ -15,6 +15,8 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
     not_needed: 'The machine was already in the mode that it should be in.',
     unsupported: 'This machine’s firmware does not offer it.',
     machine_hibernating: 'It would wake the machine. Run the machine first.',
+    worker_too_long: errorCatalog.worker_too_long.en,
+    worker_has_braces: errorCatalog.worker_has_braces.en,
     too_many_pools:
       'The machine has fewer pool slots than the profile has pools. Use a shorter profile.',
     not_started: 'The relay could not start it in time. Nothing changed, so it is safe to retry.',
@@ -46,6 +48,8 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
     not_needed: 'A máquina já estava no modo em que deveria estar.',
     unsupported: 'O firmware desta máquina não oferece isso.',
     machine_hibernating: 'Isso despertaria a máquina. Coloque-a para minerar primeiro.',
+    worker_too_long: errorCatalog.worker_too_long['pt-BR'],
+    worker_has_braces: errorCatalog.worker_has_braces['pt-BR'],
     too_many_pools: 'A máquina aceita menos pools do que o perfil tem. Use um perfil menor.',
     not_started: 'O relay não conseguiu começar a tempo. Nada mudou, então é seguro repetir.',
     unconfirmed: 'Começou, mas a máquina não confirmou. Confira as leituras antes de repetir.',

@@ -1,4 +1,11 @@
-import { errorCatalog, type ErrorBody, type ErrorCode } from '@rigdeck/contract';
+import {
+  checkInput,
+  type ErrorBody,
+  errorCatalog,
+  type ErrorCode,
+  type Locale,
+} from '@rigdeck/contract';
+import type { z } from 'zod';
 
 type Details = Omit<ErrorBody['error'], 'code' | 'message'>;
 
@@ -14,6 +21,17 @@ export class ApiError extends Error {
 
 /** For `executeTakeFirstOrThrow`. Another account's row is as absent as one that never was. */
 export const notFound = (): ApiError => new ApiError('not_found');
+
+/** The input as its schema reads it, or a 400 that says what is wrong with each field. */
+export function requireValid<S extends z.ZodType>(
+  schema: S,
+  input: unknown,
+  locale: Locale,
+): z.output<S> {
+  const checked = checkInput(schema, input, locale);
+  if (!checked.ok) throw new ApiError('bad_request', { fields: checked.fields });
+  return checked.value;
+}
 
 const UNIQUE_VIOLATION = '23505';
 

@@ -1,5 +1,4 @@
 import {
-  checkInput,
   localeOf,
   type Access,
   type Endpoint,
@@ -11,7 +10,7 @@ import {
 import { once } from 'es-toolkit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { ApiError } from './api-error';
+import { requireValid } from './api-error';
 
 export interface Caller {
   userId: string;
@@ -84,9 +83,7 @@ export class Api {
         call.caller = callers.get(request);
         for (const part of ['params', 'query', 'body'] as const) {
           const schema = endpoint[part];
-          const checked = schema && checkInput(schema, request[part] ?? {}, locale);
-          if (checked?.ok === false) throw new ApiError('bad_request', { fields: checked.fields });
-          call[part] = checked?.value;
+          call[part] = schema && requireValid(schema, request[part] ?? {}, locale);
         }
         reply.code(usualStatus);
         return reply.send(await handle(call as Call<E>));

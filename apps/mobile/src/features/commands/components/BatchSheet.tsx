@@ -18,6 +18,7 @@ import { startBatch } from '../services/batches';
 import { commandStrings } from '../strings';
 import { ForecastCard } from './ForecastCard';
 import { MachineNames } from './MachineNames';
+import { PoolLines } from './PoolLines';
 
 interface BatchSheetProps {
   order: Order;
@@ -42,7 +43,7 @@ export function BatchSheet({
   // Fixed while the sheet is open, so that confirming again after a lost reply is the same batch.
   const [batch] = useState(() => ({ id: randomUUID(), machineIds }));
   const machines = batch.machineIds.flatMap((id) => fleet.get(id) ?? []);
-  const forecast = forecastOf(machines, order, profile?.pools.length);
+  const forecast = forecastOf(machines, order, profile?.pools);
   const { ready, offline, unable } = forecast;
   const name = nameOfOrder(order);
   return (
@@ -57,6 +58,7 @@ export function BatchSheet({
       }
       onClose={onClose}
     >
+      {profile && <PoolLines pools={profile.pools} />}
       <ForecastCard order={order} forecast={forecast} />
       {ready.length > 0 && (
         <MachineNames

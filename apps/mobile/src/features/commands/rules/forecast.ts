@@ -1,4 +1,10 @@
-import { SECOND, type Machine, type Order, type WaveSettings } from '@rigdeck/contract';
+import {
+  type Machine,
+  type Order,
+  type PoolProfile,
+  SECOND,
+  type WaveSettings,
+} from '@rigdeck/contract';
 import type { HeldMachine } from '@/stores/fleet';
 import { obstacleTo, type Obstacle } from './orders';
 
@@ -35,12 +41,12 @@ function changeInDraw(
 export function forecastOf(
   machines: readonly HeldMachine[],
   order: Order,
-  poolCount = 0,
+  pools?: PoolProfile['pools'],
 ): Forecast {
   const load = { watts: 0, known: 0, affected: 0 };
   const forecast: Forecast = { ready: [], offline: [], unable: new Map(), alreadyThere: 0, load };
   for (const machine of machines) {
-    const obstacle = obstacleTo(machine, order.type, poolCount);
+    const obstacle = obstacleTo(machine, order.type, pools);
     if (obstacle) {
       if (!forecast.unable.get(obstacle)?.push(machine)) forecast.unable.set(obstacle, [machine]);
     } else if (machine.status === 'offline') {

@@ -6,6 +6,7 @@ import {
   type Order,
   type PoolProfile,
   refusalOf,
+  workerRefusalOf,
 } from '@rigdeck/contract';
 import type { IconName } from '@/shared/components';
 
@@ -57,7 +58,11 @@ export interface Attempt {
 export type Obstacle = NonNullable<ReturnType<typeof refusalOf>> | Limitation;
 
 /** Why the machine cannot take this, by its root cause where it has one. */
-export function obstacleTo(machine: Machine, type: CommandType, poolCount = 0): Obstacle | null {
-  const refusal = refusalOf(machine, type, poolCount);
+export function obstacleTo(
+  machine: Machine,
+  type: CommandType,
+  pools: PoolProfile['pools'] = [],
+): Obstacle | null {
+  const refusal = refusalOf(machine, type, pools.length) ?? workerRefusalOf(pools, machine.serial);
   return refusal === 'unsupported' ? (machine.limitation ?? refusal) : refusal;
 }

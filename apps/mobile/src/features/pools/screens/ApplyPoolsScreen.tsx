@@ -27,7 +27,7 @@ function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
       <AppText muted>{t('forMachine', { name: machine.name })}</AppText>
       <PoolProfileList
         standingOf={({ id, pools }) => {
-          const obstacle = obstacleTo(machine, 'setPools', pools.length);
+          const obstacle = obstacleTo(machine, 'setPools', pools);
           return {
             badge: id === machine.activePoolProfileId ? t('active') : undefined,
             obstacle: obstacle ? reasonStrings[locale](obstacle) : undefined,
