@@ -15,6 +15,7 @@ export * from './endpoint';
 export * from './errors';
 export * from './fault-wording';
 export * from './fold-text';
+export * from './history';
 export * from './holds';
 export * from './limits';
 export * from './live-frames';

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import type { Endpoint } from './endpoint';
 import { limits } from './limits';
-import { idParams, instantSchema, lineSchema, serialPattern } from './primitives';
+import { instantSchema, lineSchema, serialPattern } from './primitives';
 import { SECOND } from './time';
 
 export const REPORT_INTERVAL_MS = 15 * SECOND;
@@ -61,38 +60,3 @@ export type Report = z.infer<typeof reportSchema>;
 
 /** The agent adds this code when firmware repeats one hashrate and gets no share accepted. */
 export const FROZEN_FIRMWARE_CODE = 'firmware_frozen';
-
-/** `tempC` is the hottest board, or the hottest chip where boards have no sensor. */
-export const historyPointSchema = z.object({
-  ts: instantSchema,
-  hashrateThs: z.number().nullable(),
-  tempC: z.number().nullable(),
-  powerW: z.number().nullable(),
-});
-export type HistoryPoint = z.infer<typeof historyPointSchema>;
-
-/** Oldest first. A point whose three values are null marks a gap. */
-export const historySchema = z.object({
-  from: instantSchema,
-  to: instantSchema,
-  points: z.array(historyPointSchema),
-});
-export type ReadingHistory = z.infer<typeof historySchema>;
-
-export const historyApi = {
-  machine: {
-    method: 'GET',
-    path: '/machines/:id/history',
-    summary: "A machine's last 24 hours.",
-    access: 'session',
-    params: idParams,
-    replies: { 200: historySchema },
-  },
-  fleet: {
-    method: 'GET',
-    path: '/fleet/history',
-    summary: "The fleet's last 24 hours: total hashrate and power, and average temperature.",
-    access: 'session',
-    replies: { 200: historySchema },
-  },
-} as const satisfies Record<string, Endpoint>;

@@ -16,15 +16,26 @@ export interface Heat {
 export const highest = (values: number[] | undefined): number | null =>
   values?.length ? Math.max(...values) : null;
 
-/** The reading that is closest to its own limit, or furthest past it. Null with no sensor. */
-export function worstHeat(report: Temperatures, maxTempC: number): Heat | null {
-  const board = highest(report.tempsC);
-  const chip = highest(report.chipTempsC);
-  const chipLimitC = report.chipLimitC ?? maxTempC;
+/** Of a board's and a chip's reading, the one that is closer to its own limit, or further past it. */
+export function worseHeat(
+  hottest: Record<'boardTempC' | 'chipTempC' | 'chipLimitC', number | null>,
+  maxTempC: number,
+): Heat | null {
+  const { boardTempC: board, chipTempC: chip } = hottest;
+  const chipLimitC = hottest.chipLimitC ?? maxTempC;
   if (chip !== null && (board === null || chip - chipLimitC > board - maxTempC)) {
     return { sensor: 'chip', tempC: chip, limitC: chipLimitC };
   }
   return board === null ? null : { sensor: 'board', tempC: board, limitC: maxTempC };
+}
+
+/** The one temperature that stands for a machine. Null with no sensor. */
+export function worstHeat(report: Temperatures, maxTempC: number): Heat | null {
+  const { tempsC, chipTempsC, chipLimitC = null } = report;
+  return worseHeat(
+    { boardTempC: highest(tempsC), chipTempC: highest(chipTempsC), chipLimitC },
+    maxTempC,
+  );
 }
 
 /** The one temperature that stands for a machine: its hottest board, else its hottest chip. */

@@ -8,6 +8,7 @@ import type { Db } from '../platform/db/database';
 import { publish } from '../platform/events';
 import type { Api } from '../platform/http/api';
 import { mailboxOf } from '../platform/mail/spool';
+import { eraseRawReadings } from '../telemetry/retention';
 
 /** Schedules and commands go with the machines. No miner is told to do anything. */
 async function releaseFleet(ctx: Context, trx: Db, userId: string): Promise<void> {
@@ -30,6 +31,7 @@ async function eraseRequestedAccounts(ctx: Context): Promise<void> {
     .where('deletion_requested_at', 'is not', null)
     .execute();
   for (const { id, email } of requested) {
+    await eraseRawReadings(ctx.db, id);
     await ctx.db.transaction().execute(async (trx) => {
       // Again, for a binding that was under way.
       await releaseFleet(ctx, trx, id);

@@ -4,7 +4,8 @@ import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { Ingest } from './ingest';
 import { Partitions } from './partitions';
-import { dropOldFleetRollups, dropOldHistory, eraseUnbound, rollUp } from './rollups';
+import { dropOldFleetRollups, dropOldHistory, eraseUnbound } from './retention';
+import { ROLL_UP_EVERY_MS, rollUp } from './rollups/rollups';
 import { serveTelemetry } from './routes';
 
 export function installTelemetry(api: Api, ctx: Context): void {
@@ -19,8 +20,8 @@ export function installTelemetry(api: Api, ctx: Context): void {
     await ingest.accountForOutage();
     await raiseOfflineAlerts(ctx);
   });
-  ctx.jobs.every(20 * SECOND, 'rollups', async () => {
-    await rollUp(ctx, tables);
+  ctx.jobs.every(ROLL_UP_EVERY_MS, 'rollups', async () => {
+    await rollUp(ctx, tables.rollups);
     await dropOldHistory(ctx, tables);
   });
   ctx.jobs.retention(HOUR, 'old fleet rollups', () => dropOldFleetRollups(ctx));

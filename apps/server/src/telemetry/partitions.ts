@@ -4,6 +4,9 @@ import type { Db } from '../platform/db/database';
 
 export const BUCKET_MS = 5 * MINUTE;
 
+/** The start of the span that a time lies in. */
+export const startOf = (time: number, span: number): number => time - (time % span);
+
 /** History is split by time, so that retention drops a table and never deletes rows. */
 export class Partitions {
   private readonly made = new Set<number>();
@@ -18,25 +21,14 @@ export class Partitions {
   static ofRawReadings = (): Partitions => new Partitions('raw_readings', BUCKET_MS, false);
   static ofRollups = (): Partitions => new Partitions('machine_rollups', DAY, true);
 
-  private startOf(ms: number): number {
-    return ms - (ms % this.spanMs);
-  }
-
   private nameAt(ms: number): string {
-    return `${this.table}_${this.startOf(ms) / 1000}`;
-  }
-
-  /** The name of the partition for that time, unless retention has dropped it. */
-  async existingAt(db: Db, ms: number): Promise<string | undefined> {
-    const { rows } = await sql<{ name: string | null }>`
-      select to_regclass(${this.nameAt(ms)})::text as name`.execute(db);
-    return rows[0]?.name ?? undefined;
+    return `${this.table}_${startOf(ms, this.spanMs) / 1000}`;
   }
 
   /** Call it outside a transaction, before writing rows at these times. */
   async ensure(db: Db, times: Iterable<number>): Promise<void> {
     for (const ms of times) {
-      const start = this.startOf(ms);
+      const start = startOf(ms, this.spanMs);
       if (this.made.has(start)) continue;
       const bound = (at: number): unknown => sql.lit(new Date(at).toISOString());
       await this.alone(

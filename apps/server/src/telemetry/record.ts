@@ -12,7 +12,8 @@ import { idsByScope, publishEach } from '../platform/events';
 import { groupBy } from '../platform/group-by';
 import { isFresh, type Arrival } from './arrival';
 import { isSameDoing, type KnownMachine, type KnownMachines } from './known-machines';
-import { insertRaw, updateLatest, type RawReading } from './store';
+import type { RawReading } from './reading-blocks';
+import { insertRaw, updateLatest } from './store';
 
 export type Delivery = Arrival & { machineId: string; agentId: string };
 

@@ -1,15 +1,16 @@
 import { historyApi, ratedPowerApi } from '@rigdeck/contract';
-import { requireOwnMachine } from '../machines/owned';
+import { saveRatedPower } from '../machines/rated-power';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
-import { fleetHistory, machineHistory } from './history';
-import { saveRatedPower } from '../machines/rated-power';
+import { fleetHistory } from './history/fleet-history';
+import { machineHistory } from './history/machine-history';
 
 export function serveTelemetry(api: Api, ctx: Context): void {
-  api.serve(historyApi.machine, async ({ caller, params }) => {
-    await requireOwnMachine(ctx.db, caller.userId, params.id);
-    return machineHistory(ctx, params.id);
-  });
-  api.serve(historyApi.fleet, ({ caller }) => fleetHistory(ctx, caller.userId));
+  api.serve(historyApi.machine, ({ caller, params, query }) =>
+    machineHistory(ctx, caller.userId, params.id, query.range),
+  );
+  api.serve(historyApi.fleet, ({ caller: { userId }, query: { agentId, range } }) =>
+    fleetHistory(ctx, { userId, agentId }, range),
+  );
   api.serve(ratedPowerApi.save, ({ caller, body }) => saveRatedPower(ctx.db, caller.userId, body));
 }

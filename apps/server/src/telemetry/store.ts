@@ -1,18 +1,16 @@
-import { headlineTempC, type Report } from '@rigdeck/contract';
+import { randomUUID } from 'node:crypto';
+import { OFFLINE_AFTER_MS } from '@rigdeck/contract';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../platform/db/database';
-import { groupBy } from '../platform/group-by';
 import { packKeyFigures, packReport } from '../machines/packed-report';
-import { BUCKET_MS } from './partitions';
-
-export interface RawReading {
-  userId: string;
-  agentId: string;
-  machineId: string;
-  atMs: number;
-  agentMs: number;
-  report: Report;
-}
+import type { Db } from '../platform/db/database';
+import { BUCKET_MS, startOf } from './partitions';
+import {
+  BLOCK_SPAN_MS,
+  encodeReadings,
+  READINGS_PER_BLOCK,
+  RECORD_BYTES,
+  type RawReading,
+} from './reading-blocks';
 
 // One joined string costs a fraction of the driver's escaping of each element. JSON has no raw newline.
 function column<T>(
@@ -24,30 +22,54 @@ function column<T>(
   return sql`string_to_array(${lines}, E'\n', 'null')::${sql.raw(type)}[]`;
 }
 
-// A `real` refuses a number that is too close to zero.
-const rounded = (value: number | null): number | null => value && Math.round(value * 1e6) / 1e6;
+interface Block extends Pick<RawReading, 'userId' | 'agentId'> {
+  startMs: number;
+  readings: RawReading[];
+}
+
+function blocksOf(rows: RawReading[]): Block[] {
+  const blocks: Block[] = [];
+  const openByAgent = new Map<string, Block>();
+  for (const row of rows) {
+    const { userId, agentId } = row;
+    const startMs = startOf(row.atMs, BLOCK_SPAN_MS);
+    let block = openByAgent.get(agentId);
+    const hasRoom = block?.startMs === startMs && block.readings.length < READINGS_PER_BLOCK;
+    if (!hasRoom || block?.userId !== userId) {
+      block = { userId, agentId, startMs, readings: [] };
+      openByAgent.set(agentId, block);
+      blocks.push(block);
+    }
+    block.readings.push(row);
+  }
+  return blocks;
+}
 
 export async function insertRaw(trx: Db, rows: RawReading[]): Promise<void> {
   if (rows.length === 0) return;
+  const blocks = blocksOf(rows);
   await sql`
-    insert into raw_readings (machine_id, ts, agent_ms, hashrate, temp, power)
-    select id, to_timestamp(at / 1000), agent_ms, hashrate, temp, power from unnest(
-      ${column(rows, 'uuid', (row) => row.machineId)},
-      ${column(rows, 'float8', (row) => row.atMs)},
-      ${column(rows, 'int8', (row) => row.agentMs)},
-      ${column(rows, 'real', (row) => rounded(row.report.hashrateThs))},
-      ${column(rows, 'real', (row) => rounded(headlineTempC(row.report)))},
-      ${column(rows, 'real', (row) => rounded(row.report.powerW))}
-    ) as reading (id, at, agent_ms, hashrate, temp, power)`.execute(trx);
+    insert into raw_readings (ts, id, user_id, agent_id, readings)
+    select to_timestamp(start / 1000), id, user_id, agent_id, substring(
+      ${encodeReadings(blocks.flatMap((block) => block.readings))}::bytea
+      from (sum(bytes) over (order by place))::int - bytes + 1 for bytes)
+    from unnest(
+      ${column(blocks, 'float8', (block) => block.startMs)},
+      ${column(blocks, 'uuid', () => randomUUID())},
+      ${column(blocks, 'uuid', (block) => block.userId)},
+      ${column(blocks, 'uuid', (block) => block.agentId)},
+      ${column(blocks, 'int', (block) => block.readings.length * RECORD_BYTES)}
+    ) with ordinality as block (start, id, user_id, agent_id, bytes, place)`.execute(trx);
 
-  const buckets = groupBy(rows, ({ atMs }) => atMs - (atMs % BUCKET_MS));
-  const marks = [...buckets].flatMap(([start, own]) =>
-    [...new Set(own.map(({ userId }) => userId))].map((userId) => ({ start, userId })),
-  );
+  // A report decides how long the one before it stands, and may itself stand into the next bucket.
+  const marks = blocks.flatMap(({ startMs, userId }) => [
+    { userId, start: startOf(startMs - OFFLINE_AFTER_MS, BUCKET_MS) },
+    { userId, start: startOf(startMs + OFFLINE_AFTER_MS, BUCKET_MS) },
+  ]);
   // The count tells a rollup that is under way that it may have missed these readings.
   await sql`
     insert into unrolled_buckets (ts, user_id)
-    select to_timestamp(start / 1000), user_id from unnest(
+    select distinct to_timestamp(start / 1000), user_id from unnest(
       ${column(marks, 'float8', (row) => row.start)},
       ${column(marks, 'uuid', (row) => row.userId)}
     ) as bucket (start, user_id) order by 1, 2

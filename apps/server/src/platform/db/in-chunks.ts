@@ -1,4 +1,4 @@
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 /** Reads rows in the order of their ids, a short statement at a time, so that others get a turn. */
 export async function* inChunks<Row extends { id: string }>(

@@ -2,7 +2,7 @@ import { MINUTE, type HistoryPoint, type Locale, type ReadingHistory } from '@ri
 import { formats } from '@/lib/format';
 import { fleetStrings } from '../strings';
 
-export type Measure = Exclude<keyof HistoryPoint, 'ts'>;
+export type Measure = 'hashrateThs' | 'tempC' | 'powerW';
 
 export const measureFormats = {
   hashrateThs: 'hashrate',
@@ -66,7 +66,7 @@ export function unbrokenRuns(spots: readonly Spot[]): { x: number; y: number }[]
 }
 
 /** What was read at `x`. Inside a gap that is nothing, and not the nearest reading. */
-export function pointAt(history: ReadingHistory, x: number): HistoryPoint {
+export function pointAt(history: ReadingHistory, x: number): Pick<HistoryPoint, 'ts' | Measure> {
   const { fromMs, toMs } = spanOf(history);
   const atMs = fromMs + x * (toMs - fromMs);
   const point = history.points.filter(({ ts }) => Date.parse(ts) <= atMs).at(-1);
