@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { limits, type AgentFrameOf } from '@rigdeck/contract';
+import { uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { noteOutageEnded } from '../alerts/offline';
 import type { AgentLink } from '../platform/agent-links';
 import type { Context } from '../platform/context';
 import { readFrame } from './arrival';
+import { commitAllButFailing } from './isolate-failures';
 import { KnownMachines } from './known-machines';
 import type { Partitions } from './partitions';
 import { recordReports, type Delivery } from './record';
@@ -100,8 +102,7 @@ export class Ingest {
       );
       const frames = this.queue.splice(0, end < 0 ? Infinity : end + 1);
       const deliveries = frames.flatMap((frame) => frame.deliveries);
-      // Once more, since an alert for a machine that was unbound meanwhile can fail the whole batch.
-      const stored = (await this.commit(deliveries)) || (await this.commit(deliveries));
+      const stored = await this.store(deliveries);
       this.hasRefusedReports ||= !stored;
       for (const { link, seq, deliveries: own } of frames) {
         this.count(link, -own.length);
@@ -112,18 +113,36 @@ export class Ingest {
     this.draining = undefined;
   }
 
-  private async commit(deliveries: Delivery[]): Promise<boolean> {
+  /** False when the database takes nothing, so that the agents send these again. */
+  private async store(deliveries: Delivery[]): Promise<boolean> {
+    const { log, agents } = this.ctx;
     try {
       await this.partitions.ensure(
         this.ctx.db,
         deliveries.map(({ atMs }) => atMs),
       );
-      await recordReports(this.ctx, this.known, deliveries);
+      const { failing, error } = await commitAllButFailing(deliveries, (some) => this.commit(some));
+      if (failing.length === 0) return true;
+      // History takes only a report's numbers. If that fails too, the reports are not the cause.
+      await this.commit(failing.map((delivery) => ({ ...delivery, isRecent: false })));
+      log.warn({ err: error, count: failing.length }, 'reports were stored as history only');
+      for (const { agentId, report } of uniqBy(failing, (each) => each.agentId)) {
+        const message = `The report of ${report.serial} could be stored as history only.`;
+        agents.byAgentId.get(agentId)?.send({ type: 'error', message });
+      }
       return true;
     } catch (err) {
-      this.known.forget(deliveries.map(({ machineId }) => machineId));
-      this.ctx.log.warn({ err }, 'reports were not stored');
+      log.warn({ err }, 'reports were not stored');
       return false;
+    }
+  }
+
+  private async commit(deliveries: Delivery[]): Promise<void> {
+    try {
+      await recordReports(this.ctx, this.known, deliveries);
+    } catch (error) {
+      this.known.forget(deliveries.map(({ machineId }) => machineId));
+      throw error;
     }
   }
 }
