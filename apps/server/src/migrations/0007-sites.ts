@@ -22,7 +22,7 @@ update agents set last_contact_at = (select max(seen_at)
 alter table machines add address text, add firmware text;
 
 update machines set address = listed.address
-from agents, jsonb_to_recordset(agents.listing) as listed (serial text, address text)
+from agents, jsonb_to_recordset(agents.hello_machines) as listed (serial text, address text)
 where machines.agent_id = agents.id and machines.serial = listed.serial;
 
 alter table claims add agent_name text;
