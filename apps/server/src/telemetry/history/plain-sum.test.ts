@@ -88,7 +88,8 @@ async function play({ reports, replacedAtS, readAtS }) {
       machine.reports.push({ ...report, atS });
       const send = (backfill) => () => machine.agent.sendReports([report], { backfill });
       if (sent !== 'late') events.push({ atS, act: send(false) });
-      if (sent !== 'live') events.push({ atS: PLAYED_S, act: send(true) });
+      if (sent !== 'live')
+        events.push({ atS: Math.min(machine.toS - 1, PLAYED_S), act: send(true) });
     }
   }
   for (const { atS, act } of events.sort((a, b) => a.atS - b.atS)) {
