@@ -21,6 +21,7 @@ export type StackRoutes = {
   MachineDetail: { machineId: string };
   CommandHistory: { machineId: string };
   Schedules: { machineId: string };
+  Batches: undefined;
   BatchProgress: { batchId: string };
   ApplyPools: { machineIds: string[] };
   AddMachine: undefined;

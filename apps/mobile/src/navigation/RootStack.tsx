@@ -10,6 +10,7 @@ import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { VerifyScreen } from '@/features/auth/screens/VerifyScreen';
 import { AddMachineScreen } from '@/features/binding/screens/AddMachineScreen';
 import { ReplaceAgentScreen } from '@/features/binding/screens/ReplaceAgentScreen';
+import { BatchListScreen } from '@/features/commands/screens/BatchListScreen';
 import { BatchProgressScreen } from '@/features/commands/screens/BatchProgressScreen';
 import { CommandHistoryScreen } from '@/features/commands/screens/CommandHistoryScreen';
 import { MachineDetailScreen } from '@/features/fleet/screens/MachineDetailScreen';
@@ -33,6 +34,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
           <Stack.Screen name="CommandHistory" component={CommandHistoryScreen} />
           <Stack.Screen name="Schedules" component={SchedulesScreen} />
+          <Stack.Screen name="Batches" component={BatchListScreen} />
           <Stack.Screen name="BatchProgress" component={BatchProgressScreen} />
           <Stack.Screen name="ApplyPools" component={ApplyPoolsScreen} />
           <Stack.Screen name="AddMachine" component={AddMachineScreen} />

@@ -1,30 +1,35 @@
 import {
-  ACK_WINDOW_MS,
-  goesInWaves,
-  GRACE_MS,
+  displayNameOf,
+  orderSchema,
+  setsMode,
+  type HoldRequest,
   type Order,
   type PoolProfile,
 } from '@rigdeck/contract';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import { ConfirmSheet } from '@/shared/components';
+import { ConfirmSheet, OnOffRow } from '@/shared/components';
 import { useCanSwitch, useFleet } from '@/stores/fleet';
 import { batchStrings } from '../batch-strings';
-import { reasonStrings } from '../reason-strings';
+import { useNewBatch } from '../hooks/use-batches';
+import { useSleepSpan } from '../hooks/use-hold';
+import { useWakeConsents } from '../hooks/use-wake-consents';
 import { forecastOf } from '../rules/forecast';
 import { nameOfOrder } from '../rules/orders';
-import { startBatch } from '../services/batches';
 import { commandStrings } from '../strings';
 import { ForecastCard } from './ForecastCard';
+import { ForecastGroups } from './ForecastGroups';
 import { MachineNames } from './MachineNames';
 import { PoolLines } from './PoolLines';
+import { SleepSpanField } from './SleepSpanField';
 
 interface BatchSheetProps {
   order: Order;
   machineIds: string[];
   /** For setPools, when the profile is at hand. */
   profile?: PoolProfile;
+  /** For a hibernate that is tried again. Without it, the sheet asks for how long. */
+  earlierHold?: HoldRequest | null;
   onStarted: (batchId: string) => void;
   onClose: () => void;
 }
@@ -32,60 +37,57 @@ interface BatchSheetProps {
 /** Says what an order will do to many machines, and sends it once that is confirmed. */
 export function BatchSheet({
   order,
-  machineIds,
+  machineIds: givenIds,
   profile,
+  earlierHold,
   onStarted,
   onClose,
 }: BatchSheetProps): ReactElement {
-  const { t, locale, format } = useStrings(batchStrings);
+  const { t, locale } = useStrings(batchStrings);
   const canSwitch = useCanSwitch();
   const fleet = useFleet((state) => state.machines);
-  // Fixed while the sheet is open, so that confirming again after a lost reply is the same batch.
-  const [batch] = useState(() => ({ id: randomUUID(), machineIds }));
-  const machines = batch.machineIds.flatMap((id) => fleet.get(id) ?? []);
-  const forecast = forecastOf(machines, order, profile?.pools);
-  const { ready, offline, unable } = forecast;
+  const { id, start } = useNewBatch();
+  const [machineIds] = useState(givenIds);
+  const machines = machineIds.flatMap((machineId) => fleet.get(machineId) ?? []);
+
+  const span = useSleepSpan();
+  const asksHowLong = setsMode(order, 'hibernating') && earlierHold === undefined;
+  const hold = asksHowLong ? span.hold : (earlierHold ?? null);
+  const heldGroups = useWakeConsents(setsMode(order, 'running') ? machines : []);
+  const consents = Object.fromEntries(heldGroups.map(({ consent, given }) => [consent, given]));
+
+  const forecast = forecastOf(machines, order, { ...consents, pools: profile?.pools });
+  const reachedCount =
+    forecast.changing.length + forecast.unchanged.length + forecast.offline.length;
   const name = nameOfOrder(order);
   return (
     <ConfirmSheet
-      title={t(`${name}Title`, { count: batch.machineIds.length })}
+      title={t(`${name}Title`, { count: machineIds.length })}
       confirmLabel={
         profile ? t('applyProfile', { label: profile.label }) : commandStrings[locale](name)
       }
-      disabled={!canSwitch || ready.length + offline.length === 0}
+      disabled={!canSwitch || reachedCount === 0 || hold === undefined}
       onConfirm={() =>
-        startBatch(batch.id, batch.machineIds, order).then(() => onStarted(batch.id))
+        start({ id, machineIds, ...orderSchema.parse(order), hold, ...consents }).then(() =>
+          onStarted(id),
+        )
       }
       onClose={onClose}
     >
       {profile && <PoolLines pools={profile.pools} />}
-      <ForecastCard order={order} forecast={forecast} />
-      {ready.length > 0 && (
+      <ForecastCard order={order} forecast={forecast} selectedCount={machineIds.length} />
+      {asksHowLong && <SleepSpanField optional span={span} />}
+      {heldGroups.map(({ consent, machines: held, given, give }) => (
         <MachineNames
-          tone="good"
-          title={t('readyGroup', { count: ready.length })}
-          names={ready.map((machine) => machine.name)}
-        />
-      )}
-      {offline.length > 0 && (
-        <MachineNames
-          tone="neutral"
-          title={t('offlineGroup', { count: offline.length })}
-          names={offline.map((machine) => machine.name)}
-          reason={t('offlineWaits', {
-            wait: format.duration(goesInWaves(order) ? GRACE_MS : ACK_WINDOW_MS),
-          })}
-        />
-      )}
-      {[...unable].map(([obstacle, group]) => (
-        <MachineNames
-          key={obstacle}
-          tone="warning"
-          title={t('unableGroup', { count: group.length })}
-          names={group.map((machine) => machine.name)}
-          reason={reasonStrings[locale](obstacle)}
-        />
+          key={consent}
+          tone={consent === 'endHold' ? 'danger' : 'info'}
+          title={t(`${consent}Group`, { count: held.length })}
+          names={held.map(displayNameOf)}
+        >
+          <OnOffRow title={t(consent)} value={given} onChange={give} />
+        </MachineNames>
       ))}
+      <ForecastGroups order={order} forecast={forecast} holding={hold !== null} />
     </ConfirmSheet>
   );
 }

@@ -3,28 +3,40 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { colors, radius, space, tones } from '@/lib/theme';
-import { AppText, FigureCard, Pill } from '@/shared/components';
+import { Announcement, AppText, Figure, FigureCard } from '@/shared/components';
 import { batchStrings } from '../batch-strings';
+import { progressStrings } from '../progress-strings';
+import { endedUndone, wasNotNeeded } from '../rules/progress';
+import { wordAsker } from '../rules/wording';
+import { BatchPill } from './BatchPill';
 
-export function BatchSummaryCard({ batch, done }: { batch: Batch; done: number }): ReactElement {
-  const { t, format } = useStrings(batchStrings);
-  const { pending, total } = batch;
-  const undone = total - done - pending;
+export function BatchSummaryCard({ batch }: { batch: Batch }): ReactElement {
+  const { t, locale, format } = useStrings(progressStrings);
+  const { pending, results, shed, hold } = batch;
+  const notNeeded = results.filter(wasNotNeeded).length;
+  const total = batch.total - notNeeded;
+  const undone = results.filter(endedUndone).length;
+  const done = total - undone - pending;
   const headline = t('doneOf', { done, total });
+  const notes = [
+    notNeeded > 0 && t('notNeeded', { count: notNeeded }),
+    shed?.unknownPowerCount &&
+      batchStrings[locale]('loadUnknown', { count: shed.unknownPowerCount }),
+    hold?.reason === 'manual' &&
+      !batch.restoredBy &&
+      t(hold.until ? 'askedUntil' : 'askedUntilWoken', { when: format.dateTime(hold.until) }),
+  ].filter(Boolean);
   return (
     <FigureCard style={styles.card}>
+      {pending === 0 && <Announcement message={headline} />}
       <View style={styles.head}>
         <View style={styles.words}>
           <AppText variant="figure">{headline}</AppText>
           <AppText variant="caption" muted>
-            {format.dateTime(batch.createdAt)}
+            {`${format.dateTime(batch.createdAt)} · ${wordAsker(batch, locale)}`}
           </AppText>
         </View>
-        {pending > 0 ? (
-          <Pill tone="info" label={t('underWay')} />
-        ) : (
-          <Pill tone={undone > 0 ? 'warning' : 'good'} label={t('finished')} />
-        )}
+        <BatchPill batch={batch} finishedTone={undone > 0 ? 'warning' : 'good'} />
       </View>
       <View
         role="progressbar"
@@ -38,6 +50,17 @@ export function BatchSummaryCard({ batch, done }: { batch: Batch; done: number }
         <View style={{ flexGrow: undone, backgroundColor: tones.danger.text }} />
         <View style={{ flexGrow: pending }} />
       </View>
+      {shed && (
+        <Figure
+          {...format.powerSum({ ...shed, estimatedPowerW: shed.estimatedPowerW ?? 0 })}
+          label={batchStrings[locale]('loadShed')}
+        />
+      )}
+      {notes.length > 0 && (
+        <AppText variant="caption" muted>
+          {notes.join(' ')}
+        </AppText>
+      )}
     </FigureCard>
   );
 }

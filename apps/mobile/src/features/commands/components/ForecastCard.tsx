@@ -1,57 +1,50 @@
-import { goesInWaves, SECOND, type Order } from '@rigdeck/contract';
+import { goesInWaves, SECOND, setsMode, type Order } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DASH } from '@/lib/format';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Figure, FigureCard } from '@/shared/components';
 import { batchStrings } from '../batch-strings';
-import { useWaveSettings } from '../hooks/use-batches';
-import { waveSpanMs, type Forecast } from '../rules/forecast';
+import { useWaveSettings } from '../hooks/use-wave-settings';
+import { changesLoad, waveSpanMs, type Forecast } from '../rules/forecast';
 
-export function ForecastCard({
-  order,
-  forecast,
-}: {
+interface ForecastCardProps {
   order: Order;
   forecast: Forecast;
-}): ReactElement {
-  const { t, format } = useStrings(batchStrings);
-  const waves = useWaveSettings().data;
-  const { ready, alreadyThere, load } = forecast;
-  const inWaves = goesInWaves(order);
-  const switchesMode = order.type === 'setMode';
+  selectedCount: number;
+}
 
-  const unknown = load.known === 0 && (load.affected > 0 || ready.length === 0);
-  const kilowatts = Math.abs(load.watts) / 1000;
-  const sign = switchesMode && kilowatts > 0 ? (load.watts < 0 ? '−' : '+') : '';
-  const spanMs = inWaves ? waves && waveSpanMs(ready.length, waves) : 0;
+export function ForecastCard({ order, forecast, selectedCount }: ForecastCardProps): ReactElement {
+  const { t, format } = useStrings(batchStrings);
+  const waves = useWaveSettings();
+  const { changing, load } = forecast;
+  const wakes = setsMode(order, 'running');
+  const loadLabel = wakes ? 'loadAdded' : order.type === 'setMode' ? 'loadShed' : 'loadPaused';
+  const spanMs = waves && goesInWaves(order) ? waveSpanMs(changing, waves) : 0;
   const notes = [
-    alreadyThere > 0 && t('alreadyThere', { count: alreadyThere }),
-    load.known === 0 && load.affected > 0 && t('loadUnknown'),
-    load.known > 0 &&
-      load.known < load.affected &&
-      t('loadPartial', { known: load.known, count: load.affected }),
-    load.known > 0 && switchesMode && t(inWaves ? 'loadAsSeen' : 'loadAtMost'),
+    changesLoad(order) &&
+      load.unknownPowerCount > 0 &&
+      t('loadUnknown', { count: load.unknownPowerCount }),
+    load.powerW !== null && order.type === 'setMode' && t(wakes ? 'loadAsSeen' : 'loadAtMost'),
     waves &&
-      Boolean(spanMs) &&
-      t('wavePlan', { size: waves.size, interval: format.duration(waves.intervalS * SECOND) }),
+      spanMs > 0 &&
+      t(waves.perAgent ? 'sitesWavePlan' : 'wavePlan', {
+        size: waves.size,
+        interval: format.duration(waves.intervalS * SECOND),
+      }),
   ].filter(Boolean);
 
   return (
     <FigureCard style={styles.card}>
       <View style={styles.figures}>
-        {order.type !== 'locate' && (
-          <Figure
-            value={unknown ? DASH : sign + format.number(kilowatts, kilowatts < 1 ? 3 : 1)}
-            unit={unknown ? undefined : 'kW'}
-            label={t(switchesMode ? 'loadChange' : 'loadPaused')}
-          />
-        )}
         <Figure
-          value={spanMs === 0 ? t('atOnce') : format.duration(spanMs)}
-          label={t(spanMs === 0 ? 'starts' : 'takes')}
+          value={t('countOf', { part: changing.length, total: selectedCount })}
+          label={t('willChange', { count: changing.length })}
         />
+        {changesLoad(order) && changing.length > 0 && (
+          <Figure {...format.powerSum(load)} label={t(loadLabel)} />
+        )}
+        {spanMs > 0 && <Figure value={format.duration(spanMs)} label={t('takes')} />}
       </View>
       {notes.length > 0 && (
         <AppText variant="caption" muted>
@@ -64,10 +57,5 @@ export function ForecastCard({
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 2 * space.xl,
-    rowGap: space.md,
-  },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.md },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { radius, space, tones, type Tone } from '@/lib/theme';
@@ -14,13 +14,21 @@ interface MachineNamesProps {
   names: string[];
   reason?: string;
   tone: Tone;
+  children?: ReactNode;
 }
 
 /** Machines that fare alike under an order, and why. */
-export function MachineNames({ title, names, reason, tone }: MachineNamesProps): ReactElement {
+export function MachineNames({
+  title,
+  names,
+  reason,
+  tone,
+  children,
+}: MachineNamesProps): ReactElement | null {
   const { t } = useStrings(batchStrings);
   const { text, fill } = tones[tone];
   const [shown, setShown] = useState(NAMES_AT_FIRST);
+  if (names.length === 0) return null;
   const rest = names.length - shown;
   return (
     <View style={[styles.group, { backgroundColor: fill }]}>
@@ -41,6 +49,7 @@ export function MachineNames({ title, names, reason, tone }: MachineNamesProps):
           style={styles.more}
         />
       )}
+      {children}
     </View>
   );
 }

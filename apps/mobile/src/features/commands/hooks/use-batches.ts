@@ -1,7 +1,18 @@
-import type { Batch, BatchSummary, WaveSettings } from '@rigdeck/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Batch, BatchRequest, BatchSummary, ListPage } from '@rigdeck/contract';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { queryKeys } from '@/lib/query-keys';
-import { fetchActiveBatches, fetchBatch, fetchWaveSettings } from '../services/batches';
+import { showErrorToast } from '@/lib/toast';
+import { fetchBatch, fetchBatches, restoreBatch, startBatch, stopBatch } from '../services/batches';
 import { usePollInterval } from './use-poll-interval';
 
 export function useBatch(id: string): UseQueryResult<Batch> {
@@ -17,16 +28,39 @@ export function useBatch(id: string): UseQueryResult<Batch> {
   });
 }
 
-export function useActiveBatches(): BatchSummary[] {
+const batchesIn = (data?: InfiniteData<ListPage<BatchSummary>>): BatchSummary[] =>
+  data?.pages.flatMap(({ items }) => items) ?? [];
+
+/** Newest first. */
+export function useBatchList(): UseInfiniteQueryResult<BatchSummary[]> {
   const pollInterval = usePollInterval();
-  const { data } = useQuery({
+  return useInfiniteQuery({
     queryKey: queryKeys.batches,
-    queryFn: fetchActiveBatches,
-    refetchInterval: ({ state }) => Boolean(state.data?.length) && pollInterval,
+    queryFn: ({ pageParam }) => fetchBatches(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    select: batchesIn,
+    refetchInterval: ({ state }) =>
+      batchesIn(state.data).some(({ pending }) => pending > 0) && pollInterval,
   });
-  return data ?? [];
 }
 
-export function useWaveSettings(): UseQueryResult<WaveSettings> {
-  return useQuery({ queryKey: queryKeys.waveSettings, queryFn: fetchWaveSettings });
+interface NewBatch {
+  /** Fixed while the caller is mounted, so that confirming again after a lost reply is the same batch. */
+  id: string;
+  start: (request: BatchRequest) => Promise<void>;
+  restore: (hibernateBatchId: string) => Promise<void>;
+}
+
+export function useNewBatch(): NewBatch {
+  const [id] = useState(randomUUID);
+  return {
+    id,
+    start: startBatch,
+    restore: (hibernateBatchId) => restoreBatch(hibernateBatchId, id),
+  };
+}
+
+export function useStopBatch(): UseMutationResult<void, Error, string> {
+  return useMutation<void, Error, string>({ mutationFn: stopBatch, onError: showErrorToast });
 }

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import type { RouteProps } from '@/lib/routes';
 import { space } from '@/lib/theme';
-import { showErrorToast } from '@/lib/toast';
 import {
   AppText,
   Button,
@@ -17,6 +16,7 @@ import {
 } from '@/shared/components';
 import { useMachine } from '@/stores/fleet';
 import { CardRow } from '../components/CardRow';
+import { OlderButton } from '../components/OlderButton';
 import { ProgressLine } from '../components/ProgressLine';
 import { useCommandHistory } from '../hooks/use-commands';
 import { nameOfOrder } from '../rules/orders';
@@ -52,16 +52,6 @@ export function CommandHistoryScreen({ route }: RouteProps<'CommandHistory'>): R
   const { machineId } = route.params;
   const machine = useMachine(machineId);
   const { commands, query } = useCommandHistory(machineId);
-  const older = query.hasNextPage ? (
-    <Button
-      compact
-      variant="secondary"
-      label={t('showOlder')}
-      busy={query.isFetchingNextPage}
-      onPress={() => query.fetchNextPage({ throwOnError: true }).catch(showErrorToast)}
-      style={styles.older}
-    />
-  ) : null;
   return (
     <Page header={<TopBar title={t('history')} subject={machine && displayNameOf(machine)} />}>
       <QueryView query={query}>
@@ -77,7 +67,7 @@ export function CommandHistoryScreen({ route }: RouteProps<'CommandHistory'>): R
               data={commands}
               keyExtractor={({ id }) => id}
               contentContainerStyle={styles.list}
-              ListFooterComponent={older}
+              ListFooterComponent={<OlderButton query={query} />}
               renderItem={({ item, index }) => (
                 <CardRow index={index} count={commands.length}>
                   <HistoryLine command={item} />
@@ -94,5 +84,4 @@ export function CommandHistoryScreen({ route }: RouteProps<'CommandHistory'>): R
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.edge, paddingTop: space.sm, paddingBottom: space.xl },
   link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
-  older: { alignSelf: 'center', marginTop: space.lg },
 });

@@ -1,10 +1,12 @@
 import {
-  commandApi,
-  orderSchema,
   type Batch,
+  type BatchRequest,
   type BatchSummary,
   type Command,
+  commandApi,
+  type ListPage,
   type Order,
+  setsMode,
   type WaveSettings,
 } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
@@ -29,9 +31,13 @@ function keep(reply: Batch): void {
   refreshList();
 }
 
-export async function startBatch(id: string, machineIds: string[], order: Order): Promise<void> {
-  const body = { id, machineIds, ...orderSchema.parse(order) };
-  keep(await sendSafely(id, () => callApi(commandApi.sendBatch, { body })));
+export async function startBatch(body: BatchRequest): Promise<void> {
+  keep(await sendSafely(body.id, () => callApi(commandApi.sendBatch, { body })));
+}
+
+export async function restoreBatch(id: string, newId: string): Promise<void> {
+  const input = { params: { id }, body: { id: newId } };
+  keep(await sendSafely(newId, () => callApi(commandApi.restoreBatch, input)));
 }
 
 export async function stopBatch(id: string): Promise<void> {
@@ -48,25 +54,28 @@ export async function fetchBatch(id: string): Promise<Batch> {
   return withWhatIsKnown(batch);
 }
 
-export async function fetchActiveBatches(): Promise<BatchSummary[]> {
-  const { items } = await callApi(commandApi.listBatches);
-  return items.filter(({ pending }) => pending > 0);
-}
+export const fetchBatches = (after?: string): Promise<ListPage<BatchSummary>> =>
+  callApi(commandApi.listBatches, { query: { after } });
 
 export function hearBatchCommands(commands: readonly Command[]): void {
   const batchIds = new Set(commands.flatMap(({ batchId }) => batchId ?? []));
   for (const id of batchIds) {
+    const queryKey = queryKeys.batch(id);
     const results = commands.filter(({ batchId }) => batchId === id);
-    queryCache.setQueryData<Batch>(
-      queryKeys.batch(id),
-      (batch) => batch && advanceBatch(batch, results),
+    const batch = queryCache.setQueryData<Batch>(
+      queryKey,
+      (known) => known && advanceBatch(known, results),
     );
+    // Only the server knows the load that was shed. Ask once the machines within reach are through.
+    const atAgents = batch?.results.some(({ state }) => state === 'sent' || state === 'acked');
+    if (batch && setsMode(batch, 'hibernating') && !atAgents)
+      void queryCache.invalidateQueries({ queryKey });
   }
   if (batchIds.size > 0) refreshList();
 }
 
 export const fetchWaveSettings = (): Promise<WaveSettings> => callApi(commandApi.readWaves);
 
-export async function saveWaveSettings(body: WaveSettings): Promise<void> {
+export async function saveWaveSettings(body: Partial<WaveSettings>): Promise<void> {
   queryCache.setQueryData(queryKeys.waveSettings, await callApi(commandApi.saveWaves, { body }));
 }

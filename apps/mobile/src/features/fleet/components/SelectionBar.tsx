@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Order } from '@rigdeck/contract';
+import { type Order, powerOf } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { batchStrings } from '@/features/commands/batch-strings';
@@ -11,27 +11,46 @@ import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Button, Card, GroupRow, RoundButton, Sheet } from '@/shared/components';
 import { useAndroidBack } from '@/shared/hooks/use-android-back';
-import { useCanSwitch } from '@/stores/fleet';
+import { useCanSwitch, useFleet } from '@/stores/fleet';
 import { stopSelecting, useSelection } from '@/stores/selection';
+import { selectionStrings } from '../selection-strings';
+import { SelectionByPowerSheet } from './SelectionByPowerSheet';
 
 /** The Dashboard's footer while machines are being selected. */
-export function SelectionBar(): ReactElement {
-  const { t, locale } = useStrings(batchStrings);
+export function SelectionBar({ shownIds }: { shownIds: readonly string[] }): ReactElement {
+  const { t, locale, format } = useStrings(selectionStrings);
   const say = commandStrings[locale];
   const navigation = useNavigation();
   const { ids, profile } = useSelection();
   const disabled = !useCanSwitch() || ids.size === 0;
-  const [open, setOpen] = useState<Order | 'more' | 'schedule' | null>(null);
+  const [open, setOpen] = useState<Order | 'more' | 'byPower' | 'schedule' | null>(null);
   const close = (): void => setOpen(null);
   const machineIds = [...ids];
+  const machines = useFleet((fleet) => fleet.machines);
+  const selected = machineIds.flatMap((id) => machines.get(id) ?? []);
   useAndroidBack(stopSelecting);
 
   return (
     <Card style={styles.bar}>
       <View style={styles.row}>
-        <AppText variant="strong" aria-live="polite" style={styles.count}>
-          {t('selected', { count: ids.size })}
-        </AppText>
+        <View style={styles.count}>
+          <AppText variant="strong" aria-live="polite">
+            {t('selected', { count: ids.size })}
+          </AppText>
+          {ids.size > 0 && (
+            <AppText variant="caption" muted tabular>
+              {format.powerSum(powerOf(selected)).text}
+            </AppText>
+          )}
+        </View>
+        {!profile && (
+          <RoundButton
+            variant="plain"
+            icon="speedometer-outline"
+            label={t('byPower')}
+            onPress={() => setOpen('byPower')}
+          />
+        )}
         {!profile && (
           <RoundButton
             variant="plain"
@@ -52,7 +71,7 @@ export function SelectionBar(): ReactElement {
         <Button
           compact
           icon={orderIcons.applyPools}
-          label={t('applyProfile', { label: profile.label })}
+          label={batchStrings[locale]('applyProfile', { label: profile.label })}
           disabled={disabled}
           onPress={() => setOpen(orderToApply(profile))}
         />
@@ -98,6 +117,9 @@ export function SelectionBar(): ReactElement {
             />
           </View>
         </Sheet>
+      )}
+      {open === 'byPower' && (
+        <SelectionByPowerSheet selected={selected} shownIds={shownIds} onClose={close} />
       )}
       {open === 'schedule' && <ScheduleManySheet machineIds={machineIds} onClose={close} />}
       {open && typeof open === 'object' && (

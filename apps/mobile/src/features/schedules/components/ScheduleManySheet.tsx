@@ -1,14 +1,14 @@
 import { errorCatalog } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
-import { batchStrings } from '@/features/commands/batch-strings';
 import { MachineNames } from '@/features/commands/components/MachineNames';
+import { progressStrings } from '@/features/commands/progress-strings';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { Banner, Button, Sheet } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
+import { wordConflict } from '../rules/wording';
 import { addToMachines, type AddedToMany } from '../services/schedules';
 import { scheduleStrings } from '../strings';
-import { wordConflict } from '../rules/wording';
 import { RuleSheet } from './RuleSheet';
 
 function Skipped({ skipped }: Pick<AddedToMany, 'skipped'>): ReactElement[] {
@@ -18,7 +18,7 @@ function Skipped({ skipped }: Pick<AddedToMany, 'skipped'>): ReactElement[] {
   for (const { machineId, error, conflict } of skipped) {
     const reason = conflict ? wordConflict(conflict, locale) : errorCatalog[error][locale];
     const names = namesByReason.get(reason) ?? [];
-    names.push(machines.get(machineId)?.name ?? batchStrings[locale]('unknownMachine'));
+    names.push(machines.get(machineId)?.name ?? progressStrings[locale]('unknownMachine'));
     namesByReason.set(reason, names);
   }
   return [...namesByReason].map(([reason, names]) => (
