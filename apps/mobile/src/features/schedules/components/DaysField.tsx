@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
-import { colors, radius, space } from '@/lib/theme';
+import { colors, radius, sizes, space } from '@/lib/theme';
 import { AppText, Tappable } from '@/shared/components';
-import { scheduleStrings } from '../strings';
 import { dayNames, dayPresets, wordDays } from '../rules/wording';
+import { scheduleStrings } from '../strings';
 import { ChoiceField } from './ChoiceField';
 import { Labelled } from './Labelled';
 
@@ -58,7 +58,8 @@ export function DaysField({ days, error, onChange }: DaysFieldProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', flexWrap: 'wrap' },
+  // On the narrowest phones the seven targets reach into the sheet's margins.
+  week: { width: '100%', minWidth: 7 * sizes.target, alignSelf: 'center', flexDirection: 'row' },
   target: { flex: 1, padding: space.xs / 2 },
   day: {
     minHeight: 42,

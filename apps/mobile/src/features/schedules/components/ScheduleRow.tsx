@@ -1,59 +1,83 @@
-import type { Schedule } from '@rigdeck/contract';
-import { useMutation } from '@tanstack/react-query';
+import { displayNameOf, type ScheduleAction } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Banner, IconTile, OnOff, Tappable, type IconName } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
-import { saveSchedule } from '../services/schedules';
+import { useMachines } from '@/stores/fleet';
+import { useEnableRules, type RulesOutcome } from '../hooks/use-rule-changes';
+import type { ScheduleEntry } from '../rules/entries';
+import { wordTimeZone } from '../rules/time-zones';
+import { wordDays, wordPair, wordRefusal, wordRule } from '../rules/wording';
 import { scheduleStrings } from '../strings';
-import { wordDays, wordRefusal, wordRule } from '../rules/wording';
 
-const actionIcons: Record<Schedule['action'], IconName> = {
+const NAMES_SHOWN = 3;
+
+const actionIcons: Record<ScheduleAction, IconName> = {
   powerOn: 'flash',
   powerOff: 'power',
   hibernate: 'moon',
   wake: 'sunny',
 };
 
-export function ScheduleRow({
-  schedule,
-  onEdit,
-}: {
-  schedule: Schedule;
+function MachinesLine({ machineIds }: { machineIds: string[] }): ReactElement {
+  const { t } = useStrings(scheduleStrings);
+  const names = useMachines(machineIds.slice(0, NAMES_SHOWN)).map(displayNameOf);
+  const count = machineIds.length;
+  return (
+    <AppText variant="label" numberOfLines={2}>
+      {`${t('machineCount', { count })}: ${names.join(', ')}${count > names.length ? '…' : ''}`}
+    </AppText>
+  );
+}
+
+interface ScheduleRowProps {
+  entry: ScheduleEntry;
+  namesMachines: boolean;
+  onChanged: (outcome: RulesOutcome) => void;
   onEdit: () => void;
-}): ReactElement {
+}
+
+export function ScheduleRow({
+  entry,
+  namesMachines,
+  onChanged,
+  onEdit,
+}: ScheduleRowProps): ReactElement {
   const { t, locale } = useStrings(scheduleStrings);
   const online = useOnline();
-  const saving = useMutation({ mutationFn: saveSchedule });
-  const { action, days, timezone, enabled } = schedule;
+  const enabling = useEnableRules(entry, onChanged);
+  const { rule, wake } = entry;
+  const { action, days, timezone, enabled } = rule;
   const edit = (): void => {
-    saving.reset();
+    enabling.reset();
     onEdit();
   };
   return (
     <View style={styles.rule}>
       <View style={styles.line}>
-        <Tappable onPress={edit} style={[styles.line, styles.rest]}>
+        <Tappable disabled={enabling.isPending} onPress={edit} style={[styles.line, styles.rest]}>
           <IconTile name={actionIcons[action]} tone={enabled ? 'accent' : 'neutral'} />
           <View style={styles.rest}>
             <AppText variant="heading" muted={!enabled}>
-              {wordRule(schedule, locale, 'rule')}
+              {wordRule(rule, locale, 'rule')}
+              {wake && `\n${wordRule(wake, locale, 'rule')}`}
             </AppText>
             <AppText variant="caption" muted>
-              {`${wordDays(days, locale)}\n${timezone}`}
+              {`${wordDays(days, locale)} · ${wordTimeZone(timezone)}`}
             </AppText>
+            {namesMachines && <MachinesLine machineIds={entry.machineIds} />}
           </View>
         </Tappable>
         <OnOff
-          label={t('enabledLabel', { rule: wordRule(schedule, locale) })}
-          value={saving.isPending ? saving.variables.enabled : enabled}
-          disabled={!online || saving.isPending}
-          onChange={(next) => saving.mutate({ ...schedule, enabled: next })}
+          label={t('enabledLabel', { rule: wordPair(entry, locale) })}
+          value={enabling.isPending ? enabling.variables : enabled}
+          disabled={!online || enabling.isPending}
+          onChange={(next) => enabling.mutate(next)}
         />
       </View>
-      <Banner message={saving.error && wordRefusal(saving.error, locale)} />
+      <Banner message={enabling.error && wordRefusal(enabling.error, locale)} />
     </View>
   );
 }

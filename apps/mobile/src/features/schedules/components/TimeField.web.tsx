@@ -1,16 +1,25 @@
 import type { ReactElement } from 'react';
-import { fieldBox, fieldText, type TimeFieldProps } from './field-look';
+import { TextField } from '@/shared/components';
+import type { TimeFieldProps } from './field-look';
 
-const look = { ...fieldBox, ...fieldText, borderStyle: 'solid', boxSizing: 'border-box' } as const;
+/** Completes 7, 730, 7:30 and 7h30. Anything else is left for the form to refuse. */
+function completeTime(typed: string): string {
+  const [, hours, minutes = '00'] = /^(\d{1,2})[:.h]?(\d\d)?$/.exec(typed.trim()) ?? [];
+  return hours ? `${hours.padStart(2, '0')}:${minutes}` : typed;
+}
 
+/** Plain text, since a browser's time input follows the browser's language and not the app's. */
 export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
   return (
-    <input
-      type="time"
-      aria-label={label}
+    <TextField
+      hideLabel
+      selectTextOnFocus
+      kind="integer"
+      label={label}
+      placeholder="00:00"
       value={value}
-      onChange={(event) => onChange(event.target.value)}
-      style={look}
+      onChangeText={(typed) => onChange(/^\d{4}$/.test(typed) ? completeTime(typed) : typed)}
+      onBlur={() => onChange(completeTime(value))}
     />
   );
 }

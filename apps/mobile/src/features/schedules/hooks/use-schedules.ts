@@ -1,12 +1,14 @@
-import { type Machine, MINUTE, type NextSwitch, type Schedule } from '@rigdeck/contract';
+import { type Machine, MINUTE, type NextSwitch } from '@rigdeck/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/query-keys';
-import { fetchNextSwitch, fetchSchedules } from '../services/schedules';
+import { type ScheduleEntry } from '../rules/entries';
+import { fetchNextSwitch, fetchEntries } from '../services/schedules';
 
-export function useSchedules(machineId: string): UseQueryResult<Schedule[]> {
+/** With no machine, those of the whole account. */
+export function useSchedules(machineId?: string): UseQueryResult<ScheduleEntry[]> {
   return useQuery({
-    queryKey: queryKeys.schedules(machineId),
-    queryFn: () => fetchSchedules(machineId),
+    queryKey: queryKeys.schedules(machineId ?? 'all'),
+    queryFn: () => fetchEntries(machineId),
   });
 }
 

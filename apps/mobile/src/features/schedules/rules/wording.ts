@@ -6,6 +6,8 @@ import {
 } from '@rigdeck/contract';
 import { describeError, failedWith } from '@/lib/api-error';
 import { scheduleStrings } from '../strings';
+import type { RulePair } from './entries';
+import { wordTimeZone } from './time-zones';
 
 export const dayPresets = [
   { name: 'everyDay', days: [0, 1, 2, 3, 4, 5, 6] },
@@ -35,9 +37,12 @@ export function wordRule(
     action: scheduleActionNames[rule.action][locale],
     time: rule.time,
     days: wordDays(rule.days, locale),
-    timezone: rule.timezone,
+    timezone: wordTimeZone(rule.timezone),
   });
 }
+
+export const wordPair = ({ rule, wake }: RulePair, locale: Locale): string =>
+  (wake ? [rule, wake] : [rule]).map((each) => wordRule(each, locale)).join('. ');
 
 export function wordConflict({ reason, other }: ScheduleConflict, locale: Locale): string {
   return scheduleStrings[locale](reason, { other: wordRule(other, locale) });

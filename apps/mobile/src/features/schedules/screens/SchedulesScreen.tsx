@@ -1,4 +1,4 @@
-import type { Schedule } from '@rigdeck/contract';
+import { displayNameOf } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { reasonStrings } from '@/features/commands/reason-strings';
 import { obstacleTo } from '@/features/commands/rules/orders';
@@ -8,6 +8,7 @@ import {
   Banner,
   Button,
   EmptyState,
+  GroupRow,
   OfflineNotice,
   QueryView,
   RowGroup,
@@ -15,53 +16,100 @@ import {
   TopBar,
 } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
-import { useMachine } from '@/stores/fleet';
+import { useFleet } from '@/stores/fleet';
+import { startSelecting } from '@/stores/selection';
+import { OutcomeSheet } from '../components/OutcomeSheet';
+import { RuleSheet } from '../components/RuleSheet';
 import { ScheduleRow } from '../components/ScheduleRow';
-import { ScheduleSheet } from '../components/ScheduleSheet';
+import type { RulesOutcome } from '../hooks/use-rule-changes';
 import { useSchedules } from '../hooks/use-schedules';
+import type { RulePair } from '../rules/entries';
+import { wordPair } from '../rules/wording';
 import { scheduleStrings } from '../strings';
 
-export function SchedulesScreen({ route }: RouteProps<'Schedules'>): ReactElement {
-  const { machineId } = route.params;
+/** One machine's rules, or those of all machines with identical ones shown together. */
+export function SchedulesScreen({
+  route,
+  navigation,
+}: RouteProps<'Schedules' | 'AllSchedules'>): ReactElement {
+  const machineId = route.params?.machineId;
   const { t, locale } = useStrings(scheduleStrings);
   const online = useOnline();
-  const machine = useMachine(machineId);
+  const machine = useFleet(({ machines }) => (machineId ? machines.get(machineId) : undefined));
+  const machineCount = useFleet(({ machines }) => machines.size);
   const query = useSchedules(machineId);
-  const [editing, setEditing] = useState<{ schedule?: Schedule } | null>(null);
+  const [editing, setEditing] = useState<{ machineIds: string[]; saved: RulePair | null } | null>(
+    null,
+  );
+  const [partlyChanged, setPartlyChanged] = useState<RulesOutcome | null>(null);
   const obstacle = machine && obstacleTo(machine, 'setMode');
+
+  const onChanged = (outcome: RulesOutcome): void => {
+    setEditing(null);
+    if (outcome.skipped.length > 0) setPartlyChanged(outcome);
+  };
+  const add = (): void => {
+    if (machineId) return setEditing({ machineIds: [machineId], saved: null });
+    startSelecting();
+    navigation.navigate('Tabs', { screen: 'Fleet' }, { pop: true });
+  };
   return (
     <ScrollPage
-      header={<TopBar title={t('title')} subject={machine?.name} />}
+      header={
+        <TopBar
+          title={t('title')}
+          subject={machineId ? machine && displayNameOf(machine) : t('allMachines')}
+        />
+      }
       footer={
         <Button
           icon="add"
-          label={t('add')}
-          disabled={!online || Boolean(obstacle)}
-          onPress={() => setEditing({})}
+          label={t(machineId ? 'add' : 'selectMachines')}
+          disabled={!online || Boolean(obstacle) || (!machineId && machineCount === 0)}
+          onPress={add}
         />
       }
+      onRefresh={query.refetch}
     >
       <OfflineNotice />
       <Banner tone="warning" message={obstacle && reasonStrings[locale](obstacle)} />
       <QueryView query={query}>
-        {(schedules) =>
-          schedules.length === 0 ? (
+        {(entries) =>
+          entries.length === 0 ? (
             <EmptyState icon="calendar-outline" title={t('empty')} message={t('emptyMessage')} />
           ) : (
             <RowGroup>
-              {schedules.map((schedule) => (
+              {entries.map((entry, index) => (
                 <ScheduleRow
-                  key={schedule.id}
-                  schedule={schedule}
-                  onEdit={() => setEditing({ schedule })}
+                  key={`${index} ${wordPair(entry, locale)}`}
+                  entry={entry}
+                  namesMachines={!machineId}
+                  onChanged={onChanged}
+                  onEdit={() => setEditing({ machineIds: entry.machineIds, saved: entry })}
                 />
               ))}
             </RowGroup>
           )
         }
       </QueryView>
-      {editing && (
-        <ScheduleSheet machineId={machineId} {...editing} onClose={() => setEditing(null)} />
+      {!machineId && <Banner tone="neutral" message={t('howToAdd')} />}
+      {machineId && machineCount > 1 && (
+        <RowGroup>
+          <GroupRow
+            icon="calendar-outline"
+            title={t('allRules')}
+            subtitle={t('allRulesHint')}
+            onPress={() => navigation.navigate('AllSchedules')}
+          />
+        </RowGroup>
+      )}
+      {editing && <RuleSheet {...editing} onChanged={onChanged} onClose={() => setEditing(null)} />}
+      {partlyChanged && (
+        <OutcomeSheet
+          outcome={partlyChanged}
+          headline="changed"
+          onClose={() => setPartlyChanged(null)}
+        />
       )}
     </ScrollPage>
   );

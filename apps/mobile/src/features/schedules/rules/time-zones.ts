@@ -1,0 +1,36 @@
+import { foldText, type Locale } from '@rigdeck/contract';
+import { rawTimeZones, timeZonesNames } from '@vvo/tzdb';
+import { countryName } from '@/lib/place-name';
+
+interface TimeZoneChoice {
+  name: string;
+  /** Its country and largest cities. */
+  places: string;
+}
+
+export const wordTimeZone = (name: string): string => name.replaceAll('_', ' ');
+
+export function describeTimeZone(name: string, locale: Locale): TimeZoneChoice {
+  const own = rawTimeZones.find((zone) => zone.name === name);
+  const code = own?.countryCode;
+  return {
+    name,
+    places: code ? [countryName(code, locale), ...own.mainCities].filter(Boolean).join(', ') : '',
+  };
+}
+
+export const allTimeZones = (locale: Locale): TimeZoneChoice[] =>
+  [...new Set(['UTC', ...timeZonesNames])].map((name) => describeTimeZone(name, locale));
+
+/** Takes the words in any order, with or without accents. Matches by name come first. */
+export function searchTimeZones(
+  zones: readonly TimeZoneChoice[],
+  search: string,
+): TimeZoneChoice[] {
+  const words = foldText(search).split(/[\s/_]+/);
+  const matches = (text: string): boolean => words.every((word) => foldText(text).includes(word));
+  const byName = zones.filter(({ name }) => matches(name));
+  return [
+    ...new Set([...byName, ...zones.filter(({ name, places }) => matches(`${name} ${places}`))]),
+  ];
+}
