@@ -9,8 +9,11 @@ const placeStrings = defineStrings({
   'pt-BR': { local: 'Rede local', unknown: 'Local desconhecido' },
 });
 
+export const countryName = (code: string, locale: Locale): string =>
+  countryNames[locale][code] ?? code;
+
 export function placeName({ kind, city, country }: Place, locale: Locale): string {
   if (kind === 'local') return placeStrings[locale]('local');
   if (!country) return placeStrings[locale]('unknown');
-  return [city, countryNames[locale][country] ?? country].filter(Boolean).join(', ');
+  return [city, countryName(country, locale)].filter(Boolean).join(', ');
 }

@@ -21,6 +21,7 @@ export type StackRoutes = {
   MachineDetail: { machineId: string };
   CommandHistory: { machineId: string };
   Schedules: { machineId: string };
+  AllSchedules: undefined;
   Batches: undefined;
   BatchProgress: { batchId: string };
   ApplyPools: { machineIds: string[] };

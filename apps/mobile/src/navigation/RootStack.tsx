@@ -34,6 +34,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
           <Stack.Screen name="CommandHistory" component={CommandHistoryScreen} />
           <Stack.Screen name="Schedules" component={SchedulesScreen} />
+          <Stack.Screen name="AllSchedules" component={SchedulesScreen} />
           <Stack.Screen name="Batches" component={BatchListScreen} />
           <Stack.Screen name="BatchProgress" component={BatchProgressScreen} />
           <Stack.Screen name="ApplyPools" component={ApplyPoolsScreen} />

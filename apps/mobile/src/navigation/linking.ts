@@ -19,6 +19,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       MachineDetail: 'machines/:machineId',
       CommandHistory: 'machines/:machineId/commands',
       Schedules: 'machines/:machineId/schedules',
+      AllSchedules: 'schedules',
       Batches: 'batches',
       BatchProgress: 'batches/:batchId',
       AddMachine: 'add-machine',

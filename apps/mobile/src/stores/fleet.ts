@@ -43,6 +43,12 @@ export const useFleet = create<Fleet>(() => ({
 export const useMachine = (id: string): Machine | undefined =>
   useFleet((fleet) => fleet.machines.get(id));
 
+/** Those of them that are still bound. */
+export function useMachines(ids: readonly string[]): HeldMachine[] {
+  const machines = useFleet((fleet) => fleet.machines);
+  return ids.flatMap((id) => machines.get(id) ?? []);
+}
+
 /** Nothing is switched on the strength of a saved picture: the machines may have changed since. */
 export function useCanSwitch(): boolean {
   const confirmed = useFleet((fleet) => fleet.confirmed);

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WaveSettingsRow } from '@/features/commands/components/WaveSettingsRow';
+import { progressStrings } from '@/features/commands/progress-strings';
+import { scheduleStrings } from '@/features/schedules/strings';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { Button, GroupRow, RowGroup, ScrollPage, TabTitle } from '@/shared/components';
@@ -14,7 +16,7 @@ import { SignOutSheet } from '../components/SignOutSheet';
 import { accountStrings } from '../strings';
 
 export function AccountScreen(): ReactElement {
-  const { t } = useStrings(accountStrings);
+  const { t, locale } = useStrings(accountStrings);
   const { navigate } = useNavigation();
   const online = useOnline();
   const [sheet, setSheet] = useState<'password' | 'signOut' | 'deletion' | null>(null);
@@ -46,6 +48,16 @@ export function AccountScreen(): ReactElement {
           icon="notifications-outline"
           title={t('alertSettings')}
           onPress={() => navigate('AlertSettings')}
+        />
+        <GroupRow
+          icon="calendar-outline"
+          title={scheduleStrings[locale]('title')}
+          onPress={() => navigate('AllSchedules')}
+        />
+        <GroupRow
+          icon="albums-outline"
+          title={progressStrings[locale]('batches')}
+          onPress={() => navigate('Batches')}
         />
         <WaveSettingsRow />
         <GroupRow

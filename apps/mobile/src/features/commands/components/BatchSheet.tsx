@@ -9,7 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { ConfirmSheet, OnOffRow } from '@/shared/components';
-import { useCanSwitch, useFleet } from '@/stores/fleet';
+import { useCanSwitch, useMachines } from '@/stores/fleet';
 import { batchStrings } from '../batch-strings';
 import { useNewBatch } from '../hooks/use-batches';
 import { useSleepSpan } from '../hooks/use-hold';
@@ -45,10 +45,9 @@ export function BatchSheet({
 }: BatchSheetProps): ReactElement {
   const { t, locale } = useStrings(batchStrings);
   const canSwitch = useCanSwitch();
-  const fleet = useFleet((state) => state.machines);
   const { id, start } = useNewBatch();
   const [machineIds] = useState(givenIds);
-  const machines = machineIds.flatMap((machineId) => fleet.get(machineId) ?? []);
+  const machines = useMachines(machineIds);
 
   const span = useSleepSpan();
   const asksHowLong = setsMode(order, 'hibernating') && earlierHold === undefined;

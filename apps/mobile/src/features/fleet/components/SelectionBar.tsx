@@ -11,7 +11,7 @@ import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Button, Card, GroupRow, RoundButton, Sheet } from '@/shared/components';
 import { useAndroidBack } from '@/shared/hooks/use-android-back';
-import { useCanSwitch, useFleet } from '@/stores/fleet';
+import { useCanSwitch, useMachines } from '@/stores/fleet';
 import { stopSelecting, useSelection } from '@/stores/selection';
 import { selectionStrings } from '../selection-strings';
 import { SelectionByPowerSheet } from './SelectionByPowerSheet';
@@ -26,8 +26,7 @@ export function SelectionBar({ shownIds }: { shownIds: readonly string[] }): Rea
   const [open, setOpen] = useState<Order | 'more' | 'byPower' | 'schedule' | null>(null);
   const close = (): void => setOpen(null);
   const machineIds = [...ids];
-  const machines = useFleet((fleet) => fleet.machines);
-  const selected = machineIds.flatMap((id) => machines.get(id) ?? []);
+  const selected = useMachines(machineIds);
   useAndroidBack(stopSelecting);
 
   return (

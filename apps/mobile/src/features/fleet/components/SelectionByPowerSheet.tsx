@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { AppText, Banner, Button, Sheet, TextField } from '@/shared/components';
-import { useFleet } from '@/stores/fleet';
+import { useMachines } from '@/stores/fleet';
 import { addToSelection } from '@/stores/selection';
 import { canShed, pickByPower } from '../rules/pick-by-power';
 import { selectionStrings } from '../selection-strings';
@@ -23,13 +23,12 @@ export function SelectionByPowerSheet({
   onClose,
 }: SelectionByPowerSheetProps): ReactElement {
   const { t, format } = useStrings(selectionStrings);
-  const machines = useFleet((fleet) => fleet.machines);
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const readable = KILOWATTS.test(typed.trim());
   const targetW = readable ? Math.round(Number(typed.replace(',', '.')) * 1000) : 0;
 
-  const shown = shownIds.flatMap((id) => machines.get(id) ?? []);
+  const shown = useMachines(shownIds);
   const unknownCount = powerOf(shown.filter(canShed)).unknownPowerCount;
   const picked = pickByPower(selected, shown, targetW);
   const load = powerOf(picked.filter(canShed));

@@ -11,11 +11,13 @@ interface TimeZoneChoice {
 export const wordTimeZone = (name: string): string => name.replaceAll('_', ' ');
 
 export function describeTimeZone(name: string, locale: Locale): TimeZoneChoice {
-  const own = rawTimeZones.find((zone) => zone.name === name);
-  const code = own?.countryCode;
+  // A group holds the zones of one country that keep the same time, and lists the cities once.
+  const listed = rawTimeZones.find(({ group }) => group.includes(name));
+  if (!listed?.countryCode) return { name, places: '' };
+  const cities = listed.name === name ? listed.mainCities : [];
   return {
     name,
-    places: code ? [countryName(code, locale), ...own.mainCities].filter(Boolean).join(', ') : '',
+    places: [countryName(listed.countryCode, locale), ...cities].filter(Boolean).join(', '),
   };
 }
 
