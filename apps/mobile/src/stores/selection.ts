@@ -15,6 +15,9 @@ export const useSelection = create<Selection>(() => ({
   profile: null,
 }));
 
+/** The machines that Fleet is showing, after its site, filter and search. */
+export const useShownMachines = create<{ ids: readonly string[] }>(() => ({ ids: [] }));
+
 export function startSelecting(): void {
   useSelection.setState({ selecting: true });
 }

@@ -1,4 +1,15 @@
-import { commandTraits, type Machine, mayWakeHeld, type Order, type PoolProfile, powerOf, type PowerSum, SECOND, setsMode, type WaveSettings } from '@rigdeck/contract';
+import {
+  commandTraits,
+  type Machine,
+  mayWakeHeld,
+  type Order,
+  type PoolProfile,
+  powerOf,
+  type PowerSum,
+  SECOND,
+  setsMode,
+  type WaveSettings,
+} from '@rigdeck/contract';
 import type { HeldMachine } from '@/stores/fleet';
 import { obstacleTo, type Obstacle } from './orders';
 

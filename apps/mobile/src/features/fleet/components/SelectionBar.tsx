@@ -17,7 +17,7 @@ import { selectionStrings } from '../selection-strings';
 import { SelectionByPowerSheet } from './SelectionByPowerSheet';
 
 /** The Dashboard's footer while machines are being selected. */
-export function SelectionBar({ shownIds }: { shownIds: readonly string[] }): ReactElement {
+export function SelectionBar(): ReactElement {
   const { t, locale, format } = useStrings(selectionStrings);
   const say = commandStrings[locale];
   const navigation = useNavigation();
@@ -117,9 +117,7 @@ export function SelectionBar({ shownIds }: { shownIds: readonly string[] }): Rea
           </View>
         </Sheet>
       )}
-      {open === 'byPower' && (
-        <SelectionByPowerSheet selected={selected} shownIds={shownIds} onClose={close} />
-      )}
+      {open === 'byPower' && <SelectionByPowerSheet selected={selected} onClose={close} />}
       {open === 'schedule' && <ScheduleManySheet machineIds={machineIds} onClose={close} />}
       {open && typeof open === 'object' && (
         <BatchSheet

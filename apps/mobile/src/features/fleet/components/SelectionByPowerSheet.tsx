@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { AppText, Banner, Button, Sheet, TextField } from '@/shared/components';
 import { useMachines } from '@/stores/fleet';
-import { addToSelection } from '@/stores/selection';
+import { addToSelection, useShownMachines } from '@/stores/selection';
 import { canShed, pickByPower } from '../rules/pick-by-power';
 import { selectionStrings } from '../selection-strings';
 
@@ -13,13 +13,11 @@ const KILOWATTS = /^\d+([.,]\d{0,2})?$/;
 
 interface SelectionByPowerSheetProps {
   selected: readonly Machine[];
-  shownIds: readonly string[];
   onClose: () => void;
 }
 
 export function SelectionByPowerSheet({
   selected,
-  shownIds,
   onClose,
 }: SelectionByPowerSheetProps): ReactElement {
   const { t, format } = useStrings(selectionStrings);
@@ -28,7 +26,7 @@ export function SelectionByPowerSheet({
   const readable = KILOWATTS.test(typed.trim());
   const targetW = readable ? Math.round(Number(typed.replace(',', '.')) * 1000) : 0;
 
-  const shown = useMachines(shownIds);
+  const shown = useMachines(useShownMachines().ids);
   const unknownCount = powerOf(shown.filter(canShed)).unknownPowerCount;
   const picked = pickByPower(selected, shown, targetW);
   const load = powerOf(picked.filter(canShed));

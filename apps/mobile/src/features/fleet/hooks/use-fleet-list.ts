@@ -2,6 +2,7 @@ import { SECOND } from '@rigdeck/contract';
 import { useEffect, useRef, useState } from 'react';
 import { create } from 'zustand';
 import { useFleet } from '@/stores/fleet';
+import { useShownMachines } from '@/stores/selection';
 import {
   countStandings,
   keepPlaces,
@@ -45,6 +46,7 @@ export function useFleetList(): FleetList {
   const matching = found
     .filter(({ standing }) => filter.standing === null || standing === filter.standing)
     .map(({ id }) => id);
+  useEffect(() => useShownMachines.setState({ ids: matching }), [matching]);
   const hold = (): void => {
     clearTimeout(settling.current);
     setHeld((ids) => ids ?? matching);
