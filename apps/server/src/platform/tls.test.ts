@@ -18,6 +18,11 @@ async function handshake(options: ConnectionOptions = {}, { config, ca } = serve
   return seen;
 }
 
+async function withDateAhead(spanMs, work) {
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + spanMs });
+  return work().finally(vi.useRealTimers);
+}
+
 test('TLS 1.2 and 1.3 are served, with HSTS', async () => {
   expect((await handshake()).protocol).toBe('TLSv1.3');
   expect((await handshake({ maxVersion: 'TLSv1.2' })).protocol).toBe('TLSv1.2');
@@ -45,9 +50,19 @@ test('every TLS 1.2 suite that is not AEAD, such as the CBC ones, is refused', a
 test('the certificate is short-lived, and renews itself under the same CA', async () => {
   const { certificate } = await handshake();
   expect(Date.parse(certificate.validTo) - Date.now()).toBeLessThanOrEqual(30 * DAY);
-  await server.advance(DAY);
+  await withDateAhead(DAY * 0.6, () => server.advance(0));
   expect((await handshake()).certificate.fingerprint256).not.toBe(certificate.fingerprint256);
 });
+
+test.each([40, -4000])(
+  'a first start with the date %i days off serves a valid certificate once it is right',
+  async (days) => {
+    const misdated = await withDateAhead(days * DAY, startTestServer);
+    await expect(handshake({}, misdated)).rejects.toThrow(/not yet valid|expired/);
+    await misdated.advance(0);
+    expect((await handshake({}, misdated)).protocol).toBe('TLSv1.3');
+  },
+);
 
 test("the host's own files are reloaded, and a half-made change keeps the old pair", async () => {
   const [first, second] = [await newCertificate(), await newCertificate()];

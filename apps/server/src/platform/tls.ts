@@ -3,13 +3,15 @@ import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { isIP } from 'node:net';
 import { join } from 'node:path';
-import { createSecureContext, type SecureContextOptions } from 'node:tls';
+import { createSecureContext, type SecureContextOptions, type Server } from 'node:tls';
 import { RemedyError, writeSecretFile } from '@rigdeck/cli-kit';
-import { DAY } from '@rigdeck/contract';
+import { DAY, HOUR, SECOND } from '@rigdeck/contract';
 import { generate } from 'selfsigned';
 import type { Config } from './config';
+import type { Jobs } from './jobs';
 
-const CA_LIFETIME_MS = 3650 * DAY;
+/** Fixed, since a CA that was made under a wrong date could never be put right. */
+const CA_VALIDITY = { notBeforeDate: new Date('2025-01-01'), notAfterDate: new Date('2049-12-31') };
 const LEAF_LIFETIME_MS = 30 * DAY;
 
 const policy = {
@@ -33,17 +35,13 @@ export async function caFingerprint(config: Config): Promise<string> {
   return new X509Certificate(await readFile(caFileOf(config))).fingerprint256;
 }
 
-// Clients judge a certificate by their own clocks, so these use real time, with a day's slack.
 async function issue(
   commonName: string,
-  lifetimeMs: number,
   options: Parameters<typeof generate>[1],
 ): Promise<KeyPair> {
   const pems = await generate([{ name: 'commonName', value: commonName }], {
     keyType: 'ec',
     algorithm: 'sha256',
-    notBeforeDate: new Date(Date.now() - DAY),
-    notAfterDate: new Date(Date.now() + lifetimeMs),
     ...options,
   });
   return { cert: pems.cert, key: pems.private };
@@ -63,7 +61,8 @@ export async function writeCa(config: Config, ca: KeyPair): Promise<void> {
 }
 
 async function createCa(config: Config): Promise<KeyPair> {
-  const ca = await issue(`Rigdeck CA ${randomBytes(4).toString('hex')}`, CA_LIFETIME_MS, {
+  const ca = await issue(`Rigdeck CA ${randomBytes(4).toString('hex')}`, {
+    ...CA_VALIDITY,
     extensions: [
       { name: 'basicConstraints', cA: true, pathLenConstraint: 0, critical: true },
       { name: 'keyUsage', keyCertSign: true, cRLSign: true, critical: true },
@@ -76,7 +75,10 @@ async function createCa(config: Config): Promise<KeyPair> {
 async function issueLeaf(config: Config): Promise<KeyPair> {
   const publicHost = config.publicUrl.hostname.replace(/^\[|\]$/g, '');
   const names = [...new Set([publicHost, 'localhost', '127.0.0.1'])];
-  return issue('Rigdeck server', LEAF_LIFETIME_MS, {
+  return issue('Rigdeck server', {
+    // Clients judge it by their own clocks, so it has a day's slack.
+    notBeforeDate: new Date(Date.now() - DAY),
+    notAfterDate: new Date(Date.now() + LEAF_LIFETIME_MS),
     ca: (await readCa(config)) ?? (await createCa(config)),
     extensions: [
       { name: 'basicConstraints', cA: false, critical: true },
@@ -111,4 +113,15 @@ export async function loadTls(config: Config): Promise<SecureContextOptions> {
   const own = config.ownCertificate;
   const pair = await (own ? readOwnPair(own.certFile, own.keyFile) : issueLeaf(config));
   return { ...policy, ...pair };
+}
+
+/** Rereads the host's own files, or renews ours: as time passes, and when the date is set either way. */
+export function keepCertificateCurrent(config: Config, jobs: Jobs, server: Server): void {
+  let loadedAt = Date.now();
+  jobs.every(10 * SECOND, 'certificate', async () => {
+    const now = Date.now();
+    if (!config.ownCertificate && Math.abs(now - loadedAt) < 12 * HOUR) return;
+    server.setSecureContext(await loadTls(config));
+    loadedAt = now;
+  });
 }

@@ -3,10 +3,10 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
-import { DAY, limits, SECOND } from '@rigdeck/contract';
+import { limits, SECOND } from '@rigdeck/contract';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { loadTls } from '../tls';
+import { keepCertificateCurrent, loadTls } from '../tls';
 import { ApiError, notFound } from './api-error';
 import { replyWithError } from './error-reply';
 
@@ -34,9 +34,7 @@ export async function createApp({ config, log, jobs }: Context): Promise<Fastify
     frameworkErrors: replyWithError,
   }) as unknown as FastifyInstance;
 
-  jobs.every(config.ownCertificate ? 10 * SECOND : DAY, 'certificate', async () =>
-    (app.server as Server).setSecureContext(await loadTls(config)),
-  );
+  keepCertificateCurrent(config, jobs, app.server as Server);
 
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(notFound()));
