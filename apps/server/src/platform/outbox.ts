@@ -69,6 +69,15 @@ export class Outbox<Message> {
       }
     });
     ctx.events.on('outbox', (kind) => kind === this.kind && start.run());
+    ctx.jobs.afterClockSetBack(`${this.kind} outbox times`, () => {
+      const now = ctx.clock.now();
+      return ctx.db
+        .updateTable('outbox')
+        .set({ due_at: now })
+        .where('kind', '=', this.kind)
+        .where('due_at', '>', after(now, LEASE_MS))
+        .execute();
+    });
     ctx.jobs.alsoAwait(() => Promise.all(sending.values()));
   }
 
@@ -114,7 +123,7 @@ export class Outbox<Message> {
     await Promise.all(
       leased.map(async ({ id, sealed, attempts, expires_at }) => {
         try {
-          if (expires_at > now)
+          if (expires_at > now || !clock.isCertain())
             await send(JSON.parse(keys.unseal(sealed, this.kind)) as Message, attempts);
           else log.warn({ kind: this.kind, attempts }, 'gave up a delivery');
         } catch (error) {

@@ -1,5 +1,4 @@
 import { SECOND } from '@rigdeck/contract';
-import { sql } from 'kysely';
 import { after } from './clock';
 import type { Context } from './context';
 import type { Db } from './db/database';
@@ -24,15 +23,23 @@ const storedKey = (ctx: Context, { key }: Throttle): string => ctx.keys.hmac('th
  */
 export async function spendAttempt(ctx: Context, throttle: Throttle): Promise<void> {
   const now = ctx.clock.now();
-  const lapsed = sql<boolean>`throttles.resets_at <= ${now}`;
+  const windowEnd = after(now, throttle.windowMs);
   const { hits, resets_at } = await ctx.db
     .insertInto('throttles')
-    .values({ key: storedKey(ctx, throttle), hits: 1, resets_at: after(now, throttle.windowMs) })
+    .values({ key: storedKey(ctx, throttle), hits: 1, resets_at: windowEnd })
     .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        hits: sql`case when ${lapsed} then 1
-          else least(throttles.hits, ${throttle.limit}) + 1 end`,
-        resets_at: sql`case when ${lapsed} then excluded.resets_at else throttles.resets_at end`,
+      conflict.column('key').doUpdateSet((eb) => {
+        const ifLapsed = eb.case().when('throttles.resets_at', '<=', now);
+        const counted = eb.fn<number>('least', ['throttles.hits', eb.val(throttle.limit)]);
+        // A window that began under a wrong date lasts no longer than any other.
+        const resetsAt = eb.fn<Date>('least', ['throttles.resets_at', 'excluded.resets_at']);
+        return {
+          hits: ifLapsed
+            .then(1)
+            .else(eb(counted, '+', 1))
+            .end(),
+          resets_at: ifLapsed.then(eb.ref('excluded.resets_at')).else(resetsAt).end(),
+        };
       }),
     )
     .returning(['hits', 'resets_at'])
@@ -45,7 +52,8 @@ export async function spendAttempt(ctx: Context, throttle: Throttle): Promise<vo
 export async function refundAttempt(ctx: Context, db: Db, throttle: Throttle): Promise<void> {
   await db
     .updateTable('throttles')
-    .set({ hits: sql`greatest(least(hits, ${throttle.limit}) - 1, 0)` })
+    .set((eb) => ({ hits: eb(eb.fn<number>('least', ['hits', eb.val(throttle.limit)]), '-', 1) }))
+    .where('hits', '>', 0)
     .where('key', '=', storedKey(ctx, throttle))
     .execute();
 }
