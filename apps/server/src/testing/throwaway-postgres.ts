@@ -45,10 +45,10 @@ export async function startThrowawayPostgres(
 }
 
 /** Makes an empty database on that server and gives its URL. */
-export async function createDatabase(serverUrl: string) {
+export async function createDatabase(serverUrl: string, options = '') {
   const name = `test_${randomBytes(6).toString('hex')}`;
   const admin = new pg.Client(serverUrl);
   await admin.connect();
-  await admin.query(`create database ${name}`).finally(() => admin.end());
+  await admin.query(`create database ${name} ${options}`).finally(() => admin.end());
   return new URL(name, serverUrl).href;
 }

@@ -1,5 +1,7 @@
 import pg from 'pg';
-import { expect, test } from 'vitest';
+import { expect, inject, test } from 'vitest';
+import { onPostgres, startTestServer } from '../../testing';
+import { createDatabase } from '../../testing/throwaway-postgres';
 import { securedUrl } from './postgres';
 
 // The client is only made, never connected.
@@ -23,4 +25,11 @@ test.each([
   'postgres:///rigdeck',
 ])('%s stays on this computer and needs none', (url) => {
   expect(tlsOf(url)).toBe(false);
+});
+
+test.runIf(onPostgres)('a database that is not UTF-8 is refused at the start', async () => {
+  const url = await createDatabase(inject('postgresUrl'), "encoding 'LATIN1' template template0");
+  await expect(startTestServer({ env: { RIGDECK_DATABASE_URL: url } })).rejects.toThrow(
+    /encoding is LATIN1/,
+  );
 });
