@@ -4,52 +4,13 @@ import { readFile, rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { RemedyError } from '@rigdeck/cli-kit';
-import { sql } from 'kysely';
 import type { Config } from '../platform/config';
 import type { Db } from '../platform/db/database';
 import { loadKeys } from '../platform/keys';
 import { readCa } from '../platform/tls';
 import { FORMAT, type Entry } from './format';
-import { appliedMigrations, storedTables, type StoredTable } from './schema';
-
-const PAGES_PER_READ = 64;
-const UNDEFINED_TABLE = '42P01';
-
-/** A few pages at a time, so that neither memory nor a statement grows with the table. */
-async function* entriesOf(db: Db, table: StoredTable): AsyncGenerator<Entry> {
-  const { rows: sizes } = await sql<{ pages: number }>`
-    select (pg_relation_size(${table.name}) / current_setting('block_size')::int)::int as pages
-  `.execute(db);
-  yield table;
-  for (let page = 0; page < (sizes[0]?.pages ?? 0); page += PAGES_PER_READ) {
-    const { rows } = await sql<{ text: string }>`
-      select whole::text as text from ${sql.id(table.name)} as whole
-      where ctid >= ${`(${page},0)`}::tid and ctid < ${`(${page + PAGES_PER_READ},0)`}::tid
-    `.execute(db);
-    if (rows.length > 0) yield { rows: rows.map(({ text }) => text) };
-  }
-}
-
-async function copyTables(db: Db, write: (entry: Entry) => Promise<void>): Promise<void> {
-  const tables = await storedTables(db);
-  await db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (trx) => {
-      for (const table of tables.filter(({ partition }) => !partition)) {
-        for await (const entry of entriesOf(trx, table)) await write(entry);
-      }
-    });
-  // Partitions hold history: it is large and nothing refers to it, so the server need not wait.
-  for (const table of tables.filter(({ partition }) => partition)) {
-    try {
-      for await (const entry of entriesOf(db, table)) await write(entry);
-    } catch (error) {
-      const droppedByRetention = (error as { code?: string }).code === UNDEFINED_TABLE;
-      if (!droppedByRetention) throw error;
-    }
-  }
-}
+import { readTables } from './read-tables';
+import { appliedMigrations } from './schema';
 
 /** Resolves with the number of rows. The file appears only once it is whole. */
 export async function writeBackup(
@@ -82,7 +43,9 @@ export async function writeBackup(
   async function writeAll(): Promise<void> {
     const migrations = await appliedMigrations(db);
     await write({ format: FORMAT, migrations, masterKey, ca: await readCa(config) });
-    await copyTables(db, write);
+    await db.connection().execute(async (connection) => {
+      for await (const entry of readTables(connection)) await write(entry);
+    });
     await write({ rowCount });
     gzip.end();
   }

@@ -6,6 +6,7 @@ import { connectToHolder } from '@rigdeck/cli-kit';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { readTables } from '../../backup/read-tables';
 import { holdDatabase, reachDatabase } from '../../open-context';
 import { onPostgres } from '../../testing';
 import { readConfig } from '../config';
@@ -87,6 +88,30 @@ describe.skipIf(onPostgres)('the embedded database', () => {
     await rowsOf('delete from notes', dying);
     socket.destroy();
     expect(await rowsOf('select id from notes where id = 1')).toHaveLength(1);
+  });
+
+  test('is taken back from a host command that stalls in a transaction', async () => {
+    const stalled = await (await reachDatabase(config, log)).db.startTransaction().execute();
+    await rowsOf('delete from notes', stalled);
+    expect(await rowsOf('select id from notes where id = 1')).toHaveLength(1);
+    await expect(rowsOf('select 1', stalled)).rejects.toThrow(/kept it waiting/);
+  });
+
+  test('goes on while a backup is paused, and the backup stays of one instant', async () => {
+    const [{ count }] = await rowsOf('select count(*)::int from notes');
+    const borrowed = await reachDatabase(config, log);
+    const backedUp = [];
+    await borrowed.db.connection().execute(async (connection) => {
+      for await (const { rows = [] } of readTables(connection)) {
+        backedUp.push(...rows);
+        await rowsOf('delete from notes where id > 1');
+        await keepUp(database.db);
+      }
+    });
+    await borrowed.close();
+    expect(count).toBeGreaterThan(2000);
+    expect(backedUp).toHaveLength(count);
+    expect(backedUp).toContain('(2,)');
   });
 
   test('is refused when a newer program has migrated it', async () => {
