@@ -118,6 +118,9 @@ export function installLive({ app }: Api, ctx: Context): void {
     await dropEndedSessions(everyone());
     for (const { phones } of everyone()) send(phones, 'heartbeat');
   });
+  ctx.jobs.afterClockSetBack('live figures', async () =>
+    everyone().forEach(({ feed }) => feed.reload()),
+  );
   ctx.events.onResync(async () => {
     await heartbeat.run();
     for (const { feed } of everyone()) feed.reload();

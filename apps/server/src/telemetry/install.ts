@@ -20,10 +20,8 @@ export function installTelemetry(api: Api, ctx: Context): void {
     await ingest.accountForOutage();
     await raiseOfflineAlerts(ctx);
   });
-  ctx.jobs.every(ROLL_UP_EVERY_MS, 'rollups', async () => {
-    await rollUp(ctx, tables.rollups);
-    await dropOldHistory(ctx, tables);
-  });
+  ctx.jobs.every(ROLL_UP_EVERY_MS, 'rollups', () => rollUp(ctx, tables.rollups));
+  ctx.jobs.retention(MINUTE, 'old history', () => dropOldHistory(ctx, tables));
   ctx.jobs.retention(HOUR, 'old fleet rollups', () => dropOldFleetRollups(ctx));
   ctx.jobs.every(MINUTE, 'unbound history', () => eraseUnbound(ctx));
 }

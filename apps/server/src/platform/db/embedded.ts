@@ -23,6 +23,12 @@ export async function keepUp(db: Db): Promise<void> {
       and (n_dead_tup > 50 + n_live_tup / 5 or n_mod_since_analyze > 50 + n_live_tup)`.execute(db);
   // One table at a time, so that requests get a turn between them.
   for (const { name } of rows) await sql`vacuum analyze ${sql.raw(name)}`.execute(db);
+  // A month's chart is read from an index alone, which works only for pages that a vacuum has seen.
+  const { rows: grown } = await sql<{ name: string }>`
+    select relid::regclass::text as name
+    from pg_stat_user_tables join pg_class on pg_class.oid = relid
+    where 'autovacuum_enabled=true' = any(reloptions) and n_ins_since_vacuum > 10000`.execute(db);
+  for (const { name } of grown) await sql`vacuum (index_cleanup off) ${sql.raw(name)}`.execute(db);
   await sql`checkpoint`.execute(db);
 }
 
