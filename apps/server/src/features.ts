@@ -4,7 +4,7 @@ import { installAuth } from './auth/install';
 import { installCommands } from './commands/routes';
 import { installDelivery } from './delivery/install';
 import { serveMachines } from './fleet/routes';
-import { installLive } from './live/routes';
+import { installLive } from './live/install';
 import { installMachines } from './machines/install';
 import type { Context } from './platform/context';
 import type { Api } from './platform/http/api';

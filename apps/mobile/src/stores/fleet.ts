@@ -8,14 +8,14 @@ import {
 import { create } from 'zustand';
 import { useOnline } from './connectivity';
 
-export interface HeldMachine extends Machine {
+export interface StoredMachine extends Machine {
   /** What it drew when this phone last saw it hashing. A sleeping machine does not tell. */
   runningW?: number;
 }
 
 export interface FleetPicture {
   /** The bound machines by id. A snapshot of a very large fleet holds only some of them. */
-  machines: ReadonlyMap<string, HeldMachine>;
+  machines: ReadonlyMap<string, StoredMachine>;
   /** Null until the first snapshot. */
   totals: Totals | null;
   /** When the server last confirmed this picture, in milliseconds by the phone's clock. */
@@ -44,7 +44,7 @@ export const useMachine = (id: string): Machine | undefined =>
   useFleet((fleet) => fleet.machines.get(id));
 
 /** Those of them that are still bound. */
-export function useMachines(ids: readonly string[]): HeldMachine[] {
+export function useMachines(ids: readonly string[]): StoredMachine[] {
   const machines = useFleet((fleet) => fleet.machines);
   return ids.flatMap((id) => machines.get(id) ?? []);
 }
@@ -71,7 +71,7 @@ const isOlder = (reading: MachineReading, held: Machine): boolean =>
 const drawIfHashing = ({ latest }: Machine): number | null =>
   latest?.mode === 'running' && latest.hashrateThs && !latest.starting ? latest.powerW : null;
 
-function withRunningDraw(machine: Machine, held: HeldMachine | undefined): HeldMachine {
+function withRunningDraw(machine: Machine, held: StoredMachine | undefined): StoredMachine {
   const runningW = held && !drawIfHashing(machine) && (drawIfHashing(held) || held.runningW);
   return runningW ? { ...machine, runningW } : machine;
 }
@@ -79,7 +79,7 @@ function withRunningDraw(machine: Machine, held: HeldMachine | undefined): HeldM
 function withChanges(
   fleet: WholeFleet,
   batch: readonly LiveChanges[],
-): WholeFleet & { machines: Map<string, HeldMachine> } {
+): WholeFleet & { machines: Map<string, StoredMachine> } {
   const machines = new Map(fleet.machines);
   const hold = (machine: Machine): unknown =>
     machines.set(machine.id, withRunningDraw(machine, machines.get(machine.id)));

@@ -10,7 +10,7 @@ import {
   setsMode,
   type WaveSettings,
 } from '@rigdeck/contract';
-import type { HeldMachine } from '@/stores/fleet';
+import type { StoredMachine } from '@/stores/fleet';
 import { obstacleTo, type Obstacle } from './orders';
 
 /** What a selection's Run must carry to wake held machines. */
@@ -39,7 +39,7 @@ export const changesLoad = ({ type }: Order): boolean =>
   type === 'setMode' || commandTraits[type].restartsMining;
 
 /** A sleeping machine does not tell what it will draw: go by what was last seen, or else rated. */
-function loadOnceWoken(machines: readonly HeldMachine[]): PowerSum {
+function loadOnceWoken(machines: readonly StoredMachine[]): PowerSum {
   const sum = powerOf([]);
   for (const { runningW, ratedPowerW, latest } of machines) {
     if (runningW) sum.powerW = (sum.powerW ?? 0) + runningW - (latest?.powerW ?? 0);
@@ -51,7 +51,7 @@ function loadOnceWoken(machines: readonly HeldMachine[]): PowerSum {
 
 /** What an order will do to these machines, from their readings alone. */
 export function forecastOf(
-  machines: readonly HeldMachine[],
+  machines: readonly StoredMachine[],
   order: Order,
   { pools, ...consents }: Consents & { pools?: PoolProfile['pools'] } = {},
 ): Forecast {

@@ -4,7 +4,7 @@ import { useStrings } from '@/lib/i18n';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import { AppText, FigureCard, Tappable } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
-import { useDay } from '../hooks/use-day';
+import { useDay } from '../hooks/use-history';
 import { measureFormats, seriesOf, wordRange, type Measure } from '../rules/series';
 import { fleetStrings } from '../strings';
 import { DayCurve } from './DayCurve';

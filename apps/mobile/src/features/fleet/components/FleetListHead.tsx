@@ -6,7 +6,7 @@ import { space } from '@/lib/theme';
 import { AppText, Button, RoundButton, TextField } from '@/shared/components';
 import { useCanSwitch } from '@/stores/fleet';
 import { addToSelection, startSelecting, useSelection } from '@/stores/selection';
-import type { ListFilter, StandingCounts } from '../rules/listing';
+import type { ListFilter, StandingCounts } from '../rules/list-entries';
 import { fleetStrings } from '../strings';
 import { FleetDayCard } from './FleetDayCard';
 import { FleetHero } from './FleetHero';

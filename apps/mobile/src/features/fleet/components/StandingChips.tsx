@@ -6,7 +6,7 @@ import { commonStrings } from '@/lib/strings';
 import { colors, radius, space, tones } from '@/lib/theme';
 import { AppText, standingTones, Tappable } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
-import type { StandingCounts } from '../rules/listing';
+import type { StandingCounts } from '../rules/list-entries';
 
 const standings: Standing[] = ['online', 'offline', 'faulty', 'hibernating'];
 

@@ -11,7 +11,7 @@ import {
   type Listed,
   type ListFilter,
   type StandingCounts,
-} from '../rules/listing';
+} from '../rules/list-entries';
 
 const SETTLE_MS = 3 * SECOND;
 const NO_FILTER: ListFilter = { search: '', standing: null };

@@ -13,7 +13,7 @@ import { space } from '@/lib/theme';
 import { EmptyState, LoadingState, ScrollPage, TopBar } from '@/shared/components';
 import { useFleet, useMachine } from '@/stores/fleet';
 import { StaleBanner } from '../components/Freshness';
-import { MachineDayCard } from '../components/MachineDayCard';
+import { MachineDayCard } from '../components/HistoryCard';
 import { MachineFacts } from '../components/MachineFacts';
 import { MachineFigures } from '../components/MachineFigures';
 import { MachineHero } from '../components/MachineHero';

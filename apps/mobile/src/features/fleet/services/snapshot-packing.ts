@@ -1,5 +1,5 @@
 import type { Machine, Report } from '@rigdeck/contract';
-import type { HeldMachine } from '@/stores/fleet';
+import type { StoredMachine } from '@/stores/fleet';
 
 // What differs from one machine to the next is written by position. The rest, such as model,
 // capabilities and pool address, is written once for all the machines of a part that share it.
@@ -52,7 +52,7 @@ function joinReport(figures: OwnFigures, shared: Report, serial: string): Report
   };
 }
 
-export function packMachines(machines: readonly HeldMachine[]): string {
+export function packMachines(machines: readonly StoredMachine[]): string {
   const places = new Map<string, number>();
   const rows = machines.map(({ id, serial, name, lastSeenAt, latest, runningW, ...rest }): Row => {
     const [figures, sharedFigures] = latest ? splitReport(latest) : [null, null];
@@ -65,7 +65,7 @@ export function packMachines(machines: readonly HeldMachine[]): string {
   return `[[${[...places.keys()].join()}],${JSON.stringify(rows)}]`;
 }
 
-export function unpackMachines(packed: string): HeldMachine[] {
+export function unpackMachines(packed: string): StoredMachine[] {
   const [shared, rows]: [Machine[], Row[]] = JSON.parse(packed);
   return rows.map(([place, id, serial, name, lastSeenAt, figures, runningW]) => {
     const common = shared[place]!;

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import type { FleetPicture } from '@/stores/fleet';
 import { useSession } from '@/stores/session';
-import { byUrgency } from '../rules/listing';
+import { byUrgency } from '../rules/list-entries';
 import { packMachines, unpackMachines } from './snapshot-packing';
 
 const PREFIX = 'rigdeck.snapshot.';

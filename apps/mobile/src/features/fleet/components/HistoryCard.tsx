@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useMaxTempC } from '@/features/alerts/hooks/use-alert-rules';
 import { useStrings } from '@/lib/i18n';
 import { AppText, Card, QueryView } from '@/shared/components';
-import { useDay } from '../hooks/use-day';
+import { useDay } from '../hooks/use-history';
 import { fleetStrings } from '../strings';
-import { DayChart } from './DayChart';
+import { DayChart } from './HistoryChart';
 
 export function MachineDayCard({ machine }: { machine: Machine }): ReactElement {
   const { t } = useStrings(fleetStrings);

@@ -2,7 +2,7 @@ import { MINUTE, REPORT_INTERVAL_MS, type ReadingHistory } from '@rigdeck/contra
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/query-keys';
-import { fetchDay } from '../services/readings';
+import { fetchDay } from '../services/history';
 
 /** On a line this short, every new report shows. */
 const FEW_POINTS = 20;

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { aMiner, aPicture } from '../testing/machines';
-import { relist, searchListing } from './listing';
+import { relist, searchListing } from './list-entries';
 
 const names = ['Hall A Aisle 1-2', 'Hall A Aisle 11-1', 'Hall B Aisle 1-1', 'A01', 'A10', 'Galpão'];
 const machines = names.map((name, index) => aMiner(`A1FF000${index}`, {}, { name }));
