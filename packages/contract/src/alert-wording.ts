@@ -1,6 +1,7 @@
 import type { AlertCause, AlertKind } from './alerts';
 import { describeFault } from './fault-wording';
 import { inEachLocale, type Locale, type Localized } from './locale';
+import type { ReportedPool } from './reports';
 import { scheduleActionNames } from './schedules';
 
 export const alertTitles: Record<AlertKind, Localized> = {
@@ -14,6 +15,14 @@ export const alertTitles: Record<AlertKind, Localized> = {
   poolTrouble: { en: 'Pool trouble', 'pt-BR': 'Problema na pool' },
   rebooting: { en: 'Keeps restarting', 'pt-BR': 'Reiniciando sem parar' },
 };
+
+function foreignPoolWording({ url, worker, spare }: ReportedPool & { spare?: boolean }): Localized {
+  const pool = { en: `${url} as ${worker}`, 'pt-BR': `${url} como ${worker}` };
+  return {
+    en: `${spare ? 'A pool slot holds' : 'Mining to'} ${pool.en}, which you did not apply.`,
+    'pt-BR': `${spare ? 'A lista de pools tem' : 'Minerando em'} ${pool['pt-BR']}, o que você não aplicou.`,
+  };
+}
 
 function wordings(
   { type, params }: AlertCause,
@@ -75,15 +84,11 @@ function wordings(
             'pt-BR': 'Entrou em hibernação sem que nenhum comando pedisse.',
           };
     case 'poolChanged':
-      return params.spare
-        ? {
-            en: `A pool slot holds ${params.url} as ${params.worker}, which you did not apply.`,
-            'pt-BR': `A lista de pools tem ${params.url} como ${params.worker}, o que você não aplicou.`,
-          }
-        : {
-            en: `Mining to ${params.url} as ${params.worker}, which you did not apply.`,
-            'pt-BR': `Minerando em ${params.url} como ${params.worker}, o que você não aplicou.`,
-          };
+      return inEachLocale((locale) =>
+        [params, ...(params.others ?? []).map((pool) => ({ ...pool, spare: true }))]
+          .map((pool) => foreignPoolWording(pool)[locale])
+          .join(' '),
+      );
     case 'poolTrouble':
       return params.reason === 'backup'
         ? {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Endpoint } from './endpoint';
 import { idParams, idSchema, instantSchema, listOf, noContent, pageQuery } from './primitives';
 import { problem } from './problems';
-import { modeSchema } from './reports';
+import { modeSchema, reportedPoolSchema } from './reports';
 import { scheduleActionSchema } from './schedules';
 
 export const alertTypeSchema = z.enum([
@@ -42,8 +42,13 @@ export const alertCauseSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('poolChanged'),
-    /** `spare`: the pool is in a slot, and not in use. */
-    params: z.object({ url: z.string(), worker: z.string(), spare: z.boolean().optional() }),
+    /** `spare`: the pool is in a slot, and not in use. `others` are further foreign slots. */
+    params: z.object({
+      url: z.string(),
+      worker: z.string(),
+      spare: z.boolean().optional(),
+      others: z.array(reportedPoolSchema).optional(),
+    }),
   }),
   z.object({
     type: z.literal('poolTrouble'),

@@ -4,16 +4,27 @@ import { anyOf } from '../platform/db/database';
 import { publishToOwners } from '../platform/events';
 import { notFound } from '../platform/http/api-error';
 import { clearAlerts } from './raise';
-import { ALERTS_PER_TRANSACTION, isActive } from './tables';
+import { ALERTS_PER_TRANSACTION, isActive, isCritical } from './conditions';
 
 function acknowledge(ctx: Context, userId: string, ids: string[]): Promise<number> {
   return ctx.db.transaction().execute(async (trx) => {
-    const alerts = await trx
-      .updateTable('alerts')
-      .set({ acknowledged: true })
+    const locked = await trx
+      .selectFrom('alerts')
+      .select('id')
       .where('user_id', '=', userId)
       .where('id', '=', anyOf(ids))
-      .returning(['id', 'user_id', 'machine_id as machineId', 'type', 'cleared_at'])
+      .orderBy('id')
+      .forUpdate()
+      .execute();
+    const alerts = await trx
+      .updateTable('alerts')
+      // A critical notice still goes, since its trouble may have worsened after the owner looked.
+      .set(({ ref }) => ({
+        acknowledged: true,
+        needs_notice: isCritical.and(ref('needs_notice')).$castTo<boolean>(),
+      }))
+      .where('id', '=', anyOf(locked.map(({ id }) => id)))
+      .returning(['id', 'user_id', 'machine_id', 'type', 'cleared_at'])
       .execute();
     await publishToOwners(trx, 'alerts', alerts);
     const missed = alerts.filter((alert) => alert.type === 'scheduleMissed' && !alert.cleared_at);

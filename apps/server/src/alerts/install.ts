@@ -1,19 +1,16 @@
-import { DAY, HOUR, SECOND } from '@rigdeck/contract';
-import { after } from '../platform/clock';
+import { HOUR, SECOND } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
-import { releaseHeldGroups } from './notify';
+import { sendDueNotices } from './notices/send-notices';
+import { clearUnwantedAlerts } from './raise';
 import { serveAlerts } from './routes';
-
-const ALERTS_KEPT_MS = 30 * DAY;
-
-async function dropOld({ db, clock }: Context): Promise<void> {
-  const now = clock.now();
-  await db.deleteFrom('alerts').where('cleared_at', '<', after(now, -ALERTS_KEPT_MS)).execute();
-}
+import { dropOldAlerts } from './store';
 
 export function installAlerts(api: Api, ctx: Context): void {
+  const { jobs, events } = ctx;
   serveAlerts(api, ctx);
-  ctx.jobs.every(SECOND, 'held alerts', () => releaseHeldGroups(ctx));
-  ctx.jobs.retention(HOUR, 'old alerts', () => dropOld(ctx));
+  jobs.every(15 * SECOND, 'unwanted alerts', () => clearUnwantedAlerts(ctx));
+  const notices = jobs.every(SECOND, 'notices', () => sendDueNotices(ctx));
+  events.on('notice_due', () => notices.run());
+  jobs.retention(HOUR, 'old alerts', () => dropOldAlerts(ctx));
 }

@@ -1,50 +1,102 @@
-import { defaultAlertRules, MINUTE } from '@rigdeck/contract';
+import { defaultAlertRules, MINUTE, OFFLINE_AFTER_MS } from '@rigdeck/contract';
 import { chunk } from 'es-toolkit';
-import { sql } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
-import type { Db } from '../platform/db/database';
-import { REPEAT_AFTER_MS } from './judge';
+import { anyOf, type Db } from '../platform/db/database';
+import { ALERTS_PER_TRANSACTION, isOpen, isWanted } from './conditions';
+import { sendOfflineNotices } from './notices/send-notices';
 import { raiseAlerts } from './raise';
 
-const ALERTS_PER_TRANSACTION = 1000;
+const OUTAGE_ENDED = 'outage_ended';
 
 /** Reports could not be taken until now, so silence before this is not the machines' own. */
 export async function noteOutageEnded(db: Db, now: Date): Promise<void> {
   const value = now.toISOString();
   await db
     .insertInto('server_values')
-    .values({ name: 'outage_ended', value })
+    .values({ name: OUTAGE_ENDED, value })
     .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
     .execute();
 }
 
-export async function raiseOfflineAlerts(ctx: Context): Promise<void> {
+async function readOutageEnd(db: Db, now: Date): Promise<number> {
+  const row = await db
+    .selectFrom('server_values')
+    .select('value')
+    .where('name', '=', OUTAGE_ENDED)
+    .executeTakeFirst();
+  const endedAt = row ? Date.parse(row.value) : 0;
+  // A wrong clock left it in the future.
+  if (endedAt > now.getTime()) await noteOutageEnded(db, now);
+  return Math.min(endedAt, now.getTime());
+}
+
+/** A report that a wrong clock dated in the future would keep a dead machine online until then. */
+async function redateFutureReports(db: Db, now: Date): Promise<void> {
+  const misdated = db
+    .selectFrom('latest_reports')
+    .select('machine_id')
+    .where('seen_at', '>', after(now, OFFLINE_AFTER_MS))
+    .limit(ALERTS_PER_TRANSACTION)
+    .forUpdate()
+    .skipLocked();
+  const redateSome = db
+    .updateTable('latest_reports')
+    .set({ seen_at: now })
+    .where('machine_id', 'in', misdated)
+    .returning('machine_id');
+  while ((await redateSome.execute()).length >= ALERTS_PER_TRANSACTION);
+}
+
+async function raiseWhereDue(
+  ctx: Context,
+  machineIds: string[],
+  now: number,
+  outageEnd: number,
+): Promise<void> {
+  const machines = await ctx.db
+    .selectFrom('machines')
+    .innerJoin('latest_reports', 'machine_id', 'id')
+    .leftJoin('alert_rules', 'alert_rules.user_id', 'machines.user_id')
+    .select(({ fn, ref }) => [
+      'id',
+      fn.coalesce('seen_at', 'bound_at').as('since'),
+      ref('rules', '->').key('offlineMinutes').as('offlineMinutes'),
+    ])
+    .where('id', '=', anyOf(machineIds))
+    .where(({ val }) => isWanted(val('offline' as const)))
+    .orderBy('id')
+    .execute();
+  const alerts = machines.flatMap(({ id, since, offlineMinutes }) => {
+    const waitMs = (offlineMinutes ?? defaultAlertRules.offlineMinutes) * MINUTE;
+    if (now - Math.max(since.getTime(), outageEnd) < waitMs) return [];
+    const minutes = Math.floor((now - since.getTime()) / MINUTE);
+    return { machineId: id, cause: { type: 'offline' as const, params: { minutes } } };
+  });
+  if (alerts.length > 0) await ctx.db.transaction().execute((trx) => raiseAlerts(ctx, trx, alerts));
+}
+
+/** Raises and tells what no report can: that a machine, or a whole site, has fallen silent. */
+export async function checkSilence(ctx: Context): Promise<void> {
+  const { db } = ctx;
   const now = ctx.clock.now();
-  const { rows } = await sql<{ machineId: string; userId: string; minutes: number }>`
-    with silent as (
-      select id, user_id, rules, coalesce(seen_at, bound_at) as since
-      from latest_reports
-      -- The limit keeps it to a look-up for each of the few. The planner expects most, from old statistics.
-      cross join lateral (select * from machines where id = machine_id limit 1) as machine
-      left join alert_rules using (user_id)
-      where seen_at is null or seen_at <= ${after(now, -MINUTE)})
-    select id as "machineId", user_id as "userId",
-      floor(extract(epoch from ${now} - since) / 60)::int as minutes
-    from silent
-    where (rules -> 'enabled' ->> 'offline')::boolean is not false
-      and greatest(since, (select value::timestamptz from server_values where name = 'outage_ended'))
-        + coalesce((rules ->> 'offlineMinutes')::int, ${defaultAlertRules.offlineMinutes})
-        * interval '1 minute' <= ${now}
-      and not exists (
-        select from alerts where machine_id = silent.id and type = 'offline' and cleared_at is null
-          and (acknowledged or created_at > ${after(now, -REPEAT_AFTER_MS)}))
-    order by user_id, id`.execute(ctx.db);
-  for (const some of chunk(rows, ALERTS_PER_TRANSACTION)) {
-    const alerts = some.map(({ minutes, ...machine }) => ({
-      ...machine,
-      cause: { type: 'offline' as const, params: { minutes } },
-    }));
-    await ctx.db.transaction().execute((trx) => raiseAlerts(ctx, trx, alerts));
+  const outageEnd = await readOutageEnd(db, now);
+  await redateFutureReports(db, now);
+  const silent = await db
+    .selectFrom('latest_reports')
+    .select('machine_id')
+    .where((eb) => eb('seen_at', 'is', null).or('seen_at', '<=', after(now, -OFFLINE_AFTER_MS)))
+    .except(
+      db.selectFrom('alerts').select('machine_id').where('type', '=', 'offline').where(isOpen),
+    )
+    .execute();
+  for (const some of chunk(silent, ALERTS_PER_TRANSACTION)) {
+    await raiseWhereDue(
+      ctx,
+      some.map((row) => row.machine_id),
+      now.getTime(),
+      outageEnd,
+    );
   }
+  await sendOfflineNotices(ctx);
 }

@@ -1,59 +1,111 @@
-import { alertTypesOf, type AlertCause, type AlertKind } from '@rigdeck/contract';
-import { sql } from 'kysely';
-import { after } from '../platform/clock';
+// The one way in which alerts are raised, reworded, repeated and cleared.
+import { randomUUID } from 'node:crypto';
+import { severityOf, type AlertCause, type AlertKind } from '@rigdeck/contract';
+import { isEqual, uniq } from 'es-toolkit';
 import type { Context } from '../platform/context';
-import { jsonb, type Db } from '../platform/db/database';
-import { publishToOwners } from '../platform/events';
-import { REPEAT_AFTER_MS } from './judge';
-import { notifyOf, type RaisedAlert } from './notify';
+import type { Db } from '../platform/db/database';
+import { publish } from '../platform/events';
+import { ALERTS_PER_TRANSACTION, isOpen, isWanted } from './conditions';
+import type { TroubleChange } from './rules/check-report';
+import { detailsSeen, hasWorsened, paramsToShow } from './rules/worsening';
+import { findWanted, lockOpenAlerts, saveAlerts, type AlertKey, type AlertRow } from './store';
 
-/** Raises each, unless its type is switched off or it is open and not yet due again. */
-export async function raiseAlerts(
-  ctx: Context,
-  trx: Db,
-  alerts: { userId: string; machineId: string; cause: AlertCause }[],
-): Promise<void> {
-  if (alerts.length === 0) return;
+export type AlertChange = TroubleChange & AlertKey;
+
+const keyOf = ({ machine_id, type }: AlertKey): string => `${machine_id} ${type}`;
+const byKey = <Row extends AlertKey>(rows: Row[]): Map<string, Row> =>
+  new Map(rows.map((row) => [keyOf(row), row]));
+
+/** Applies the changes in their order. One of a type that its machine does not get is ignored. */
+export async function changeAlerts(ctx: Context, trx: Db, changes: AlertChange[]): Promise<void> {
+  if (changes.length === 0) return;
   const now = ctx.clock.now();
-  const dueSince = after(now, -REPEAT_AFTER_MS);
-  const wanted = alerts.map(({ machineId, cause }) => ({ machine_id: machineId, ...cause }));
-  const { rows } = await sql<RaisedAlert & { is_news: boolean }>`
-    with raised as (
-      insert into alerts (machine_id, user_id, type, params, created_at)
-      select distinct on (machine_id, type) machine_id, machines.user_id, type, params, ${now}
-      from jsonb_to_recordset(${jsonb(wanted)}) as wanted (machine_id uuid, type text, params jsonb)
-      join machines on machines.id = machine_id
-      left join alert_rules using (user_id)
-      where (rules -> 'enabled' ->> type)::boolean is not false
-      order by machine_id, type
-      on conflict (machine_id, type) where cleared_at is null do update
-        set params = excluded.params, created_at = ${now}, acknowledged = false, seq = default
-        where alerts.created_at <= ${dueSince}
-          and not (alerts.acknowledged and alerts.type = any(${alertTypesOf('warning')}))
-      returning id, user_id, machine_id, type)
-    -- A machine that comes and goes does not notify again while its last alert is unread.
-    select *, not exists (
-      select from alerts where machine_id = raised.machine_id and type = raised.type
-        and created_at > ${dueSince} and not acknowledged) as is_news
-    from raised`.execute(trx);
-  await publishToOwners(trx, 'alerts', rows);
-  await notifyOf(
-    ctx,
-    trx,
-    rows.filter((row) => row.is_news),
+  const machineIds = changes.map((change) => change.machine_id);
+  const open = byKey(await lockOpenAlerts(trx, machineIds, uniq(changes.map(({ type }) => type))));
+  const wanted = byKey(
+    await findWanted(
+      trx,
+      changes.filter(({ params }) => params),
+    ),
   );
+  const [changed, added] = [new Set<AlertRow>(), new Set<AlertRow>()];
+
+  function update(alert: AlertRow, columns: Partial<AlertRow>): void {
+    if (!added.has(Object.assign(alert, columns))) changed.add(alert);
+  }
+  function close(alert: AlertRow): void {
+    // Critical trouble is told even if it is over by then.
+    const needs_notice = alert.needs_notice && severityOf[alert.type] === 'critical';
+    update(alert, { cleared_at: now, needs_notice });
+    open.delete(keyOf(alert));
+  }
+
+  for (const change of changes) {
+    const { type, params, hasReturned } = change;
+    const alert = open.get(keyOf(change));
+    const origin = wanted.get(keyOf(change));
+    if (alert && !params) close(alert);
+    if (!params || !origin) continue;
+
+    const isNews = !alert || hasReturned || hasWorsened(alert, params);
+    if (alert && !(isNews && alert.acknowledged)) {
+      // An alert that nobody has acknowledged stays one alert, and is repeated only when it worsens.
+      if (hasWorsened(alert, params))
+        update(alert, { needs_notice: true, notified_params: params });
+      const shown = paramsToShow(type, alert.params, params);
+      if (!isEqual(shown, alert.params)) {
+        update(alert, { params: shown, earlier_details: detailsSeen(alert) });
+      }
+      continue;
+    }
+    if (alert) close(alert);
+    const raised: AlertRow = {
+      ...origin,
+      id: randomUUID(),
+      params,
+      created_at: now,
+      acknowledged: false,
+      cleared_at: null,
+      needs_notice: true,
+      notified_params: params,
+      earlier_details: [],
+    };
+    added.add(raised);
+    open.set(keyOf(raised), raised);
+  }
+
+  await saveAlerts(trx, [...changed], [...added]);
+  if ([...changed, ...added].some((alert) => alert.needs_notice))
+    await publish(trx, 'notice_due', '');
 }
 
-export async function clearAlerts(
+export function raiseAlerts(
   ctx: Context,
   trx: Db,
-  alerts: { machineId: string; type: AlertKind }[],
+  alerts: { machineId: string; cause: AlertCause }[],
 ): Promise<void> {
-  if (alerts.length === 0) return;
-  const { rows } = await sql<{ id: string; user_id: string }>`
-    update alerts set cleared_at = ${ctx.clock.now()}
-    from jsonb_to_recordset(${jsonb(alerts)}) as over_ ("machineId" uuid, type text)
-    where machine_id = "machineId" and alerts.type = over_.type and cleared_at is null
-    returning id, user_id`.execute(trx);
-  await publishToOwners(trx, 'alerts', rows);
+  const changes = alerts.map(({ machineId, cause }) => ({ machine_id: machineId, ...cause }));
+  return changeAlerts(ctx, trx, changes);
+}
+
+export function clearAlerts(ctx: Context, trx: Db, alerts: AlertKey[]): Promise<void> {
+  const changes = alerts.map(({ machine_id, type }) => ({ machine_id, type, params: null }));
+  return changeAlerts(ctx, trx, changes);
+}
+
+/** Ends the alerts of a type that was switched off, and those of machines now in repair. */
+export async function clearUnwantedAlerts(ctx: Context): Promise<void> {
+  const unwanted = ctx.db
+    .selectFrom('alerts')
+    .innerJoin('machines', 'machines.id', 'machine_id')
+    .leftJoin('alert_rules', 'alert_rules.user_id', 'alerts.user_id')
+    .select(['machine_id', 'type'])
+    .where(isOpen)
+    .where((eb) => eb.not(isWanted(eb.ref('type'))))
+    .limit(ALERTS_PER_TRANSACTION);
+  for (;;) {
+    const some = await unwanted.execute();
+    if (some.length === 0) return;
+    await ctx.db.transaction().execute((trx) => clearAlerts(ctx, trx, some));
+  }
 }

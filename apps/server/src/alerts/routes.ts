@@ -1,7 +1,9 @@
-import { alertApi } from '@rigdeck/contract';
+import { alertApi, trustedPoolApi } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { acknowledgeOne, acknowledgeSelection } from './acknowledge';
+import { listLearnedAccounts, markAccountsSeen } from './pool-guard/seen-pools';
+import { trustPools } from './pool-guard/trust-pools';
 import { readAlertRules, saveAlertRules } from './settings';
 import { listAlerts } from './view';
 
@@ -29,4 +31,10 @@ export function serveAlerts(api: Api, ctx: Context): void {
     }
     return { userId, ...(await saveAlertRules(ctx, caller, body)) };
   });
+
+  api.serve(trustedPoolApi.trust, ({ caller, body }) => trustPools(ctx, caller, body.machines));
+  api.serve(trustedPoolApi.listLearned, ({ caller }) => listLearnedAccounts(db, caller.userId));
+  api.serve(trustedPoolApi.markLearnedSeen, ({ caller, body }) =>
+    markAccountsSeen(db, caller.userId, body.ids),
+  );
 }

@@ -1,15 +1,8 @@
 import type { AlertCause, AlertKind, AlertRules } from '@rigdeck/contract';
-import { expressionBuilder, type Generated } from 'kysely';
-import type { Tables } from '../platform/db/database';
-
-/** Few enough that a tap gets its turn on the embedded database between two transactions. */
-export const ALERTS_PER_TRANSACTION = 500;
-
-const alert = expressionBuilder<Tables, 'alerts'>();
-export const isActive = alert.and([
-  alert('alerts.cleared_at', 'is', null),
-  alert.not('alerts.acknowledged').$castTo<boolean>(),
-]);
+import type { Generated } from 'kysely';
+import type { GroupedNotice, NoticeSubject, NoticeTopic } from './notices/topics';
+import type { SeenPools } from './rules/pools';
+import type { RuleMemory } from './rules/tracked-machine';
 
 declare module '../platform/db/database' {
   interface Tables {
@@ -25,8 +18,40 @@ declare module '../platform/db/database' {
       created_at: Date;
       acknowledged: Generated<boolean>;
       cleared_at: Date | null;
+      needs_notice: boolean;
+      /** The last notice of this type about this machine, also one for an earlier alert. */
+      notified_at: Date | null;
+      /** What worsening is measured from. */
+      notified_params: AlertCause['params'];
+      /** Codes and pools that `params` has held. */
+      earlier_details: string[];
     };
-    /** Alerts that came too soon after a push of their type, and wait to become one. */
-    alert_groups: { user_id: string; type: AlertKind; quiet_until: Date; held: string[] };
+    /** Written only when it changes. The two times repeat `memory` for the rules of holds. */
+    alert_states: {
+      machine_id: string;
+      memory: RuleMemory;
+      /** Every report since then was at the temperature limit. */
+      hot_since: Date | null;
+      /** When its uptime last fell. */
+      rebooted_at: Date | null;
+    };
+    machine_pools: { machine_id: string; seen: SeenPools };
+    learned_accounts: {
+      id: Generated<string>;
+      user_id: string;
+      url: string;
+      account: string;
+      was_seen: Generated<boolean>;
+    };
+    /** When an account was last told of a topic, and what waits to be told next. */
+    notice_groups: {
+      user_id: string;
+      topic: NoticeTopic;
+      sent_at: Date | null;
+      count: number;
+      subjects: NoticeSubject[];
+    };
+    notice_mails: { user_id: string; sent_at: Date | null; waiting: GroupedNotice[] | null };
+    reminders: { user_id: string; sent_at: Date };
   }
 }

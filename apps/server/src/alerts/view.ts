@@ -10,7 +10,7 @@ import {
 } from '@rigdeck/contract';
 import { anyOf, type Db } from '../platform/db/database';
 import { olderThan, readPage } from '../platform/http/paging';
-import { isActive } from './tables';
+import { isActive } from './conditions';
 
 /** The app reads every active alert, to fold them by type and site. */
 const pageSizes: Record<AlertView, number> = { all: 100, active: 1000, critical: 1000 };

@@ -1,4 +1,5 @@
 import { statusOf, type Machine } from '@rigdeck/contract';
+import { markColumns, marksOf } from '../alerts/machine-marks';
 import { readAlertRules } from '../alerts/settings';
 import type { Context } from '../platform/context';
 import { anyOf } from '../platform/db/database';
@@ -19,6 +20,7 @@ export async function readMachines(
     .select(['id', 'agent_id', 'serial', 'name', 'model', 'firmware', 'address', 'abilities'])
     .select(['active_pool_profile_id', 'locate_until', 'seen_at', 'mode', 'report'])
     .select(['hold_reason', 'hold_until'])
+    .select(markColumns)
     .where('user_id', '=', userId)
     .orderBy('id');
   if (only && 'ids' in only) query = query.where('id', '=', anyOf(only.ids));
@@ -54,6 +56,7 @@ export async function readMachines(
       ...row.abilities,
       ratedPowerW: ratedPowers.get(row.model) ?? null,
       latest,
+      ...marksOf(row),
     };
   });
 }

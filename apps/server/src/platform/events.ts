@@ -30,6 +30,8 @@ export type Topic =
   | 'pushes'
   // Scope: a user, whose thresholds or toggles changed.
   | 'alert_rules'
+  // No scope: an owner is to be told something.
+  | 'notice_due'
   // Scope: an agent, for whose server a command waits.
   | 'command_ready'
   // Scope: the kind of message that waits.

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@rigdeck/contract';
-import { raiseOfflineAlerts } from '../alerts/offline';
+import { checkSilence } from '../alerts/offline';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { Ingest } from './ingest';
@@ -18,7 +18,7 @@ export function installTelemetry(api: Api, ctx: Context): void {
 
   ctx.jobs.every(15 * SECOND, 'offline alerts', async () => {
     await ingest.accountForOutage();
-    await raiseOfflineAlerts(ctx);
+    await checkSilence(ctx);
   });
   ctx.jobs.every(ROLL_UP_EVERY_MS, 'rollups', () => rollUp(ctx, tables.rollups));
   ctx.jobs.retention(MINUTE, 'old history', () => dropOldHistory(ctx, tables));

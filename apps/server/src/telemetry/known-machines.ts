@@ -1,97 +1,141 @@
-import { defaultAlertRules, type AlertRules, type Report } from '@rigdeck/contract';
-import type { Orders, Watch } from '../alerts/judge';
+import { hash } from 'node:crypto';
+import {
+  defaultAlertRules,
+  MINUTE,
+  OFFLINE_AFTER_MS,
+  type AlertRules,
+  type Report,
+} from '@rigdeck/contract';
+import type { AlertBatch, CheckedMachine } from '../alerts/alert-batch';
 import type { Context } from '../platform/context';
 import { anyOf, type Db } from '../platform/db/database';
+import type { Arrival } from './arrival';
 
-type Doing = Pick<Report, 'mode' | 'pool'>;
+const KEPT_WHILE_SILENT_MS = 10 * MINUTE;
 
-export const isSameDoing = (before: Doing | undefined, now: Doing): boolean =>
-  before?.mode === now.mode &&
-  before.pool?.url === now.pool?.url &&
-  before.pool?.worker === now.pool?.worker;
-
-export interface KnownMachine {
-  userId: string;
+export interface KnownMachine extends CheckedMachine {
   agentId: string;
   rules: AlertRules;
-  orders: Orders;
-  watch: Watch;
-  /** Its mode and pool at its last report here. */
-  doing?: Doing;
   agentMs: number;
   seenMs: number;
+  /** As it last reported them since it was loaded. A digest of the slots is much smaller than they are. */
+  mode: Report['mode'] | undefined;
+  pool: Report['pool'];
+  slotsDigest: string | undefined;
 }
 
-/** What judging a report needs, kept in memory for the machines whose agents are linked here. */
+const digestOf = (slots: Report['pools']): string =>
+  hash('sha256', JSON.stringify(slots), 'binary');
+
+const hasSameSetup = (machine: KnownMachine, { mode, pool, pools }: Report): boolean =>
+  machine.mode === mode &&
+  machine.pool?.url === pool?.url &&
+  machine.pool?.worker === pool?.worker &&
+  (!pools || machine.slotsDigest === digestOf(pools));
+
+export function noteSetup(machine: KnownMachine, report: Report): void {
+  if (hasSameSetup(machine, report)) return;
+  machine.mode = report.mode;
+  machine.pool = report.pool;
+  if (report.pools) machine.slotsDigest = digestOf(report.pools);
+}
+
+/** A new mode or pool, and a return, are checked against what is stored now: an event may be late. */
+function needsLoading(machine: KnownMachine | undefined, arrival: Arrival): boolean {
+  if (!machine || machine.isOutdated) return true;
+  const { isRecent, report, atMs } = arrival;
+  return isRecent && (!hasSameSetup(machine, report) || atMs - machine.seenMs >= OFFLINE_AFTER_MS);
+}
+
+/** What checking a report needs, kept in memory for the machines whose agents are linked here. */
 export class KnownMachines {
   private readonly byId = new Map<string, KnownMachine | undefined>();
   // Changes are applied between batches, so that a read under way cannot undo one.
   private readonly outdated = new Set<string>();
   private readonly outdatedUsers = new Set<string>();
   private isAllOutdated = false;
+  private silentSince = 0;
 
-  constructor({ events, agents }: Context) {
-    events.on('machines', (_, ids) => this.forget(ids));
+  constructor({ events, agents, jobs, clock }: Context) {
+    events.on('machines', (_, ids) => this.outdate(ids));
     events.on('alert_rules', (userId) => this.outdatedUsers.add(userId));
-    events.onResync(() => this.forgetAll());
-    // While its agent is away, another server may take a machine's reports.
-    agents.on('opened', (link) => this.forget(link.machineIds.values()));
-    agents.on('closed', (link) => this.forget(link.machineIds.values()));
-  }
-
-  forget(ids: Iterable<string>): void {
-    for (const id of ids) if (this.byId.has(id)) this.outdated.add(id);
-  }
-
-  forgetAll(): void {
-    this.isAllOutdated = true;
-  }
-
-  /** Afterwards `get` knows those of these machines that are still bound. */
-  async load(db: Db, wanted: { machineId: string; report: Report }[]): Promise<void> {
-    this.dropOutdated();
-    // A new mode or pool is judged against the commands as they are now, not as an event last told them.
-    const ids = wanted
-      .filter(({ machineId, report }) => !isSameDoing(this.byId.get(machineId)?.doing, report))
-      .map(({ machineId }) => machineId);
-    if (ids.length === 0) return;
-    for (const id of ids) this.byId.set(id, undefined);
-    const rows = await db
-      .selectFrom('machines')
-      .leftJoin('latest_reports', 'machine_id', 'id')
-      .leftJoin('alert_rules', 'alert_rules.user_id', 'machines.user_id')
-      .select(['id', 'machines.user_id', 'agent_id', 'rules', 'watch', 'agent_ms', 'seen_at'])
-      .select(['commanded_mode', 'commanded_mode_at', 'disturbed_at', 'applied_pools'])
-      .where('id', '=', anyOf(ids))
-      .execute();
-    const rulesByUser = new Map(rows.map((row) => [row.user_id, row.rules]));
-    for (const { id, user_id, agent_id, watch, agent_ms, seen_at, ...rest } of rows) {
-      const { commanded_mode, commanded_mode_at, disturbed_at, applied_pools } = rest;
-      this.byId.set(id, {
-        userId: user_id,
-        agentId: agent_id,
-        rules: rulesByUser.get(user_id) ?? defaultAlertRules,
-        orders: { commanded_mode, commanded_mode_at, disturbed_at, applied_pools },
-        watch: JSON.parse(watch ?? '{}') as Watch,
-        doing: undefined,
-        agentMs: agent_ms ?? -Infinity,
-        seenMs: seen_at?.getTime() ?? -Infinity,
-      });
-    }
+    events.onResync(() => (this.isAllOutdated = true));
+    // While its agent was away, another server may have taken a machine's reports.
+    agents.on('opened', (link) => this.outdate(link.machineIds.values()));
+    // Lets go of machines that were unbound, or now report to another server.
+    jobs.every(KEPT_WHILE_SILENT_MS, 'silent machines', async () => {
+      this.silentSince = clock.now().getTime() - KEPT_WHILE_SILENT_MS;
+    });
   }
 
   get(id: string): KnownMachine | undefined {
     return this.byId.get(id);
   }
 
-  private dropOutdated(): void {
-    if (this.isAllOutdated) this.byId.clear();
-    for (const id of this.outdated) this.byId.delete(id);
-    if (this.outdatedUsers.size > 0) {
-      for (const [id, known] of this.byId)
-        if (known && this.outdatedUsers.has(known.userId)) this.byId.delete(id);
+  /** After a failed commit, what is known of these machines is ahead of what is stored. */
+  forget(ids: string[]): void {
+    for (const id of ids) this.byId.delete(id);
+  }
+
+  /** Afterwards `get` knows those of these machines that are still bound. */
+  async load(
+    db: Db,
+    alerts: AlertBatch,
+    arrivals: (Arrival & { machineId: string })[],
+  ): Promise<void> {
+    this.applyChanges();
+    const ids = arrivals
+      .filter((arrival) => needsLoading(this.byId.get(arrival.machineId), arrival))
+      .map(({ machineId }) => machineId);
+    if (ids.length === 0) return;
+    const earlier = new Map(ids.map((id) => [id, this.byId.get(id)?.tracked]));
+    for (const id of ids) this.byId.set(id, undefined);
+    const rows = await db
+      .selectFrom('machines')
+      .leftJoin('latest_reports', 'machine_id', 'id')
+      .leftJoin('alert_rules', 'alert_rules.user_id', 'machines.user_id')
+      .select(['id', 'machines.user_id', 'agent_id', 'rules', 'agent_ms', 'seen_at'])
+      .where('id', '=', anyOf(ids))
+      .execute();
+    const trackedById = await alerts.load(db, ids, earlier);
+    // An agent's machines share one copy of what they have in common.
+    const byAgent = new Map(rows.map((row) => [row.agent_id, row]));
+    for (const row of rows) {
+      const tracked = trackedById.get(row.id);
+      if (!tracked) continue;
+      const common = byAgent.get(row.agent_id) ?? row;
+      this.byId.set(row.id, {
+        userId: common.user_id,
+        agentId: common.agent_id,
+        rules: common.rules ?? defaultAlertRules,
+        tracked,
+        isOutdated: false,
+        agentMs: row.agent_ms ?? -Infinity,
+        seenMs: row.seen_at?.getTime() ?? -Infinity,
+        mode: undefined,
+        pool: undefined,
+        slotsDigest: undefined,
+      });
+    }
+  }
+
+  private outdate(ids: Iterable<string>): void {
+    for (const id of ids) if (this.byId.has(id)) this.outdated.add(id);
+  }
+
+  private applyChanges(): void {
+    if (this.isAllOutdated || this.outdatedUsers.size > 0 || this.silentSince > 0) {
+      for (const [id, known] of this.byId) {
+        if (!known || known.seenMs < this.silentSince) this.byId.delete(id);
+        else known.isOutdated ||= this.isAllOutdated || this.outdatedUsers.has(known.userId);
+      }
+    }
+    for (const id of this.outdated) {
+      const known = this.byId.get(id);
+      if (known) known.isOutdated = true;
     }
     this.isAllOutdated = false;
+    this.silentSince = 0;
     this.outdated.clear();
     this.outdatedUsers.clear();
   }

@@ -1,28 +1,21 @@
-import {
-  OFFLINE_AFTER_MS,
-  statusOf,
-  type AlertCause,
-  type AlertKind,
-  type MachineReading,
-} from '@rigdeck/contract';
-import { judge } from '../alerts/judge';
-import { clearAlerts, raiseAlerts } from '../alerts/raise';
+import { OFFLINE_AFTER_MS, statusOf, type MachineReading } from '@rigdeck/contract';
+import { AlertBatch } from '../alerts/alert-batch';
 import type { Context } from '../platform/context';
 import { idsByScope, publishEach } from '../platform/events';
 import { groupBy } from '../platform/group-by';
 import { isFresh, type Arrival } from './arrival';
-import { isSameDoing, type KnownMachine, type KnownMachines } from './known-machines';
+import { noteSetup, type KnownMachines } from './known-machines';
 import type { RawReading } from './reading-blocks';
 import { insertRaw, updateLatest } from './store';
 
 export type Delivery = Arrival & { machineId: string; agentId: string };
 
-type Latest = RawReading & { id: string } & Pick<KnownMachine, 'watch' | 'agentId' | 'rules'>;
+type Latest = RawReading & { id: string; maxTempC: number };
 
-function readingOf({ machineId, report, atMs, rules }: Latest): MachineReading {
+function readingOf({ id, report, atMs, maxTempC }: Latest): MachineReading {
   const ts = new Date(atMs).toISOString();
-  const status = statusOf(report, 0, rules.maxTempC);
-  return { id: machineId, status, mode: report.mode, lastSeenAt: ts, latest: { ...report, ts } };
+  const latest = { ...report, ts, pools: undefined };
+  return { id, status: statusOf(report, 0, maxTempC), mode: report.mode, lastSeenAt: ts, latest };
 }
 
 /** Stores reports and the alerts that they cause, in one transaction. On a failure, forget `known`. */
@@ -31,58 +24,40 @@ export async function recordReports(
   known: KnownMachines,
   deliveries: Delivery[],
 ): Promise<void> {
-  await known.load(ctx.db, deliveries);
+  const alerts = new AlertBatch();
+  await known.load(ctx.db, alerts, deliveries);
+  const clockMs = ctx.clock.now().getTime();
   const raw: RawReading[] = [];
   const latest = new Map<string, Latest>();
   const cameOnline: Latest[] = [];
-  const raise: { userId: string; machineId: string; cause: AlertCause }[] = [];
-  const clear: { machineId: string; type: AlertKind }[] = [];
 
   for (const delivery of deliveries) {
     const { machineId, agentId, report, atMs, agentMs } = delivery;
     const machine = known.get(machineId);
     if (machine?.agentId !== agentId) continue;
-    const { userId, rules, orders } = machine;
+    const { userId, rules } = machine;
     raw.push({ userId, agentId, machineId, atMs, agentMs, report });
+    // A report that a wrong clock dated in the future must not outrank those that follow it.
+    if (machine.seenMs > clockMs + OFFLINE_AFTER_MS) machine.seenMs = machine.agentMs = -Infinity;
     if (!isFresh(delivery, machine)) continue;
 
     const now = Math.max(atMs, machine.seenMs);
     const silentForMs = now - machine.seenMs;
-    const judgement = judge(machine.watch, { report, now, silentForMs, rules, orders });
-    // In place, since an object that lives until the next report is costly to collect.
-    const watch = Object.assign(machine.watch, judgement.watch);
+    alerts.check(machineId, machine, { report, now, silentForMs, rules });
     machine.agentMs = agentMs;
     machine.seenMs = now;
-    if (!isSameDoing(machine.doing, report))
-      machine.doing = { mode: report.mode, pool: report.pool };
-    const row = {
-      id: machineId,
-      userId,
-      machineId,
-      agentId,
-      atMs: now,
-      agentMs,
-      report,
-      watch,
-      rules,
-    };
+    noteSetup(machine, report);
+    const { maxTempC } = rules;
+    const row = { id: machineId, userId, machineId, agentId, atMs: now, agentMs, report, maxTempC };
     latest.set(machineId, row);
-    for (const cause of judgement.raise) raise.push({ userId, machineId, cause });
-    for (const type of judgement.clear) clear.push({ machineId, type });
-    if (silentForMs < OFFLINE_AFTER_MS) continue;
-    cameOnline.push(row);
-    clear.push({ machineId, type: 'offline' });
+    if (silentForMs >= OFFLINE_AFTER_MS) cameOnline.push(row);
   }
 
   const rows = [...latest.values()];
-  const isOpen = ({ machineId, cause }: (typeof raise)[number]): boolean =>
-    latest.get(machineId)?.watch.open?.[cause.type] !== undefined;
   await ctx.db.transaction().execute(async (trx) => {
     await updateLatest(trx, rows);
     await insertRaw(trx, raw);
-    await clearAlerts(ctx, trx, clear);
-    await raiseAlerts(ctx, trx, raise.filter(isOpen));
-
+    await alerts.save(ctx, trx);
     await publishEach(
       trx,
       'came_online',
@@ -92,7 +67,8 @@ export async function recordReports(
   for (const [userId, own] of groupBy(rows, (row) => row.userId)) {
     ctx.agents.emit('readingsStored', userId, () => own.map(readingOf));
   }
-  // Afterwards: commits that notify take turns, so a tap's would wait for this one's sync too.
+  // Outside the transaction: PostgreSQL runs commits that notify one at a time, so a tap's commit
+  // would otherwise wait for this one to reach the disk.
   await ctx.events.publishToOthers(
     ctx.db,
     'readings',

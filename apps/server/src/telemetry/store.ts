@@ -76,22 +76,18 @@ export async function insertRaw(trx: Db, rows: RawReading[]): Promise<void> {
     on conflict (ts, user_id) do update set marks = unrolled_buckets.marks + 1`.execute(trx);
 }
 
-export async function updateLatest(
-  trx: Db,
-  rows: (RawReading & { watch: object })[],
-): Promise<void> {
+export async function updateLatest(trx: Db, rows: RawReading[]): Promise<void> {
   if (rows.length === 0) return;
   await sql`
-    update latest_reports set (seen_at, mode, report, key_figures, agent_ms, watch)
-      = (to_timestamp(at / 1000), new.mode, new.report, new.key_figures, new.agent_ms, new.watch)
+    update latest_reports set (seen_at, mode, report, key_figures, agent_ms)
+      = (to_timestamp(at / 1000), new.mode, new.report, new.key_figures, new.agent_ms)
     from unnest(
       ${column(rows, 'uuid', (row) => row.machineId)},
       ${column(rows, 'float8', (row) => row.atMs)},
       ${column(rows, 'text', (row) => row.report.mode)},
       ${column(rows, 'text', (row) => packReport(row.report))},
       ${column(rows, 'text', (row) => packKeyFigures(row.report))},
-      ${column(rows, 'float8', (row) => row.agentMs)},
-      ${column(rows, 'text', (row) => JSON.stringify(row.watch))}
-    ) as new (id, at, mode, report, key_figures, agent_ms, watch)
+      ${column(rows, 'float8', (row) => row.agentMs)}
+    ) as new (id, at, mode, report, key_figures, agent_ms)
     where machine_id = id`.execute(trx);
 }

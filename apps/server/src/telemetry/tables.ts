@@ -42,8 +42,6 @@ declare module '../platform/db/database' {
       key_figures: string | null;
       /** That report's time by the agent's own clock. */
       agent_ms: number | null;
-      /** The JSON of the alert rules' `Watch`. */
-      watch: string | null;
     };
     rated_powers: { user_id: string; model: string; watts: number };
     /** Blocks of one agent's readings. See `encodeReadings`. */
