@@ -1,6 +1,7 @@
-import { HOUR, SECOND } from '@rigdeck/contract';
+import { HOUR, MINUTE, SECOND } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
+import { sendReminders } from './notices/reminders';
 import { sendDueNotices } from './notices/send-notices';
 import { clearUnwantedAlerts } from './raise';
 import { serveAlerts } from './routes';
@@ -12,5 +13,6 @@ export function installAlerts(api: Api, ctx: Context): void {
   jobs.every(15 * SECOND, 'unwanted alerts', () => clearUnwantedAlerts(ctx));
   const notices = jobs.every(SECOND, 'notices', () => sendDueNotices(ctx));
   events.on('notice_due', () => notices.run());
+  jobs.every(MINUTE, 'reminders', () => sendReminders(ctx));
   jobs.retention(HOUR, 'old alerts', () => dropOldAlerts(ctx));
 }

@@ -6,6 +6,7 @@ import { anyOf, type Db } from '../platform/db/database';
 import { ALERTS_PER_TRANSACTION, isOpen, isWanted } from './conditions';
 import { sendOfflineNotices } from './notices/send-notices';
 import { raiseAlerts } from './raise';
+import { checkSites } from './site-outages';
 
 const OUTAGE_ENDED = 'outage_ended';
 
@@ -98,5 +99,6 @@ export async function checkSilence(ctx: Context): Promise<void> {
       outageEnd,
     );
   }
+  await checkSites(ctx, outageEnd);
   await sendOfflineNotices(ctx);
 }

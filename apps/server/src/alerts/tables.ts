@@ -2,6 +2,7 @@ import type { AlertCause, AlertKind, AlertRules } from '@rigdeck/contract';
 import type { Generated } from 'kysely';
 import type { GroupedNotice, NoticeSubject, NoticeTopic } from './notices/topics';
 import type { SeenPools } from './rules/pools';
+import type { SiteDown } from './rules/sites';
 import type { RuleMemory } from './rules/tracked-machine';
 
 declare module '../platform/db/database' {
@@ -52,6 +53,7 @@ declare module '../platform/db/database' {
       subjects: NoticeSubject[];
     };
     notice_mails: { user_id: string; sent_at: Date | null; waiting: GroupedNotice[] | null };
+    site_outages: { agent_id: string; told: SiteDown | null; told_at: Date | null };
     reminders: { user_id: string; sent_at: Date };
   }
 }

@@ -68,6 +68,12 @@ create table notice_mails (
 );
 create index on notice_mails (sent_at) where waiting is not null;
 
+create table site_outages (
+  agent_id uuid primary key references agents on delete cascade,
+  told text,
+  told_at timestamptz
+);
+
 create table reminders (
   user_id uuid primary key references users on delete cascade,
   sent_at timestamptz not null

@@ -19,9 +19,16 @@ const LONGEST_MESSAGE = /^(.{600}).+/su;
 
 function isAlertDue(now: Date): Expression<SqlBool> {
   const eb = expressionBuilder<Tables, 'alerts'>();
+  // The site's own notice stands for these.
+  const inOutage = eb
+    .selectFrom('site_outages')
+    .innerJoin('machines', 'machines.agent_id', 'site_outages.agent_id')
+    .select('machines.id')
+    .whereRef('machines.id', '=', 'alerts.machine_id');
   return eb.and([
     eb.ref('alerts.needs_notice'),
     eb.or([isCritical, hasPassed(WARNING_GAP_MS, eb.ref('alerts.notified_at'), now)]),
+    eb('alerts.type', '!=', 'offline').or(eb.not(eb.exists(inOutage))),
   ]);
 }
 
