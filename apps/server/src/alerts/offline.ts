@@ -33,7 +33,7 @@ async function readOutageEnd(db: Db, now: Date): Promise<number> {
 }
 
 /** A report that a wrong clock dated in the future would keep a dead machine online until then. */
-async function redateFutureReports(db: Db, now: Date): Promise<void> {
+export async function redateFutureReports(db: Db, now: Date): Promise<void> {
   const misdated = db
     .selectFrom('latest_reports')
     .select('machine_id')

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@rigdeck/contract';
-import { checkSilence } from '../alerts/offline';
+import { checkSilence, redateFutureReports } from '../alerts/offline';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { Ingest } from './ingest';
@@ -16,6 +16,11 @@ export function installTelemetry(api: Api, ctx: Context): void {
 
   serveTelemetry(api, ctx);
 
+  ctx.jobs.afterClockSetBack('misdated reports', async () => {
+    await redateFutureReports(ctx.db, ctx.clock.now());
+    // Phones and their feeds hold the wrong dates too, and would take no reading from before them.
+    ctx.events.onResumed();
+  });
   ctx.jobs.every(15 * SECOND, 'offline alerts', async () => {
     await ingest.accountForOutage();
     await checkSilence(ctx);
