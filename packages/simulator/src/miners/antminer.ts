@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PoolSlot } from '@rigdeck/contract';
-import { invalidCommand, numbered, parseCommand, poolsReply, reply, unixTime } from './cgminer';
+import { flatStats, nestedStats } from './antminer-stats';
+import { invalidCommand, parseCommand, poolsReply, reply } from './cgminer';
 import { digestGuard } from './digest-guard';
 import type { Machine } from './machine';
 import { notFound, parseRequest, type Protocols, type WebReply } from './servers';
@@ -15,51 +16,21 @@ interface Series {
   page(route: string, body: string): WebReply | undefined;
 }
 
-function flatStats(machine: Machine, model: string, Mode: number): object {
-  const sensors = (tempC: number): string => [tempC - 18, tempC - 16, tempC - 1, tempC].join('-');
-  const figures = {
-    Elapsed: machine.uptimeS,
-    'GHS 5s': machine.hashrateGhs.toFixed(2),
-    Mode,
-    fan_num: 4,
-    ...numbered('fan', [...machine.fans(4, 5400), 0, 0]),
-    ...numbered('temp_pcb', [...machine.temperatures('boardTempC').map(sensors), '0-0-0-0']),
-    ...numbered('temp_chip', [...machine.temperatures('chipTempC').map(sensors), '0-0-0-0']),
-    ...numbered('chain_acn', [65, 65, 65, 0]),
-    total_rateideal: machine.expectedGhs,
-    rate_unit: 'GH',
-    chain_power: `${machine.powerW} W`,
-  };
-  return reply('S', 70, 'CGMiner stats', { STATS: [{ BMMiner: '1.0.0', Type: model }, figures] });
-}
-
-function nestedStats(machine: Machine, model: string): object {
-  const chips = machine.temperatures('chipTempC');
-  const sensors = (tempC = 0): number[] => [tempC - 18, tempC - 16, tempC - 1, tempC];
-  const figures = {
-    elapsed: machine.uptimeS,
-    rate_5s: machine.hashrateGhs,
-    rate_ideal: machine.expectedGhs,
-    rate_unit: 'GH/s',
-    fan: machine.fans(4, 4200),
-    watt: machine.powerW,
-    chain: machine.temperatures('boardTempC').map((tempC, index) => ({
-      index,
-      temp_pcb: sensors(tempC),
-      temp_chip: sensors(chips[index]),
-    })),
-  };
-  return { STATUS: { STATUS: 'S', when: unixTime() }, INFO: { type: model }, STATS: [figures] };
-}
-
 function workModeOf({ asleep, state }: Machine, { workModes }: Series): number {
   if (asleep) return workModes.sleep;
   return state.lowPower ? workModes.lowPower : 0;
 }
 
 /** The settings are replaced whole: pools that were left out are gone, and so is the profile. */
-function saveSettings(machine: Machine, series: Series, slots: PoolSlot[], workMode: number): void {
+function saveSettings(
+  machine: Machine,
+  series: Series,
+  slots: PoolSlot[],
+  workMode: number,
+  others: object,
+): void {
   const { state } = machine;
+  Object.assign(state.settings, others);
   const pools = slots.filter(({ url }) => url);
   const samePools = isDeepStrictEqual(pools, state.pools);
   if (!samePools) machine.setPools(pools);
@@ -74,6 +45,12 @@ function saveSettings(machine: Machine, series: Series, slots: PoolSlot[], workM
 function antminerProtocols(machine: Machine, series: Series): Protocols {
   const { state } = machine;
   const challenge = digestGuard(machine);
+  machine.defaultSettings({
+    'bitmain-fan-ctrl': true,
+    'bitmain-fan-pwm': '90',
+    'bitmain-freq': '675',
+    'bitmain-freq-level': '95',
+  });
 
   function page(route: string, body: string): WebReply | undefined {
     switch (route) {
@@ -88,10 +65,7 @@ function antminerProtocols(machine: Machine, series: Series): Protocols {
               const { url = '', worker = '', password = '' } = state.pools[slot] ?? {};
               return { url, user: worker, pass: password };
             }),
-            'bitmain-fan-ctrl': false,
-            'bitmain-fan-pwm': '100',
-            'bitmain-freq': '675',
-            'bitmain-freq-level': '100',
+            ...state.settings,
             'bitmain-work-mode': `${workModeOf(machine, series)}`,
           },
         };
@@ -115,7 +89,7 @@ function antminerProtocols(machine: Machine, series: Series): Protocols {
   };
 }
 
-interface JsonSettings {
+interface JsonSettings extends Record<string, unknown> {
   'miner-mode': number | string;
   pools: { url: string; user: string; pass: string }[];
 }
@@ -127,7 +101,7 @@ export function antminer(machine: Machine): Protocols {
   const series: Series = {
     model,
     workModes: { sleep: 1, lowPower: 3 },
-    stats: (nested) => (nested ? nestedStats(machine, model) : flatStats(machine, model, 2)),
+    stats: (nested) => (nested ? nestedStats(machine, model) : flatStats(machine, model)),
     page(route, body) {
       switch (route) {
         case 'GET /cgi-bin/stats.cgi':
@@ -138,16 +112,32 @@ export function antminer(machine: Machine): Protocols {
           return { body: { SUMMARY: [{ elapsed: machine.uptimeS, status }] } };
         }
         case 'POST /cgi-bin/set_miner_conf.cgi': {
+          const request = parseRequest<JsonSettings>(body);
+          if (machine.faults.wantsText && typeof request['miner-mode'] !== 'string') {
+            return { body: { stats: 'error', code: 'M001', msg: 'Illegal request!' } };
+          }
+          // Its script splits the body at a space and loses a backslash. It then saves blanks.
+          const parsed: typeof request = /[ \\]/.test(body) ? {} : request;
           // It goes by `miner-mode` alone, although it reads back as `bitmain-work-mode`.
-          const { pools = [], 'miner-mode': workMode = 0 } = parseRequest<JsonSettings>(body);
-          const slots = pools.map(({ url, user, pass }) => ({ url, worker: user, password: pass }));
-          saveSettings(machine, series, slots, Number(workMode));
+          const { pools = [], 'miner-mode': workMode = 0 } = parsed;
+          const slots = pools.map(({ url, user, pass }, slot) => ({
+            url,
+            worker: user === 'null' ? (state.pools[slot]?.worker ?? '') : user,
+            password: pass === 'null' ? (state.pools[slot]?.password ?? '') : pass,
+          }));
+          saveSettings(machine, series, slots, Number(workMode), {
+            'bitmain-fan-ctrl': parsed['bitmain-fan-ctrl'] ?? false,
+            'bitmain-fan-pwm': parsed['bitmain-fan-pwm'] ?? '100',
+            'bitmain-freq-level': parsed['freq-level'] ?? '100',
+          });
           return { body: { stats: 'success', code: 'M000', msg: 'OK!' } };
         }
         case 'GET /cgi-bin/get_blink_status.cgi':
           return { body: { blink: state.light } };
         case 'POST /cgi-bin/blink.cgi': {
-          const on = parseRequest<{ blink: unknown }>(body).blink === true;
+          const { blink } = parseRequest<{ blink: unknown }>(body);
+          if (machine.faults.wantsText && typeof blink !== 'string') return { status: 400 };
+          const on = blink === (machine.faults.wantsText ? 'true' : true);
           machine.setLight(on);
           return { body: { code: on ? 'B000' : 'B100' } };
         }
@@ -157,6 +147,14 @@ export function antminer(machine: Machine): Protocols {
     },
   };
   return antminerProtocols(machine, series);
+}
+
+/** The script replaces only these escapes, one after another. */
+function decodeField(field: string): string {
+  return [...'#$%&,+:;<=>?@[]^{|}/'].reduce(
+    (text, character) => text.replaceAll(encodeURIComponent(character), () => character),
+    field.replaceAll('+', ' '),
+  );
 }
 
 /** An S17: form writes, no fault list, and stats that lack a comma. */
@@ -176,12 +174,16 @@ export function antminer17(machine: Machine): Protocols {
       }
       if (route !== 'POST /cgi-bin/set_miner_conf.cgi') return notFound;
       // By position, as the firmware reads it.
-      const values = [...form.values()];
+      const values = body.split('&').map((field) => decodeField(field).replace(/^\w+=/, ''));
       const slots = SLOTS.map((slot) => {
         const [url = '', worker = '', password = ''] = values.slice(slot * 3);
         return { url, worker, password };
       });
-      saveSettings(machine, series, slots, Number(form.get('_ant_work_mode')));
+      saveSettings(machine, series, slots, Number(form.get('_ant_work_mode')), {
+        'bitmain-fan-ctrl': values[11] === 'true',
+        'bitmain-fan-pwm': values[12],
+        'bitmain-freq': values[13],
+      });
       return { body: 'ok' };
     },
   };

@@ -1,4 +1,3 @@
-import type { PoolSlot } from '@rigdeck/contract';
 import { invalidCommand, numbered, parseCommand, poolsReply, reply } from './cgminer';
 import type { Machine } from './machine';
 import type { Protocols } from './servers';
@@ -25,14 +24,19 @@ function faultBits({ state }: Machine, name: string): number {
   return Number(state.errorCodes.find((code) => code.startsWith(`${name}:`))?.split(':')[1] ?? 0);
 }
 
+function workStatusOf({ asleep, state }: Machine): string {
+  if (state.errorCodes.includes('in_fault')) return 'Fault';
+  return asleep || state.notStarted ? 'Idle' : 'Work';
+}
+
 function statsReply(machine: Machine, model: Model): object {
   const pairs = {
     Ver: `${model.name}-${BUILD}`,
-    SYSTEMSTATU: `Work: In ${machine.asleep ? 'Idle' : 'Work'}, Hash Board: 3 `,
+    SYSTEMSTATU: `Work: In ${workStatusOf(machine)}, Hash Board: 3 `,
     PS: [faultBits(machine, 'PS'), 1214, 1316, 242, 0, 1320, machine.powerW].join(' '),
     GHSspd: machine.hashrateGhs,
     GHSmm: machine.expectedGhs,
-    TMax: machine.temperatures('chipTempC')[0],
+    TMax: machine.boards[0]?.chipTempC,
     ECMM: faultBits(machine, 'ECMM'),
     ECHU: [0, 1, 2].map((board) => faultBits(machine, `ECHU${board}`)).join(' '),
     FanErr: faultBits(machine, 'FanErr'),
@@ -47,26 +51,22 @@ function statsReply(machine: Machine, model: Model): object {
 
 function avalonProtocols(machine: Machine, model: Model): Protocols {
   const { state } = machine;
-  /** New pools wait for a reboot. */
-  let storedPools: PoolSlot[] | undefined;
 
   function setPool(fields: string): object {
     const [user, login, slot, url, worker, password] = fields.split(',');
-    if (user !== (model.isHomeModel ? 'admin' : 'root') || login !== state.password) {
-      return reply('E', 132, 'userpass err');
-    }
+    if (user !== (model.isHomeModel ? 'admin' : 'root')) return reply('E', 132, 'username err');
+    if (login !== state.password) return reply('E', 132, 'userpass err');
     if (!/^[012]$/.test(`${slot}`) || !url || !worker || !password) return setFailed('bad pool');
-    machine.write('pools', () => {
-      (storedPools ??= [...state.pools])[Number(slot)] = { url, worker, password };
-    });
+    const saved = [...(machine.savedPools ?? state.pools)];
+    saved[Number(slot)] = { url, worker, password };
+    machine.savePools(saved);
     const echo = `pool ${slot} success set to ${url}, worker is ${worker}, password is ${password}`;
     return model.isHomeModel ? reply('S', 133, echo) : setInfo(echo);
   }
 
   const options: Model['options'] = {
     reboot() {
-      machine.reboot({ pools: storedPools?.filter(Boolean) ?? state.pools });
-      storedPools = undefined;
+      machine.reboot();
       return undefined;
     },
     ...(!model.isHomeModel && { setpool: setPool }),
@@ -100,7 +100,10 @@ export function avalonA(machine: Machine): Protocols {
     isHomeModel: false,
     ownPairs: () => ({
       ...numbered('Fan', machine.fans(4, 5300)),
-      MTmax: machine.temperatures('chipTempC').join(' '),
+      MGHS: machine.boards.map(({ hashrateGhs }) => hashrateGhs.toFixed(2)).join(' '),
+      MTmax: machine.boards.map(({ chipTempC }) => chipTempC).join(' '),
+      // The same code after power-on as after a requested sleep.
+      SoftOFF: workStatusOf(machine) === 'Idle' ? 6 : 0,
       Led: Number(machine.state.light),
     }),
     options: {
@@ -136,7 +139,7 @@ export function avalonQ(machine: Machine): Protocols {
     isHomeModel: true,
     ownPairs: () => ({
       ...numbered('Fan', machine.fans(4, 2100)),
-      HBOTemp: machine.temperatures('boardTempC')[0],
+      HBOTemp: machine.boards[0]?.tempC,
       SoftOFF: machine.asleep ? 4 : 0,
     }),
     options: { softon: timed('softon'), softoff: timed('softoff') },

@@ -47,14 +47,13 @@ function axeosProtocols(
     macAddr: state.mac,
     hashRate: machine.hashrateGhs,
     power: machine.powerW,
-    temp: machine.temperatures('chipTempC')[0],
-    vrTemp: machine.temperatures('boardTempC')[0],
+    temp: machine.boards[0]?.chipTempC || -1,
+    vrTemp: machine.boards[0]?.tempC,
     fanrpm: machine.fans(1, 3800)[0],
     uptimeSeconds: machine.uptimeS,
     sharesAccepted: machine.shares.accepted,
     sharesRejected: machine.shares.rejected,
-    overheat_mode: Number(state.errorCodes.includes('overheat')),
-    power_fault: state.errorCodes.find((code) => code !== 'overheat'),
+    ...state.settings,
     ...ownFields(),
   });
   const routes: typeof actions = {
@@ -68,7 +67,10 @@ function axeosProtocols(
   return {
     http({ route, body }) {
       if (route !== 'PATCH /api/system') return routes[route]?.() ?? notFound;
-      machine.setPools(patchedPools(state.pools, parseRequest(body)));
+      if (state.settings.otp) return { status: 401 };
+      const patch = parseRequest<Fields>(body);
+      machine.setPools(patchedPools(state.pools, patch));
+      for (const name in patch) if (name in state.settings) state.settings[name] = patch[name];
       return {};
     },
   };
@@ -77,15 +79,22 @@ function axeosProtocols(
 /** A Gamma on v2.14, the first that can pause. */
 export function bitaxe(machine: Machine): Protocols {
   const { state } = machine;
+  machine.defaultSettings({
+    useFallbackStratum: 0,
+    stratumProtocol: 'SV1',
+    fallbackStratumProtocol: 'SV1',
+  });
   let greeting: NodeJS.Timeout | undefined;
   const ownFields = (): Fields => ({
     version: 'v2.14.0',
     boardVersion: '601',
     expectedHashrate: machine.expectedGhs,
+    overheat_mode: Number(state.errorCodes.includes('overheat')),
+    power_fault: state.errorCodes.find((code) => code !== 'overheat'),
     temp2: -1,
     fan2rpm: 0,
     miningPaused: machine.asleep,
-    isUsingFallbackStratum: state.activeSlot,
+    isUsingFallbackStratum: state.settings.useFallbackStratum || state.activeSlot,
     ...poolFields(machine.pools, Number),
   });
   return axeosProtocols(machine, ownFields, {
@@ -108,19 +117,27 @@ export function bitaxe(machine: Machine): Protocols {
 }
 
 export function nerdqaxe(machine: Machine): Protocols {
+  machine.defaultSettings({
+    otp: false,
+    overheat_temp: 70,
+    stratumProtocol: 0,
+    fallbackStratumProtocol: 0,
+  });
   const cores = { asicCount: 4, smallCoreCount: 2040 };
   const ownFields = (): Fields => ({
     version: 'v1.1.0',
     deviceModel: 'NerdQAxe++',
     ...cores,
     frequency: (machine.expectedGhs * 1000) / (cores.asicCount * cores.smallCoreCount),
-    fanrpm2: machine.fans(1, 1600)[0],
+    fanrpm2: machine.fans(2, 1600)[1],
     shutdown: machine.asleep,
-    otp: false,
     stratum: { usingFallback: machine.state.activeSlot > 0 },
     ...poolFields(machine.pools, Boolean),
   });
   return axeosProtocols(machine, ownFields, {
+    'GET /api/v2/dashboard': () => ({
+      body: { system: { boardError: Number(machine.state.errorCodes.includes('overheat')) } },
+    }),
     'POST /api/system/shutdown'() {
       machine.switchTo('hibernating');
       return { body: 'System will shut down shortly.' };

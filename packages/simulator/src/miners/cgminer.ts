@@ -24,7 +24,7 @@ export function reply(letter: string, Code: number, Msg: string, lists: object =
 
 export const invalidCommand = (): object => reply('E', 14, 'Invalid command');
 
-export function poolsReply(machine: Machine): object {
+export function poolsReply(machine: Machine, ownFields?: (slot: number) => object): object {
   const POOLS = machine.poolStatuses.map(({ url, worker, active, accepted, rejected }, index) => ({
     POOL: index,
     URL: url,
@@ -34,6 +34,7 @@ export function poolsReply(machine: Machine): object {
     Rejected: rejected,
     User: worker,
     'Stratum Active': active,
+    ...ownFields?.(index),
   }));
   return reply('S', 7, `${POOLS.length} Pool(s)`, { POOLS });
 }

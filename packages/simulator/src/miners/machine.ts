@@ -4,6 +4,14 @@ import type { MinerFaults, MinerState, SimulatedMiner } from './simulated-miner'
 type WriteKind = SimulatedMiner['writes'][number]['kind'];
 type Shares = Record<'accepted' | 'rejected', number>;
 
+interface SimulatedBoard {
+  index: number;
+  dead: boolean;
+  hashrateGhs: number;
+  tempC: number;
+  chipTempC: number;
+}
+
 const STANDBY_SHARE_OF_POWER = 0.01;
 const ROOM_TEMP_C = 28;
 const SECONDS_PER_SHARE = 5;
@@ -11,6 +19,7 @@ const SECONDS_PER_SHARE = 5;
 /** What is the same behind every protocol: the state, the faults, and what follows from them. */
 export class Machine {
   readonly writes: SimulatedMiner['writes'] = [];
+  savedPools?: MinerState['pools'];
   private downUntil = 0;
   private sharesCountedAt: number;
   private shareCounts = { accepted: 0, rejected: 0 };
@@ -36,8 +45,9 @@ export class Machine {
   }
 
   get hashrateGhs(): number {
-    if (this.asleep && !this.faults.hashesAsleep) return 0;
-    return Math.round(this.varied(this.state.hashrateThs) * 1e5) / 100;
+    if (this.state.notStarted || (this.asleep && !this.faults.hashesAsleep)) return 0;
+    const working = this.faults.deadBoard === undefined ? 1 : 2 / 3;
+    return Math.round(this.varied(this.state.hashrateThs * working) * 1e5) / 100;
   }
 
   get expectedGhs(): number {
@@ -73,14 +83,33 @@ export class Machine {
     });
   }
 
-  /** One for each of three boards. The first is the hottest, and is exactly the state's. */
-  temperatures(sensor: 'boardTempC' | 'chipTempC'): number[] {
-    const hottest = this.asleep ? ROOM_TEMP_C : this.state[sensor];
-    return [hottest, Math.round(this.varied(hottest - 3)), Math.round(this.varied(hottest - 5))];
+  /** Three. The first is the hottest, and is exactly the state's. A sensor with no value reads 0. */
+  get boards(): SimulatedBoard[] {
+    const { deadBoard, failedSensor } = this.faults;
+    const share = this.hashrateGhs / (deadBoard === undefined ? 3 : 2);
+    return [0, 3, 5].map((cooler, index) => {
+      const dead = index === deadBoard;
+      const sensor = (hottest: number): number =>
+        dead || index === failedSensor ? 0 : (this.asleep ? ROOM_TEMP_C : hottest) - cooler;
+      const [tempC, chipTempC] = [sensor(this.state.boardTempC), sensor(this.state.chipTempC)];
+      return { index, dead, hashrateGhs: dead ? 0 : share, tempC, chipTempC };
+    });
+  }
+
+  /** For firmware that leaves a dead board out of its lists. */
+  get liveBoards(): SimulatedBoard[] {
+    return this.boards.filter(({ dead }) => !dead);
   }
 
   fans(count: number, rpm: number): number[] {
-    return Array.from({ length: count }, () => Math.round(this.varied(this.asleep ? 600 : rpm)));
+    return Array.from({ length: count }, (_, index) =>
+      index === this.faults.stoppedFan ? 0 : Math.round(this.varied(this.asleep ? 600 : rpm)),
+    );
+  }
+
+  /** Fills in the settings that the miner was not started with. */
+  defaultSettings(defaults: MinerState['settings']): void {
+    this.state.settings = { ...defaults, ...this.state.settings };
   }
 
   write(kind: WriteKind, act: () => void): void {
@@ -100,6 +129,16 @@ export class Machine {
     this.write('pools', () => (this.state.pools = slots.filter(({ url }) => url)));
   }
 
+  /** For firmware whose new pools wait for a restart. */
+  savePools(slots: MinerState['pools']): void {
+    this.write('pools', () => (this.savedPools = slots));
+  }
+
+  applySavedPools(): void {
+    this.state.pools = this.savedPools?.filter((slot) => slot?.url) ?? this.state.pools;
+    this.savedPools = undefined;
+  }
+
   reboot(kept: Partial<MinerState> = {}): void {
     this.write('reboot', () => this.boot(kept));
   }
@@ -109,7 +148,12 @@ export class Machine {
     this.downUntil = Date.now() + this.rebootMs;
     this.shareCounts = { accepted: 0, rejected: 0 };
     this.sharesCountedAt = Date.now();
-    Object.assign(this.state, { mode: 'running', light: false, bootedAt: Date.now() }, kept);
+    this.applySavedPools();
+    Object.assign(
+      this.state,
+      { mode: 'running', notStarted: false, light: false, bootedAt: Date.now() },
+      kept,
+    );
   }
 
   private varied(value: number): number {

@@ -123,14 +123,15 @@ export type Served = Pick<SimulatedMiner, 'host' | 'ports' | 'stop'>;
 
 export async function serve(
   protocols: Protocols,
-  options: { host?: string; ports?: Partial<Ports>; gate?: Gate } = {},
+  options: { host?: string; ports?: Partial<Ports>; gateOf?(port: keyof Ports): Gate } = {},
 ): Promise<Served> {
-  const { host = '127.0.0.1', gate = (answer, send) => send(answer()) } = options;
+  const { host = '127.0.0.1', gateOf = (): Gate => (answer, send) => send(answer()) } = options;
   if (!/^(127(\.\d+){3}|::1)$/.test(host)) throw new Error(`${host} is not a loopback address`);
   const servers = {
-    http: protocols.http && webServer(protocols.http, gate),
-    cgminer: protocols.cgminer && cgminerServer(protocols, gate),
-    whatsminer: protocols.whatsminer && lengthPrefixedServer(protocols.whatsminer, gate),
+    http: protocols.http && webServer(protocols.http, gateOf('http')),
+    cgminer: protocols.cgminer && cgminerServer(protocols, gateOf('cgminer')),
+    whatsminer:
+      protocols.whatsminer && lengthPrefixedServer(protocols.whatsminer, gateOf('whatsminer')),
   };
   const sockets = new Set<Socket>();
 

@@ -9,7 +9,10 @@ export type SimulatedFamily =
   | 'avalon-q'
   | 'avalon-nano'
   | 'bitaxe'
-  | 'nerdqaxe';
+  | 'nerdqaxe'
+  | 'luxos'
+  | 'braiins'
+  | 'vnish';
 
 /** The machine behind the protocol. Change any of it at any time. */
 export interface MinerState {
@@ -26,6 +29,10 @@ export interface MinerState {
   /** In the family's own terms. */
   errorCodes: string[];
   lowPower: boolean;
+  /** It is idle although nobody put it to sleep, as some are after power-on. */
+  notStarted: boolean;
+  /** The firmware's other settings, under its own names. */
+  settings: Record<string, unknown>;
   light: boolean;
   pools: PoolSlot[];
   /** The index of the pool in use. Above 0, it has fallen back to a backup. */
@@ -52,6 +59,14 @@ export interface MinerFaults {
   /** The pool rejects every share. */
   rejectsShares?: boolean;
   writeApiOff?: boolean;
+  /** An Antminer build that refuses numbers and booleans, and wants them as text. */
+  wantsText?: boolean;
+  /** Hangs up on every request to this port. */
+  downPort?: keyof SimulatedMiner['ports'];
+  /** These three are indexes, from 0. `failedSensor` is a board's. */
+  deadBoard?: number;
+  stoppedFan?: number;
+  failedSensor?: number;
 }
 
 export interface SimulatedMinerOptions {

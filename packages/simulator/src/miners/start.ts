@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { antminer, antminer17 } from './antminer';
 import { avalonA, avalonNano, avalonQ } from './avalon';
 import { bitaxe, nerdqaxe } from './axeos';
+import { braiins } from './braiins';
+import { luxos } from './luxos';
 import { Machine } from './machine';
 import { serve, type Gate, type Protocols } from './servers';
 import type {
@@ -10,6 +12,7 @@ import type {
   SimulatedMiner,
   SimulatedMinerOptions,
 } from './simulated-miner';
+import { vnish } from './vnish';
 import { whatsminerV2 } from './whatsminer-v2';
 import { whatsminerV3 } from './whatsminer-v3';
 
@@ -33,6 +36,9 @@ const models: Record<SimulatedFamily, Model> = {
   'avalon-nano': { speak: avalonNano, ths: 6.4, powerW: 135, boardTempC: 58, chipTempC: 95, password: 'admin' },
   bitaxe: { speak: bitaxe, ths: 1.2, powerW: 19, boardTempC: 58, chipTempC: 60, password: '' },
   nerdqaxe: { speak: nerdqaxe, ths: 4.9, powerW: 78, boardTempC: 56, chipTempC: 60, password: '' },
+  luxos: { speak: luxos, ths: 120, powerW: 2760, boardTempC: 58, chipTempC: 58, password: '', serialLength: 17 },
+  braiins: { speak: braiins, ths: 234, powerW: 3510, boardTempC: 52, chipTempC: 67, password: '', serialLength: 17 },
+  vnish: { speak: vnish, ths: 104, powerW: 3070, boardTempC: 55, chipTempC: 70, password: 'admin' },
 };
 
 function healthyState({ ths, serialLength, ...model }: Model): MinerState {
@@ -48,6 +54,8 @@ function healthyState({ ths, serialLength, ...model }: Model): MinerState {
     chipTempC: model.chipTempC,
     errorCodes: [],
     lowPower: false,
+    notStarted: false,
+    settings: {},
     light: false,
     pools: [
       { url: 'stratum+tcp://pool.example.com:3333', worker: 'owner.rig', password: 'x' },
@@ -59,11 +67,11 @@ function healthyState({ ths, serialLength, ...model }: Model): MinerState {
   };
 }
 
-function faultGate(machine: Machine): Gate {
+function faultGate(machine: Machine, port: keyof SimulatedMiner['ports']): Gate {
   const { faults, writes } = machine;
   return (answer, send) => {
     if (faults.dead) return;
-    if (machine.rebooting) return send(undefined);
+    if (machine.rebooting || faults.downPort === port) return send(undefined);
     const writesBefore = writes.length;
     const answered = answer();
     const reply = faults.silentWrites && writes.length > writesBefore ? undefined : answered;
@@ -80,7 +88,10 @@ export async function startSimulatedMiner(options: SimulatedMinerOptions): Promi
     { ...options.faults },
     options.rebootMs ?? DEFAULT_REBOOT_MS,
   );
-  const served = await serve(model.speak(machine), { ...options, gate: faultGate(machine) });
+  const served = await serve(model.speak(machine), {
+    ...options,
+    gateOf: (port) => faultGate(machine, port),
+  });
   const { state, faults, writes } = machine;
   return { ...served, state, faults, writes, powerCycle: () => machine.boot() };
 }

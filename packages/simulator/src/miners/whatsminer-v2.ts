@@ -6,6 +6,12 @@ import { parseRequest, type Protocols } from './servers';
 
 type Request = Partial<Record<string, string>>;
 
+interface Build {
+  version: string;
+  /** Set on firmware that starts mining again by itself, this long after `power_off`. */
+  resumesAfterMs?: number;
+}
+
 const MAX_TOKENS = 32;
 const TOKEN_LIFE_MS = 30 * 60_000;
 const MINING_IS_DOWN = 'Socket connect failed: Connection refused';
@@ -34,11 +40,11 @@ function miningReply(machine: Machine, command: string | undefined): object | st
     });
   }
   if (command === 'devs') {
-    const chips = machine.temperatures('chipTempC');
-    const DEVS = machine.temperatures('boardTempC').map((Temperature, Slot) => ({
-      Slot,
-      Temperature,
-      'Chip Temp Max': chips[Slot],
+    const DEVS = machine.liveBoards.map(({ index, hashrateGhs, tempC, chipTempC }) => ({
+      Slot: index,
+      'MHS 1m': hashrateGhs * 1000,
+      Temperature: tempC,
+      'Chip Temp Max': chipTempC,
       'Upfreq Complete': 1,
     }));
     return reply('S', 9, '3 ASC(s)', { DEVS });
@@ -55,13 +61,13 @@ function miningReply(machine: Machine, command: string | undefined): object | st
   return reply('S', 11, 'Summary', { SUMMARY: [summary] });
 }
 
-function read(machine: Machine, command: string | undefined): object | string {
+function read(machine: Machine, build: Build, command: string | undefined): object | string {
   const { state } = machine;
   switch (command) {
     case 'status':
-      return ok({ mineroff: `${machine.asleep}`, FirmwareVersion: '20230803.11.REL' });
+      return ok({ mineroff: `${machine.asleep}`, FirmwareVersion: build.version });
     case 'get_version':
-      return ok({ api_ver: '2.0.4', fw_ver: '20230803.11.REL', miner_type: 'M50S' });
+      return ok({ api_ver: '2.0.4', fw_ver: build.version, miner_type: 'M50S' });
     case 'get_miner_info':
       return ok({
         mac: state.mac,
@@ -79,7 +85,7 @@ function read(machine: Machine, command: string | undefined): object | string {
 }
 
 /** Undefined for a reboot, which gets no reply. */
-function write(machine: Machine, request: Request): object | undefined {
+function write(machine: Machine, build: Build, request: Request): object | undefined {
   switch (request.cmd) {
     case 'reboot':
       machine.reboot();
@@ -87,12 +93,14 @@ function write(machine: Machine, request: Request): object | undefined {
     case 'power_off':
     case 'power_on':
       machine.switchTo(request.cmd === 'power_on' ? 'running' : 'hibernating');
+      if (build.resumesAfterMs)
+        setTimeout(() => (machine.state.mode = 'running'), build.resumesAfterMs).unref();
       return ok('');
     case 'set_led':
       machine.setLight(request.param !== 'auto');
       return ok('');
     case 'update_pools':
-      machine.setPools(
+      machine.savePools(
         [1, 2, 3].map((slot) => ({
           url: request[`pool${slot}`] ?? '',
           worker: request[`worker${slot}`] ?? '',
@@ -106,7 +114,10 @@ function write(machine: Machine, request: Request): object | undefined {
 }
 
 /** An M50S. Its mining process, and with it most readings, is gone while it sleeps. */
-export function whatsminerV2(machine: Machine): Protocols {
+export function whatsminerV2(
+  machine: Machine,
+  build: Build = { version: '20230803.11.REL' },
+): Protocols {
   const { state, faults } = machine;
   const salt = newSalt();
   let tokens: { sign: string; issuedAt: number }[] = [];
@@ -133,7 +144,7 @@ export function whatsminerV2(machine: Machine): Protocols {
     if (!liveTokens().some(({ sign }) => sign === request.token)) {
       return vendorReply('E', 135, 'check token err');
     }
-    const answer = write(machine, request);
+    const answer = write(machine, build, request);
     const cipher = createCipheriv('aes-256-ecb', key, null);
     return (
       answer && {
@@ -148,7 +159,7 @@ export function whatsminerV2(machine: Machine): Protocols {
     cgminer(text) {
       const { cmd, command, enc, data = '' } = parseRequest<Request>(text);
       if (enc) return sealedWrite(data);
-      return cmd === 'get_token' ? issueToken() : read(machine, cmd ?? command);
+      return cmd === 'get_token' ? issueToken() : read(machine, build, cmd ?? command);
     },
   };
 }

@@ -20,13 +20,18 @@ const OK: Answer = [0, 'ok'];
 function status(machine: Machine, part: unknown): Answer {
   if (machine.asleep) return FAILED;
   if (part === 'edevs') {
-    const chips = machine.temperatures('chipTempC');
-    return [0, { edevs: chips.map((tempC, id) => ({ id, 'chip-temp-max': tempC })) }];
+    const edevs = machine.liveBoards.map(({ index, hashrateGhs, chipTempC }, id) => ({
+      id,
+      slot: index,
+      'hash-average': hashrateGhs / 1000,
+      'chip-temp-max': chipTempC,
+    }));
+    return [0, { edevs }];
   }
   if (part === 'pools') {
     const pools = machine.poolStatuses.map(({ url, worker, active, ...shares }) => ({
       url,
-      account: worker,
+      account: worker + machine.state.settings['btrom-worker-suffix'],
       'stratum-active': active,
       ...shares,
     }));
@@ -38,7 +43,7 @@ function status(machine: Machine, part: unknown): Answer {
     elapsed: machine.uptimeS,
     'hash-realtime': machine.hashrateGhs / 1000,
     'factory-hash': machine.state.expectedHashrateThs,
-    'board-temperature': machine.temperatures('boardTempC'),
+    'board-temperature': machine.liveBoards.map(({ tempC }) => tempC),
     'fan-speed-in': inlet,
     'fan-speed-out': outlet,
     'power-realtime': machine.powerW,
@@ -80,10 +85,11 @@ function write(machine: Machine, { cmd, param }: Partial<Request>, digest: Buffe
   }
 }
 
-/** An M60S. It still answers the older API on port 4028. */
+/** An M60S. It still answers the older API on port 4028, whose sleep does not hold. */
 export function whatsminerV3(machine: Machine): Protocols {
   const { state, faults } = machine;
   const salt = newSalt();
+  machine.defaultSettings({ 'btrom-worker-suffix': '' });
 
   const deviceInfo = (): object => ({
     miner: { type: 'M60S_VK40', 'miner-sn': state.serial ?? '', working: `${!machine.asleep}` },
@@ -100,6 +106,7 @@ export function whatsminerV3(machine: Machine): Protocols {
   function answer(request: Partial<Request>): Answer {
     const { cmd, param, ts, token, account } = request;
     if (cmd === 'get.device.info') return [0, param === 'salt' ? { salt } : deviceInfo()];
+    if (cmd === 'get.miner.setting') return [0, state.settings];
     if (cmd === 'get.miner.status') return status(machine, param);
     const digest = createHash('sha256').update(`${cmd}${state.password}${salt}${ts}`).digest();
     const allowed = account === 'super' && token === digest.toString('base64').slice(0, 8);
@@ -107,7 +114,7 @@ export function whatsminerV3(machine: Machine): Protocols {
   }
 
   return {
-    ...whatsminerV2(machine),
+    ...whatsminerV2(machine, { version: '20251209.16.Rel2', resumesAfterMs: 5000 }),
     whatsminer(text) {
       const request = parseRequest<Request>(text);
       const [code, msg] = answer(request);
