@@ -1,5 +1,5 @@
 import type { Locale, Localized } from './locale';
-import { FROZEN_FIRMWARE_CODE } from './reports';
+import { FROZEN_FIRMWARE_CODE, partFaultCode, type PartFault } from './reports';
 
 const faults = {
   fan: {
@@ -18,6 +18,7 @@ const faults = {
   },
   ambient: { en: 'The air around it is too hot', 'pt-BR': 'O ambiente está quente demais' },
   pool: { en: 'It cannot work with its pool', 'pt-BR': 'Ela não consegue trabalhar com a pool' },
+  halted: { en: 'A fault has stopped its mining', 'pt-BR': 'Uma falha interrompeu a mineração' },
   slow: { en: 'It reports a low hashrate', 'pt-BR': 'Ela informa hashrate baixo' },
 } satisfies Record<string, Localized>;
 
@@ -37,15 +38,34 @@ const agentCodes = new Map<string, Localized>([
       'pt-BR': 'Ela tem mais falhas do que consegue listar',
     },
   ],
+  [partFaultCode('sensor_failed'), faults.sensor],
 ]);
+
+const partFaults = new Map<string, (number: string) => Localized>(
+  Object.entries({
+    board_dead: (number) => ({
+      en: `Board ${number} does not hash`,
+      'pt-BR': `A placa ${number} não está minerando`,
+    }),
+    fan_stopped: (number) => ({
+      en: `Fan ${number} has stopped`,
+      'pt-BR': `A ventoinha ${number} parou`,
+    }),
+    sensor_failed: (number) => ({
+      en: `A temperature sensor on board ${number} gives no value`,
+      'pt-BR': `Um sensor de temperatura da placa ${number} está sem leitura`,
+    }),
+  } satisfies Record<PartFault, (number: string) => Localized>),
+);
 
 const namedCodes: [RegExp, Localized][] = [
   [/^(fans|FanErr:\d+|fan\d+:lost)$/, faults.fan],
-  [/^PS:\d+$/, faults.supply],
-  [/^(temp|overheat)$/, faults.overheated],
+  [/^(PS:\d+|supply_fault|overcurrent|voltage_fault)$/, faults.supply],
+  [/^(temp|overheat|regulator_overheat)$/, faults.overheated],
   [/^(ECHU\d+:\d+|chain\d+:(failure|disconnected))$/, faults.board],
-  [/^network$/, faults.pool],
+  [/^(network|coinbase_unverified)$/, faults.pool],
   [/^rate$/, faults.slow],
+  [/^(in_fault|failure)$/, faults.halted],
 ];
 
 /** Other firmware has numbers too, with other meanings. */
@@ -63,7 +83,8 @@ const whatsminerCodes: [RegExp, Localized][] = [
 
 /** One of a report's `errorCodes` in words, with no full stop. */
 export function describeFault(code: string, model: string, locale: Locale): string {
-  const own = agentCodes.get(code);
+  const [, part = '', number = ''] = /^(\w+):(\d+)$/.exec(code) ?? [];
+  const own = agentCodes.get(code) ?? partFaults.get(part)?.(number);
   if (own) return own[locale];
   const known = WHATSMINER.test(model) ? whatsminerCodes : namedCodes;
   const fault = known.find(([pattern]) => pattern.test(code))?.[1];

@@ -40,6 +40,8 @@ export const limitationSchema = z.enum([
   'wrong_password',
   'write_api_off',
   'one_time_codes',
+  'web_server_down',
+  'api_port_down',
 ]);
 export type Limitation = z.infer<typeof limitationSchema>;
 

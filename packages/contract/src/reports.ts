@@ -60,3 +60,9 @@ export type Report = z.infer<typeof reportSchema>;
 
 /** The agent adds this code when firmware repeats one hashrate and gets no share accepted. */
 export const FROZEN_FIRMWARE_CODE = 'firmware_frozen';
+
+export type PartFault = 'board_dead' | 'fan_stopped' | 'sensor_failed';
+
+/** The agent's code for a broken part, with the number of its board or fan. */
+export const partFaultCode = (fault: PartFault, number?: number): string =>
+  number === undefined ? fault : `${fault}:${number}`;

@@ -1,10 +1,17 @@
-import { writeClaimLabel, type Locale } from '@rigdeck/contract';
+import { writeClaimLabel, type Limitation, type Locale } from '@rigdeck/contract';
 import { encode } from 'uqr';
 import type { FleetRow } from '../fleet/rows';
 import { html, type Html } from './html';
 import { pageWording, troubleWording } from './wording';
 
 type RowState = 'running' | 'hibernating' | 'faulty' | 'offline' | 'unreadable' | 'looking';
+
+const MENDABLE: Limitation[] = [
+  'wrong_password',
+  'write_api_off',
+  'web_server_down',
+  'api_port_down',
+];
 
 function stateOf({ figures, problem }: FleetRow): RowState {
   if (figures) return figures.errorCodes.length > 0 ? 'faulty' : figures.mode;
@@ -14,8 +21,8 @@ function stateOf({ figures, problem }: FleetRow): RowState {
 
 export function needsAttention(row: FleetRow): boolean {
   const limitation = row.machine?.listed.limitation;
-  const isLocked = limitation === 'wrong_password' || limitation === 'write_api_off';
-  return isLocked || row.problem !== undefined || stateOf(row) === 'faulty';
+  const canBeMended = !!limitation && MENDABLE.includes(limitation);
+  return canBeMended || row.problem !== undefined || stateOf(row) === 'faulty';
 }
 
 function qrCode(text: string, label: string): Html {

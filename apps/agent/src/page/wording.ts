@@ -56,9 +56,19 @@ export const troubleWording = {
       'Ela não tem número de série nem MAC, então o relay não tem como garantir que comandaria a máquina certa. Atualize o firmware ou use a página da própria máquina.',
   },
   one_time_codes: {
-    en: 'It asks for a one-time code with each command, which the relay cannot give. To switch it from Rigdeck, turn OTP off on its own page.',
+    en: 'It asks for a one-time code with some commands, which the relay cannot give. To send those from Rigdeck, turn OTP off on its own page.',
     'pt-BR':
-      'Ela pede um código de uso único a cada comando, e o relay não tem como fornecê-lo. Para comandá-la pelo Rigdeck, desative o OTP na página da própria máquina.',
+      'Ela pede um código de uso único em alguns comandos, e o relay não tem como fornecê-lo. Para enviá-los pelo Rigdeck, desative o OTP na página da própria máquina.',
+  },
+  web_server_down: {
+    en: 'Its web server does not answer, though port 4028 does, so it cannot be switched. Check its web port, or turn its power off and on.',
+    'pt-BR':
+      'O servidor web dela não responde, embora a porta 4028 responda, então ela não pode ser comandada. Confira a porta web ou desligue e religue a energia.',
+  },
+  api_port_down: {
+    en: 'Port 4433 does not answer, and this firmware stays asleep only when told through that port. Restart the miner, or check the firewall.',
+    'pt-BR':
+      'A porta 4433 não responde, e este firmware só permanece hibernando quando recebe o comando por ela. Reinicie a máquina ou confira o firewall.',
   },
   watch_only_firmware: {
     en: 'Rigdeck watches this firmware but does not switch it. Switch it on its own page.',

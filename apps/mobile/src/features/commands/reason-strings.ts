@@ -32,6 +32,8 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
     refused: 'The machine refused it. Look at its own web page for the cause.',
     not_applied: 'The machine said yes and did not change. Retry, or restart it.',
     one_time_codes: 'The machine asks for one-time codes. Turn OTP off on its own web page.',
+    web_server_down: 'The machine’s web server does not answer. Turn its power off and on.',
+    api_port_down: 'The machine does not answer on port 4433. Restart it, or check the firewall.',
     watch_only_firmware: 'This firmware can be watched but not switched.',
     no_identity:
       'The machine gives no serial number or MAC address, so it can be watched but not safely switched.',
@@ -65,6 +67,8 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
     refused: 'A máquina recusou. Veja a causa na página web dela.',
     not_applied: 'A máquina aceitou, mas nada mudou. Repita ou reinicie a máquina.',
     one_time_codes: 'A máquina pede códigos de uso único. Desative o OTP na página web dela.',
+    web_server_down: 'O servidor web da máquina não responde. Desligue e religue a energia dela.',
+    api_port_down: 'A máquina não responde na porta 4433. Reinicie-a ou confira o firewall.',
     watch_only_firmware: 'Este firmware pode ser monitorado, mas não controlado.',
     no_identity:
       'A máquina não informa número de série nem MAC, então pode ser monitorada, mas não controlada com segurança.',
