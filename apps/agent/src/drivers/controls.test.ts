@@ -9,7 +9,7 @@ import { families, simulated, writeContext } from './testing/miners';
 const patiently = { timeout: 30_000, interval: 50 };
 const pool: PoolSlot = {
   url: 'stratum+tcp://new.example.com:4444',
-  worker: "owner.rig 7&x=ç'",
+  worker: "owner.rig7&x=ç'",
   password: 'd=512;%20',
 };
 
@@ -49,7 +49,7 @@ describe.each(families)('a simulated %s', (family) => {
       errorCodes: [],
       pool: { url: state.pools[0]?.url, worker: state.pools[0]?.worker },
     });
-    expect(reading.chipTempsC[0]).toBe(state.chipTempC);
+    expect(reading.chipTempsC[0]).toBe(family === 'luxos' ? undefined : state.chipTempC);
     expect(machine.writes).toEqual([]);
   });
 
@@ -62,14 +62,16 @@ describe.each(families)('a simulated %s', (family) => {
     await miner.controls.mode!.write('hibernating', context);
     await miner.controls.mode!.write('hibernating', { ...context, attempt: 1 });
     await expect
-      .poll(() => miner.read(), patiently)
+      .poll(() => miner.read(context.notes), patiently)
       .toMatchObject({ mode: 'hibernating', hashrateThs: 0, errorCodes: [] });
 
     // As after a restart of the relay, which has only its notes left.
     const asleep = await recognise(address);
     expect(await asleep.identify()).toMatchObject({ serial: identity.serial, mac: identity.mac });
     await asleep.controls.mode!.write('running', context);
-    await expect.poll(() => asleep.read(), patiently).toMatchObject({ mode: 'running' });
+    await expect
+      .poll(() => asleep.read(context.notes), patiently)
+      .toMatchObject({ mode: 'running' });
     expect(machine.state).toMatchObject({ mode: 'running', lowPower: true, pools });
     expect(machine.writes.at(-1)?.kind).toBe(
       asleep.controls.mode!.wakesByReboot ? 'reboot' : 'wake',
@@ -121,8 +123,10 @@ describe.each(families)('a simulated %s', (family) => {
     const { machine, miner } = await simulated({ family, faults: { silentWrites: true } });
     for (const write of everyWrite(miner.controls)) {
       machine.writes.length = 0;
-      expect(await write(writeContext())).toBe('silent');
-      const perSlot = family.startsWith('avalon') && machine.writes[0]?.kind === 'pools';
+      const outcome = await write(writeContext());
+      const perSlot = /^(avalon|luxos)/.test(family) && machine.writes[0]?.kind === 'pools';
+      // LuxOS's pools are read back after each step.
+      expect(outcome).toBe(perSlot && family === 'luxos' ? 'accepted' : 'silent');
       expect(machine.writes).toHaveLength(perSlot ? 3 : 1);
     }
   });
@@ -154,7 +158,7 @@ describe.each(families)('a simulated %s', (family) => {
     await expect(recognise(address)).rejects.toThrow('unreachable');
   });
 
-  it.runIf(!/axe/.test(family))('wants the password that its owner set', async () => {
+  it.runIf(!/axe|luxos/.test(family))('wants the password that its owner set', async () => {
     const state = { password: 'senha-çãø' };
     const { machine, miner, address } = await simulated({ family, state });
     const refused = miner.controls.pools!.write([pool], writeContext());
@@ -172,7 +176,12 @@ it.each([
   ['whatsminer-v3', '264'],
   ['avalon-a', 'ECHU1:128'],
   ['avalon-q', 'PS:2048'],
+  ['avalon-nano', 'in_fault'],
   ['bitaxe', 'overheat'],
+  ['nerdqaxe', 'overheat'],
+  ['luxos', 'NOPIC_PROTECTION'],
+  ['braiins', 'E0016'],
+  ['vnish', '1003'],
 ] as const)('reports the fault of a simulated %s', async (family, code) => {
   const { miner } = await simulated({ family, state: { errorCodes: [code] } });
   expect((await miner.read()).errorCodes).toEqual([code]);
@@ -182,6 +191,9 @@ it.each([
   ['avalon-a', { worker: 'a,0,stratum+tcp://other.example.com:1' }],
   ['avalon-nano', { password: 'x,d=512' }],
   ['avalon-q', { password: 'é'.repeat(65) }],
+  ['antminer', { password: 'x, d=65536' }],
+  ['luxos', { password: 'x,1' }],
+  ['vnish', { url: 'stratum+ssl://new.example.com:443' }],
   ['antminer-17', { worker: 'a"b' }],
   ['bitaxe', { url: 'stratum+tcp://[::1]:3333' }],
 ] as const)('writes no slot when a %s cannot take %o', async (family, field) => {

@@ -29,10 +29,13 @@ export type MinerFailure = Extract<
 
 /** Carries a code and never the miner's reply, since some replies echo a pool password. */
 export class MinerError extends Error {
-  constructor(readonly code: MinerFailure | 'unknown_firmware') {
+  constructor(readonly code: MinerFailure | 'unknown_firmware' | 'web_server_down') {
     super(code);
   }
 }
+
+export const isRefusal = (error: unknown): boolean =>
+  error instanceof MinerError && error.code === 'refused';
 
 /** As the firmware gives it. The serial may be a placeholder, and the MAC all zeros. */
 export interface Identity {
@@ -68,7 +71,7 @@ export type WriteOutcome = 'accepted' | 'silent';
 export interface Controls {
   mode?: {
     write(mode: Mode, context: WriteContext): Promise<WriteOutcome>;
-    /** Whether a machine that still hashes has accepted sleep, and may yet obey. */
+    /** Whether one that reads as running must still be woken: it accepted sleep, or never started. */
     isSleepPending?(): Promise<boolean>;
     /** Waking is a reboot, and so is never repeated. */
     wakesByReboot: boolean;
@@ -104,5 +107,6 @@ export interface Miner {
   /** Why it has fewer controls than its model could. */
   limitation?: Limitation;
   identify(): Promise<Identity>;
-  read(): Promise<Reading>;
+  /** Without `notes`, it knows nothing of earlier writes to this machine. */
+  read(notes?: MachineNotes): Promise<Reading>;
 }

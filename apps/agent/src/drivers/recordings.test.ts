@@ -5,6 +5,7 @@ import { reportSchema, statusOf } from '@rigdeck/contract';
 import { replayRecording } from '@rigdeck/simulator';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { recognise } from './recognise';
+import { lastingFaults } from './testing/miners';
 
 const DEFAULT_MAX_TEMP_C = 85;
 const root = fileURLToPath(new URL('../../../../../shared/miners/captures', import.meta.url));
@@ -13,6 +14,7 @@ const cases = (existsSync(root) ? readdirSync(root, { recursive: true, encoding:
   .map(dirname);
 
 const firmwareByFolder: Record<string, RegExp> = {
+  antminer: /^antminer$/,
   axeos: /^(bitaxe|nerdqaxe)$/,
   avalon: /^avalon-/,
 };
@@ -51,8 +53,7 @@ describe.skipIf(cases.length === 0)('recorded machines', () => {
     expect(statusOf(report, 0, DEFAULT_MAX_TEMP_C)).toBe(
       expected.errorCodes.length ? 'faulty' : 'online',
     );
-    if (['luxos', 'braiins', 'vnish'].includes(family)) {
-      expect([miner.controls, miner.limitation]).toEqual([{}, 'watch_only_firmware']);
-    }
+    if (expected.errorCodes.length === 0) expect(lastingFaults(reading)).toEqual([]);
+    if (reading.pool) expect(reading.pools).toContainEqual(reading.pool);
   });
 });

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { FROZEN_FIRMWARE_CODE, MINUTE, REPORT_INTERVAL_MS, serialPattern } from '@rigdeck/contract';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { recognise } from '../drivers/recognise';
 import { answering } from '../drivers/testing/miners';
 import { ownHost, scratchFolder, someFigures, startMiner } from '../testing/fixtures';
@@ -267,4 +267,38 @@ test('a poll begun before a write is not reported after the confirming report', 
   fleet.report(miner.state.serial, { ...reading, mode: 'hibernating' }, 900);
   fleet.report(miner.state.serial, reading, 800);
   expect(reports.map(({ mode }) => mode)).toEqual(['hibernating']);
+});
+
+test('a miner whose web server dies is watched for as long as its uptime shows that it is the same', async () => {
+  const miner = await startMiner({ family: 'antminer' });
+  const { fleet, ids, nextRound } = await watching(at(miner));
+  const roundOfUptime = () => {
+    miner.state.bootedAt -= REPORT_INTERVAL_MS;
+    return nextRound();
+  };
+  vi.setSystemTime(Date.now());
+  onTestFinished(() => void vi.useRealTimers());
+  await nextRound();
+  miner.faults.downPort = 'http';
+  await roundOfUptime();
+  expect(await roundOfUptime()).toMatchObject([{ serial: miner.state.serial, mode: 'running' }]);
+  expect(fleet.list()).toMatchObject([{ capabilities: [], limitation: 'web_server_down' }]);
+
+  miner.state.bootedAt = Date.now();
+  expect(await nextRound(11 * MINUTE)).toEqual([]);
+  expect([ids(), fleet.rows()]).toMatchObject([
+    [miner.state.serial],
+    [{ problem: 'web_server_down' }],
+  ]);
+});
+
+test('a miner that was bound while its web server was down keeps its id once that is back', async () => {
+  const miner = await startMiner({ family: 'antminer', faults: { downPort: 'http' } });
+  const { fleet, ids, nextRound } = await watching(at(miner));
+  const [serial] = ids();
+  miner.faults.downPort = undefined;
+  await nextRound(2 * REPORT_INTERVAL_MS);
+  expect(fleet.list()).toMatchObject([
+    { serial, capabilities: expect.arrayContaining(['setMode']) },
+  ]);
 });

@@ -38,9 +38,10 @@ export async function whoAnswered(
   let machine: KnownMachine | undefined;
   if (hasMarks(marks)) {
     polled.identityLostAt = undefined;
-    machine = roster.withMarks(marks) ?? (wasLockedWhenBound(resident) ? resident : undefined);
+    machine = roster.withMarks(marks) ?? (hidMarksWhenBound(resident) ? resident : undefined);
   } else if (resident && hasMarks(resident.marks)) {
     if (miner.limitation === 'wrong_password') return 'wrong_password';
+    if (miner.limitation === 'web_server_down') return resident;
     polled.identityLostAt ??= now;
     if (now - polled.identityLostAt < IDENTITY_LOST_MS) return 'identity_lost';
   } else {
@@ -55,9 +56,12 @@ export async function whoAnswered(
   return machine ?? roster.enrol(marks);
 }
 
-/** It hid its marks behind a password that is now right. It keeps the id that it was bound by. */
-const wasLockedWhenBound = (machine: KnownMachine | undefined): boolean =>
-  !!machine?.bound && !hasMarks(machine.marks) && machine.listed.limitation === 'wrong_password';
+/** A wrong password or a dead web server hid its marks. It keeps the id that it was bound by. */
+const hidMarksWhenBound = (machine: KnownMachine | undefined): boolean =>
+  !!machine?.bound &&
+  !hasMarks(machine.marks) &&
+  (machine.listed.limitation === 'wrong_password' ||
+    machine.listed.limitation === 'web_server_down');
 
 /** Tells a machine that is listed twice from one that has moved. */
 async function stillAnswers({ miner }: PolledAddress, marks: Marks): Promise<boolean> {

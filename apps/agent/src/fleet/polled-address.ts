@@ -8,6 +8,8 @@ const RECOGNISE_EVERY_MS = 30 * MINUTE;
 /** A booting miner shows only part of what it can do. */
 const BOOTING_RECOGNISE_MS = MINUTE;
 const BOOTING_MS = 5 * MINUTE;
+const LONGEST_UPTIME_GAP_MS = 5 * MINUTE;
+const UPTIME_SLACK_MS = 5 * SECOND;
 
 export type Recognise = (address: MinerAddress) => Promise<Miner>;
 
@@ -30,6 +32,7 @@ export class PolledAddress {
   isPolling = false;
   identityLostAt?: number;
   private recogniseAt = -Infinity;
+  private readAt = -Infinity;
   private uptimeS: number | null = null;
 
   constructor(
@@ -58,11 +61,19 @@ export class PolledAddress {
   }
 
   /** New firmware comes with a reboot, which shows as a failed poll or as a lower uptime. */
-  noteReading({ uptimeS }: Reading): void {
+  noteReading({ uptimeS }: Reading, readAt: number): void {
     if (this.uptimeS !== null && (uptimeS === null || uptimeS < this.uptimeS))
       this.recogniseAgain();
     this.uptimeS = uptimeS;
+    this.readAt = readAt;
     this.problem = undefined;
+  }
+
+  /** Whether its uptime has run on unbroken since the last reading, a short while ago. */
+  continuesUptime({ uptimeS }: Reading, readAt: number): boolean {
+    const passedMs = readAt - this.readAt;
+    if (uptimeS === null || this.uptimeS === null || passedMs > LONGEST_UPTIME_GAP_MS) return false;
+    return Math.abs((uptimeS - this.uptimeS) * SECOND - passedMs) <= UPTIME_SLACK_MS;
   }
 
   noteProblem(problem: AddressProblem): void {

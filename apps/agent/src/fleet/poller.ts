@@ -3,7 +3,7 @@ import type { Miner, Reading } from '../drivers/driver';
 import type { Clock } from '../platform/clock';
 import type { AddressList } from './address-list';
 import { identityOf, whoAnswered } from './identify';
-import { marksOf } from './identity';
+import { hasMarks, marksOf } from './identity';
 import type { MachineList } from './machine-list';
 import { PollScheduler } from './poll-scheduler';
 import { PolledAddress, readProblemOf, type Recognise } from './polled-address';
@@ -64,10 +64,14 @@ export class Poller {
       const before = polled.machine ?? (await this.identify(polled, miner));
       if (!before) return;
       const beganAt = this.options.clock.monotonicMs();
-      const reading = await miner.read();
+      const reading = await miner.read(this.options.roster.notesOf(before));
       const after = await this.identify(polled, miner);
       if (after === before) {
-        polled.noteReading(reading);
+        // Its marks are on its web server. Without them, only its uptime shows that it is the same.
+        const hidesMarks = miner.limitation === 'web_server_down' && hasMarks(after.marks);
+        if (hidesMarks && !polled.continuesUptime(reading, beganAt))
+          return polled.noteProblem('web_server_down');
+        polled.noteReading(reading, beganAt);
         this.options.onReading(after.listed.serial, reading, beganAt);
       } else if (after) {
         polled.recogniseAgain();

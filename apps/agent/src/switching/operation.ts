@@ -22,7 +22,9 @@ export class CommandFailure extends Error {
 
 export function failureCodeOf(error: unknown): CommandError | undefined {
   if (!(error instanceof CommandFailure || error instanceof MinerError)) return undefined;
-  return error.code === 'unknown_firmware' ? 'unreachable' : error.code;
+  return error.code === 'unknown_firmware' || error.code === 'web_server_down'
+    ? 'unreachable'
+    : error.code;
 }
 
 export function required<T>(control: T | undefined): T {
@@ -83,11 +85,11 @@ export class Operation {
   /** Reads the machine between two checks of its identity. */
   async look(check?: Check): Promise<Sighting & { verdict: Verdict }> {
     const { clock } = this.ports;
-    const { miner } = this.target();
+    const { miner, notes } = this.target();
     if (miner !== this.verifiedMiner) await this.verify(miner);
     this.verifiedMiner = undefined;
     const beganAt = clock.monotonicMs();
-    const sighting = { reading: await miner.read(), beganAt, endedAt: clock.monotonicMs() };
+    const sighting = { reading: await miner.read(notes), beganAt, endedAt: clock.monotonicMs() };
     const verdict = await check?.(sighting, miner.controls);
     await this.verify(miner);
     return { ...sighting, verdict };

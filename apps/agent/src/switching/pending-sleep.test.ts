@@ -28,3 +28,12 @@ describe.each(['antminer', 'antminer-17'] as const)(
     });
   },
 );
+
+test.each(['avalon-a', 'braiins'] as const)(
+  'Run starts a %s that is idle after power-on',
+  async (family) => {
+    const rig = await switchingRig({ family, state: { notStarted: true } });
+    expect(await rig.command('setMode', run)).toBe('done');
+    expect(rig.machine.state.notStarted).toBe(false);
+  },
+);

@@ -1,16 +1,18 @@
 import { MinerError, type Identity, type Miner, type MinerAddress, type Reading } from '../driver';
 import { askNames, type Firmware } from '../firmware';
-import { selfDescriptionIn } from '../parsing/cgminer-reply';
 import { cgminerSlots, poolReading, type RawSlot } from '../parsing/pools';
 import { toIdentity, toReading } from '../parsing/reading';
 import { dig, fieldsOf, firstRow, numberOf, rowsOf, textOf, type Fields } from '../parsing/values';
+import { askPort, untilWebIsBack } from '../port-down';
 import { cgminerClient } from '../transport/cgminer';
 import { NoReply, orNothing } from '../transport/connection';
 import { withDigest } from '../transport/digest';
 import { getJson, httpClient, type HttpClient } from '../transport/http';
 import { antminerControls, hasPools, readSettings } from './controls';
 import { generationOf } from './generations';
-import { ANTMINER_CHIP_LIMIT_C, modelIn, parseStats, type Stats } from './stats';
+import { isOtherFirmwaresModel, isOtherFirmwaresReply, modelIn } from './models';
+import { port4028Reader, type StatsDialect } from './port-4028-reader';
+import { ANTMINER_CHIP_LIMIT_C, parseStats, type Stats } from './stats';
 
 const SYSTEM_INFO_PATH = '/cgi-bin/get_system_info.cgi';
 const FLAT_SLEEP_MODE = 254;
@@ -25,10 +27,30 @@ async function systemInfo(web: HttpClient): Promise<Fields> {
   return fieldsOf(await getJson(web, SYSTEM_INFO_PATH));
 }
 
-function antminer(address: MinerAddress, model: string): Miner {
+const modelOnWeb = async (address: MinerAddress): Promise<string> =>
+  textOf((await systemInfo(antminerWeb(address))).minertype);
+
+const stock: StatsDialect = {
+  firmware: 'antminer',
+  listsFeePools: false,
+  isOwnReply: (reply) => !isOtherFirmwaresReply(reply),
+  ownFigures: () => ({}),
+};
+
+/** Firmware that has no driver of its own, such as Hiveon. It is only watched. */
+const aftermarket: StatsDialect = {
+  firmware: 'antminer-other',
+  listsFeePools: true,
+  isOwnReply: () => true,
+  // Its `power` is not watts.
+  ownFigures: () => ({ powerW: null }),
+};
+
+function antminer(address: MinerAddress, model: string, dialect: StatsDialect): Miner {
   const cgminer = cgminerClient(address);
   const web = antminerWeb(address);
   const generation = generationOf(model);
+  const limitation = dialect === stock ? undefined : 'watch_only_firmware';
   let listsFaults = true;
   let faults: string[] = [];
 
@@ -38,6 +60,10 @@ function antminer(address: MinerAddress, model: string): Miner {
 
   async function identify(): Promise<Identity> {
     const info = await systemInfo(web);
+    // Every write follows an identify, so none reaches firmware that was flashed since.
+    if (dialect === stock && isOtherFirmwaresModel(textOf(info.minertype))) {
+      throw new MinerError('unknown_firmware');
+    }
     return toIdentity({
       model: info.minertype ?? model,
       serial: info.serinum ?? info.serial_no,
@@ -50,10 +76,10 @@ function antminer(address: MinerAddress, model: string): Miner {
     const reply = await cgminer({ command: 'stats', new_api: true }).catch((error: unknown) =>
       error instanceof NoReply ? undefined : {},
     );
-    if (reply && /luxminer|\bbos(er|miner)|vnish/i.test(selfDescriptionIn(reply)))
-      throw new MinerError('unknown_firmware');
+    if (reply && !dialect.isOwnReply(reply)) throw new MinerError('unknown_firmware');
     checkStillTheSame(modelIn(reply));
-    const stats = parseStats(reply) ?? parseStats(await getJson(web, '/cgi-bin/stats.cgi'));
+    const stats =
+      parseStats(reply, model) ?? parseStats(await getJson(web, '/cgi-bin/stats.cgi'), model);
     if (stats) return stats;
     if (!(await systemInfo(web)).minertype) throw new MinerError('unknown_firmware');
     // A lost reply proves nothing. A port that is closed, or has no figures, is a dead process.
@@ -69,7 +95,7 @@ function antminer(address: MinerAddress, model: string): Miner {
       faults = rowsOf(firstRow(dig(summary, 'SUMMARY')).status)
         .filter(({ status }) => /^[we]$/i.test(textOf(status)))
         .map(({ type }) => textOf(type));
-      miner.limitation = undefined;
+      miner.limitation = limitation;
     } catch (error) {
       if (!(error instanceof MinerError)) throw error;
       if (error.code === 'wrong_password') miner.limitation = error.code;
@@ -89,7 +115,7 @@ function antminer(address: MinerAddress, model: string): Miner {
   }
 
   async function readSlots(): Promise<RawSlot[]> {
-    const slots = cgminerSlots(await orNothing(cgminer({ command: 'pools' })));
+    const slots = cgminerSlots(await orNothing(cgminer({ command: 'pools' })), dialect);
     return slots.length > 0
       ? slots
       : ((await orNothing(readSettings(web)))?.pools.filter(({ url }) => url) ?? []);
@@ -104,6 +130,7 @@ function antminer(address: MinerAddress, model: string): Miner {
     const asleep = await isAsleep(stats);
     return toReading({
       ...stats?.reading,
+      ...(stats && dialect.ownFigures(stats)),
       ...poolReading(slots),
       asleep,
       chipLimitC: ANTMINER_CHIP_LIMIT_C,
@@ -111,23 +138,34 @@ function antminer(address: MinerAddress, model: string): Miner {
     });
   }
 
-  const controls = antminerControls(web, generation);
-  const miner: Miner = { firmware: 'antminer', controls, identify, read };
+  const controls = dialect === stock ? antminerControls(web, generation) : {};
+  const miner: Miner = { firmware: dialect.firmware, controls, limitation, identify, read };
   return miner;
 }
 
-const named = (address: MinerAddress, model: string): Miner | undefined =>
-  /^antminer(?!.*vnish)/i.test(model) ? antminer(address, model) : undefined;
+const isAntminer = (model: string): boolean => /^antminer/i.test(model);
 
+/** It is stock, and so is written to, only when every name that it gives is one of Bitmain's. */
 export const antminerFirmware: Firmware = {
   async cgminer(probe) {
-    const [version, stats] = await askNames(probe);
-    return named(probe.address, modelIn(version) || modelIn(stats));
+    const { address } = probe;
+    const replies = await askNames(probe);
+    const model = replies.map(modelIn).find(isAntminer);
+    if (!model) return undefined;
+    const askWeb = (): Promise<string> => modelOnWeb(address);
+    const { isDown, reply: webModel = '' } = await askPort(askWeb);
+    const isOther = replies.some(isOtherFirmwaresReply) || isOtherFirmwaresModel(webModel);
+    const dialect = isOther ? aftermarket : stock;
+    return isDown
+      ? untilWebIsBack(port4028Reader(address, dialect), askWeb)
+      : antminer(address, model, dialect);
   },
   async http({ address }) {
     // Whatever else is at a listed address, a router perhaps, is not sent the login.
     const { status, challenge } = await httpClient(address)({ path: SYSTEM_INFO_PATH });
     if (status === 401 && !/antminer/i.test(challenge)) return undefined;
-    return named(address, textOf((await systemInfo(antminerWeb(address))).minertype));
+    const model = await modelOnWeb(address);
+    if (!isAntminer(model)) return undefined;
+    return antminer(address, model, isOtherFirmwaresModel(model) ? aftermarket : stock);
   },
 };

@@ -4,7 +4,7 @@ import { parseLeniently } from '../parsing/lenient-json';
 import { poolsIn } from '../parsing/pools';
 import { dig, fieldsOf, flagOf, numberOf, rowsOf, textOf } from '../parsing/values';
 import { getJson, jsonOf, judgeStatus, type HttpClient, type HttpReply } from '../transport/http';
-import { emptySlot, fillSlots, outcomeOf, rejectFields } from '../transport/write';
+import { emptySlot, fillSlots, inEitherSpelling, outcomeOf } from '../transport/write';
 import type { Generation, Settings } from './generations';
 
 const SLOTS = 3;
@@ -24,10 +24,12 @@ export async function readSettings(web: HttpClient): Promise<Settings | undefine
     worker: textOf(user),
     password: textOf(pass),
   }));
+  const workMode = config['bitmain-work-mode'] ?? config['miner-mode'];
   return {
     config,
     pools: Array.from({ length: SLOTS }, (_, slot) => pools[slot] ?? emptySlot),
-    workMode: numberOf(config['bitmain-work-mode']),
+    // It is empty until a mode is first chosen, and also while booting, when no slots show.
+    workMode: workMode === '' && pools.length > 0 ? NORMAL_WORK_MODE : numberOf(workMode),
   };
 }
 
@@ -44,7 +46,7 @@ export function antminerControls(web: HttpClient, generation: Generation | undef
     keepsSleep: false,
   };
   if (!generation) return { restart };
-  const { sleepMode, forbidden } = generation;
+  const { sleepMode } = generation;
 
   // A machine that is booting shows no pools, and writing that back would wipe them.
   async function settledSettings(): Promise<Settings> {
@@ -63,30 +65,34 @@ export function antminerControls(web: HttpClient, generation: Generation | undef
     throw new MinerError('not_ready');
   }
 
-  const save = (settings: Settings, { attempt, startBy }: WriteContext): Promise<WriteOutcome> =>
-    outcomeOf(
-      web({
-        method: 'POST',
-        path: '/cgi-bin/set_miner_conf.cgi',
-        ...generation.settings(settings, attempt),
-        timeoutMs: SETTINGS_TIMEOUT_MS,
-        startBy,
-      }),
-      judgeSettings,
+  const save = (settings: Settings, context: WriteContext): Promise<WriteOutcome> =>
+    inEitherSpelling(context, (asText) =>
+      outcomeOf(
+        web({
+          method: 'POST',
+          path: '/cgi-bin/set_miner_conf.cgi',
+          ...generation.settings(settings, asText),
+          timeoutMs: SETTINGS_TIMEOUT_MS,
+          startBy: context.startBy,
+        }),
+        judgeSettings,
+      ),
     );
 
   async function writeMode(mode: Mode, context: WriteContext): Promise<WriteOutcome> {
     const settings = await settledSettings();
     if (settings.workMode === null || sleepMode === undefined) throw new MinerError('refused');
     const awake = settings.workMode !== sleepMode;
+    const noted = numberOf(context.notes.get(PROFILE_NOTE)) ?? NORMAL_WORK_MODE;
     if (mode === 'hibernating') {
-      if (awake) await context.notes.set(PROFILE_NOTE, `${settings.workMode}`);
+      // Noting waits for the disk, so it is skipped when it would change nothing.
+      if (awake && settings.workMode !== noted)
+        await context.notes.set(PROFILE_NOTE, `${settings.workMode}`);
       return save({ ...settings, workMode: sleepMode }, context);
     }
     // Saving would only restart its mining.
     if (awake) return 'accepted';
-    const workMode = numberOf(context.notes.get(PROFILE_NOTE)) ?? NORMAL_WORK_MODE;
-    return save({ ...settings, workMode }, context);
+    return save({ ...settings, workMode: noted }, context);
   }
 
   return {
@@ -99,13 +105,14 @@ export function antminerControls(web: HttpClient, generation: Generation | undef
       },
     }),
     light: {
-      write(on, { attempt, startBy }) {
-        const body = generation.blink(on, attempt);
-        return outcomeOf(
-          web({ method: 'POST', path: '/cgi-bin/blink.cgi', ...body, startBy }),
-          judgeStatus,
-        );
-      },
+      write: (on, context) =>
+        inEitherSpelling(context, (asText) => {
+          const request = { ...generation.blink(on, asText), startBy: context.startBy };
+          return outcomeOf(
+            web({ method: 'POST', path: '/cgi-bin/blink.cgi', ...request }),
+            judgeStatus,
+          );
+        }),
       async read() {
         const status = fieldsOf(jsonOf(await web(generation.blinkStatus)));
         return flagOf(status.blink ?? status.isBlinking);
@@ -114,7 +121,6 @@ export function antminerControls(web: HttpClient, generation: Generation | undef
     pools: {
       slots: SLOTS,
       async write(wanted, context) {
-        if (forbidden) rejectFields(wanted, forbidden);
         const pools = fillSlots(wanted, SLOTS, emptySlot);
         return save({ ...(await settingsToGivePools()), pools }, context);
       },

@@ -1,6 +1,8 @@
 import type { PoolSlot } from '@rigdeck/contract';
-import { flagOf, isFields, textOf, type Fields } from '../parsing/values';
+import { flagOf, textOf, type Fields } from '../parsing/values';
 import type { HttpRequest } from '../transport/http';
+import { rejectFields } from '../transport/write';
+import { seriesOf } from './models';
 
 type Body = Pick<HttpRequest, 'json' | 'form'>;
 
@@ -15,41 +17,57 @@ export interface Settings {
 export interface Generation {
   /** The work mode that means sleep. Absent on models that have none. */
   sleepMode?: number;
-  /** What a pool field may not hold. */
-  forbidden?: RegExp;
-  settings(settings: Settings, attempt: number): Body;
-  blink(on: boolean, attempt: number): Body;
+  /** Throws when the firmware would not store the pools exactly. */
+  settings(settings: Settings, asText: boolean): Body;
+  blink(on: boolean, asText: boolean): Body;
   blinkStatus: HttpRequest;
 }
 
-// Builds differ on whether they want these as text, and answer OK to either.
-const spelled = <T>(value: T, attempt: number): T | string => (attempt % 2 ? `${value}` : value);
+// Builds differ on whether they want these as text.
+const spelled = <T>(value: T, asText: boolean): T | string => (asText ? `${value}` : value);
+
+/** Its script blanks every pool when a value has one of these, and takes `null` for no value. */
+const NOT_STORED_BY_SERIES_19 = /[\s"\\]|^null$/;
+
+/** The only escapes that the older script decodes. Anything else has to be sent as it is. */
+const ESCAPED_IN_FORMS = /[#$%&,+:;<=>?@[\]^{|}/]/g;
+/** What would break its JSON file, start a shell command, or be decoded a second time. */
+const NOT_STORED_BY_SERIES_9 = /["\\`\p{Cc}]|\$\(|%(2[6BCF]|3[A-F]|40|5[BDE]|7[BCD])/u;
+
+const formOf = (fields: Record<string, string>): string =>
+  Object.entries(fields)
+    .map(([name, value]) => `${name}=${value.replace(ESCAPED_IN_FORMS, encodeURIComponent)}`)
+    .join('&')
+    .replaceAll(' ', '+');
 
 const series19: Generation = {
   sleepMode: 1,
-  settings: ({ config, pools, workMode }, attempt) => ({
-    json: {
-      ...Object.fromEntries(
-        Object.entries(config).filter(([, value]) => !isFields(value) && !Array.isArray(value)),
-      ),
-      'freq-level': textOf(config['bitmain-freq-level']) || '100',
+  settings({ config, pools, workMode }, asText) {
+    rejectFields(pools, NOT_STORED_BY_SERIES_19);
+    // None of the settings that the script reads can hold such text.
+    const carried = Object.entries(config).filter(
+      ([, value]) => typeof value !== 'object' && !NOT_STORED_BY_SERIES_19.test(textOf(value)),
+    );
+    const json = {
+      ...Object.fromEntries(carried),
+      'freq-level': textOf(config['bitmain-freq-level'] ?? config['freq-level']) || '100',
       ...(workMode !== null && {
-        'miner-mode': spelled(workMode, attempt),
-        'bitmain-work-mode': spelled(workMode, attempt),
+        'miner-mode': spelled(workMode, asText),
+        'bitmain-work-mode': spelled(workMode, asText),
       }),
       pools: pools.map(({ url, worker, password }) => ({ url, user: worker, pass: password })),
-    },
-  }),
-  blink: (on, attempt) => ({ json: { blink: spelled(on, attempt) } }),
+    };
+    return { json };
+  },
+  blink: (on, asText) => ({ json: { blink: spelled(on, asText) } }),
   blinkStatus: { path: '/cgi-bin/get_blink_status.cgi' },
 };
 
 const series9: Generation = {
-  // These would end a string or start a command in the script that takes the form.
-  forbidden: /["\\`$]/,
-  // The firmware reads the form by position.
-  settings: ({ config, pools, workMode }) => ({
-    form: {
+  settings({ config, pools, workMode }) {
+    rejectFields(pools, NOT_STORED_BY_SERIES_9);
+    // The firmware reads the form by position.
+    const form = formOf({
       ...Object.fromEntries(
         pools.flatMap(({ url, worker, password }, slot) => [
           [`_ant_pool${slot + 1}url`, url],
@@ -64,17 +82,18 @@ const series9: Generation = {
       _ant_freq: textOf(config['bitmain-freq']),
       ...('bitmain-voltage' in config && { _ant_voltage: textOf(config['bitmain-voltage']) }),
       ...(workMode !== null && { _ant_work_mode: `${workMode}` }),
-    },
-  }),
-  blink: (on) => ({ form: { action: on ? 'startBlink' : 'stopBlink' } }),
-  blinkStatus: { method: 'POST', path: '/cgi-bin/blink.cgi', form: { action: 'onPageLoaded' } },
+    });
+    return { form };
+  },
+  blink: (on) => ({ form: on ? 'action=startBlink' : 'action=stopBlink' }),
+  blinkStatus: { method: 'POST', path: '/cgi-bin/blink.cgi', form: 'action=onPageLoaded' },
 };
 
 const series17: Generation = { ...series9, sleepMode: 254 };
 
 /** Undefined outside the S and T lines, where the form of a write would be a guess. */
 export function generationOf(model: string): Generation | undefined {
-  const series = Number(/^Antminer\s*[ST](\d+)/i.exec(model)?.[1]);
+  const series = seriesOf(model);
   if (!series) return undefined;
   if (series >= 19) return series19;
   return series === 17 ? series17 : series9;

@@ -59,3 +59,28 @@ it.each([
   const { controls } = await recognise(served);
   expect(await controls.mode!.write('hibernating', writeContext())).toBe('accepted');
 });
+
+it('takes idle for sleep only when sleep was asked for since it booted', async () => {
+  const state = { notStarted: true };
+  const { machine, miner } = await simulated({ family: 'avalon-a', state, rebootMs: 0 });
+  const context = writeContext();
+  expect(await miner.read(context.notes)).toMatchObject({ mode: 'running', hashrateThs: 0 });
+  expect(await miner.controls.mode!.isSleepPending!()).toBe(true);
+
+  await miner.controls.mode!.write('hibernating', context);
+  expect((await miner.read(context.notes)).mode).toBe('hibernating');
+
+  machine.powerCycle();
+  machine.state.notStarted = true;
+  expect((await miner.read(context.notes)).mode).toBe('running');
+  machine.state.bootedAt = 0;
+  expect((await miner.read(context.notes)).mode).toBe('running');
+});
+
+it('calls a wrong username a wrong login', async () => {
+  const { miner } = await simulated({ family: 'avalon-nano' }, { username: 'root' });
+  const pool = { url: 'stratum+tcp://new.example.com:4444', worker: 'owner', password: 'x' };
+  await expect(miner.controls.pools!.write([pool], writeContext())).rejects.toThrow(
+    'wrong_password',
+  );
+});

@@ -6,6 +6,7 @@ import { firstRow, terahashes, textOf } from '../parsing/values';
 import { queuedCgminerClient } from '../transport/cgminer';
 import { aSeriesControls, nanoControls, qControls, type AvalonApi } from './controls';
 import { figuresOf, modelOf, reportIn, reportReader, type Ask, type AvalonReport } from './report';
+import { isAsleep, notingSleep } from './sleep';
 
 interface ModelLine {
   models: RegExp;
@@ -41,25 +42,31 @@ async function avalon(address: MinerAddress, form: 'json' | 'text'): Promise<Min
   const readAnyReport = reportReader(ask);
   const first = await readAnyReport();
   const line = modelLines.find(({ models }) => models.test(modelOf(first))) ?? otherLine;
+  let latest = first;
 
   async function readReport(): Promise<AvalonReport> {
     const report = await readAnyReport();
     // The controls were chosen by the model and version in it.
     if (report.Ver && report.Ver !== first.Ver) throw new MinerError('unknown_firmware');
     if (!report.SYSTEMSTATU && first.SYSTEMSTATU) throw new MinerError('not_ready');
+    latest = report;
     return report;
   }
 
+  const controls = line.controls({ address, ask, readReport }, first);
+  controls.mode &&= notingSleep(controls.mode, { latest: () => latest, read: readReport });
+
   return {
     firmware: line.firmware,
-    controls: line.controls({ address, ask, readReport }, first),
+    controls,
     limitation: line.controls === noControls ? 'watch_only_firmware' : undefined,
     async identify() {
       const { MODEL, MAC } = firstRow((await ask('version')).VERSION);
       return toIdentity({ model: MODEL ?? modelOf(first), mac: MAC });
     },
-    async read() {
-      const figures = figuresOf(await readReport());
+    async read(notes) {
+      const report = await readReport();
+      const figures = { ...figuresOf(report), asleep: await isAsleep(report, notes) };
       figures.hashrateThs ??= terahashes(firstRow((await ask('summary')).SUMMARY)['MHS 1m'], 'MH');
       const pools = poolReading(cgminerSlots(await ask('pools')));
       return toReading({ ...figures, ...pools, chipLimitC: line.chipLimitC });

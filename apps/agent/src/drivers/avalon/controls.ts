@@ -4,7 +4,7 @@ import type { Controls, MinerAddress, WriteContext, WriteOutcome } from '../driv
 import { statusLineOf } from '../parsing/cgminer-reply';
 import { cgminerSlots, poolsIn } from '../parsing/pools';
 import { flagOf, numberOf, textOf, type Fields } from '../parsing/values';
-import { fillSlots, followUp, outcomeOf, rejectFields } from '../transport/write';
+import { fillSlots, followUp, inEitherSpelling, outcomeOf, rejectFields } from '../transport/write';
 import { modelOf, type Ask, type AvalonReport } from './report';
 
 const SLOTS = 3;
@@ -27,7 +27,7 @@ function judge(reply: Fields): WriteOutcome {
   const { STATUS, Msg } = statusLineOf(reply);
   const message = textOf(Msg);
   if (STATUS === 'S' || (STATUS === 'I' && /\bsuccess/i.test(message))) return 'accepted';
-  if (/userpass err/i.test(message)) throw new MinerError('wrong_password');
+  if (/user(name|pass) err/i.test(message)) throw new MinerError('wrong_password');
   if (STATUS === 'E') throw new MinerError('refused');
   // Successes and failures both come as information, so reading back decides.
   return 'silent';
@@ -89,8 +89,11 @@ export function aSeriesControls(api: AvalonApi, report: AvalonReport): Controls 
       wakesByReboot: true,
     },
     light: {
-      write: (on, context) =>
-        set(api, `led,${isA13OrLater && context.attempt % 2 ? 0 : 1}-${Number(on)}`, context),
+      write(on, context) {
+        const setLed = (secondSpelling: boolean): Promise<WriteOutcome> =>
+          set(api, `led,${secondSpelling ? 0 : 1}-${Number(on)}`, context);
+        return isA13OrLater ? inEitherSpelling(context, setLed) : setLed(false);
+      },
       read: async () => flagOf((await api.readReport()).Led),
     },
     // The first firmware, which lacks GHSspd, has no slots and would take the number for the URL.

@@ -1,4 +1,5 @@
 import { MinerError } from '../driver';
+import type { RawBoard } from '../parsing/hardware';
 import type { RawReading } from '../parsing/reading';
 import { numbered, numberOf, rowsOf, terahashes, textOf, type Fields } from '../parsing/values';
 
@@ -60,18 +61,28 @@ function wattsOf(report: AvalonReport): string | undefined {
   return report.WALLPOWER ?? (sixthIsWatts ? supply[5] : (supply[6] ?? supply[4]));
 }
 
-export function figuresOf(report: AvalonReport): RawReading {
+/** They count from 0, as in its fault codes. `MGHS` is a long average, and all that it gives. */
+function boardsOf(report: AvalonReport): RawBoard[] {
+  const chips = listOf(report.MTmax ?? report.TMax);
+  const rates = listOf(chips.length === 1 ? report.GHSspd : report.MGHS);
+  return chips.map((chipTempC, number) => ({
+    number,
+    hashrateThs: terahashes(rates[number]),
+    tempC: report.HBOTemp,
+    chipTempC,
+  }));
+}
+
+export function figuresOf(report: AvalonReport): Omit<RawReading, 'asleep'> {
   const { SYSTEMSTATU = '' } = report;
   return {
-    asleep: /In Idle/i.test(SYSTEMSTATU),
     starting: /In Init/i.test(SYSTEMSTATU),
     hashrateThs: terahashes(report.GHSspd),
     expectedHashrateThs: terahashes(report.GHSmm),
-    tempsC: [report.HBOTemp],
-    chipTempsC: listOf(report.MTmax ?? report.TMax),
+    boards: boardsOf(report),
     fanRpm: numbered(report, 'Fan'),
     powerW: wattsOf(report),
     uptimeS: report.Elapsed,
-    errorCodes: faultsOf(report),
+    errorCodes: [...faultsOf(report), /In Fault/i.test(SYSTEMSTATU) && 'in_fault'],
   };
 }

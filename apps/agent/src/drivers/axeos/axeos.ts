@@ -1,12 +1,13 @@
-import { MinerError, type Miner, type MinerAddress, type Reading } from '../driver';
+import { MinerError, type Miner, type MinerAddress } from '../driver';
 import type { Firmware } from '../firmware';
 import { poolReading } from '../parsing/pools';
-import { toIdentity, toReading, turning } from '../parsing/reading';
+import { toIdentity, toReading, type RawReading } from '../parsing/reading';
 import { dig, fieldsOf, flagOf, numberOf, terahashes, textOf } from '../parsing/values';
 import type { Fields } from '../parsing/values';
 import { orNothing, unlessForeign } from '../transport/connection';
 import { getJson, httpClient } from '../transport/http';
-import { axeosControls, isNerd } from './controls';
+import { axeosControls } from './controls';
+import { isNerd, readNerdFigures } from './nerd';
 import { configuredPools } from './pools';
 
 const INFO_PATH = '/api/system/info';
@@ -27,10 +28,10 @@ function modelOf(info: Fields): string {
   const name =
     textOf(info.deviceModel) ||
     (boardNames.find(([board]) => board.test(textOf(info.boardVersion)))?.[1] ?? '');
-  return /nerd|bitaxe/i.test(name) ? name : `Bitaxe ${name}`;
+  return isNerd(info) || /bitaxe/i.test(name) ? name : `Bitaxe ${name}`;
 }
 
-function readingOf(info: Fields): Reading {
+function figuresOf(info: Fields): RawReading {
   const clockedGhs = [info.frequency, info.smallCoreCount, info.asicCount].reduce<number>(
     (product, factor) => product * (numberOf(factor) ?? 0),
     1e-3,
@@ -40,21 +41,22 @@ function readingOf(info: Fields): Reading {
     ...pool,
     isActive: slot === Number(onFallback),
   }));
-  return toReading({
+  const hashrateThs = terahashes(info.hashRate);
+  return {
     asleep: flagOf(info.miningPaused ?? info.shutdown),
-    hashrateThs: terahashes(info.hashRate),
+    hashrateThs,
     expectedHashrateThs: terahashes(info.expectedHashrate ?? clockedGhs),
-    tempsC: [info.vrTemp],
-    chipTempsC: [[info.temp, info.temp2]],
+    boards: [{ number: 1, hashrateThs, tempC: info.vrTemp, chipTempC: [info.temp, info.temp2] }],
     chipLimitC: CHIP_LIMIT_C,
-    fanRpm: turning([info.fanrpm, info.fan2rpm ?? info.fanrpm2]),
+    // The second header is often unused.
+    fanRpm: [info.fanrpm, numberOf(info.fan2rpm ?? info.fanrpm2) || null],
     powerW: info.power,
     uptimeS: info.uptimeSeconds,
     errorCodes: [flagOf(info.overheat_mode) && 'overheat', info.power_fault, info.hardware_fault],
     ...poolReading(slots),
     sharesAccepted: info.sharesAccepted,
     sharesRejected: info.sharesRejected,
-  });
+  };
 }
 
 /** A Bitaxe or a NerdQAxe, whose firmware is a fork of it. */
@@ -73,15 +75,19 @@ async function axeos(address: MinerAddress, first: Fields): Promise<Miner> {
 
   return {
     firmware: isNerd(known) ? 'nerdqaxe' : 'bitaxe',
-    // A restart would need the owner's one-time code, and so a shutdown could not be undone.
-    ...(flagOf(first.otp)
-      ? { controls: {}, limitation: 'one_time_codes' }
-      : { controls: axeosControls(web, known, readInfo) }),
+    controls: axeosControls(web, known, readInfo),
+    limitation: flagOf(first.otp) ? 'one_time_codes' : undefined,
     async identify() {
       const info = await readInfo();
       return toIdentity({ model: modelOf(info), mac: info.macAddr });
     },
-    read: async () => readingOf(await readInfo()),
+    async read() {
+      const info = await readInfo();
+      return toReading({
+        ...figuresOf(info),
+        ...(isNerd(info) && (await readNerdFigures(web, info))),
+      });
+    },
   };
 }
 

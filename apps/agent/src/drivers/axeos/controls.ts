@@ -1,17 +1,11 @@
 import type { Controls, WriteContext, WriteOutcome } from '../driver';
-import { textOf, type Fields } from '../parsing/values';
+import { flagOf, isVersionAtLeast, type Fields } from '../parsing/values';
 import { judgeStatus, type HttpClient } from '../transport/http';
 import { followUp, outcomeOf } from '../transport/write';
+import { isNerd } from './nerd';
 import { configuredPools, poolsPatch, SLOTS } from './pools';
 
 const GREETING_S = 30;
-
-export const isNerd = (info: Fields): boolean => /nerd/i.test(textOf(info.deviceModel));
-
-function hasGreeting(info: Fields): boolean {
-  const [, major = 0, minor = 0] = /^v?(\d+)\.(\d+)/.exec(textOf(info.version))?.map(Number) ?? [];
-  return major > 2 || (major === 2 && minor >= 12);
-}
 
 /** `info` is from recognition. `readInfo` fails once the firmware no longer matches it. */
 export function axeosControls(
@@ -47,7 +41,7 @@ export function axeosControls(
       keepsSleep: false,
     },
   };
-  if (!isNerd(info) && hasGreeting(info)) {
+  if (!isNerd(info) && isVersionAtLeast(info.version, '2.12')) {
     controls.light = { write: writeLight, lapsesAfterS: GREETING_S };
   }
   if ('miningPaused' in info) {
@@ -61,5 +55,8 @@ export function axeosControls(
       wakesByReboot: true,
     };
   }
-  return controls;
+  if (!flagOf(info.otp)) return controls;
+  // New pools need the owner's one-time code. On earlier builds, so does every other write.
+  delete controls.pools;
+  return isVersionAtLeast(info.version, '1.0.36') ? controls : {};
 }

@@ -1,14 +1,15 @@
 import { MINUTE } from '@rigdeck/contract';
+import { leastFansOf } from '../antminer/models';
 import { MinerError, type Miner, type MinerAddress } from '../driver';
 import { askNames, type Firmware } from '../firmware';
 import { selfDescriptionIn } from '../parsing/cgminer-reply';
-import { cgminerSlots, poolReading, type RawSlot } from '../parsing/pools';
-import { toIdentity, toReading, turning } from '../parsing/reading';
+import { fittedFans, type RawBoard } from '../parsing/hardware';
+import { cgminerSlots, poolReading } from '../parsing/pools';
+import { toIdentity, toReading } from '../parsing/reading';
 import {
   dig,
   fieldsOf,
   firstRow,
-  flagOf,
   numberOf,
   rowsOf,
   sumOf,
@@ -16,15 +17,16 @@ import {
   textOf,
   type Fields,
 } from '../parsing/values';
+import { askPort, untilWebIsBack } from '../port-down';
 import { cgminerClient } from '../transport/cgminer';
-import { orNothing, unlessAbsent, unlessForeign } from '../transport/connection';
+import { orNothing, unlessForeign } from '../transport/connection';
 import { getJson, httpClient } from '../transport/http';
-import { withTokenLogin } from '../transport/token-login';
+import { tokenLoginClient } from '../transport/token-login';
 import { watchOnly } from '../watch-only';
+import { braiinsControls, slotsIn } from './controls';
 
 const CHIP_LIMIT_C = 100;
-/** Not started, and paused. */
-const ASLEEP_STATUSES = [1, 3];
+const PAUSED = 3;
 const FAULT_STAYS_CURRENT_MS = 5 * MINUTE;
 
 const isBraiins = (reply: Fields): boolean => /\bbos(er|miner)/i.test(selfDescriptionIn(reply));
@@ -41,18 +43,27 @@ function currentFaults(reply: unknown): unknown[] {
     .flatMap((entry) => rowsOf(entry.error_codes).map(({ code }) => code));
 }
 
-/** The pools of every group. Those that are switched off come last. */
-function slotsIn(groups: unknown): RawSlot[] {
-  return rowsOf(groups)
-    .flatMap((group) => rowsOf(group.pools))
-    .sort((a, b) => Number(a.enabled === false) - Number(b.enabled === false))
-    .map(({ url, user, active }) => ({ url, worker: user, isActive: flagOf(active) }));
+const modelOf = (details: Fields): string => textOf(dig(details, 'miner_identity', 'miner_model'));
+
+const rateIn = (stats: unknown, ...path: string[]): number | null =>
+  terahashes(dig(stats, ...path, 'gigahash_per_second'));
+
+/** Without those that the owner switched off. One that cannot be reached has no figures. */
+function boardsIn(hardware: unknown): RawBoard[] {
+  return rowsOf(dig(hardware, 'hashboards'))
+    .filter(({ enabled }) => enabled !== false)
+    .map((board, position) => ({
+      number: numberOf(board.id) ?? position + 1,
+      hashrateThs: board.stats === null ? 0 : rateIn(board.stats, 'real_hashrate', 'last_5s'),
+      tempC: dig(board, 'board_temp', 'degree_c'),
+      chipTempC: dig(board, 'highest_chip_temp', 'temperature', 'degree_c'),
+    }));
 }
 
 function braiinsRest(address: MinerAddress): Miner {
   const { username = 'root', password = '' } = address;
   const login = { path: '/api/v1/auth/login', json: { username, password }, tokenPrefix: '' };
-  const web = withTokenLogin(httpClient(address), login);
+  const web = tokenLoginClient(address, login);
   const get = (path: string): Promise<unknown> => getJson(web, `/api/v1${path}`);
 
   async function readDetails(): Promise<Fields> {
@@ -61,18 +72,20 @@ function braiinsRest(address: MinerAddress): Miner {
     return details;
   }
 
-  return watchOnly('braiins', {
+  return {
+    firmware: 'braiins',
+    controls: braiinsControls(web, readDetails),
     async identify() {
       const details = await readDetails();
       return toIdentity({
-        model: dig(details, 'miner_identity', 'miner_model'),
+        model: modelOf(details),
         serial: details.serial_number,
         mac: details.mac_address,
       });
     },
     async read() {
       const details = await readDetails();
-      const asleep = ASLEEP_STATUSES.includes(numberOf(details.status) ?? 0);
+      const asleep = numberOf(details.status) === PAUSED;
       const paths = [
         '/miner/stats',
         '/miner/hw/hashboards',
@@ -83,19 +96,15 @@ function braiinsRest(address: MinerAddress): Miner {
       const [stats, hardware, cooling, groups, errors] = await Promise.all(
         paths.map((path) => (asleep ? orNothing(get(path)) : get(path))),
       );
-      const rate = (...path: string[]): number | null =>
-        terahashes(dig(stats, 'miner_stats', ...path, 'gigahash_per_second'));
-      const boards = rowsOf(dig(hardware, 'hashboards'));
+      const totals = dig(stats, 'miner_stats');
+      const headers = rowsOf(dig(cooling, 'fans')).map((fan) => fan.rpm);
       return toReading({
         asleep,
-        hashrateThs: rate('real_hashrate', 'last_5s'),
-        expectedHashrateThs: rate('nominal_hashrate'),
-        tempsC: boards.map((board) => dig(board, 'board_temp', 'degree_c')),
-        chipTempsC: boards.map((board) =>
-          dig(board, 'highest_chip_temp', 'temperature', 'degree_c'),
-        ),
+        hashrateThs: rateIn(totals, 'real_hashrate', 'last_5s'),
+        expectedHashrateThs: rateIn(totals, 'nominal_hashrate'),
+        boards: boardsIn(hardware),
         chipLimitC: CHIP_LIMIT_C,
-        fanRpm: turning(rowsOf(dig(cooling, 'fans')).map((fan) => fan.rpm)),
+        fanRpm: fittedFans(headers, leastFansOf(modelOf(details))),
         powerW: dig(stats, 'power_stats', 'approximated_consumption', 'watt'),
         uptimeS: details.system_uptime_s,
         errorCodes: currentFaults(errors),
@@ -104,7 +113,7 @@ function braiinsRest(address: MinerAddress): Miner {
         sharesAccepted: dig(stats, 'pool_stats', 'accepted_shares'),
       });
     },
-  });
+  };
 }
 
 /** Before the REST API. Port 4028 tells no serial, no MAC and no mode. */
@@ -130,10 +139,14 @@ function braiinsCgminer(address: MinerAddress): Miner {
         asleep: false,
         hashrateThs: terahashes(summary['MHS 5s'], 'MH'),
         expectedHashrateThs: terahashes(nominalMhs, 'MH'),
-        tempsC: rowsOf(temps.TEMPS).map((board) => board.Board),
-        chipTempsC: rowsOf(temps.TEMPS).map((board) => board.Chip),
+        boards: rowsOf(temps.TEMPS).map(({ ID, Board, Chip }, position) => ({
+          number: numberOf(ID) ?? position + 1,
+          hashrateThs: terahashes(rowsOf(devs.DEVS).find((dev) => dev.ID === ID)?.['MHS 5s'], 'MH'),
+          tempC: Board,
+          chipTempC: Chip,
+        })),
         chipLimitC: CHIP_LIMIT_C,
-        fanRpm: turning(rowsOf(fans.FANS).map((fan) => fan.RPM)),
+        fanRpm: fittedFans(rowsOf(fans.FANS).map((fan) => fan.RPM)),
         uptimeS: summary.Elapsed,
       });
     },
@@ -143,8 +156,11 @@ function braiinsCgminer(address: MinerAddress): Miner {
 export const braiinsFirmware: Firmware = {
   async cgminer(probe) {
     if (!(await askNames(probe)).some(isBraiins)) return undefined;
-    const hasRest = await hasBraiinsRest(probe.address).catch(unlessAbsent);
-    return hasRest ? braiinsRest(probe.address) : braiinsCgminer(probe.address);
+    const askWeb = (): Promise<boolean> => hasBraiinsRest(probe.address);
+    const { isDown, reply: hasRest } = await askPort(askWeb);
+    if (hasRest) return braiinsRest(probe.address);
+    const reader = braiinsCgminer(probe.address);
+    return isDown ? untilWebIsBack(reader, askWeb) : reader;
   },
   http: async ({ address }) =>
     (await hasBraiinsRest(address).catch(unlessForeign)) ? braiinsRest(address) : undefined,

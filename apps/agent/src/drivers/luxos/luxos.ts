@@ -3,10 +3,11 @@ import { MinerError, type Miner, type MinerAddress } from '../driver';
 import { askNames, type Firmware } from '../firmware';
 import { selfDescriptionIn } from '../parsing/cgminer-reply';
 import { cgminerSlots, poolReading } from '../parsing/pools';
-import { toIdentity, toReading } from '../parsing/reading';
-import { firstRow, flagOf, rowsOf, textOf, type Fields } from '../parsing/values';
+import { toIdentity, toReading, type RawReading } from '../parsing/reading';
+import { firstRow, flagOf, numberOf, rowsOf, textOf, type Fields } from '../parsing/values';
 import { cgminerClient } from '../transport/cgminer';
-import { watchOnly } from '../watch-only';
+import { orNothing } from '../transport/connection';
+import { isAsleep, luxosControls } from './controls';
 
 const NO_FAULT =
   /^(MINER_TUNED|MINER_TUNING|IDLE|SLEEP|REBOOT_USER|SHUTDOWN_USER|REBOOT_SYSINIT|HASH_ON_DISCONNECT)$/;
@@ -23,35 +24,50 @@ function luxos(address: MinerAddress): Miner {
     return firstRow(reply.CONFIG);
   }
 
-  return watchOnly('luxos', {
+  async function readMining(): Promise<Omit<RawReading, 'asleep'>> {
+    const [stats, devs, fans, power, pools, events] = await Promise.all([
+      ask('stats'),
+      ask('devs'),
+      ask('fans'),
+      ask('power'),
+      ask('pools'),
+      ask('events'),
+    ]);
+    const figures = parseStats(stats)?.reading;
+    // `devs` counts boards from 0, and `stats` from 1.
+    const isSwitchedOff = (number: number): boolean =>
+      rowsOf(devs.DEVS).some(
+        (dev) => numberOf(dev.ID) === number - 1 && flagOf(dev.IsUserShutdown),
+      );
+    return {
+      ...figures,
+      ...poolReading(cgminerSlots(pools)),
+      boards: figures?.boards
+        ?.filter(({ number }) => !isSwitchedOff(number))
+        // Its chip temperatures only repeat those of the boards.
+        .map((board) => ({ ...board, chipTempC: null })),
+      fanRpm: rowsOf(fans.FANS).map((fan) => fan.RPM),
+      powerW: firstRow(power.POWER).Watts,
+      errorCodes: rowsOf(events.EVENTS)
+        .map((event) => textOf(event.Code))
+        .filter((code) => !NO_FAULT.test(code)),
+    };
+  }
+
+  return {
+    firmware: 'luxos',
+    controls: luxosControls(cgminer, readConfig),
     async identify() {
       const { Model, SerialNumber, MACAddr } = await readConfig();
       return toIdentity({ model: Model, serial: SerialNumber, mac: MACAddr });
     },
     async read() {
-      const [config, stats, fans, power, pools, events] = await Promise.all([
-        readConfig(),
-        ask('stats'),
-        ask('fans'),
-        ask('power'),
-        ask('pools'),
-        ask('events'),
-      ]);
-      return toReading({
-        ...parseStats(stats)?.reading,
-        ...poolReading(cgminerSlots(pools)),
-        asleep: config.CurtailMode === 'Sleep',
-        starting: flagOf(config.IsTuning),
-        // What its stats call chips is the boards again.
-        chipTempsC: [],
-        fanRpm: rowsOf(fans.FANS).map((fan) => fan.RPM),
-        powerW: firstRow(power.POWER).Watts,
-        errorCodes: rowsOf(events.EVENTS)
-          .map((event) => textOf(event.Code))
-          .filter((code) => !NO_FAULT.test(code)),
-      });
+      const config = await readConfig();
+      const asleep = isAsleep(config);
+      const mining = await (asleep ? orNothing(readMining()) : readMining());
+      return toReading({ ...mining, asleep, starting: flagOf(config.IsTuning) });
     },
-  });
+  };
 }
 
 export const luxosFirmware: Firmware = {

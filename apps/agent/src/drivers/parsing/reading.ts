@@ -1,5 +1,6 @@
-import { limits, type ReportedPool } from '@rigdeck/contract';
+import { limits, type Board, type ReportedPool } from '@rigdeck/contract';
 import type { Identity, Reading } from '../driver';
+import type { RawBoard } from './hardware';
 import type { PoolReading } from './pools';
 import { numberOf, textOf } from './values';
 
@@ -9,9 +10,9 @@ export interface RawReading extends PoolReading {
   starting?: boolean;
   hashrateThs?: unknown;
   expectedHashrateThs?: unknown;
-  /** For each board, one sensor or a list of them. */
-  tempsC?: unknown[];
-  chipTempsC?: unknown[];
+  boards?: RawBoard[];
+  /** For firmware that gives no chip temperature for each board. */
+  hottestChipC?: unknown;
   chipLimitC?: number;
   fanRpm?: unknown[];
   powerW?: unknown;
@@ -41,10 +42,13 @@ export function hottest(sensors: unknown): number | null {
   return temperatures.reduce((a, b) => Math.max(a, b), 0) || null;
 }
 
-/** For families that list a zero for each unused fan header. */
-export function turning(fans: unknown[]): unknown[] {
-  return fans.filter((rpm) => numberOf(rpm));
-}
+const toBoard = (raw: RawBoard, machineHashes: boolean): Board => ({
+  number: Math.trunc(quantity(raw.number, 255) ?? 0),
+  // Some firmware keeps a board's last figure after the machine has stopped.
+  hashrateThs: machineHashes ? quantity(raw.hashrateThs) : 0,
+  tempC: hottest(raw.tempC),
+  chipTempC: hottest(raw.chipTempC),
+});
 
 const toPool = ({ url, worker }: ReportedPool): ReportedPool => ({
   url: line(url, 400),
@@ -55,12 +59,15 @@ const toPool = ({ url, worker }: ReportedPool): ReportedPool => ({
 export function toReading(raw: RawReading): Reading {
   const hashrateThs = quantity(raw.hashrateThs) ?? (raw.asleep ? 0 : null);
   const powerW = quantity(raw.powerW);
+  const boards = bounded(raw.boards ?? []).map((board) => toBoard(board, hashrateThs !== 0));
+  const chipTempsC = bounded(boards.map(({ chipTempC }) => chipTempC));
   return {
     hashrateThs,
     expectedHashrateThs: quantity(raw.expectedHashrateThs) || null,
-    tempsC: bounded((raw.tempsC ?? []).map(hottest)),
-    chipTempsC: bounded((raw.chipTempsC ?? []).map(hottest)),
-    chipLimitC: raw.chipLimitC ?? null,
+    boards,
+    tempsC: bounded(boards.map(({ tempC }) => tempC)),
+    chipTempsC: chipTempsC.length > 0 ? chipTempsC : bounded([hottest(raw.hottestChipC)]),
+    chipLimitC: quantity(raw.chipLimitC),
     fanRpm: bounded((raw.fanRpm ?? []).map((rpm) => quantity(rpm))),
     powerW: powerW === 0 && hashrateThs ? null : powerW,
     uptimeS: quantity(raw.uptimeS),

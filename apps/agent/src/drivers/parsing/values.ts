@@ -45,9 +45,17 @@ export function numbered(fields: Fields, prefix: string): unknown[] {
   );
 }
 
-const unitsPerTh: Record<string, number> = { H: 1e12, K: 1e9, M: 1e6, G: 1e3, T: 1, P: 1e-3 };
+const unitsPerTh: Record<string, number> = { H: 1e12, KH: 1e9, MH: 1e6, GH: 1e3, TH: 1, PH: 1e-3 };
 
-/** `unit` is the firmware's own, such as `GH` or `TH/s`. GH/s when it names none. */
+/** `unit` is the firmware's own, such as `GH` or `TH/s`. In any other, only zero can be told. */
 export function terahashes(rate: unknown, unit: unknown = 'GH'): number | null {
-  return divided(rate, unitsPerTh[textOf(unit).charAt(0).toUpperCase()] ?? 1e3);
+  const divisor = unitsPerTh[/^[KMGTP]?H/.exec(textOf(unit).toUpperCase())?.[0] ?? ''];
+  if (divisor) return divided(rate, divisor);
+  return numberOf(rate) === 0 ? 0 : null;
+}
+
+/** Goes by the numbers of a version such as `v2.14.0-rc1`. */
+export function isVersionAtLeast(version: unknown, least: string): boolean {
+  const numbers = /^v?([\d.]+)/.exec(textOf(version))?.[1] ?? '';
+  return numbers.localeCompare(least, 'en', { numeric: true }) >= 0;
 }

@@ -1,3 +1,4 @@
+import { MINUTE } from '@rigdeck/contract';
 import {
   serveReplies,
   type Replies,
@@ -6,7 +7,8 @@ import {
 } from '@rigdeck/simulator';
 import { onTestFinished } from 'vitest';
 import { startMiner } from '../../testing/fixtures';
-import type { MinerAddress, WriteContext } from '../driver';
+import type { MinerAddress, Reading, WriteContext } from '../driver';
+import { FaultDetector } from '../fault-detector';
 import { recognise } from '../recognise';
 
 export const families: SimulatedFamily[] = [
@@ -19,6 +21,9 @@ export const families: SimulatedFamily[] = [
   'avalon-nano',
   'bitaxe',
   'nerdqaxe',
+  'luxos',
+  'braiins',
+  'vnish',
 ];
 
 export async function simulated(options: SimulatedMinerOptions, login: Partial<MinerAddress> = {}) {
@@ -42,4 +47,11 @@ export function writeContext(overrides: Partial<WriteContext> = {}): WriteContex
     startBy: new AbortController().signal,
     ...overrides,
   };
+}
+
+/** The fault codes of a machine that has read like this for two minutes. */
+export function lastingFaults(reading: Reading): string[] {
+  const detector = new FaultDetector();
+  detector.withFaults(reading, 0);
+  return detector.withFaults(reading, 2 * MINUTE).errorCodes;
 }

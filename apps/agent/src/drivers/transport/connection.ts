@@ -87,9 +87,3 @@ export function unlessForeign(error: unknown): undefined {
   if (isLocked || error instanceof GarbledReply) return undefined;
   throw error;
 }
-
-/** A web server that is merely slow must not leave a machine with the poorer driver. */
-export function unlessAbsent(error: unknown): undefined {
-  const refused = error instanceof MinerError && !(error instanceof NoReply);
-  return refused && error.code === 'unreachable' ? undefined : unlessForeign(error);
-}

@@ -4,10 +4,11 @@ import { parseLeniently } from '../parsing/lenient-json';
 import { converse, GarbledReply, NoReply, type Bounds } from './connection';
 
 export interface HttpRequest extends Bounds {
-  method?: 'POST' | 'PATCH';
+  method?: 'POST' | 'PUT' | 'PATCH';
   path: string;
   json?: unknown;
-  form?: Record<string, string>;
+  /** Already encoded, since firmware differs in what it decodes. */
+  form?: string;
   authorization?: string;
 }
 
@@ -23,7 +24,7 @@ export type HttpClient = (request: HttpRequest) => Promise<HttpReply>;
 function encode({ json, form }: HttpRequest): { body: string; type?: string } {
   if (json !== undefined) return { body: JSON.stringify(json), type: 'application/json' };
   if (!form) return { body: '' };
-  return { body: new URLSearchParams(form).toString(), type: 'application/x-www-form-urlencoded' };
+  return { body: form, type: 'application/x-www-form-urlencoded' };
 }
 
 /** Follows no redirect, and keeps no connection: control boards have few to spare. */
@@ -71,7 +72,7 @@ export async function getJson(client: HttpClient, path: string): Promise<unknown
   return jsonOf(await client({ path }));
 }
 
-/** A server error may have come after the deed, so it decides nothing. */
+/** A server error may have come after the write took effect, so it decides nothing. */
 export function judgeStatus({ status }: HttpReply): WriteOutcome {
   if (status === 401) throw new MinerError('wrong_password');
   if (status >= 400 && status < 500) throw new MinerError('refused');

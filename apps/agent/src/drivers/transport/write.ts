@@ -1,5 +1,5 @@
 import type { PoolSlot } from '@rigdeck/contract';
-import { MinerError, type WriteOutcome } from '../driver';
+import { isRefusal, MinerError, type WriteContext, type WriteOutcome } from '../driver';
 import { NoReply } from './connection';
 
 /**
@@ -23,13 +23,39 @@ export function followUp(step: Promise<WriteOutcome>): Promise<WriteOutcome> {
   return step.catch(() => 'silent');
 }
 
+/**
+ * For a write that builds spell in two ways. A build that refuses one gets the other at once.
+ * One that ignores it gets the other when the write is repeated.
+ */
+export async function inEitherSpelling(
+  { attempt }: WriteContext,
+  write: (secondSpelling: boolean) => Promise<WriteOutcome>,
+): Promise<WriteOutcome> {
+  const second = attempt % 2 === 1;
+  try {
+    return await write(second);
+  } catch (error) {
+    if (isRefusal(error)) return write(!second);
+    throw error;
+  }
+}
+
 export const emptySlot: PoolSlot = { url: '', worker: '', password: '' };
 
-/** Exactly `count` slots. The spare ones hold `spare`, by default a copy of the last pool. */
-export function fillSlots(pools: PoolSlot[], count: number, spare = pools.at(-1)): PoolSlot[] {
-  if (!spare || pools.length === 0 || pools.length > count || pools.some(({ url }) => !url)) {
+/** Refuses no pools at all, and more than there are slots. */
+export function requireSlots(pools: PoolSlot[], count: number): void {
+  if (pools.length === 0 || pools.length > count || pools.some(({ url }) => !url)) {
     throw new MinerError('pool_field_rejected');
   }
+}
+
+/** Exactly `count` slots. The spare ones hold `spare`, by default a copy of the last pool. */
+export function fillSlots(
+  pools: PoolSlot[],
+  count: number,
+  spare = pools.at(-1) ?? emptySlot,
+): PoolSlot[] {
+  requireSlots(pools, count);
   return Array.from({ length: count }, (_, slot) => pools[slot] ?? spare);
 }
 

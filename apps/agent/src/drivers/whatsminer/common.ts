@@ -1,8 +1,10 @@
 import { MinerError, type Miner, type WriteOutcome } from '../driver';
+import { boardNumbers, withDeadBoards, type RawBoard } from '../parsing/hardware';
 import { isFields, itemsOf, textOf } from '../parsing/values';
 
 export const CHIP_LIMIT_C = 110;
 export const SLOTS = 3;
+const LEAST_BOARDS = 3;
 export const BLINK = { color: 'red', period: 200, duration: 100, start: 0 };
 
 /** The list holds bare codes, or objects with a code as a key. */
@@ -10,6 +12,12 @@ export function errorCodesIn(list: unknown): string[] {
   return itemsOf(list)
     .flatMap((item) => (isFields(item) ? Object.keys(item) : textOf(item)))
     .filter((code) => /^\d+$/.test(code));
+}
+
+/** Its slots count from 0, and the firmware leaves out one that it cannot reach. */
+export function inSlots(found: RawBoard[]): RawBoard[] {
+  const lastSlot = found.reduce((last, { number }) => Math.max(last, number), 0);
+  return withDeadBoards(found, boardNumbers(0, Math.max(LEAST_BOARDS, lastSlot + 1)));
 }
 
 export function isBlinking(ledState: unknown): boolean {

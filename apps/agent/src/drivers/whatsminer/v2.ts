@@ -18,7 +18,15 @@ import { cgminerClient } from '../transport/cgminer';
 import { GarbledReply, orNothing } from '../transport/connection';
 import { emptySlot, fillSlots } from '../transport/write';
 import { watchOnly } from '../watch-only';
-import { BLINK, CHIP_LIMIT_C, errorCodesIn, isBlinking, notingAccess, SLOTS } from './common';
+import {
+  BLINK,
+  CHIP_LIMIT_C,
+  errorCodesIn,
+  inSlots,
+  isBlinking,
+  notingAccess,
+  SLOTS,
+} from './common';
 import { v2Writer } from './v2-writer';
 
 const MISSING_COMMAND = 24;
@@ -30,20 +38,20 @@ export const summaryIn = (reply: Fields): Fields =>
 export const offFlagIn = (reply: Fields): unknown =>
   fieldsOf(reply.Msg).mineroff ?? fieldsOf(reply.Msg).btmineroff;
 
-function hashrateIn(summary: Fields): number | null {
-  const rate = numberOf(summary['HS RT'] ?? summary['MHS 5m'] ?? summary['MHS 1m']);
+function rateOf(value: unknown): number | null {
+  const rate = numberOf(value);
   // Newer firmware puts TH/s in the fields that are named for MH/s.
   return divided(rate, rate !== null && rate < 1000 ? 1 : 1e6);
 }
 
-function firmwareVersionIn(status: Fields): string {
+export function firmwareVersionIn(status: Fields): string {
   const { FirmwareVersion, 'Firmware Version': older } = fieldsOf(status.Msg);
   return textOf(FirmwareVersion ?? older);
 }
 
 export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
   const cgminer = cgminerClient(address);
-  const writer = v2Writer(cgminer, address.password ?? 'admin');
+  const writer = v2Writer(address);
   const wantsOldKey = new Set<string>();
 
   async function ask(name: string): Promise<Fields> {
@@ -92,13 +100,19 @@ export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
   async function readMining(): Promise<Omit<RawReading, 'asleep'>> {
     const [reply, boards, pools] = await Promise.all([ask('summary'), readBoards(), ask('pools')]);
     const summary = summaryIn(reply);
-    const chips = boards.map((board) => board['Chip Temp Max']);
     return {
       ...poolReading(cgminerSlots(pools)),
-      hashrateThs: hashrateIn(summary),
+      hashrateThs: rateOf(summary['HS RT'] ?? summary['MHS 5m'] ?? summary['MHS 1m']),
       expectedHashrateThs: terahashes(summary['Factory GHS']),
-      tempsC: boards.map((board) => board.Temperature),
-      chipTempsC: chips.some(Boolean) ? chips : [summary['Chip Temp Max']],
+      boards: inSlots(
+        boards.map((board, position) => ({
+          number: numberOf(board.Slot) ?? position,
+          hashrateThs: rateOf(board['HS RT'] ?? board['MHS 1m'] ?? board['MHS av']),
+          tempC: board.Temperature,
+          chipTempC: board['Chip Temp Max'],
+        })),
+      ),
+      hottestChipC: summary['Chip Temp Max'],
       fanRpm: [summary['Fan Speed In'], summary['Fan Speed Out']],
       powerW: summary.Power,
       uptimeS: summary.Elapsed,
@@ -114,6 +128,7 @@ export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
       throw new MinerError('unknown_firmware');
     }
     const asleep = flagOf(offFlagIn(status));
+    if (offFlagIn(status) !== undefined) await writer.keepTokenFresh();
     const mining = await (asleep ? orNothing(readMining()) : readMining());
     if (offFlagIn(status) === undefined && mining?.expectedHashrateThs === null) {
       throw new MinerError('unknown_firmware');
@@ -124,7 +139,7 @@ export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
   }
 
   const write = (command: Fields, { startBy }: WriteContext): Promise<WriteOutcome> =>
-    notingAccess(miner, writer(command, startBy));
+    notingAccess(miner, writer.write(command, startBy));
 
   const miner: Miner = {
     firmware: 'whatsminer-v2',
@@ -156,7 +171,8 @@ export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
           return write({ cmd: 'update_pools', ...Object.fromEntries(fields) }, context);
         },
         read: async () => poolsIn(cgminerSlots(await ask('pools'))),
-        needsReboot: false,
+        // Its manual asks for none, but MicroBT's own client reboots.
+        needsReboot: true,
         keepsSleep: false,
       },
     },

@@ -1,5 +1,6 @@
 import { MinerError } from '../driver';
 import type { Miner, MinerAddress, Reading, WriteContext, WriteOutcome } from '../driver';
+import type { RawBoard } from '../parsing/hardware';
 import { poolReading, poolsIn, type RawSlot } from '../parsing/pools';
 import { toIdentity, toReading, type RawReading } from '../parsing/reading';
 import {
@@ -15,18 +16,51 @@ import {
 import { orNothing } from '../transport/connection';
 import { emptySlot, fillSlots, outcomeOf } from '../transport/write';
 import { v3Token } from './cipher';
-import { BLINK, CHIP_LIMIT_C, errorCodesIn, isBlinking, notingAccess, SLOTS } from './common';
+import {
+  BLINK,
+  CHIP_LIMIT_C,
+  errorCodesIn,
+  inSlots,
+  isBlinking,
+  notingAccess,
+  SLOTS,
+} from './common';
 import { askV3 } from './v3-client';
 
 const NO_PERMISSION = -4;
 const SET_POOLS = 'set.miner.pools';
 
+/** `temperatures` has one for each board that is listed, or else one for each slot. */
+function boardsIn(listed: Fields[], temperatures: unknown[]): RawBoard[] {
+  if (listed.length === 0) return temperatures.map((tempC, number) => ({ number, tempC }));
+  return inSlots(
+    listed.map((board, position) => {
+      const number = numberOf(board.slot ?? board.id) ?? position;
+      return {
+        number,
+        hashrateThs: board['hash-realtime'] ?? board['hash-average'],
+        tempC: temperatures[temperatures.length === listed.length ? position : number],
+        chipTempC: board['chip-temp-max'],
+      };
+    }),
+  );
+}
+
+/** The firmware can add a suffix to each worker. One that changes the account paid is kept in view. */
+function withoutSuffix(worker: string, suffix: string): string {
+  if (!suffix || !worker.endsWith(suffix)) return worker;
+  const saved = worker.slice(0, -suffix.length).replace(/\.$/, '');
+  return saved.split('.', 1)[0] === worker.split('.', 1)[0] ? saved : worker;
+}
+
 export function whatsminerV3(address: MinerAddress): Miner {
   const { username: account = 'super', password = 'super' } = address;
+  let latestInfo: Fields | undefined;
 
   async function deviceInfo(): Promise<Fields> {
     const info = fieldsOf((await askV3(address, { cmd: 'get.device.info' })).msg);
     if (!info.miner) throw new MinerError('unknown_firmware');
+    latestInfo = info;
     return info;
   }
 
@@ -34,9 +68,14 @@ export function whatsminerV3(address: MinerAddress): Miner {
     dig(await askV3(address, { cmd: 'get.miner.status', param }), 'msg', param);
 
   async function readSlots(): Promise<RawSlot[]> {
-    return rowsOf(await status('pools')).map((pool) => ({
+    const [pools, settings] = await Promise.all([
+      status('pools'),
+      askV3(address, { cmd: 'get.miner.setting' }),
+    ]);
+    const suffix = textOf(dig(settings, 'msg', 'btrom-worker-suffix'));
+    return rowsOf(pools).map((pool) => ({
       url: pool.url,
-      worker: pool.account,
+      worker: withoutSuffix(textOf(pool.account), suffix),
       isActive: flagOf(pool['stratum-active']),
       accepted: pool.accepted,
       rejected: pool.rejected,
@@ -53,8 +92,7 @@ export function whatsminerV3(address: MinerAddress): Miner {
     return {
       hashrateThs: summary['hash-realtime'],
       expectedHashrateThs: summary['factory-hash'],
-      tempsC: itemsOf(summary['board-temperature']),
-      chipTempsC: rowsOf(boards).map((board) => board['chip-temp-max']),
+      boards: boardsIn(rowsOf(boards), itemsOf(summary['board-temperature'])),
       fanRpm: [summary['fan-speed-in'], summary['fan-speed-out']],
       powerW: summary['power-realtime'],
       uptimeS: summary.elapsed,
@@ -78,8 +116,12 @@ export function whatsminerV3(address: MinerAddress): Miner {
     });
   }
 
-  async function send(cmd: string, plain: unknown, startBy: AbortSignal): Promise<WriteOutcome> {
-    const info = await deviceInfo();
+  async function send(
+    info: Fields,
+    cmd: string,
+    plain: unknown,
+    startBy: AbortSignal,
+  ): Promise<WriteOutcome> {
     const salt =
       info.salt ??
       dig(await askV3(address, { cmd: 'get.device.info', param: 'salt' }), 'msg', 'salt');
@@ -97,8 +139,14 @@ export function whatsminerV3(address: MinerAddress): Miner {
     );
   }
 
-  const write = (cmd: string, param: unknown, { startBy }: WriteContext): Promise<WriteOutcome> =>
-    notingAccess(miner, send(cmd, param, startBy));
+  /** Every write follows an identify, whose reply has the salt, so that is not asked for again. */
+  async function write(
+    cmd: string,
+    param: unknown,
+    { startBy }: WriteContext,
+  ): Promise<WriteOutcome> {
+    return notingAccess(miner, send(latestInfo ?? (await deviceInfo()), cmd, param, startBy));
+  }
 
   const miner: Miner = {
     firmware: 'whatsminer-v3',

@@ -74,3 +74,15 @@ it('is known and read in its sleep when it hangs up on the mining commands', asy
   expect((await miner.identify()).mac).toBe('02:00:00:00:00:01');
   expect(await miner.read()).toMatchObject({ mode: 'hibernating', hashrateThs: 0 });
 });
+
+it.each([
+  ['owner.rig', 'x58', 'owner.rig'],
+  ['owner', '.x58', 'owner'],
+  ['owner', '2.rig', 'owner2.rig'],
+])('reads the worker %s with the suffix %s as %s', async (worker, suffix, shown) => {
+  const pools = [{ url: 'stratum+tcp://pool.example.com:3333', worker, password: 'x' }];
+  const state = { pools, settings: { 'btrom-worker-suffix': suffix } };
+  const { miner } = await simulated({ family: 'whatsminer-v3', state });
+  expect(await miner.controls.pools!.read()).toMatchObject([{ worker: shown }]);
+  expect((await miner.read()).pools).toMatchObject([{ worker: shown }]);
+});

@@ -1,0 +1,47 @@
+import type { Controls, MachineNotes } from '../driver';
+import { numberOf } from '../parsing/values';
+import type { AvalonReport } from './report';
+
+/** Its uptime when it was last asked to sleep. */
+const SLEEP_NOTE = 'avalon.sleptAtUptime';
+/** The `SoftOFF` reasons that only a requested sleep gives. 6 also shows after power-on. */
+const REQUESTED = ['4', '5'];
+const OBEYED_WITHIN_S = 300;
+
+type ModeControl = NonNullable<Controls['mode']>;
+
+const isIdle = ({ SYSTEMSTATU = '' }: AvalonReport): boolean => /In Idle/i.test(SYSTEMSTATU);
+
+/** A request ends with a reboot, or when the machine has gone on working for too long. */
+async function hasSleepRequest(report: AvalonReport, notes?: MachineNotes): Promise<boolean> {
+  const askedAtS = numberOf(notes?.get(SLEEP_NOTE));
+  if (askedAtS === null) return false;
+  const sinceS = (numberOf(report.Elapsed) ?? askedAtS) - askedAtS;
+  if (sinceS >= 0 && (isIdle(report) || sinceS < OBEYED_WITHIN_S)) return true;
+  // A disk that cannot be written must not stop the watching.
+  await notes?.set(SLEEP_NOTE, '').catch(() => {});
+  return false;
+}
+
+/** An idle machine is asleep only if its reason says so, or if sleep was asked for since it booted. */
+export async function isAsleep(report: AvalonReport, notes?: MachineNotes): Promise<boolean> {
+  const wasRequested =
+    (await hasSleepRequest(report, notes)) || REQUESTED.includes(report.SoftOFF ?? '');
+  return wasRequested && isIdle(report);
+}
+
+export function notingSleep(
+  control: ModeControl,
+  reports: { latest(): AvalonReport; read(): Promise<AvalonReport> },
+): ModeControl {
+  return {
+    ...control,
+    async write(mode, context) {
+      const outcome = await control.write(mode, context);
+      if (mode === 'hibernating')
+        await context.notes.set(SLEEP_NOTE, reports.latest().Elapsed ?? '0');
+      return outcome;
+    },
+    isSleepPending: async () => isIdle(await reports.read()),
+  };
+}

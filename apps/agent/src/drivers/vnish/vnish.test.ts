@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+import { recognise } from '../recognise';
+import { answering, simulated, writeContext } from '../testing/miners';
+
+it('does not try a wrong password at every poll, which would lock its owner out', async () => {
+  const { address } = await simulated({ family: 'vnish' }, { password: 'wrong' });
+  for (let poll = 0; poll < 5; poll++) {
+    await expect((await recognise(address)).read()).rejects.toThrow('wrong_password');
+  }
+  const miner = await recognise({ ...address, password: 'admin' });
+  expect((await miner.read()).mode).toBe('running');
+});
+
+it('never sends the toggle of its light a second time', async () => {
+  const { machine, miner } = await simulated({ family: 'vnish', faults: { ignoresWrites: true } });
+  for (const attempt of [0, 1, 2])
+    await miner.controls.light!.write(true, writeContext({ attempt }));
+  expect(machine.writes).toHaveLength(1);
+});
+
+it('uses the newer page for its light from 1.3.3', async () => {
+  const served = await answering({
+    'GET /api/v1/info': { fw_name: 'Vnish', fw_version: '1.3.4' },
+    'GET /api/v1/status': { find_miner: false },
+    'POST /api/v1/locate-miner': { is_enabled: true },
+  });
+  expect(await (await recognise(served)).controls.light!.write(true, writeContext())).toBe(
+    'accepted',
+  );
+});
