@@ -25,6 +25,7 @@ export const queryKeys = {
   batch: (batchId: string) => ['batches', batchId],
   waveSettings: ['waveSettings'],
   pools: ['pools'],
+  learnedAccounts: ['learnedAccounts'],
   allSchedules: ['schedules'],
   schedules: (machineId: string) => ['schedules', machineId],
   nextSwitch: (machineId: string) => ['schedules', 'next', machineId],

@@ -16,6 +16,11 @@ export const poolStrings = defineStrings({
     active: 'Active',
     noMachines: 'Add a machine to apply this to.',
     activeOn: { one: 'On 1 machine', other: 'On %{count} machines' },
+    outdated: {
+      one: '1 machine was given this profile, and does not have these pools.',
+      other: '%{count} machines were given this profile, and do not have these pools.',
+    },
+    applyChange: 'Apply the change',
     forMachine: 'Applying replaces every pool on %{name}.',
     forMachines: 'Applying replaces every pool on the %{count} selected machines.',
     label: 'Profile name',
@@ -33,6 +38,10 @@ export const poolStrings = defineStrings({
     workerExample: 'account.{serial}',
     workerHint:
       'Your pool account, a dot and a name. After the dot, {serial} becomes each machine’s serial number.',
+    addressExample: 'bc1q….{serial}',
+    paysToAddress:
+      '%{name} has no accounts. It pays the Bitcoin address that the worker begins with.',
+    noAddress: 'This worker does not begin with a Bitcoin address, so you would not be paid.',
     password: 'Pool password',
     passwordHint: 'Most pools need none. It is never shown again after saving.',
     passwordKept: 'A password is saved. Leave this empty to keep it.',
@@ -56,6 +65,11 @@ export const poolStrings = defineStrings({
     active: 'Ativo',
     noMachines: 'Adicione uma máquina para poder aplicar.',
     activeOn: { one: 'Em 1 máquina', other: 'Em %{count} máquinas' },
+    outdated: {
+      one: '1 máquina recebeu este perfil e não está com estas pools.',
+      other: '%{count} máquinas receberam este perfil e não estão com estas pools.',
+    },
+    applyChange: 'Aplicar a mudança',
     forMachine: 'Aplicar substitui todas as pools de %{name}.',
     forMachines: 'Aplicar substitui todas as pools das %{count} máquinas selecionadas.',
     label: 'Nome do perfil',
@@ -73,6 +87,10 @@ export const poolStrings = defineStrings({
     workerExample: 'conta.{serial}',
     workerHint:
       'Sua conta na pool, um ponto e um nome. Depois do ponto, {serial} vira o número de série de cada máquina.',
+    addressExample: 'bc1q….{serial}',
+    paysToAddress:
+      'A %{name} não tem contas. Ela paga ao endereço Bitcoin com que o worker começa.',
+    noAddress: 'Este worker não começa com um endereço Bitcoin, então você não receberia.',
     password: 'Senha da pool',
     passwordHint: 'A maioria das pools não exige. Depois de salva, nunca mais é exibida.',
     passwordKept: 'Há uma senha salva. Deixe em branco para mantê-la.',

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { colors, sizes, space } from '@/lib/theme';
-import { AppText, Button, Chip, RoundButton, TextField } from '@/shared/components';
+import { AppText, Banner, Button, Chip, RoundButton, TextField } from '@/shared/components';
 import {
+  addressPoolName,
+  beginsWithAddress,
   completedUrl,
   keepsPassword,
   poolTemplates,
@@ -37,6 +39,8 @@ export function PoolFields({
   const address = parsePoolUrl(draft.url.trim());
   const completed = completedUrl(draft.url);
   const savedPassword = keepsPassword(draft) ? 'passwordKept' : 'passwordDropped';
+  const addressPool = addressPoolName(draft.url);
+  const usualHint = priority === 0 ? t('workerHint') : undefined;
   const setUrl = (url: string): void => onChange({ ...draft, url });
   return (
     <View role="group" aria-label={pool} style={styles.pool}>
@@ -94,12 +98,15 @@ export function PoolFields({
         kind="verbatim"
         autoComplete="off"
         label={t('worker')}
-        placeholder={t('workerExample')}
-        hint={priority === 0 ? t('workerHint') : undefined}
+        placeholder={t(addressPool ? 'addressExample' : 'workerExample')}
+        hint={addressPool ? t('paysToAddress', { name: addressPool }) : usualHint}
         value={draft.worker}
         onChangeText={(worker) => onChange({ ...draft, worker })}
         error={errorOf('worker')}
       />
+      {addressPool && draft.worker !== '' && !beginsWithAddress(draft.worker) && (
+        <Banner tone="warning" message={t('noAddress')} />
+      )}
       {/* Not a password field: autofill would offer the account's password, which a pool would then get. */}
       <TextField
         kind="verbatim"

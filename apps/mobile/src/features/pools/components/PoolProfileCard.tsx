@@ -1,17 +1,16 @@
 import type { PoolProfile } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PoolLines } from '@/features/commands/components/PoolLines';
 import { useStrings } from '@/lib/i18n';
-import { colors, radius, space } from '@/lib/theme';
-import { AppText, Button, Card, Pill, RoundButton } from '@/shared/components';
+import { space } from '@/lib/theme';
+import { AppText, Banner, Button, Card, Pill, RoundButton } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { useCanSwitch } from '@/stores/fleet';
 import { poolStrings } from '../strings';
 
 /** How a profile stands with the machines that a screen is about. */
 export interface ProfileStanding {
-  /** Shown where the profile is active. */
-  badge?: string;
   /** Why it cannot be applied. */
   obstacle?: string;
   disabled?: boolean;
@@ -19,7 +18,12 @@ export interface ProfileStanding {
 
 interface PoolProfileCardProps extends ProfileStanding {
   profile: PoolProfile;
+  /** Shown where the profile is active. */
+  badge?: string;
+  outdatedCount: number;
   onApply: () => void;
+  /** Applies it to the outdated machines. */
+  onApplyChange?: () => void;
   onEdit: () => void;
 }
 
@@ -28,12 +32,15 @@ export function PoolProfileCard({
   badge,
   obstacle,
   disabled,
+  outdatedCount,
   onApply,
+  onApplyChange,
   onEdit,
 }: PoolProfileCardProps): ReactElement {
   const { t } = useStrings(poolStrings);
   const online = useOnline();
   const canSwitch = useCanSwitch();
+  const offersChange = outdatedCount > 0 && onApplyChange !== undefined;
   return (
     <Card role="group" aria-label={profile.label} style={styles.card}>
       <View style={styles.line}>
@@ -42,23 +49,13 @@ export function PoolProfileCard({
         </AppText>
         {badge ? <Pill tone="good" label={badge} /> : null}
       </View>
-      {profile.pools.map(({ url, worker }, index) => (
-        <View key={index} style={styles.line}>
-          <View style={[styles.priority, index === 0 && styles.main]}>
-            <AppText variant="label">{index + 1}</AppText>
-          </View>
-          <View style={styles.rest}>
-            {/* Apart, so that a line breaks before the port and never inside it. */}
-            <View style={styles.address}>
-              <AppText style={styles.host}>{url.replace(/^.*\/\/|:\d+$/g, '')}</AppText>
-              <AppText>{url.slice(url.lastIndexOf(':'))}</AppText>
-            </View>
-            <AppText variant="caption" muted>
-              {`${url.split('://')[0]} · ${worker}`}
-            </AppText>
-          </View>
-        </View>
-      ))}
+      <PoolLines pools={profile.pools} />
+      {outdatedCount > 0 && (
+        <Banner tone="warning" message={t('outdated', { count: outdatedCount })} />
+      )}
+      {offersChange && (
+        <Button compact label={t('applyChange')} disabled={!canSwitch} onPress={onApplyChange} />
+      )}
       {obstacle ? (
         <AppText variant="label" muted>
           {obstacle}
@@ -67,6 +64,7 @@ export function PoolProfileCard({
       <View style={styles.line}>
         <Button
           compact
+          variant={offersChange ? 'secondary' : 'primary'}
           label={t('apply')}
           disabled={!canSwitch || disabled || Boolean(obstacle)}
           onPress={onApply}
@@ -87,15 +85,4 @@ const styles = StyleSheet.create({
   card: { gap: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   rest: { flex: 1 },
-  address: { flexDirection: 'row', flexWrap: 'wrap' },
-  host: { flexShrink: 1 },
-  priority: {
-    minWidth: 26,
-    minHeight: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.track,
-  },
-  main: { backgroundColor: colors.accentSoft },
 });

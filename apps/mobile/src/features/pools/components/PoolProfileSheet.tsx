@@ -1,32 +1,24 @@
-import { limits, poolProfileInputSchema, type PoolProfile } from '@rigdeck/contract';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { limits } from '@rigdeck/contract';
+import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { AppText, Banner, Button, DeleteButton, Sheet, TextField } from '@/shared/components';
-import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
-import { draftOf, emptyDraft, inputOf, urlProblem, type PoolDraft } from '../rules/pool-draft';
-import { removePoolProfile, savePoolProfile } from '../services/pools';
+import { guardStrings } from '../guard-strings';
+import { useProfileForm, type ProfileFormOptions } from '../hooks/use-profile-form';
+import { emptyDraft, urlProblem, type PoolDraft } from '../rules/pool-draft';
 import { poolStrings } from '../strings';
 import { PoolFields } from './PoolFields';
 
-interface PoolProfileSheetProps {
-  /** Left out for a new profile. */
-  profile?: PoolProfile;
+interface PoolProfileSheetProps extends ProfileFormOptions {
   onClose: () => void;
 }
 
-export function PoolProfileSheet({ profile, onClose }: PoolProfileSheetProps): ReactElement {
+export function PoolProfileSheet({ onClose, ...options }: PoolProfileSheetProps): ReactElement {
   const { t, locale } = useStrings(poolStrings);
   const online = useOnline();
-  const [id] = useState(profile?.id ?? randomUUID);
-  const form = useForm({
-    schema: poolProfileInputSchema,
-    initial: { label: profile?.label ?? '', pools: profile?.pools.map(draftOf) ?? [emptyDraft] },
-    toInput: ({ label, pools }) => ({ label, pools: pools.map(inputOf) }),
-    onSubmit: (input) => savePoolProfile(id, input).then(onClose),
-  });
+  const { profile, startFrom } = options;
+  const form = useProfileForm(options);
   const { pools } = form.values;
   const replace = (from: number, count: number, ...drafts: PoolDraft[]): void =>
     form.set('pools', [...pools.slice(0, from), ...drafts, ...pools.slice(from + count)]);
@@ -35,6 +27,7 @@ export function PoolProfileSheet({ profile, onClose }: PoolProfileSheetProps): R
 
   return (
     <Sheet title={t(profile ? 'edit' : 'add')} dirty={form.dirty} onClose={onClose}>
+      {startFrom && <AppText muted>{guardStrings[locale]('filledFromTrusted')}</AppText>}
       <TextField label={t('label')} {...form.field('label')} />
       {pools.map((draft, priority) => (
         <PoolFields
@@ -73,7 +66,7 @@ export function PoolProfileSheet({ profile, onClose }: PoolProfileSheetProps): R
           label={t('remove')}
           question={t('removeTitle', { label: profile.label })}
           message={t('removeMessage')}
-          onDelete={() => removePoolProfile(id).then(onClose)}
+          onDelete={() => form.remove().then(onClose)}
         />
       )}
     </Sheet>

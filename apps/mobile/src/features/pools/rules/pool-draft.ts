@@ -1,23 +1,40 @@
 import {
+  accountOfWorker,
   checkInput,
-  parsePoolUrl,
-  poolUrlSchema,
   type Locale,
+  parsePoolUrl,
   type PoolProfile,
   type PoolProfileInput,
+  poolUrlSchema,
+  type ReportedPool,
 } from '@rigdeck/contract';
 
 const PLAIN_SCHEME = 'stratum+tcp://';
 
-export const poolTemplates = Object.entries({
-  'Braiins Pool': 'stratum.braiins.com:3333',
-  OCEAN: 'mine.ocean.xyz:3334',
-  F2Pool: 'btc.f2pool.com:1314',
-  ViaBTC: 'btc.viabtc.io:3333',
-  AntPool: 'ss.antpool.com:3333',
-  Luxor: 'btc.global.luxor.tech:700',
-  'Solo CKPool': 'solo.ckpool.org:3333',
-}).map(([name, address]) => ({ name, url: PLAIN_SCHEME + address }));
+const BITCOIN_ADDRESS =
+  /^(bc1[02-9ac-hj-np-z]{39,59}|BC1[02-9AC-HJ-NP-Z]{39,59}|[13][1-9A-HJ-NP-Za-km-z]{25,33})$/;
+
+export const poolTemplates = [
+  { name: 'Braiins Pool', hostAndPort: 'stratum.braiins.com:3333' },
+  { name: 'OCEAN', hostAndPort: 'mine.ocean.xyz:3334', paysToAddress: true },
+  { name: 'F2Pool', hostAndPort: 'btc.f2pool.com:1314' },
+  { name: 'ViaBTC', hostAndPort: 'btc.viabtc.io:3333' },
+  { name: 'AntPool', hostAndPort: 'ss.antpool.com:3333' },
+  { name: 'Luxor', hostAndPort: 'btc.global.luxor.tech:700' },
+  { name: 'Solo CKPool', hostAndPort: 'solo.ckpool.org:3333', paysToAddress: true },
+].map(({ hostAndPort, ...template }) => ({ ...template, url: PLAIN_SCHEME + hostAndPort }));
+
+/** The name of the known pool at this URL, if it has no accounts and pays the worker's address. */
+export function addressPoolName(typedUrl: string): string | undefined {
+  const host = parsePoolUrl(typedUrl.trim())?.host.toLowerCase();
+  return poolTemplates.find(
+    ({ url, paysToAddress }) => paysToAddress && parsePoolUrl(url)?.host === host,
+  )?.name;
+}
+
+/** By its form alone: the checksum is the pool's to verify. */
+export const beginsWithAddress = (worker: string): boolean =>
+  BITCOIN_ADDRESS.test(accountOfWorker(worker.trim()));
 
 /** One pool as it is being typed. */
 export interface PoolDraft {
@@ -36,6 +53,12 @@ export const draftOf = ({ url, worker, hasPassword }: PoolProfile['pools'][numbe
   password: '',
   passwordSavedFor: hasPassword ? url : null,
 });
+
+/** Firmware may report a URL without its scheme, or with a slash or an option after the port. */
+export function draftOfReported({ url, worker }: ReportedPool): PoolDraft {
+  const bare = url.replace(/(:\d+)[/#].*/, '$1');
+  return { ...emptyDraft, url: completedUrl(bare) ?? bare, worker };
+}
 
 export const keepsPassword = ({ url, passwordSavedFor }: PoolDraft): boolean =>
   url.trim() === passwordSavedFor;

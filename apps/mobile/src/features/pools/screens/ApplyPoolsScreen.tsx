@@ -12,7 +12,6 @@ import { AppText, ScrollPage, TopBar } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
 import { stopSelecting } from '@/stores/selection';
 import { PoolProfileList } from '../components/PoolProfileList';
-import { useActiveBadges } from '../hooks/use-active-badges';
 import { poolStrings } from '../strings';
 
 function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
@@ -26,10 +25,10 @@ function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
     >
       <AppText muted>{t('forMachine', { name: machine.name })}</AppText>
       <PoolProfileList
-        standingOf={({ id, pools }) => {
+        machineIds={[machine.id]}
+        standingOf={({ pools }) => {
           const obstacle = obstacleTo(machine, 'setPools', pools);
           return {
-            badge: id === machine.activePoolProfileId ? t('active') : undefined,
             obstacle: obstacle ? reasonStrings[locale](obstacle) : undefined,
             disabled: sending || applying,
           };
@@ -43,12 +42,11 @@ function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
 function ForManyMachines({ route, navigation }: RouteProps<'ApplyPools'>): ReactElement {
   const { machineIds } = route.params;
   const { t } = useStrings(poolStrings);
-  const badges = useActiveBadges(machineIds);
   const [chosen, setChosen] = useState<PoolProfile | null>(null);
   return (
     <ScrollPage header={<TopBar title={t('title')} />}>
       <AppText muted>{t('forMachines', { count: machineIds.length })}</AppText>
-      <PoolProfileList standingOf={({ id }) => ({ badge: badges[id] })} onApply={setChosen} />
+      <PoolProfileList machineIds={machineIds} onApply={setChosen} />
       {chosen && (
         <BatchSheet
           order={orderToApply(chosen)}

@@ -5,21 +5,16 @@ import { ScrollPage, TabTitle } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
 import { selectForProfile } from '@/stores/selection';
 import { PoolProfileList } from '../components/PoolProfileList';
-import { useActiveBadges } from '../hooks/use-active-badges';
 import { poolStrings } from '../strings';
 
 export function PoolsScreen(): ReactElement {
   const { t } = useStrings(poolStrings);
   const navigation = useNavigation();
-  const badges = useActiveBadges();
   const noMachines = useFleet(({ machines }) => machines.size === 0);
   return (
     <ScrollPage header={<TabTitle title={t('title')} subtitle={t('subtitle')} />}>
       <PoolProfileList
-        standingOf={({ id }) => ({
-          badge: badges[id],
-          obstacle: noMachines ? t('noMachines') : undefined,
-        })}
+        standingOf={() => ({ obstacle: noMachines ? t('noMachines') : undefined })}
         onApply={(profile) => {
           selectForProfile(profile);
           navigation.navigate('Tabs', { screen: 'Fleet' });

@@ -1,0 +1,73 @@
+// How a pool that is not trusted shows on a machine's page, on its row, and for a selection.
+import type { Machine } from '@rigdeck/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PoolLines } from '@/features/commands/components/PoolLines';
+import { useStrings } from '@/lib/i18n';
+import { colors, space } from '@/lib/theme';
+import { AppText, Card, IconTile } from '@/shared/components';
+import { guardStrings } from '../guard-strings';
+import { useForeignPoolMachines } from '../hooks/use-trusted-pools';
+import { ForeignPoolActions } from './ForeignPoolActions';
+
+export function ForeignPoolCard({ machine }: { machine: Machine }): ReactElement | null {
+  const { t } = useStrings(guardStrings);
+  if (!machine.foreignPool) return null;
+  return (
+    <Card role="group" aria-label={t('foreignTitle')} style={styles.card}>
+      <View style={styles.head}>
+        <IconTile name="swap-horizontal-outline" tone="danger" />
+        <View style={styles.words}>
+          <AppText variant="heading" color={colors.danger}>
+            {t('foreignTitle')}
+          </AppText>
+          <AppText muted>{t('foreignMessage')}</AppText>
+        </View>
+      </View>
+      <PoolLines pools={[machine.foreignPool]} ranked={false} />
+      <ForeignPoolActions machines={[machine]} />
+    </Card>
+  );
+}
+
+export function ForeignPoolMark({ machine }: { machine: Machine }): ReactElement | null {
+  const { t } = useStrings(guardStrings);
+  if (!machine.foreignPool) return null;
+  return (
+    <AppText variant="label" color={colors.danger} numberOfLines={1}>
+      {t('foreignMark', { worker: machine.foreignPool.worker })}
+    </AppText>
+  );
+}
+
+export function ForeignPoolSelection({
+  machineIds,
+}: {
+  machineIds: string[];
+}): ReactElement | null {
+  const { t } = useStrings(guardStrings);
+  const machines = useForeignPoolMachines(machineIds);
+  if (machines.length === 0) return null;
+  return (
+    <View style={styles.selection}>
+      <AppText variant="label" color={colors.danger} style={styles.inset}>
+        {t('foreignSelected', { count: machines.length })}
+      </AppText>
+      <ForeignPoolActions machines={machines} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, borderColor: colors.danger },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  selection: {
+    gap: space.sm,
+    marginBottom: space.md,
+    paddingBottom: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  inset: { paddingHorizontal: space.sm },
+});
