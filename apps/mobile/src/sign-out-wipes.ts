@@ -1,5 +1,5 @@
-import { backgroundCheck } from '@/features/alerts/push/background-check';
-import { forgetPushes } from '@/features/alerts/push/delivery';
+import { backgroundCheck } from '@/features/alerts/services/background-check';
+import { forgetPushes } from '@/features/alerts/services/pushes';
 import { forgetHandledOutcomes } from '@/features/commands/services/handled-outcomes';
 import { forgetOwnCommands } from '@/features/commands/services/own-commands';
 import { removeSnapshot } from '@/features/fleet/services/snapshot';

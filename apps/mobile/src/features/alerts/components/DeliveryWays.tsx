@@ -3,8 +3,8 @@ import { useStrings } from '@/lib/i18n';
 import { GroupRow, Pill, RowGroup } from '@/shared/components';
 import { useServerInfo } from '@/shared/hooks/use-server-info';
 import { useSession } from '@/stores/session';
-import { usePermission } from '../push/permission';
-import { useClosedAppReach } from '../push/reach';
+import { usePermission } from '../services/permission';
+import { useClosedAppReach } from '../hooks/use-closed-app-reach';
 import { alertStrings } from '../strings';
 
 const verdictTones = { on: 'good', delayed: 'warning', off: 'neutral' } as const;

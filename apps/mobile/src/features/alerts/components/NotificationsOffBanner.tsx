@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { Banner } from '@/shared/components';
-import { turnOnNotifications, usePermission } from '../push/permission';
+import { turnOnNotifications, usePermission } from '../services/permission';
 import { alertStrings } from '../strings';
 
 export function NotificationsOffBanner(): ReactElement | null {

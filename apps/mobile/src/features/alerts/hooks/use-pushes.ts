@@ -6,11 +6,11 @@ import { liveChanges, liveResync } from '@/lib/live-changes';
 import { navigationRef } from '@/lib/navigation-ref';
 import { isOnline, useConnectivity } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
-import { backgroundCheck } from '../push/background-check';
-import { noteCaughtUp, showMissedPushes, showPushes } from '../push/delivery';
-import { notifier } from '../push/notifier';
-import { askUnlessAskedBefore, usePermission } from '../push/permission';
-import { useClosedAppReach } from '../push/reach';
+import { backgroundCheck } from '../services/background-check';
+import { noteCaughtUp, showMissedPushes, showPushes } from '../services/pushes';
+import { notifier } from '../services/notifier';
+import { askUnlessAskedBefore, usePermission } from '../services/permission';
+import { useClosedAppReach } from './use-closed-app-reach';
 
 const tapTarget = pushNoticeSchema.shape.data.pick({ machineId: true });
 

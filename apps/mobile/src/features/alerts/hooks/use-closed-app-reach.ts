@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { callApi } from '@/lib/api';
 import { queryKeys } from '@/lib/query-keys';
 import { useServerInfo } from '@/shared/hooks/use-server-info';
-import { backgroundCheck } from './background-check';
-import { notifier } from './notifier';
-import { usePermission } from './permission';
+import { backgroundCheck } from '../services/background-check';
+import { notifier } from '../services/notifier';
+import { usePermission } from '../services/permission';
 
 type ClosedAppReach =
   'asNotification' | 'byChecking' | 'cannotCheck' | 'notAllowed' | 'notInBrowser';

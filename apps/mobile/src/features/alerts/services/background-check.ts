@@ -1,7 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { restoreSavedState } from '@/lib/restore';
-import { showMissedPushes } from './delivery';
+import { showMissedPushes } from './pushes';
 import type { BackgroundCheck } from './notifier-types';
 
 const TASK_NAME = 'rigdeck.check-pushes';
