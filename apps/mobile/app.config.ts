@@ -45,6 +45,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Without it, an Android build gets no push token.
+    googleServicesFile: process.env.RIGDECK_APP_PUSH_CONFIG || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
