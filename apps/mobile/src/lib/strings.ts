@@ -4,6 +4,7 @@ export const commonStrings = defineStrings({
   en: {
     back: 'Back',
     close: 'Close',
+    dismissNotice: 'Dismiss this notice',
     cancel: 'Cancel',
     continue: 'Continue',
     save: 'Save',
@@ -37,6 +38,7 @@ export const commonStrings = defineStrings({
   'pt-BR': {
     back: 'Voltar',
     close: 'Fechar',
+    dismissNotice: 'Dispensar este aviso',
     cancel: 'Cancelar',
     continue: 'Continuar',
     save: 'Salvar',

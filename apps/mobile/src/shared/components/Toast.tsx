@@ -3,13 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, sizes, space } from '@/lib/theme';
-import { useToast } from '@/lib/toast';
+import { useNoticeToasts, useToast } from '@/lib/toast';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { NoticeToastView } from './NoticeToastView';
 
-export function Toast(): ReactElement | null {
+function MessageToast(): ReactElement | null {
   const { toast } = useToast();
-  const insets = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
@@ -20,19 +20,28 @@ export function Toast(): ReactElement | null {
   }, [toast]);
   if (!toast) return null;
   return (
+    <View
+      role={toast.failed ? 'alert' : 'status'}
+      style={[styles.toast, toast.failed && styles.failed]}
+    >
+      <Icon
+        name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
+        color={toast.failed ? colors.card : colors.accent}
+      />
+      <AppText variant="strong" color={colors.card} style={styles.message}>
+        {toast.message}
+      </AppText>
+    </View>
+  );
+}
+
+export function Toast(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const notice = useNoticeToasts(({ notices }) => notices[0]);
+  return (
     <View style={[styles.lane, { top: insets.top + space.md }]}>
-      <View
-        role={toast.failed ? 'alert' : 'status'}
-        style={[styles.toast, toast.failed && styles.failed]}
-      >
-        <Icon
-          name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
-          color={toast.failed ? colors.card : colors.accent}
-        />
-        <AppText variant="strong" color={colors.card} style={styles.message}>
-          {toast.message}
-        </AppText>
-      </View>
+      {notice && <NoticeToastView key={notice.id} {...notice} />}
+      <MessageToast />
     </View>
   );
 }
@@ -43,7 +52,8 @@ const styles = StyleSheet.create({
     left: space.edge,
     right: space.edge,
     alignItems: 'center',
-    pointerEvents: 'none',
+    gap: space.sm,
+    pointerEvents: 'box-none',
   },
   toast: {
     maxWidth: sizes.column,
@@ -55,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.ink,
     boxShadow: shadows.card,
+    pointerEvents: 'none',
   },
   failed: { backgroundColor: colors.danger },
   message: { flexShrink: 1 },
