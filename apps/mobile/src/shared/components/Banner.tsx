@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tones, type Tone } from '@/lib/theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, RoundButton } from './Button';
 import { Icon, type IconName } from './Icon';
 
 const toneIcons: Record<Tone, IconName> = {
@@ -20,6 +20,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** A cross at its end. The label is read out. */
+  dismissal?: { label: string; onPress: () => void };
 }
 
 export function Banner({
@@ -27,6 +29,7 @@ export function Banner({
   tone = 'danger',
   icon = toneIcons[tone],
   action,
+  dismissal,
 }: BannerProps): ReactElement | null {
   if (!message) return null;
   const { text, fill } = tones[tone];
@@ -42,6 +45,11 @@ export function Banner({
         {message}
       </AppText>
       {action && <Button variant="plain" style={styles.action} {...action} />}
+      {dismissal && (
+        <View style={styles.dismissal}>
+          <RoundButton variant="plain" icon="close" {...dismissal} />
+        </View>
+      )}
     </View>
   );
 }
@@ -55,5 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.cell,
   },
   message: { flex: 1, paddingVertical: space.md },
+  dismissal: { marginLeft: -space.md, marginRight: -space.sm },
   action: { maxWidth: '40%' },
 });

@@ -16,6 +16,8 @@ interface FormOptions<Values, Schema extends z.ZodType> {
   /** Refusals that belong under a field, such as `{ wrong_password: 'password' }`. */
   fieldOfError?: Partial<Record<FailureCode, keyof Values & string>>;
   onSubmit: (checked: z.output<Schema>) => Promise<unknown>;
+  /** For a form that stays open after it is saved. */
+  resetsOnSuccess?: boolean;
 }
 
 export interface Form<Values> {
@@ -46,6 +48,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
   toInput,
   fieldOfError,
   onSubmit,
+  resetsOnSuccess,
 }: FormOptions<Values, Schema>): Form<Values> {
   const locale = useLocale();
   const [values, setValues] = useState(initial);
@@ -82,7 +85,10 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
     if (!checked.ok) return;
     submitting.current = true;
     setBusy(true);
-    await onSubmit(checked.value).catch(showFailure);
+    await onSubmit(checked.value).then(() => {
+      // What was typed while it was being saved stays.
+      if (resetsOnSuccess) setValues((now) => (now === values ? initial : now));
+    }, showFailure);
     submitting.current = false;
     setBusy(false);
   };
