@@ -1,4 +1,5 @@
-import { backgroundCheck } from '@/features/alerts/services/background-check';
+import { setBackgroundCheck } from '@/features/alerts/services/background-check';
+import { forgetDeviceNotes } from '@/features/alerts/services/device-notes';
 import { forgetPushes } from '@/features/alerts/services/pushes';
 import { forgetHandledOutcomes } from '@/features/commands/services/handled-outcomes';
 import { forgetOwnCommands } from '@/features/commands/services/own-commands';
@@ -14,12 +15,13 @@ import { settleStepUp } from '@/stores/step-up';
 export const signOutWipes: readonly SignOutHook[] = [
   () => queryCache.clear(),
   () => settleStepUp(false),
-  () => backgroundCheck.setRunning(false),
+  () => setBackgroundCheck(false),
   stopSelecting,
   forgetFleet,
   removeSnapshot,
   forgetHandledOutcomes,
   forgetOwnCommands,
   forgetPushes,
+  forgetDeviceNotes,
   forgetWarranties,
 ];

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useLanguageSync } from '@/features/account/hooks/use-language-sync';
+import { useFollowAlerts } from '@/features/alerts/hooks/use-alert-feed';
 import { usePushes } from '@/features/alerts/hooks/use-pushes';
 import { useFollowAgents } from '@/features/binding/hooks/use-agents';
 import { useFollowCommands } from '@/features/commands/hooks/use-follow-commands';
@@ -13,6 +14,7 @@ export function SignedInEffects(): null {
   useLiveFleet();
   useFollowAgents();
   useFollowCommands();
+  useFollowAlerts();
   usePushes();
   useLanguageSync();
   return null;

@@ -84,7 +84,6 @@ jest.mock('expo-task-manager', () => {
 });
 jest.mock('expo-background-task', () => ({
   ...jest.requireActual('expo-background-task/src/BackgroundTask.types'),
-  getStatusAsync: jest.fn(async () => 2),
   registerTaskAsync: jest.fn(async () => {}),
   unregisterTaskAsync: jest.fn(async () => {}),
 }));

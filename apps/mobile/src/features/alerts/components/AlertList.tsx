@@ -1,37 +1,46 @@
 import type { AlertView, MachineAlert } from '@rigdeck/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { EmptyState, ErrorState, LiveList, LoadingState } from '@/shared/components';
+import { Button, EmptyState, ErrorState, LiveList } from '@/shared/components';
 import { usePull } from '@/shared/hooks/use-pull';
 import type { AlertFeed } from '../hooks/use-alert-feed';
+import { foldAlerts, type AlertListRow } from '../rules/folds';
 import { alertStrings } from '../strings';
-import { AlertRow } from './AlertRow';
+import { AlertFoldRow, AlertRow } from './AlertRow';
 
-const drawRow = ({ item }: { item: MachineAlert }): ReactElement => <AlertRow alert={item} />;
-const idOf = ({ id }: MachineAlert): string => id;
-
-interface AlertListProps extends AlertFeed {
+interface AlertListProps {
+  feed: AlertFeed;
+  /** Those of the feed that are shown. */
+  alerts: MachineAlert[];
   view: AlertView;
   onScroll: (offset: number) => void;
 }
 
-export function AlertList({
-  query,
-  alerts,
-  loadMore,
-  view,
-  onScroll,
-}: AlertListProps): ReactElement {
+export function AlertList({ feed, alerts, view, onScroll }: AlertListProps): ReactElement {
   const { t } = useStrings(alertStrings);
-  const pull = usePull(query.refetch);
+  const { loadMore, error, isFetching } = feed;
+  const pull = usePull(feed.refetch);
+  const [openKeys, setOpenKeys] = useState<ReadonlySet<string>>(new Set());
+  const toggle = (key: string): void => {
+    const keys = new Set(openKeys);
+    if (!keys.delete(key)) keys.add(key);
+    setOpenKeys(keys);
+  };
+  const drawRow = ({ item: row }: { item: AlertListRow }): ReactElement =>
+    row.alerts.length > 1 ? (
+      <AlertFoldRow row={row} isOpen={openKeys.has(row.key)} onToggle={() => toggle(row.key)} />
+    ) : (
+      <AlertRow row={row} />
+    );
+  // On request, since a folded list is always at its end and would load the whole month.
   const listEnd =
     loadMore &&
-    (query.isError && !query.isFetching ? (
-      <ErrorState error={query.error} onRetry={loadMore} />
+    (error && !isFetching ? (
+      <ErrorState error={error} onRetry={loadMore} />
     ) : (
-      <LoadingState />
+      <Button variant="plain" label={t('older')} busy={isFetching} onPress={loadMore} />
     ));
   if (alerts.length === 0) {
     return (
@@ -47,12 +56,10 @@ export function AlertList({
   return (
     <LiveList
       role="list"
-      data={alerts}
+      data={foldAlerts(alerts, openKeys)}
       renderItem={drawRow}
-      keyExtractor={idOf}
+      keyExtractor={({ key }) => key}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
-      onEndReached={loadMore}
-      onEndReachedThreshold={2}
       ListFooterComponent={listEnd}
       contentContainerStyle={styles.list}
       {...pull}

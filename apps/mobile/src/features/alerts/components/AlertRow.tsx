@@ -1,87 +1,101 @@
 import { useNavigation } from '@react-navigation/native';
-import { alertMessage, alertTitles, type MachineAlert } from '@rigdeck/contract';
-import { useRecyclingState } from '@shopify/flash-list';
+import { alertMessage, displayNameOf, type MachineAlert } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAgents } from '@/features/binding/hooks/use-agents';
 import { useStrings } from '@/lib/i18n';
-import { sizes, space } from '@/lib/theme';
-import { showErrorToast } from '@/lib/toast';
-import { AppText, Card, IconTile, Pill, RoundButton, Tappable } from '@/shared/components';
-import { useOnline } from '@/stores/connectivity';
-import { useFleet } from '@/stores/fleet';
-import { stateOf } from '../rules/feed';
-import { acknowledgeOne } from '../services/alerts';
+import { space } from '@/lib/theme';
+import { Button } from '@/shared/components';
+import { useCanSwitch, useFleet } from '@/stores/fleet';
+import { selectOnly, stopSelecting } from '@/stores/selection';
+import type { AlertListRow } from '../rules/folds';
 import { alertStrings } from '../strings';
-import { alertIcons } from './alert-icons';
-import { SwipeToAcknowledge } from './SwipeToAcknowledge';
+import { AlertCard } from './AlertCard';
 
-const severityTones = { critical: 'danger', warning: 'warning' } as const;
+const NAMED_IN_FOLD = 3;
 
-export function AlertRow({ alert }: { alert: MachineAlert }): ReactElement {
-  const { t, locale, format } = useStrings(alertStrings);
+/** From the fleet where it is known, so that a new name shows at once. */
+function useMachineNames(alerts: MachineAlert[]): string {
+  return useFleet(({ machines }) =>
+    alerts
+      .map(({ machineId, machineName }) => {
+        const machine = machines.get(machineId);
+        return machine ? displayNameOf(machine) : machineName;
+      })
+      .join(', '),
+  );
+}
+
+export function AlertRow({ row }: { row: AlertListRow }): ReactElement {
+  const { locale } = useStrings(alertStrings);
   const navigation = useNavigation();
-  const online = useOnline();
-  const { id, type, machineId, severity, createdAt } = alert;
-  const machine = useFleet(({ machines }) => machines.get(machineId)?.name) ?? alert.machineName;
-  const title = alertTitles[type][locale];
-  const state = stateOf(alert);
-  const tone = state === 'active' ? severityTones[severity] : 'neutral';
-  const acknowledge = (): void => void acknowledgeOne(id).catch(showErrorToast);
-  // A browser takes the end of a swipe for a click.
-  const [moving, setMoving] = useRecyclingState(false, [id]);
-  const open = (): void => {
-    if (!moving) navigation.navigate('MachineDetail', { machineId });
-  };
-
+  const [alert] = row.alerts;
   return (
-    <SwipeToAcknowledge
-      alertId={id}
-      enabled={online && state === 'active'}
-      onSwipe={acknowledge}
-      onMoving={setMoving}
+    <AlertCard
+      row={row}
+      subject={useMachineNames(row.alerts)}
+      message={alertMessage(alert, locale)}
+      onPress={() => navigation.navigate('MachineDetail', { machineId: alert.machineId })}
+    />
+  );
+}
+
+interface AlertFoldRowProps {
+  row: AlertListRow;
+  isOpen: boolean;
+  onToggle: () => void;
+}
+
+export function AlertFoldRow({ row, isOpen, onToggle }: AlertFoldRowProps): ReactElement {
+  const { t } = useStrings(alertStrings);
+  const navigation = useNavigation();
+  const canSwitch = useCanSwitch();
+  const agents = useAgents();
+  const site = agents.length > 1 && agents.find(({ id }) => id === row.alerts[0].agentId)?.name;
+  const byMachine = new Map(row.alerts.map((alert) => [alert.machineId, alert]));
+  const names = useMachineNames([...byMachine.values()].slice(0, NAMED_IN_FOLD));
+  const unnamed = byMachine.size - NAMED_IN_FOLD;
+  const repeats =
+    row.alerts.length > byMachine.size && t('alertCount', { count: row.alerts.length });
+  const select = (): void => {
+    // A selection that was begun for a pool profile would offer only that.
+    stopSelecting();
+    selectOnly(byMachine.keys());
+    navigation.navigate('Tabs', { screen: 'Fleet' });
+  };
+  return (
+    <AlertCard
+      row={row}
+      subject={[t('machineCount', { count: byMachine.size }), repeats, site]
+        .filter(Boolean)
+        .join(' · ')}
+      message={unnamed > 0 ? t('andMore', { names, count: unnamed }) : names}
+      onPress={onToggle}
     >
-      <Card role="listitem" style={styles.card}>
-        <Tappable style={styles.content} onPress={open}>
-          <View style={[styles.head, state === 'active' && styles.besideButton]}>
-            <IconTile name={alertIcons[type]} tone={tone} />
-            <View style={styles.names}>
-              <AppText variant="heading">{title}</AppText>
-              <AppText muted>{machine}</AppText>
-            </View>
-          </View>
-          <AppText muted={state !== 'active'}>{alertMessage(alert, locale)}</AppText>
-          <View style={styles.facts}>
-            <Pill label={t(severity)} tone={tone} />
-            <AppText variant="label" muted={state !== 'active'}>
-              {t(state)}
-            </AppText>
-            <AppText variant="caption" muted tabular style={styles.time}>
-              {format.dateTime(createdAt)}
-            </AppText>
-          </View>
-        </Tappable>
-        {state === 'active' && (
-          <View style={styles.button}>
-            <RoundButton
-              icon="checkmark"
-              label={t('acknowledgeNamed', { title, machine })}
-              disabled={!online}
-              onPress={acknowledge}
-            />
-          </View>
-        )}
-      </Card>
-    </SwipeToAcknowledge>
+      <View style={styles.actions}>
+        <Button
+          compact
+          variant="secondary"
+          icon={isOpen ? 'chevron-up' : 'chevron-down'}
+          label={t(isOpen ? 'closeFold' : 'openFold')}
+          onPress={onToggle}
+          style={styles.action}
+        />
+        <Button
+          compact
+          variant="secondary"
+          icon="checkbox-outline"
+          label={t('selectMachines')}
+          disabled={!canSwitch}
+          onPress={select}
+          style={styles.action}
+        />
+      </View>
+    </AlertCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  content: { gap: space.sm + 2, padding: space.lg },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  besideButton: { paddingRight: sizes.target + space.sm },
-  names: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  time: { marginLeft: 'auto' },
-  button: { position: 'absolute', top: space.lg, right: space.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
 });

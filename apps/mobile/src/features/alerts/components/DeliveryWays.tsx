@@ -3,9 +3,10 @@ import { useStrings } from '@/lib/i18n';
 import { GroupRow, Pill, RowGroup } from '@/shared/components';
 import { useServerInfo } from '@/shared/hooks/use-server-info';
 import { useSession } from '@/stores/session';
-import { usePermission } from '../services/permission';
-import { useClosedAppReach } from '../hooks/use-closed-app-reach';
-import { alertStrings } from '../strings';
+import { needsBackgroundCheck, useClosedAppReach } from '../hooks/use-closed-app-reach';
+import { useDeviceNote } from '../hooks/use-device-note';
+import { usePermission } from '../hooks/use-permission';
+import { settingsStrings } from '../settings-strings';
 
 const verdictTones = { on: 'good', delayed: 'warning', off: 'neutral' } as const;
 
@@ -13,10 +14,12 @@ const verdicts = {
   asNotification: 'on',
   asToast: 'on',
   mailed: 'on',
-  byChecking: 'delayed',
+  noGateway: 'delayed',
+  noPushToken: 'delayed',
+  checked: 'on',
   notAllowed: 'off',
   notInBrowser: 'off',
-  cannotCheck: 'off',
+  neverChecked: 'off',
   notMailed: 'off',
 } as const;
 
@@ -29,14 +32,20 @@ const whileOpen = {
 
 /** Which ways of being told work on this server and this phone. */
 export function DeliveryWays(): ReactElement {
-  const { t } = useStrings(alertStrings);
+  const { t, format } = useStrings(settingsStrings);
   const email = useSession(({ account }) => account?.email ?? '');
   const permission = usePermission();
   const whileClosed = useClosedAppReach();
   const mail = useServerInfo()?.mail;
+  const lastCheckAt = useDeviceNote('lastCheckAt');
+  const when = lastCheckAt ? format.dateTime(lastCheckAt) : '';
   const ways = [
     { name: 'whileOpen', how: permission && whileOpen[permission] },
     { name: 'whileClosed', how: whileClosed },
+    {
+      name: 'backgroundCheck',
+      how: needsBackgroundCheck(whileClosed) && (lastCheckAt ? 'checked' : 'neverChecked'),
+    },
     { name: 'byMail', how: mail && (mail === 'smtp' ? 'mailed' : 'notMailed') },
   ] as const;
   return (
@@ -47,7 +56,7 @@ export function DeliveryWays(): ReactElement {
             <GroupRow
               key={name}
               title={t(name)}
-              subtitle={t(how, { email })}
+              subtitle={t(how, { email, when })}
               trailing={<Pill label={t(verdicts[how])} tone={verdictTones[verdicts[how]]} />}
             />
           ),

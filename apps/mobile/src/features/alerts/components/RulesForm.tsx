@@ -19,9 +19,11 @@ import {
 } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { useRulesForm } from '../hooks/use-rules-form';
+import { settingsStrings } from '../settings-strings';
 import { alertStrings } from '../strings';
 import { alertIcons } from './alert-icons';
 import { DeliveryWays } from './DeliveryWays';
+import { DestinationList } from './DestinationList';
 import { NotificationsOffBanner } from './NotificationsOffBanner';
 
 const thresholds = [
@@ -31,11 +33,10 @@ const thresholds = [
 ] as const;
 
 export function RulesForm({ rules }: { rules: AlertRules }): ReactElement {
-  const { t, locale } = useStrings(alertStrings);
+  const { t, locale } = useStrings(settingsStrings);
   const { t: common } = useStrings(commonStrings);
   const online = useOnline();
   const form = useRulesForm(rules);
-  const { enabled } = form.values;
   const refused = Object.keys(form.errors).length > 0;
 
   const footer = (
@@ -51,8 +52,9 @@ export function RulesForm({ rules }: { rules: AlertRules }): ReactElement {
   );
 
   return (
-    <ScrollPage header={<TopBar title={t('settings')} />} footer={footer}>
+    <ScrollPage header={<TopBar title={alertStrings[locale]('settings')} />} footer={footer}>
       <OfflineNotice />
+      <DestinationList />
       <Card style={styles.thresholds}>
         {thresholds.map(({ name, unit, kind }) => (
           <TextField
@@ -70,6 +72,16 @@ export function RulesForm({ rules }: { rules: AlertRules }): ReactElement {
           />
         ))}
       </Card>
+      <RowGroup>
+        <OnOffRow
+          icon="shield-checkmark-outline"
+          title={t('heatGuard')}
+          subtitle={t('heatGuardHint')}
+          value={form.heatGuard}
+          disabled={!online}
+          onChange={form.setHeatGuard}
+        />
+      </RowGroup>
       <RowGroup title={t('types')}>
         {alertTypeSchema.options.map((type) => (
           <OnOffRow
@@ -77,9 +89,9 @@ export function RulesForm({ rules }: { rules: AlertRules }): ReactElement {
             icon={alertIcons[type]}
             title={alertTitles[type][locale]}
             subtitle={t(type)}
-            value={enabled[type]}
+            value={form.enabled[type]}
             disabled={!online}
-            onChange={(on) => form.set('enabled', { ...enabled, [type]: on })}
+            onChange={(on) => form.setEnabled(type, on)}
           />
         ))}
       </RowGroup>

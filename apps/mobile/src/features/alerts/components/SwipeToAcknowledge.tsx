@@ -7,7 +7,7 @@ import { AppText, Icon } from '@/shared/components';
 import { alertStrings } from '../strings';
 
 interface SwipeProps {
-  alertId: string;
+  rowKey: string;
   enabled: boolean;
   onSwipe: () => void;
   onMoving: (moving: boolean) => void;
@@ -15,7 +15,7 @@ interface SwipeProps {
 }
 
 export function SwipeToAcknowledge({
-  alertId,
+  rowKey,
   enabled,
   onSwipe,
   onMoving,
@@ -23,16 +23,16 @@ export function SwipeToAcknowledge({
 }: SwipeProps): ReactElement {
   const { t } = useStrings(alertStrings);
   const row = useRef<SwipeableMethods>(null);
-  const draggedId = useRef<string>(null);
+  const draggedKey = useRef<string>(null);
 
   // The list hands a row to another alert, even under a finger. That one was not swiped.
-  useEffect(() => row.current?.reset(), [alertId]);
+  useEffect(() => row.current?.reset(), [rowKey]);
   const grab = (): void => {
-    draggedId.current = alertId;
+    draggedKey.current = rowKey;
     onMoving(true);
   };
   const release = (): void => {
-    if (draggedId.current === alertId) onSwipe();
+    if (draggedKey.current === rowKey) onSwipe();
     row.current?.close();
   };
 

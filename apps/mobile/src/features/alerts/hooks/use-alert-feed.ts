@@ -1,39 +1,68 @@
 import type { AlertView, MachineAlert } from '@rigdeck/contract';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { liveChanges } from '@/lib/live-changes';
 import { queryKeys } from '@/lib/query-keys';
-import { alertsOf, inView } from '../rules/feed';
+import { useOnline } from '@/stores/connectivity';
+import { alertsOf, inView, newestFirst } from '../rules/feed';
 import { fetchAlertPage, takeAlertChanges } from '../services/alerts';
+import { writeDeviceNote } from '../services/device-notes';
+import { useDeviceNote } from './use-device-note';
+
+const SAVED_FOR_OFFLINE = 300;
 
 export interface AlertFeed {
-  query: UseInfiniteQueryResult<MachineAlert[]>;
-  /** Those of the view that are loaded, newest first. */
-  alerts: MachineAlert[];
+  /** Those that are loaded, newest first. */
+  data: MachineAlert[] | undefined;
+  error: unknown;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
   /** Undefined at the end of the list. */
   loadMore: (() => void) | undefined;
 }
 
-export function useAlertFeed(view: AlertView): AlertFeed {
-  useEffect(() => liveChanges.subscribe(takeAlertChanges), []);
-  const query = useInfiniteQuery({
-    queryKey: queryKeys.alerts(view),
-    queryFn: ({ pageParam }) => fetchAlertPage(view, pageParam),
+/** One of the server's lists or, when the app was opened offline, what it last saw of it. */
+function useAlertList(show: 'all' | 'active', enabled = true): AlertFeed {
+  const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: queryKeys.alerts(show),
+    queryFn: ({ pageParam }) => fetchAlertPage(show, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => alertsOf(pages),
     // It compares by position, so one new alert on top would copy every other one.
     structuralSharing: false,
+    enabled,
   });
-  const { data: loaded = [], hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const alerts = inView(loaded, view);
-
-  // When all that was loaded has left the view, there is nothing to scroll to the next page with.
-  const hasRunDry = hasNextPage && alerts.length === 0 && !isFetching && !isError;
+  const online = useOnline();
+  const saved = useDeviceNote(show) ?? undefined;
   useEffect(() => {
-    if (hasRunDry) void fetchNextPage();
-  }, [hasRunDry, fetchNextPage, loaded.length]);
+    if (data) void writeDeviceNote(show, data.slice(0, SAVED_FOR_OFFLINE));
+  }, [show, data]);
 
-  const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
-  return { query, alerts, loadMore: hasNextPage ? loadMore : undefined };
+  // Every active alert is loaded, so that a fold counts, selects and acknowledges them all.
+  const mustLoadMore = show === 'active' && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (mustLoadMore) void fetchNextPage({ cancelRefetch: false });
+  }, [mustLoadMore, fetchNextPage, data?.length]);
+
+  const loadMore = hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined;
+  return { data: data ?? (online ? undefined : saved), error, isFetching, refetch, loadMore };
+}
+
+/** Mounted once, so that the active alerts can be read offline even if their tab was never opened. */
+export function useFollowAlerts(): void {
+  useEffect(() => liveChanges.subscribe(takeAlertChanges), []);
+  useAlertList('active');
+}
+
+export function useAlertFeed(view: AlertView): AlertFeed {
+  const active = useAlertList('active');
+  const all = useAlertList('all', view === 'all');
+  if (view !== 'all') return { ...active, data: active.data && inView(active.data, view) };
+  const known = all.data ?? (active.data?.length ? [] : undefined);
+  return {
+    ...all,
+    data: known && newestFirst([...known, ...(active.data ?? [])]),
+    refetch: () => Promise.all([all.refetch(), active.refetch()]),
+  };
 }

@@ -1,7 +1,7 @@
 import type { AlertRules } from '@rigdeck/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/query-keys';
-import { fetchRules } from '../services/alerts';
+import { fetchRules, saveRules } from '../services/alerts';
 
 const rulesQuery = { queryKey: queryKeys.alertRules, queryFn: fetchRules };
 
@@ -10,3 +10,9 @@ export const useRereadRules = (): UseQueryResult<AlertRules> =>
 
 /** Null until the server has said it. */
 export const useMaxTempC = (): number | null => useQuery(rulesQuery).data?.maxTempC ?? null;
+
+/** Undefined unless the heat guard is known to be off. */
+export function useTurnOnHeatGuard(): (() => Promise<void>) | undefined {
+  const isOff = useQuery(rulesQuery).data?.heatGuard === false;
+  return isOff ? () => saveRules({ heatGuard: true }) : undefined;
+}

@@ -1,20 +1,18 @@
-import { noticeApi } from '@rigdeck/contract';
 import { useQuery } from '@tanstack/react-query';
-import { callApi } from '@/lib/api';
 import { queryKeys } from '@/lib/query-keys';
 import { useServerInfo } from '@/shared/hooks/use-server-info';
-import { backgroundCheck } from '../services/background-check';
-import { notifier } from '../services/notifier';
-import { usePermission } from '../services/permission';
+import { writeDeviceNote } from '../services/device-notes';
+import { registerPushToken } from '../services/pushes';
+import { useDestinations } from './use-destinations';
+import { useDeviceNote } from './use-device-note';
+import { usePermission } from './use-permission';
 
+/** With `noGateway` or `noPushToken`, the app falls back on its background check. */
 type ClosedAppReach =
-  'asNotification' | 'byChecking' | 'cannotCheck' | 'notAllowed' | 'notInBrowser';
+  'asNotification' | 'noGateway' | 'noPushToken' | 'notAllowed' | 'notInBrowser';
 
-async function registerDevice(): Promise<boolean> {
-  const body = await notifier.readDeviceToken();
-  if (body) await callApi(noticeApi.savePushToken, { body });
-  return body !== null;
-}
+export const needsBackgroundCheck = (reach: ClosedAppReach | undefined): boolean =>
+  reach === 'noGateway' || reach === 'noPushToken';
 
 /**
  * How an alert gets to this phone while the app is closed. Undefined until that is known.
@@ -24,16 +22,28 @@ export function useClosedAppReach(): ClosedAppReach | undefined {
   const permission = usePermission();
   const enabled = permission === 'granted';
   const server = useServerInfo();
-  const registered = useQuery({ queryKey: queryKeys.pushToken, queryFn: registerDevice, enabled });
-  const canCheck = useQuery({
-    queryKey: queryKeys.backgroundCheck,
-    queryFn: backgroundCheck.isPossible,
+  const registered = useQuery({
+    queryKey: queryKeys.pushToken,
+    queryFn: registerPushToken,
     enabled,
   });
 
   if (permission === 'browser') return 'notInBrowser';
   if (!enabled) return permission && 'notAllowed';
-  if (registered.data && server?.push === 'webhook') return 'asNotification';
-  if (canCheck.isPending) return undefined;
-  return canCheck.data ? 'byChecking' : 'cannotCheck';
+  if (registered.isPending) return undefined;
+  if (!registered.data) return 'noPushToken';
+  return server?.push === 'webhook' ? 'asNotification' : 'noGateway';
+}
+
+/** Due once: while neither a push nor a destination can reach a closed app, until it is seen. */
+export function useClosedAppWarning(): { isDue: boolean; markSeen: () => void } {
+  const reach = useClosedAppReach();
+  const destinations = useDestinations().data;
+  const seen = useDeviceNote('closedAppWarningSeen');
+  const hasNoPush = reach !== undefined && reach !== 'asNotification';
+  return {
+    isDue:
+      seen === null && hasNoPush && destinations?.some(({ lastFailure }) => !lastFailure) === false,
+    markSeen: () => void writeDeviceNote('closedAppWarningSeen', true),
+  };
 }

@@ -1,23 +1,28 @@
 import { StackActions } from '@react-navigation/native';
-import { pushNoticeSchema } from '@rigdeck/contract';
+import { noticeDataSchema, tabOfNotice } from '@rigdeck/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { liveChanges, liveResync } from '@/lib/live-changes';
 import { navigationRef } from '@/lib/navigation-ref';
 import { isOnline, useConnectivity } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
-import { backgroundCheck } from '../services/background-check';
+import { setBackgroundCheck } from '../services/background-check';
 import { noteCaughtUp, showMissedPushes, showPushes } from '../services/pushes';
 import { notifier } from '../services/notifier';
-import { askUnlessAskedBefore, usePermission } from '../services/permission';
-import { useClosedAppReach } from './use-closed-app-reach';
+import { askUnlessAskedBefore } from '../services/permission';
+import { needsBackgroundCheck, useClosedAppReach } from './use-closed-app-reach';
+import { usePermission } from './use-permission';
 
-const tapTarget = pushNoticeSchema.shape.data.pick({ machineId: true });
+// Not `count`: Android hands a gateway's data over as text.
+const tapTarget = noticeDataSchema.pick({ type: true, machineId: true });
 
 function openTapped(data: unknown): void {
-  const machineId = tapTarget.safeParse(data).data?.machineId;
+  const target = tapTarget.safeParse(data).data;
+  const machineId = target?.machineId;
   // Pushed, so that a sheet which is open for another machine never turns to this one.
   if (machineId) navigationRef.dispatch(StackActions.push('MachineDetail', { machineId }));
+  else if (target && tabOfNotice(target) === 'Fleet')
+    navigationRef.navigate('Tabs', { screen: 'Fleet' }, { pop: true });
   else
     navigationRef.navigate('Tabs', { screen: 'Alerts', params: { show: 'active' } }, { pop: true });
 }
@@ -55,7 +60,7 @@ export function usePushes(): void {
 
   // Where real pushes arrive, the check would only repeat them.
   useEffect(() => {
-    if (reach) void backgroundCheck.setRunning(reach === 'byChecking');
+    if (reach) void setBackgroundCheck(needsBackgroundCheck(reach));
   }, [reach]);
 
   useEffect(() => {

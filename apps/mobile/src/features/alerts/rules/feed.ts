@@ -15,11 +15,14 @@ export function inView(alerts: MachineAlert[], view: AlertView): MachineAlert[] 
   );
 }
 
-/** Newest first. One that came live and again with a later page is listed once. */
-export function alertsOf(pages: Pages): MachineAlert[] {
-  const byId = new Map(pages.flatMap(({ items }) => items.map((alert) => [alert.id, alert])));
+/** An alert that is given twice is listed once, as it was given last. */
+export function newestFirst(alerts: MachineAlert[]): MachineAlert[] {
+  const byId = new Map(alerts.map((alert) => [alert.id, alert]));
   return [...byId.values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 }
+
+export const alertsOf = (pages: Pages): MachineAlert[] =>
+  newestFirst(pages.flatMap(({ items }) => items));
 
 export function withChanges(pages: Pages, { alerts = [], removedMachineIds }: LiveChanges): Pages {
   const changed = new Map(alerts.map((alert) => [alert.id, alert]));

@@ -8,9 +8,7 @@ import { alertStrings } from '../strings';
 export function AlertSettingsScreen(): ReactElement {
   const { t } = useStrings(alertStrings);
   const rules = useRereadRules();
-  // A draft made from an old copy would, when saved, undo what another phone has changed since.
-  const fresh = rules.isFetchedAfterMount ? rules.data : undefined;
-  if (fresh) return <RulesForm rules={fresh} />;
+  if (rules.data) return <RulesForm rules={rules.data} />;
   return (
     <Page header={<TopBar title={t('settings')} />}>
       {rules.error && !rules.isFetching ? (

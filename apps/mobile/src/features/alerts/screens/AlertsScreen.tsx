@@ -1,8 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { alertViewSchema, type AlertView } from '@rigdeck/contract';
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import type { TabRoutes } from '@/lib/routes';
@@ -22,11 +21,10 @@ import { useOnline } from '@/stores/connectivity';
 import { useFleet } from '@/stores/fleet';
 import { AlertList } from '../components/AlertList';
 import { NotificationsOffBanner } from '../components/NotificationsOffBanner';
+import { useAcknowledge } from '../hooks/use-acknowledge';
 import { useAlertFeed } from '../hooks/use-alert-feed';
-import { acknowledgeUpTo } from '../services/alerts';
+import { useSteadyList } from '../hooks/use-steady-list';
 import { alertStrings } from '../strings';
-
-const NEAR_TOP = 40;
 
 export function AlertsScreen({
   route,
@@ -38,15 +36,12 @@ export function AlertsScreen({
   const view = alertViewSchema.catch('all').parse(route.params?.show);
   const feed = useAlertFeed(view);
   const count = useFleet(({ totals }) => totals?.activeAlertCount);
-  const acknowledgeAll = useMutation({ mutationFn: acknowledgeUpTo, onError: showErrorToast });
-  // While the reader is further down, newer alerts wait, so that no row moves under a finger.
-  const [hold, setHold] = useState<{ view: AlertView; at: string | undefined }>();
-  if (hold && hold.view !== view) setHold(undefined);
-  const held = feed.alerts.filter(({ createdAt }) => createdAt <= (hold?.at ?? ''));
-  const alerts = held.length > 0 ? held : feed.alerts;
-  const newestAt = alerts[0]?.createdAt;
-  const noteScroll = (offset: number): void =>
-    setHold((before) => (offset < NEAR_TOP ? undefined : (before ?? { view, at: newestAt })));
+  const acknowledgeAll = useAcknowledge();
+  const { shown, waitingCount, noteScroll, showWaiting, listKey } = useSteadyList(
+    feed.data ?? [],
+    view,
+  );
+  const newestAt = shown[0]?.createdAt;
 
   const header = (
     <TabTitle
@@ -66,7 +61,7 @@ export function AlertsScreen({
       <View style={styles.top}>
         <OfflineNotice />
         <NotificationsOffBanner />
-        {(view !== 'all' || alerts.length > 0) && (
+        {(view !== 'all' || shown.length > 0) && (
           <View style={styles.tools}>
             <View role="radiogroup" style={styles.views}>
               {alertViewSchema.options.map((show) => (
@@ -85,22 +80,40 @@ export function AlertsScreen({
                 label={t('acknowledgeAll')}
                 busy={acknowledgeAll.isPending}
                 disabled={!online}
-                onPress={() => acknowledgeAll.mutate(newestAt)}
+                // Alerts that were waiting are not acknowledged unseen. They come into sight.
+                onPress={() =>
+                  acknowledgeAll.mutate({ upTo: newestAt }, { onSuccess: showWaiting })
+                }
                 style={styles.acknowledge}
               />
             )}
           </View>
         )}
       </View>
-      <QueryView query={feed.query}>
-        {() => <AlertList key={view} {...feed} alerts={alerts} view={view} onScroll={noteScroll} />}
-      </QueryView>
+      <View style={styles.list}>
+        <QueryView query={feed}>
+          {() => (
+            <AlertList key={listKey} feed={feed} alerts={shown} view={view} onScroll={noteScroll} />
+          )}
+        </QueryView>
+        {waitingCount > 0 && (
+          <Button
+            compact
+            icon="arrow-up"
+            label={t('newCount', { count: waitingCount })}
+            onPress={showWaiting}
+            style={styles.cue}
+          />
+        )}
+      </View>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   top: { gap: space.xs, paddingHorizontal: space.edge },
+  list: { flex: 1 },
+  cue: { position: 'absolute', top: space.sm, alignSelf: 'center' },
   tools: { flexDirection: 'row', flexWrap: 'wrap' },
   acknowledge: { marginLeft: 'auto' },
   views: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.xs },

@@ -1,6 +1,8 @@
 import {
   alertApi,
   type AlertRules,
+  type AlertRulesChange,
+  type AlertSelection,
   type AlertView,
   type ListPage,
   type LiveChanges,
@@ -36,22 +38,23 @@ export function takeAlertChanges(changes: LiveChanges): void {
   editFeed((pages) => withChanges(pages, changes));
 }
 
-export async function acknowledgeOne(id: string): Promise<void> {
-  await callApi(alertApi.acknowledge, { params: { id } });
-  editFeed((pages) => withAcknowledged(pages, (alert) => alert.id === id));
-}
-
 /** `upTo` is the time of the newest one on the screen, so that none goes unseen. */
-export async function acknowledgeUpTo(upTo: string): Promise<void> {
-  await callApi(alertApi.acknowledgeAll, { body: { upTo } });
-  editFeed((pages) => withAcknowledged(pages, ({ createdAt }) => createdAt <= upTo));
+export async function acknowledgeAlerts(body: Pick<AlertSelection, 'upTo' | 'ids'>): Promise<void> {
+  await callApi(alertApi.acknowledgeAll, { body });
+  const chosen = body.ids && new Set(body.ids);
+  editFeed((pages) =>
+    withAcknowledged(
+      pages,
+      ({ id, createdAt }) => createdAt <= body.upTo && (chosen?.has(id) ?? true),
+    ),
+  );
 }
 
 export function fetchRules(): Promise<AlertRules> {
   return callApi(alertApi.readRules);
 }
 
-export async function saveRules(rules: AlertRules): Promise<void> {
-  const saved = await callApi(alertApi.saveRules, { body: rules });
+export async function saveRules(change: AlertRulesChange): Promise<void> {
+  const saved = await callApi(alertApi.saveRules, { body: change });
   queryCache.setQueryData(queryKeys.alertRules, saved);
 }

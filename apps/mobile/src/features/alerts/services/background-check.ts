@@ -1,8 +1,8 @@
 import * as BackgroundTask from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { restoreSavedState } from '@/lib/restore';
+import { writeDeviceNote } from './device-notes';
 import { showMissedPushes } from './pushes';
-import type { BackgroundCheck } from './notifier-types';
 
 const TASK_NAME = 'rigdeck.check-pushes';
 /** The shortest that a phone accepts. */
@@ -12,17 +12,15 @@ const INTERVAL_MINUTES = 15;
 defineTask(TASK_NAME, () =>
   restoreSavedState()
     .then(showMissedPushes)
+    // The library's status is "available" on every real phone, so only a run shows that it can run.
+    .then(() => writeDeviceNote('lastCheckAt', new Date().toISOString()))
     .then(
       () => BackgroundTask.BackgroundTaskResult.Success,
       () => BackgroundTask.BackgroundTaskResult.Failed,
     ),
 );
 
-export const backgroundCheck: BackgroundCheck = {
-  isPossible: async () =>
-    (await BackgroundTask.getStatusAsync()) === BackgroundTask.BackgroundTaskStatus.Available,
-  setRunning: (running) =>
-    running
-      ? BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES })
-      : BackgroundTask.unregisterTaskAsync(TASK_NAME),
-};
+export const setBackgroundCheck = (running: boolean): Promise<void> =>
+  running
+    ? BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES })
+    : BackgroundTask.unregisterTaskAsync(TASK_NAME);

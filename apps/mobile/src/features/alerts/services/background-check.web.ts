@@ -1,6 +1,1 @@
-import type { BackgroundCheck } from './notifier-types';
-
-export const backgroundCheck: BackgroundCheck = {
-  isPossible: async () => false,
-  setRunning: async () => {},
-};
+export const setBackgroundCheck: (running: boolean) => Promise<void> = async () => {};

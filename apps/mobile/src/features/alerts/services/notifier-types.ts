@@ -13,8 +13,3 @@ export interface Notifier {
   watchTaps(onTap: (data: unknown) => void): () => void;
   withdrawAll(): Promise<unknown>;
 }
-
-export interface BackgroundCheck {
-  isPossible(): Promise<boolean>;
-  setRunning(running: boolean): Promise<void>;
-}

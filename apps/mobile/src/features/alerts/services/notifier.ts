@@ -61,7 +61,7 @@ export const notifier: Notifier = {
 
   async readDeviceToken() {
     await setChannels();
-    // It throws in a build with no push credentials, which is a normal state.
+    // It throws in a build with no push credentials, and Alert settings then says so.
     const device = await Notifications.getDevicePushTokenAsync().catch(() => null);
     return device && { token: device.data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },

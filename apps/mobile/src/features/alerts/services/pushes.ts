@@ -52,5 +52,12 @@ export async function showMissedPushes(): Promise<void> {
   await showPushes(items.reverse());
 }
 
+/** Says whether this device has a push token. The server notes the request's language with it. */
+export async function registerPushToken(): Promise<boolean> {
+  const body = await notifier.readDeviceToken();
+  if (body) await callApi(noticeApi.savePushToken, { body });
+  return body !== null;
+}
+
 export const forgetPushes = (): Promise<unknown> =>
   inTurn(() => Promise.all([AsyncStorage.removeItem(LEDGER_ITEM), notifier.withdrawAll()]));
