@@ -110,10 +110,15 @@ export function CommandStatus({
   const wanted = ({ type }: Order): boolean => !only || type === only;
   const unsent =
     attempt && wanted(attempt.request) && !isHandled(attempt.request.id) ? attempt : null;
-  const shown = worthShowing(commands.filter(wanted), now).filter(
-    (command) =>
-      isPending(command) || (!isHandled(command.id) && command.type !== unsent?.request.type),
-  );
+  // A green "Done" would say that the machine has the pools that were applied.
+  const isUndone = ({ type, state }: Command): boolean =>
+    type === 'setPools' && state === 'done' && Boolean(machine.foreignPool);
+  const shown = worthShowing(commands.filter(wanted), now)
+    .filter((command) => !isUndone(command))
+    .filter(
+      (command) =>
+        isPending(command) || (!isHandled(command.id) && command.type !== unsent?.request.type),
+    );
   if (!unsent && shown.length === 0) return null;
 
   const remediesFor = (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ActiveBatches } from '@/features/commands/components/ActiveBatches';
+import { FleetAdvice } from '@/features/alerts/components/FleetAdvice';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Button, RoundButton, TextField } from '@/shared/components';
@@ -37,6 +38,7 @@ export function FleetListHead({
   };
   return (
     <View style={styles.head}>
+      {!searching && <FleetAdvice />}
       <ActiveBatches />
       <View>
         {!searching && <FleetHero />}

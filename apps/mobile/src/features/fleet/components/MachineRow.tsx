@@ -2,6 +2,7 @@ import { headlineTempC, standingOf, type Locale, type Machine } from '@rigdeck/c
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ForeignPoolMark } from '@/features/pools/components/ForeignPool';
 import { formats } from '@/lib/format';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
@@ -81,6 +82,7 @@ export const MachineRow = memo(function MachineRow({
         <AppText variant="label" tabular muted={!live || standing === 'offline'}>
           {figuresLine(machine, locale)}
         </AppText>
+        <ForeignPoolMark machine={machine} />
         {fault ? (
           <AppText variant="caption" color={colors.danger} numberOfLines={3}>
             {fault}

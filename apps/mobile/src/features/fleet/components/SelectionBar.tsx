@@ -7,6 +7,7 @@ import { BatchSheet } from '@/features/commands/components/BatchSheet';
 import { orderIcons, orderToApply, plainOrders } from '@/features/commands/rules/orders';
 import { commandStrings } from '@/features/commands/strings';
 import { ScheduleManySheet } from '@/features/schedules/components/ScheduleManySheet';
+import { ForeignPoolSelection } from '@/features/pools/components/ForeignPool';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Button, Card, GroupRow, RoundButton, Sheet } from '@/shared/components';
@@ -66,6 +67,7 @@ export function SelectionBar(): ReactElement {
           onPress={stopSelecting}
         />
       </View>
+      {!profile && <ForeignPoolSelection selected={selected} />}
       {profile ? (
         <Button
           compact

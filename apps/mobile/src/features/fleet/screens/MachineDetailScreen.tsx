@@ -7,6 +7,7 @@ import { HoldBanner } from '@/features/commands/components/HoldBanner';
 import { HoldCard } from '@/features/commands/components/HoldCard';
 import { MachineActions } from '@/features/commands/components/MachineActions';
 import { NextSwitchRow } from '@/features/schedules/components/NextSwitchRow';
+import { ForeignPoolCard } from '@/features/pools/components/ForeignPool';
 import { useStrings } from '@/lib/i18n';
 import type { RouteProps } from '@/lib/routes';
 import { space } from '@/lib/theme';
@@ -59,6 +60,7 @@ export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): Rea
     <ScrollPage header={header} onRefresh={refreshAll}>
       {machine ? (
         <>
+          <ForeignPoolCard machine={machine} />
           <MoreMachinesBanner machine={machine} />
           <HoldBanner machine={machine} />
           <MachineHero machine={machine} />

@@ -7,7 +7,6 @@ import { useStrings } from '@/lib/i18n';
 import { colors, space } from '@/lib/theme';
 import { AppText, Card, IconTile } from '@/shared/components';
 import { guardStrings } from '../guard-strings';
-import { useForeignPoolMachines } from '../hooks/use-trusted-pools';
 import { ForeignPoolActions } from './ForeignPoolActions';
 
 export function ForeignPoolCard({ machine }: { machine: Machine }): ReactElement | null {
@@ -41,12 +40,12 @@ export function ForeignPoolMark({ machine }: { machine: Machine }): ReactElement
 }
 
 export function ForeignPoolSelection({
-  machineIds,
+  selected,
 }: {
-  machineIds: string[];
+  selected: readonly Machine[];
 }): ReactElement | null {
   const { t } = useStrings(guardStrings);
-  const machines = useForeignPoolMachines(machineIds);
+  const machines = selected.filter(({ foreignPool }) => foreignPool);
   if (machines.length === 0) return null;
   return (
     <View style={styles.selection}>

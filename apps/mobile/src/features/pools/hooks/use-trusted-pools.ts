@@ -1,22 +1,11 @@
 import { MINUTE, type LearnedAccount, type Machine } from '@rigdeck/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useShallow } from 'zustand/react/shallow';
 import { queryKeys } from '@/lib/query-keys';
-import { useFleet } from '@/stores/fleet';
 import {
   fetchLearnedAccounts,
   markAccountsSeen,
   trustPresentPools,
 } from '../services/trusted-pools';
-
-/** Those of these machines that have a pool which is not trusted. */
-export function useForeignPoolMachines(machineIds: readonly string[]): Machine[] {
-  return useFleet(
-    useShallow(({ machines }) =>
-      machineIds.flatMap((id) => machines.get(id) ?? []).filter(({ foreignPool }) => foreignPool),
-    ),
-  );
-}
 
 export function useTrustPools(): (machines: readonly Machine[]) => Promise<void> {
   return useMutation({ mutationFn: trustPresentPools }).mutateAsync;
