@@ -17,6 +17,9 @@ const useLanguage = create<{ locale: Locale }>(() => ({
 
 export const useLocale = (): Locale => useLanguage((state) => state.locale);
 export const currentLocale = (): Locale => useLanguage.getState().locale;
+/** Returns the way to stop. */
+export const onLocaleChange = (listener: () => void): (() => void) =>
+  useLanguage.subscribe(listener);
 
 export async function chooseLocale(locale: Locale): Promise<void> {
   useLanguage.setState({ locale });

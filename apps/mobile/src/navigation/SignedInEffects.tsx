@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useLanguageSync } from '@/features/account/hooks/use-language-sync';
+import { useLanguageSync } from '@/features/account/hooks/use-language';
 import { useFollowAlerts } from '@/features/alerts/hooks/use-alert-feed';
 import { usePushes } from '@/features/alerts/hooks/use-pushes';
 import { useFollowAgents } from '@/features/binding/hooks/use-agents';

@@ -1,22 +1,17 @@
 import { localeSchema, type Locale, type Localized } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { chooseLocale, useStrings } from '@/lib/i18n';
-import { queryCache } from '@/lib/query-cache';
+import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { Chip, RowGroup } from '@/shared/components';
+import { useChooseLanguage } from '../hooks/use-language';
 import { accountStrings } from '../strings';
 
 const ownNames: Localized = { en: 'English', 'pt-BR': 'Português (Brasil)' };
 
-async function switchLanguage(locale: Locale): Promise<void> {
-  await chooseLocale(locale);
-  // Some of what is cached was worded by the server.
-  await queryCache.invalidateQueries();
-}
-
 export function LanguageChoice(): ReactElement {
   const { t, locale } = useStrings(accountStrings);
+  const choose = useChooseLanguage();
   return (
     <RowGroup title={t('language')}>
       <View role="radiogroup" aria-label={t('language')} style={styles.choices}>
@@ -25,7 +20,7 @@ export function LanguageChoice(): ReactElement {
             key={option}
             label={ownNames[option]}
             selected={option === locale}
-            onPress={() => switchLanguage(option)}
+            onPress={() => choose(option)}
           />
         ))}
       </View>

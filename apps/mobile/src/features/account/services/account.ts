@@ -1,11 +1,4 @@
-import {
-  accountApi,
-  authApi,
-  type Activity,
-  type ListPage,
-  type Locale,
-  type User,
-} from '@rigdeck/contract';
+import { accountApi, authApi, type Activity, type ListPage, type User } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
 import { queryCache } from '@/lib/query-cache';
 import { queryKeys } from '@/lib/query-keys';
@@ -15,9 +8,6 @@ export const readAccount = (): Promise<User> => callApi(accountApi.read);
 
 export const readActivity = (after: string | undefined): Promise<ListPage<Activity>> =>
   callApi(accountApi.listActivity, { query: { after } });
-
-export const saveLanguage = (locale: Locale): Promise<void> =>
-  callApi(accountApi.setLocale, { body: { locale } });
 
 export async function replacePassword(body: {
   currentPassword: string;

@@ -1,5 +1,6 @@
 import { REPORT_INTERVAL_MS, SECOND, type LiveChanges, type LiveFrame } from '@rigdeck/contract';
 import { AppState } from 'react-native';
+import { onLocaleChange } from '@/lib/i18n';
 import { liveChanges, liveResync } from '@/lib/live-changes';
 import { isOnline, useConnectivity } from '@/stores/connectivity';
 import { applyChanges, noteServerTime, useFleet } from '@/stores/fleet';
@@ -78,6 +79,8 @@ export function startLiveLink(): () => void {
   }
 
   const socket = openLiveSocket({ onFrame, onDown });
+  // The server words a socket's notices in the language that it was opened with.
+  const stopFollowingLocale = onLocaleChange(socket.reconnect);
 
   function comeBack(): void {
     const quietForMs = Date.now() - (useFleet.getState().lastUpdatedAt ?? 0);
@@ -104,6 +107,7 @@ export function startLiveLink(): () => void {
     clearTimeout(pollTimer);
     foreground.remove();
     stopFollowing();
+    stopFollowingLocale();
     doubtPicture();
   };
 }

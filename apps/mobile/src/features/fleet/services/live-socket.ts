@@ -1,5 +1,6 @@
 import { LIVE_HEARTBEAT_MS, liveCloseCodes, SECOND, type LiveFrame } from '@rigdeck/contract';
 import { freshAccessToken, renewAccessToken } from '@/lib/access-token';
+import { currentLocale } from '@/lib/i18n';
 import { serverOrigin } from '@/lib/server-address';
 
 export const SILENCE_LIMIT_MS = 2.5 * LIVE_HEARTBEAT_MS;
@@ -56,7 +57,8 @@ export function openLiveSocket({ onFrame, onDown }: SocketListeners): LiveSocket
     const startedAt = Date.now();
     refusedToken = undefined;
     const opened = (socket = new WebSocket(`${serverOrigin()?.replace('https', 'wss')}/live`));
-    opened.onopen = () => opened.send(JSON.stringify({ type: 'auth', accessToken }));
+    opened.onopen = () =>
+      opened.send(JSON.stringify({ type: 'auth', accessToken, locale: currentLocale() }));
     opened.onmessage = ({ data }) => {
       // A socket that is dropped right after it opens, as a slow phone's is, keeps backing off.
       if (Date.now() - startedAt >= LIVE_HEARTBEAT_MS) failures = 0;
