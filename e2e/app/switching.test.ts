@@ -2,7 +2,11 @@ import { alertApi, commandApi, MINUTE, SECOND } from '@rigdeck/contract';
 import { button, commandStatus, liveFleet, selectMachines } from './control-steps';
 import { expect, newFleet, test } from './harness';
 
-test('acceptance 5: Hibernate', async ({ page, server, owner }) => {
+test('Hibernate is confirmed by the machine, and raises no low hashrate alert', async ({
+  page,
+  server,
+  owner,
+}) => {
   const { agent, machine } = await liveFleet(server, owner);
   await page.goto(`/app/machines/${machine.id}`);
   await button(page, 'Hibernate').click();
@@ -19,7 +23,11 @@ test('acceptance 5: Hibernate', async ({ page, server, owner }) => {
   expect((await owner.call(alertApi.list)).items).toEqual([]);
 });
 
-test('acceptance 6: Command timeout', async ({ page, server, owner }) => {
+test('a command with no ack shows as expired after 60 s, and can be retried', async ({
+  page,
+  server,
+  owner,
+}) => {
   const { agent, machine } = await liveFleet(server, owner, [{ name: 'Shed' }]);
   agent.policy = 'ignore';
   await page.goto(`/app/machines/${machine.id}`);
@@ -90,7 +98,9 @@ test('a bulk hibernate accounts for an offline and an unable machine', async ({
   await button(page, 'Hibernate').click();
 
   const sheet = page.getByRole('dialog', { name: 'Hibernate 4 machines?' });
-  await expect(sheet).toContainText('−6.5 kW');
+  await expect(sheet).toContainText('2 of 4Will change6,500 WLoad shed');
+  await expect(sheet).toContainText('is put to sleep when it returns');
+  await sheet.getByRole('radio', { name: 'Until a wake rule' }).click();
   await expect(sheet).toContainText('1 is offlineShed');
   await expect(sheet).toContainText(
     '1 will be left outWatchedThis firmware can be watched but not switched.',
@@ -105,9 +115,13 @@ test('a bulk hibernate accounts for an offline and an unable machine', async ({
 
   await away.agent.connect();
   await away.agent.report();
-  await button(page, 'Retry the 2 not done').click();
+  const firstBatch = page.url();
+  await button(page, 'Retry the 1 not done').click();
   await button(page.getByRole('dialog'), 'Hibernate').click();
-  await expect(page.getByText('1 of 2 done')).toBeVisible();
+  await expect(page.getByText('1 of 1 done')).toBeVisible();
+  await page.goto(firstBatch);
+  await expect(button(page, 'Restore')).toBeEnabled();
+  await expect(button(page, /^Retry/)).toBeHidden();
 });
 
 test('waves are set, found again after reopening, overtaken by Hibernate and stopped', async ({
@@ -128,15 +142,16 @@ test('waves are set, found again after reopening, overtaken by Hibernate and sto
   await page.getByRole('button', { name: 'Start in waves' }).click();
   await page.getByLabel('Machines in each wave').fill('1');
   await page.getByLabel('Seconds between waves').fill('600');
+  await page.getByRole('switch', { name: 'Count for each site' }).click();
   await button(page, 'Save').click();
-  await expect(page.getByText('1 every 10 min')).toBeVisible();
+  await expect(page.getByText('1 every 10 min, on each site')).toBeVisible();
 
   await page.goto('/app/');
   await selectMachines(page, names);
   await button(page, 'Run').click();
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText('20 min');
-  await expect(sheet).toContainText('The change in load is not known');
+  await expect(sheet).toContainText('The draw of 3 machines is not known');
   await button(sheet, 'Run').click();
   await expect(page.getByText('1 of 3 done')).toBeVisible();
 
@@ -152,4 +167,40 @@ test('waves are set, found again after reopening, overtaken by Hibernate and sto
   await button(page, 'Stop the rest').click();
   await expect(page.getByText('Cancelled')).toHaveCount(2);
   expect((await owner.call(commandApi.listBatches)).items).toMatchObject([{ pending: 0 }]);
+});
+
+test('a second tap on Run does not cancel a wake that has to wait', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { agent, machines } = await liveFleet(server, owner, 2);
+  for (const { serial } of machines) agent.set(serial, { mode: 'hibernating' });
+  await agent.report();
+  await owner.call(commandApi.saveWaves, { body: { size: 1, intervalS: 600 } });
+  await page.goto(`/app/machines/${machines[0].id}`);
+  await button(page, 'Run').click();
+  await expect(commandStatus(page)).toContainText('Done');
+
+  await page.goto(`/app/machines/${machines[1].id}`);
+  await expect(button(page, 'Run')).toBeEnabled();
+  await button(page, 'Run').evaluate(async (power: HTMLElement) => {
+    power.click();
+    while (power.ariaLabel !== 'Hibernate') await new Promise((resolve) => setTimeout(resolve));
+    await new Promise((resolve) => setTimeout(resolve, 250));
+    power.click();
+  });
+  await expect(button(page, 'Hibernate')).toBeEnabled();
+  const { items } = await owner.call(commandApi.list, { params: { id: machines[1].id } });
+  expect(items).toMatchObject([{ state: 'queued', waitingFor: 'wave' }]);
+});
+
+test('a restart ends the countdown of the light', async ({ page, server, owner }) => {
+  const { machine } = await liveFleet(server, owner);
+  await page.goto(`/app/machines/${machine.id}`);
+  await button(page, 'Locate').click();
+  await expect(button(page, /^Light off/)).toBeVisible();
+  await button(page, 'Restart').click();
+  await button(page.getByRole('dialog'), 'Restart').click();
+  await expect(button(page, 'Locate')).toBeVisible();
 });

@@ -48,7 +48,7 @@ export async function furnish(server, owner) {
   const batch = { id: randomUUID() };
   const hibernate = { type: 'setMode', payload: { mode: 'hibernating' } };
   await owner.call(commandApi.sendBatch, {
-    body: { ...batch, ...hibernate, machineIds: [asleep.id] },
+    body: { ...batch, ...hibernate, machineIds: [asleep.id], hold: { reason: 'manual' } },
   });
   await until(
     async () => (await owner.call(commandApi.readBatch, { params: batch })).pending === 0,
@@ -117,17 +117,21 @@ export async function walkSignedIn(page: Page, account, stop: Stop) {
     await page.getByRole('checkbox', { name }).click();
   await stop('selection');
   await sheet('hibernate many', /^Hiberna(te|r)$/);
+  await sheet('select by power', /^(Select by|Selecionar por) kW$/);
   await sheet('more actions', /^(More actions|Mais ações)$/, async () => {
     await press(page, /^(Add a schedule|Adicionar agendamento)/);
-    await expect(page.getByRole('switch')).toBeVisible();
+    await expect(page.getByRole('switch').first()).toBeVisible();
     await stop('schedule many');
   });
 
   await screen('hot machine', `machines/${hot.id}`);
   await screen('offline machine', `machines/${silent.id}`);
   await screen('sleeping machine', `machines/${asleep.id}`);
+  await sheet('end hold', /^(Stop keeping|Deixar de manter)/);
   await screen('machine', `machines/${healthy.id}`);
   await sheet('restart', /^(Restart|Reiniciar)$/);
+  await sheet('keep asleep', /^(Keep asleep|Manter hibernando)/);
+  await sheet('repair', /^(In repair|Em reparo)/);
   await sheet('rename', /^(Rename|Renomear)/);
   const unbind = /^(Unbind|Desvincular)/;
   await sheet('unbind', unbind, () => sheet('step-up', unbind));
@@ -136,8 +140,13 @@ export async function walkSignedIn(page: Page, account, stop: Stop) {
   await stop('apply pools');
   await screen('command history', `machines/${asleep.id}/commands`);
   await screen('batch', `batches/${batch.id}`);
+  await sheet('restore', /^(Restore|Restaurar)$/);
+  await screen('batches', 'batches');
+  await screen('all schedules', 'schedules');
   await screen('schedules', `machines/${healthy.id}/schedules`);
-  await sheet('schedule form', /^(Add a rule|Adicionar regra)$/);
+  await sheet('schedule form', /^(Add a rule|Adicionar regra)$/, () =>
+    sheet('time zone', /^(Time zone|Fuso horário)/),
+  );
   await sheet('edit rule', /18:00/, () => sheet('delete rule', /^(Delete rule|Excluir regra)$/));
   await screen('warranty', `warranty?serial=${healthy.serial}`);
   await screen('replace relay', 'replace-relay');

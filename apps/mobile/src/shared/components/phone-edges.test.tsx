@@ -1,6 +1,13 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Modal, Platform, ScrollView, StyleSheet, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { AppText, Page, Sheet, TextField } from '.';
 import { SheetHost } from './SheetHost';
@@ -71,4 +78,13 @@ test('sheets that are nested, or that replace each other, share one native windo
   screen.rerender(<Sheet key="next" title="Next" />);
   expect(screen.getByText('Next')).toBeOnTheScreen();
   expect(screen.UNSAFE_getByType(Modal).instance === window).toBe(true);
+});
+
+test("VoiceOver is told a field's error once", () => {
+  render(<TextField label="Email" />);
+  for (const value of ['a', 'ab'])
+    screen.rerender(<TextField label="Email" value={value} error="Not an address." />);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [['Not an address.', { queue: true }]] : [],
+  );
 });

@@ -3,11 +3,12 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { commandApi } from '@rigdeck/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { SelectionBar } from '@/features/fleet/components/SelectionBar';
 import { settle } from '@/features/fleet/testing/settle';
 import { reportCommandFailure } from '@/lib/crash-reports';
 import { liveChanges } from '@/lib/live-changes';
+import { queryCache } from '@/lib/query-cache';
 import { useConnectivity } from '@/stores/connectivity';
 import { upsertMachines, useFleet } from '@/stores/fleet';
 import { selectOnly, useSelection } from '@/stores/selection';
@@ -21,7 +22,6 @@ import { CommandStatus } from './CommandStatus';
 import { MachineActions } from './MachineActions';
 import { PowerButton } from './PowerButton';
 
-jest.mock('@/features/fleet/services/read-fleet');
 jest.mock('@/lib/crash-reports');
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -41,7 +41,10 @@ const tap = (name) => {
   fireEvent.press(button(name));
   return settle();
 };
-const hear = (...commands) => act(async () => liveChanges.emit({ commands }));
+const hear = (...commands) => {
+  liveChanges.emit({ commands });
+  return settle();
+};
 const reconnect = () => act(async () => useConnectivity.setState({ serverAnswers: true }));
 const stored = ({ params, body }) => aCommand({ ...body, machineId: params.id, state: 'sent' });
 
@@ -121,7 +124,7 @@ test('a batch whose reply was lost is confirmed again under the same id', async 
   selectOnly([machine.id]);
   const { navigations } = renderScreen(SelectionBar);
   await tap('Run');
-  await screen.findByText(/The change in load is not known/);
+  await screen.findByText(/The draw of 1 machine is not known/);
   const confirm = () =>
     act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Run' }).at(-1)));
 
@@ -151,6 +154,7 @@ test('the question names every machine, and says how long an offline one is wait
   expect(screen.getByText(machines.map(({ name }) => name).join(', '))).toBeOnTheScreen();
   await tap('Cancel');
   await tap('Hibernate');
+  fireEvent.press(screen.getByRole('radio', { name: 'Until a wake rule' }));
   expect(screen.getByText(/waits 1 min for a connection/)).toBeOnTheScreen();
 });
 
@@ -169,4 +173,37 @@ test('a batch of 5,000 draws only the rows in sight', async () => {
   await screen.findByText('0 of 5,000 done');
   expect((await screen.findAllByText('Waiting for its wave')).length).toBeLessThan(40);
   await settle();
+});
+
+test('a failed restart is read out, is confirmed before a retry, and stays dismissed after a reload', async () => {
+  const machine = aRig();
+  const failed = aCommand({
+    machineId: machine.id,
+    type: 'restart',
+    payload: {},
+    state: 'failed',
+    error: 'refused',
+  });
+  const locating = aCommand({ machineId: machine.id, type: 'locate', payload: { on: true } });
+  answer(commandApi.list, { items: [failed, locating], next: null });
+  const sent = answer(commandApi.send, stored);
+  renderScreen(Controls, { machine });
+  await screen.findByText('Failed');
+  const spoken = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls;
+  expect(
+    spoken.some(([message]) => message.startsWith('Restart. Failed. The machine refused')),
+  ).toBe(Platform.OS === 'ios');
+
+  await tap('Retry');
+  expect(screen.getByText('Restart Rack 1?')).toBeOnTheScreen();
+  expect(sent).toEqual([]);
+  await tap('Close');
+  await tap('Dismiss');
+
+  screen.unmount();
+  queryCache.clear();
+  renderScreen(Controls, { machine });
+  await screen.findByText('Queued');
+  await settle();
+  expect(screen.queryByText('Failed')).toBeNull();
 });

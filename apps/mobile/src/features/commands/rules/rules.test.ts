@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { commandErrors, HOUR } from '@rigdeck/contract';
 import { aCommand, aRig } from '../testing/samples';
+import { machinesToRetry } from './batches';
 import { forecastOf, waveSpanMs } from './forecast';
 import { plainOrders } from './orders';
 import { advanceBatch, mergeCommands, powerChoice, worthShowing } from './progress';
@@ -91,8 +92,8 @@ describe('the forecast', () => {
       watched,
     ];
     expect(forecastOf(machines, plainOrders.hibernate)).toMatchObject({
-      load: { watts: -3250, known: 1, affected: 2 },
-      alreadyThere: 1,
+      load: { powerW: 3250, unknownPowerCount: 1 },
+      unchanged: [machines[2]],
       offline: [offline],
       unable: new Map([['watch_only_firmware', [watched]]]),
     });
@@ -103,11 +104,39 @@ describe('the forecast', () => {
       aRig({ mode: 'hibernating', powerW: 20, runningW }),
     );
     const { load } = forecastOf([seen, unseen], plainOrders.run);
-    expect(load).toEqual({ watts: 3000, known: 1, affected: 2 });
+    expect(load).toEqual({ powerW: 3000, estimatedPowerW: 0, unknownPowerCount: 1 });
   });
 
   test('the first wave does not wait', () => {
-    const spans = [0, 20, 21, 2000].map((count) => waveSpanMs(count, { size: 20, intervalS: 10 }));
+    const spans = [0, 20, 21, 2000].map((count) =>
+      waveSpanMs(Array(count).fill({}), { size: 20, intervalS: 10 }),
+    );
     expect(spans).toEqual([0, 0, 10_000, 990_000]);
   });
+
+  test('sites with waves of their own take as long as the largest', () => {
+    const machines = [...'aaab'].map((agentId) => ({ agentId }));
+    const spans = [false, true].map((perAgent) =>
+      waveSpanMs(machines, { size: 1, intervalS: 10, perAgent }),
+    );
+    expect(spans).toEqual([30_000, 20_000]);
+  });
+});
+
+test('a batch is retried only on machines that still need it and can take it, and not once it is over', () => {
+  const rigs = [aRig(), aRig({ capabilities: [] }), aRig({ mode: 'hibernating' })];
+  const results = [...rigs, { id: 'unbound' }].map(({ id }) => ({
+    machineId: id,
+    state: 'expired',
+    error: 'no_ack',
+  }));
+  const retried = (changes) =>
+    machinesToRetry(
+      { ...plainOrders.hibernate, restoredBy: null, results, ...changes },
+      new Map(rigs.map((rig) => [rig.id, rig])),
+      Date.now(),
+    );
+  expect(retried({})).toEqual([rigs[0].id]);
+  expect(retried({ restoredBy: 'another' })).toEqual([]);
+  expect(retried({ hold: { until: second(1) } })).toEqual([]);
 });

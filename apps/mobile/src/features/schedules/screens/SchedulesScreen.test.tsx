@@ -5,8 +5,10 @@ import { Picker } from '@react-native-picker/picker';
 import { scheduleApi } from '@rigdeck/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Switch } from 'react-native';
-import { answer, refuse, signInAsOwner } from '@/testing/fake-server';
+import { chooseLocale } from '@/lib/i18n';
+import { answer, signInAsOwner } from '@/testing/fake-server';
 import { renderScreen } from '@/testing/render';
+import { TimeField } from '../components/TimeField';
 import { SchedulesScreen } from './SchedulesScreen';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -42,7 +44,7 @@ beforeEach(async () => void (await signInAsOwner()));
 
 test("a rule is made with the phone's pickers, in the phone's time zone", async () => {
   answer(scheduleApi.list, { items: [], next: null });
-  const saved = answer(scheduleApi.save, {});
+  const saved = answer(scheduleApi.replace, { changed: 1, skipped: [] });
   renderScreen(SchedulesScreen, { machineId });
   await screen.findByText('No schedules yet');
   fireEvent.press(screen.getByRole('button', { name: 'Add a rule' }));
@@ -54,7 +56,7 @@ test("a rule is made with the phone's pickers, in the phone's time zone", async 
   pickTime(0, 5);
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
-  expect(saved.map(({ body }) => body)).toEqual([
+  expect(saved.map(({ body }) => body.to)).toEqual([
     {
       action: 'powerOff',
       days: [0, 1, 2, 4, 5],
@@ -77,12 +79,20 @@ test('enabling a rule that conflicts names the other rule and leaves it off', as
   };
   const other = { ...rule, action: 'powerOff', days: [6], time: '23:58', enabled: true };
   answer(scheduleApi.list, { items: [rule], next: null });
-  answer(
-    scheduleApi.save,
-    refuse('schedule_conflict', { conflict: { reason: 'too_soon', other } }),
-  );
+  answer(scheduleApi.replace, {
+    changed: 0,
+    skipped: [{ machineId, error: 'schedule_conflict', conflict: { reason: 'too_soon', other } }],
+  });
   renderScreen(SchedulesScreen, { machineId });
   fireEvent(await screen.findByLabelText(/^Enabled/), 'valueChange', true);
   await screen.findByText(/at least 5 minutes.*Power off at 23:58, Sat \(UTC\)/);
   expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
+});
+
+test("the time picker speaks the app's language, not the phone's", async () => {
+  await chooseLocale('pt-BR');
+  renderScreen(() => <TimeField label="Horário" value="18:00" />);
+  if (onIos) return expect(screen.UNSAFE_getByType(DateTimePicker).props.locale).toBe('pt-BR');
+  fireEvent.press(screen.getByRole('button'));
+  expect(DateTimePickerAndroid.open.mock.lastCall[0].negativeButton.label).toBe('Cancelar');
 });
