@@ -5,7 +5,6 @@ import {
   type Command,
   commandApi,
   type ListPage,
-  type Order,
   setsMode,
   type WaveSettings,
 } from '@rigdeck/contract';

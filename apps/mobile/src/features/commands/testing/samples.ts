@@ -13,7 +13,6 @@ export function aRig({ powerW = 3250, ...changes } = {}) {
     whileHibernating: [],
     poolSlots: 3,
     limitation: null,
-    ratedPowerW: null,
     latest: { powerW, mode: changes.mode ?? 'running', hashrateThs: 100 },
     ...changes,
   };
