@@ -5,7 +5,7 @@ const shared = {
   hookTimeout: 120_000,
   execArgv: ['--import', new URL('scripts/register-tsx.js', import.meta.url).href],
 };
-const serverTests = ['apps/server/src/**/*.test.ts', 'e2e/system/**/*.test.ts'];
+const serverTests = ['apps/server/src/**/*.test.ts', 'e2e/{system,upgrade}/**/*.test.ts'];
 
 export default defineConfig({
   test: {

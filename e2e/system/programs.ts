@@ -98,18 +98,22 @@ export async function register(host: Host, anonymous: ApiClient, email = 'owner@
   return Object.assign(client, { email, tokens });
 }
 
-/** Starts a relay for these miners, and resolves once it shows its code and a serial. */
-export async function launchAgent(
+export async function startAgent(
   server: { url: string; caFile: string },
   miners: Pick<SimulatedMiner, 'host' | 'ports'>[],
-  { program = builtPrograms.agent, env = {} }: { program?: string; env?: Env } = {},
+  options: { program?: string; env?: Env; folder?: string } = {},
 ) {
-  const folder = await scratchFolder();
+  const { program = builtPrograms.agent, env, folder = await scratchFolder() } = options;
   const file = join(folder, 'miners.csv');
   await writeFile(file, minersCsv(miners));
   const link = ['--server', server.url, '--ca', server.caFile];
   const args = ['run', ...link, '--data-dir', folder, '--page-port', '0', '--miners', file];
-  const agent = launch(program, args, env);
+  return launch(program, args, env);
+}
+
+/** Starts a new agent for these miners, and resolves once it shows its code and a serial. */
+export async function launchAgent(...args: Parameters<typeof startAgent>) {
+  const agent = await startAgent(...args);
   const [, claimCode, serial] = await agent.printed(/Claim code: (\S+)\n +(\w+)/);
   return { ...agent, claimCode: claimCode!, serial: serial! };
 }

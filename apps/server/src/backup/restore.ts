@@ -28,7 +28,11 @@ async function requireRoom(db: Db, config: Config, header: Header): Promise<void
   }
 }
 
-async function loadRows(trx: Db, path: string, onProgress: (rows: number) => void): Promise<void> {
+export async function loadRows(
+  trx: Db,
+  path: string,
+  onProgress: (rows: number) => void,
+): Promise<void> {
   let table = '';
   let isHistory = false;
   let loaded = 0;

@@ -12,7 +12,7 @@ import { freePort } from './free-port';
 import { migratedImage } from './migrated-image';
 
 /** Real time plus an offset or, once frozen, only what `jump` adds. */
-function movableClock() {
+export function movableClock() {
   let offsetMs = 0;
   let frozenAt: number | undefined;
   const now = () => new Date((frozenAt ?? Date.now()) + offsetMs);
@@ -31,6 +31,8 @@ function movableClock() {
 export interface StandInOptions {
   /** RIGDECK_ settings. Without a database URL, the database lives in memory. */
   env?: Record<string, string>;
+  /** Uses the data folder's embedded database. */
+  onDisk?: boolean;
   webRoot?: string;
   clock?: ReturnType<typeof movableClock>;
 }
@@ -38,7 +40,12 @@ export interface StandInOptions {
 export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
 
 /** The real server on a free loopback port, with a throwaway data folder and a movable clock. */
-export async function startStandIn({ env, webRoot, clock = movableClock() }: StandInOptions = {}) {
+export async function startStandIn({
+  env,
+  onDisk,
+  webRoot,
+  clock = movableClock(),
+}: StandInOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'rigdeck-test-'));
   const port = String(await freePort());
   const config = readConfig({ RIGDECK_DATA_DIR: dataDir, RIGDECK_PORT: port, ...env });
@@ -52,9 +59,8 @@ export async function startStandIn({ env, webRoot, clock = movableClock() }: Sta
       },
     },
   );
-  const database = config.databaseUrl
-    ? undefined
-    : openEmbedded({ image: await migratedImage() }, log);
+  const database =
+    config.databaseUrl || onDisk ? undefined : openEmbedded({ image: await migratedImage() }, log);
   const start = () => startServer(config, { log, time: clock.ofServer, database, webRoot });
 
   let running = await start();
