@@ -5,6 +5,7 @@ import { licenceNotices } from './scripts/licence-notices.ts';
 export default defineConfig({
   entry: {
     rigdeck: 'apps/server/src/cli/main.ts',
+    'create-embedded': 'apps/server/src/platform/db/create-embedded.ts',
     'embedded-worker': 'apps/server/src/platform/db/embedded-worker.ts',
   },
   platform: 'node',
