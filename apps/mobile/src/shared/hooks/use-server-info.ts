@@ -1,14 +1,14 @@
-import { serverApi, type ServerInfo } from '@rigdeck/contract';
+import type { ServerInfo } from '@rigdeck/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi } from '@/lib/api';
 import { queryKeys } from '@/lib/query-keys';
 import { useServerAddress } from '@/lib/server-address';
+import { fetchServerInfo } from '../services/server-info';
 
 export function useServerInfoQuery(): UseQueryResult<ServerInfo> {
   const { origin } = useServerAddress();
   return useQuery({
     queryKey: [...queryKeys.serverInfo, origin],
-    queryFn: () => callApi(serverApi.info),
+    queryFn: fetchServerInfo,
   });
 }
 

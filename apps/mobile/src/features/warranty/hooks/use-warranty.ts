@@ -4,12 +4,14 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { queryKeys } from '@/lib/query-keys';
 import { useForm, type Form } from '@/shared/hooks/use-form';
-import { lookUpWarranty } from '../services/look-up';
+import { isOutage, lookUpWarranty } from '../services/look-up';
 
 interface WarrantyLookup {
   form: Form<{ serial: string }>;
   /** Null until the serial in the field has been asked for. */
   result: UseQueryResult<WarrantyRecord> | null;
+  /** The server or its warranty data cannot be reached, and nothing was kept. */
+  unavailable: boolean;
 }
 
 /** A valid serial that the screen was opened with is looked up at once. */
@@ -30,5 +32,6 @@ export function useWarranty(given = ''): WarrantyLookup {
     },
   });
   const inField = serialSchema.safeParse(form.values.serial).data;
-  return { form, result: asked && asked === inField ? result : null };
+  const shown = asked && asked === inField ? result : null;
+  return { form, result: shown, unavailable: isOutage(shown?.error) };
 }

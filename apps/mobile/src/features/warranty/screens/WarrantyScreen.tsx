@@ -16,12 +16,11 @@ import {
 } from '@/shared/components';
 import { WarrantyCard } from '../components/WarrantyCard';
 import { useWarranty } from '../hooks/use-warranty';
-import { isOutage } from '../services/look-up';
 import { warrantyStrings } from '../strings';
 
 export function WarrantyScreen({ route }: RouteProps<'Warranty'>): ReactElement {
   const { t, locale } = useStrings(warrantyStrings);
-  const { form, result } = useWarranty(route.params?.serial);
+  const { form, result, unavailable } = useWarranty(route.params?.serial);
   const error = result?.error ?? null;
   return (
     <ScrollPage header={<TopBar title={t('title')} />}>
@@ -35,7 +34,7 @@ export function WarrantyScreen({ route }: RouteProps<'Warranty'>): ReactElement 
         />
         <Button label={t('lookUp')} busy={result?.isFetching} onPress={form.submit} />
       </Card>
-      {isOutage(error) ? (
+      {unavailable ? (
         <Banner message={errorCatalog.unavailable[locale]} />
       ) : (
         <RequestFailure error={error} />
