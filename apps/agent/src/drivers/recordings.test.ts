@@ -1,17 +1,13 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { reportSchema, statusOf } from '@rigdeck/contract';
 import { replayRecording } from '@rigdeck/simulator';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { recognise } from './recognise';
 import { lastingFaults } from './testing/miners';
+import { recordings, recordingsFolder } from './testing/recordings';
 
 const DEFAULT_MAX_TEMP_C = 85;
-const root = fileURLToPath(new URL('../../../../../shared/miners/captures', import.meta.url));
-const cases = (existsSync(root) ? readdirSync(root, { recursive: true, encoding: 'utf8' }) : [])
-  .filter((path) => path.endsWith('expected.json') && !path.includes('graphql'))
-  .map(dirname);
 
 const firmwareByFolder: Record<string, RegExp> = {
   antminer: /^antminer$/,
@@ -24,10 +20,12 @@ function near(value: unknown): unknown {
   return typeof value === 'number' ? expect.closeTo(value, 3) : value;
 }
 
-describe.skipIf(cases.length === 0)('recorded machines', () => {
-  it.each(cases)('reads %s', async (name) => {
-    const expected = JSON.parse(readFileSync(join(root, name, 'expected.json'), 'utf8'));
-    const served = await replayRecording(join(root, name));
+describe.skipIf(recordings.length === 0)('recorded machines', () => {
+  it.each(recordings)('reads %s', async (name) => {
+    const expected = JSON.parse(
+      readFileSync(join(recordingsFolder, name, 'expected.json'), 'utf8'),
+    );
+    const served = await replayRecording(join(recordingsFolder, name));
     onTestFinished(served.stop);
 
     const miner = await recognise(served);

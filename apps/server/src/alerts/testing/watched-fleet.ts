@@ -4,7 +4,7 @@ import { KnownMachines } from '../../telemetry/known-machines';
 import { Partitions } from '../../telemetry/partitions';
 import { recordReports } from '../../telemetry/record';
 import { newFleet, newUser, startTestServer, until } from '../../testing';
-import type { StandIn } from '../../testing/stand-in';
+import type { StandIn, StandInOptions } from '../../testing/stand-in';
 import { sendDueNotices } from '../notices/send-notices';
 
 export type WatchedFleet = Awaited<ReturnType<typeof newWatchedFleet>>;
@@ -52,8 +52,8 @@ export async function newWatchedFleet(
 }
 
 /** For tests that play hours: a server whose jobs are stopped, and whose reports skip the socket. */
-export async function startSteppedServer() {
-  const server = await startTestServer();
+export async function startSteppedServer(options?: StandInOptions) {
+  const server = await startTestServer(options);
   const { ctx, clock } = server;
   clock.freeze();
   await server.advance(0);
