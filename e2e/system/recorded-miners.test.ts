@@ -12,17 +12,17 @@ import {
 test.skipIf(recordings.length === 0)('no healthy recorded miner raises an alert', async () => {
   const { server, step } = await startSteppedServer();
   const fleet = await newWatchedFleet(server, recordings.length);
-  const names = new Map();
+  const faulty = [];
   for (const [at, { id, serial }] of fleet.machines.entries()) {
     const served = await replayRecording(join(recordingsFolder, recordings[at]));
-    fleet.agent.set(serial, await (await recognise(served)).read());
+    const reading = await (await recognise(served)).read();
     await served.stop();
-    names.set(id, recordings[at]);
+    fleet.agent.set(serial, reading);
+    if (reading.errorCodes.length > 0) faulty.push(`${id} hardwareFault`);
   }
   for (let spent = 0; spent < 12 * MINUTE; spent += 45 * SECOND) await step(45 * SECOND, [fleet]);
 
-  const raised = (await fleet.alerts()).map(
-    (alert) => `${names.get(alert.machineId)}: ${alert.type} ${alert.message}`,
-  );
-  expect(raised.sort()).toEqual([]);
+  const raised = (await fleet.alerts()).map(({ machineId, type }) => `${machineId} ${type}`);
+  expect(raised.sort()).toEqual(faulty.sort());
+  expect(await fleet.notices()).toMatchObject([{ data: { count: faulty.length } }]);
 });
