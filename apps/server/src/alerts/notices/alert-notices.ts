@@ -69,16 +69,30 @@ async function groupSome(trx: Db, userId: string, type: AlertKind, now: Date): P
 
 export async function groupDueAlerts({ db, clock }: Context, types: AlertKind[]): Promise<void> {
   const now = clock.now();
-  const due = await db
+  // This runs each second, so a group's thousands of waiting alerts are read only once it is due.
+  const waiting = db
     .selectFrom('alerts')
-    .leftJoin('notice_groups', (join) =>
-      join.onRef('notice_groups.user_id', '=', 'alerts.user_id').onRef('topic', '=', 'type'),
-    )
-    .select(['alerts.user_id', 'type'])
+    .select(['type', 'user_id'])
     .distinct()
-    .where('type', 'in', types)
-    .where(isAlertDue(now))
+    .where(({ ref }) => ref('needs_notice'))
+    .where('type', 'in', types);
+  const due = await db
+    .selectFrom(waiting.as('waiting'))
+    .leftJoin('notice_groups', (join) =>
+      join.onRef('notice_groups.user_id', '=', 'waiting.user_id').onRef('topic', '=', 'type'),
+    )
+    .selectAll('waiting')
     .where(({ ref }) => isGroupDue(ref('type'), now))
+    .where((eb) => {
+      const oneDue = eb
+        .selectFrom('alerts')
+        .select('id')
+        .whereRef('alerts.user_id', '=', 'waiting.user_id')
+        .whereRef('alerts.type', '=', 'waiting.type')
+        .where(isAlertDue(now))
+        .limit(1);
+      return eb(oneDue, 'is not', null);
+    })
     .execute();
   for (const { user_id: userId, type } of due) {
     const work = (trx: Db): Promise<number> => groupSome(trx, userId, type, now);
