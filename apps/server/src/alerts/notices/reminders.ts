@@ -26,6 +26,7 @@ async function findDue(
       eb.lit<boolean>(true).as('is_site'),
     ])
     .where('told', 'is not', null)
+    .where('user_id', 'is not', null)
     .where((eb) => {
       const areAllAcknowledged = eb
         .selectFrom('alerts')
