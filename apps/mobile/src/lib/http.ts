@@ -1,12 +1,14 @@
 import {
+  type Endpoint,
+  type EndpointReply,
   endpointUrl,
   errorBodySchema,
   SECOND,
   serverApi,
-  type Endpoint,
-  type EndpointReply,
+  WEB_CLIENT_HEADER,
 } from '@rigdeck/contract';
 import { create as createClient } from 'axios';
+import { Platform } from 'react-native';
 import { useConnectivity } from '@/stores/connectivity';
 import { ApiError } from './api-error';
 import { currentLocale } from './i18n';
@@ -56,6 +58,7 @@ export async function sendRequest<E extends Endpoint>(
         'Accept-Language': currentLocale(),
         // Left alone, axios calls an empty POST a form, which the server does not take.
         'Content-Type': parts.body === undefined ? false : 'application/json',
+        [WEB_CLIENT_HEADER.name]: Platform.select({ web: WEB_CLIENT_HEADER.value }),
         Authorization: accessToken && `Bearer ${accessToken}`,
       },
     })
