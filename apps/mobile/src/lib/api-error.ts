@@ -20,10 +20,12 @@ export class ApiError extends Error {
   readonly receivedAt = Date.now();
   readonly challenge: Challenge | undefined;
   readonly conflict: Refused['conflict'];
+  /** With `network`: the phone refused the server's certificate. */
+  readonly badCertificate: boolean | undefined;
 
   constructor(
     readonly status: number | null,
-    details: Omit<Refused, 'code'> & { code: FailureCode },
+    details: Omit<Refused, 'code'> & { code: FailureCode; badCertificate?: boolean },
   ) {
     super(details.message);
     this.name = 'ApiError';
@@ -32,6 +34,7 @@ export class ApiError extends Error {
     this.retryAfterS = details.retryAfterS;
     this.challenge = details.challenge;
     this.conflict = details.conflict;
+    this.badCertificate = details.badCertificate;
   }
 }
 
@@ -47,7 +50,7 @@ export function isUnauthorized(error: unknown): boolean {
 export function describeError(error: unknown, locale: Locale): string {
   const t = commonStrings[locale];
   if (!(error instanceof ApiError)) return t('unexpected');
-  if (error.code === 'network') return t('unreachable');
+  if (error.code === 'network') return t(error.badCertificate ? 'badCertificate' : 'unreachable');
   if (!error.retryAfterS) return error.message;
   const wait = formats[locale].duration(error.retryAfterS * SECOND);
   return `${error.message} ${t('tryAgainIn', { wait })}`;

@@ -7,7 +7,7 @@ import {
   serverApi,
   WEB_CLIENT_HEADER,
 } from '@rigdeck/contract';
-import { create as createClient } from 'axios';
+import { create as createClient, isAxiosError } from 'axios';
 import { Platform } from 'react-native';
 import { useConnectivity } from '@/stores/connectivity';
 import { ApiError } from './api-error';
@@ -34,10 +34,22 @@ function noteAnswer({ path }: Endpoint): void {
   }
 }
 
-function noAnswer({ path }: Endpoint): ApiError {
+/**
+ * A phone puts the system's own error text in the reply's place, and gives no code. Android's is in
+ * English and iOS's in the phone's language. A browser tells a page nothing.
+ */
+function isCertificateError(cause: unknown): boolean {
+  return isAxiosError(cause) && /certifica/i.test(cause.request?.responseText ?? '');
+}
+
+function noAnswer({ path }: Endpoint, cause?: unknown): ApiError {
   missesByPath.set(path, (missesByPath.get(path) ?? 0) + 1);
   useConnectivity.setState({ serverAnswers: false });
-  return new ApiError(null, { code: 'network', message: 'The server did not answer.' });
+  return new ApiError(null, {
+    code: 'network',
+    message: 'The server did not answer.',
+    badCertificate: isCertificateError(cause),
+  });
 }
 
 /** One request, with no refresh and no retry. Features use `callApi`. */
@@ -62,7 +74,7 @@ export async function sendRequest<E extends Endpoint>(
         Authorization: accessToken && `Bearer ${accessToken}`,
       },
     })
-    .catch(() => Promise.reject(noAnswer(endpoint)));
+    .catch((cause: unknown) => Promise.reject(noAnswer(endpoint, cause)));
 
   const succeeded = status === 204 || (status < 300 && typeof data === 'object');
   const refusal = succeeded ? undefined : errorBodySchema.safeParse(data).data?.error;

@@ -12,6 +12,8 @@ export const commonStrings = defineStrings({
     loading: 'Loading',
     loadFailed: 'Could not load this',
     unreachable: 'Cannot reach the server. Check your connection and try again.',
+    badCertificate:
+      'The server’s certificate is for another name, has expired, or is not trusted by this phone. Use the server’s public address, or ask the person who runs it.',
     readOnlyOffline: 'No connection. Changes are off until it is back.',
     unexpected: 'Something went wrong. Try again.',
     crashTitle: 'The app hit a problem',
@@ -46,6 +48,8 @@ export const commonStrings = defineStrings({
     loading: 'Carregando',
     loadFailed: 'Não foi possível carregar',
     unreachable: 'Sem resposta do servidor. Confira sua conexão e tente de novo.',
+    badCertificate:
+      'O certificado do servidor é de outro nome, venceu ou não é confiável para este celular. Use o endereço público do servidor ou fale com quem o administra.',
     readOnlyOffline: 'Sem conexão. Nada pode ser alterado até ela voltar.',
     unexpected: 'Algo deu errado. Tente de novo.',
     crashTitle: 'O app teve um problema',
