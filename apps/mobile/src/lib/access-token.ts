@@ -32,10 +32,15 @@ async function rotate(account: SignedInAccount, staleToken: string | undefined):
   const { refreshToken, deviceKey, attemptId = randomUUID() } = held;
   await vault.write({ ...held, attemptId });
   const body = { refreshToken, deviceKey, attemptId };
-  const tokens = await sendRequest(authApi.refresh, { body }).catch(async (error: unknown) => {
-    if (isCurrent() && isUnauthorized(error)) await forgetSession('expired');
-    throw error;
-  });
+  // The old access token lets a refusal say whether the account was deleted.
+  const tokens = await sendRequest(authApi.refresh, { body }, held.accessToken).catch(
+    async (error: unknown) => {
+      if (isCurrent() && isUnauthorized(error)) {
+        await forgetSession(error.accountDeleted ? 'deleted' : 'expired');
+      }
+      throw error;
+    },
+  );
   if (!isCurrent()) throw sessionEnded();
   await holdTokens(tokens, tokens.deviceKey ?? deviceKey);
   return tokens.accessToken;

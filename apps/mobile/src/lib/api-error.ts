@@ -20,6 +20,7 @@ export class ApiError extends Error {
   readonly receivedAt = Date.now();
   readonly challenge: Challenge | undefined;
   readonly conflict: Refused['conflict'];
+  readonly accountDeleted: Refused['accountDeleted'];
   /** With `network`: the phone refused the server's certificate. */
   readonly badCertificate: boolean | undefined;
 
@@ -34,6 +35,7 @@ export class ApiError extends Error {
     this.retryAfterS = details.retryAfterS;
     this.challenge = details.challenge;
     this.conflict = details.conflict;
+    this.accountDeleted = details.accountDeleted;
     this.badCertificate = details.badCertificate;
   }
 }
@@ -42,7 +44,7 @@ export function failedWith(error: unknown, code: FailureCode): error is ApiError
   return error instanceof ApiError && error.code === code;
 }
 
-export function isUnauthorized(error: unknown): boolean {
+export function isUnauthorized(error: unknown): error is ApiError & { status: 401 } {
   return error instanceof ApiError && error.status === 401;
 }
 
