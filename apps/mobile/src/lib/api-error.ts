@@ -19,6 +19,8 @@ export class ApiError extends Error {
   readonly retryAfterS: number | undefined;
   readonly receivedAt = Date.now();
   readonly challenge: Challenge | undefined;
+  readonly challengeState: Refused['challengeState'];
+  readonly resetRequired: Refused['resetRequired'];
   readonly conflict: Refused['conflict'];
   readonly accountDeleted: Refused['accountDeleted'];
   /** With `network`: the phone refused the server's certificate. */
@@ -34,6 +36,8 @@ export class ApiError extends Error {
     this.fields = details.fields ?? {};
     this.retryAfterS = details.retryAfterS;
     this.challenge = details.challenge;
+    this.challengeState = details.challengeState;
+    this.resetRequired = details.resetRequired;
     this.conflict = details.conflict;
     this.accountDeleted = details.accountDeleted;
     this.badCertificate = details.badCertificate;

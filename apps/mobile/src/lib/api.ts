@@ -4,6 +4,7 @@ import { askForPassword } from '@/stores/step-up';
 import { freshAccessToken, renewAccessToken, sessionEnded } from './access-token';
 import { failedWith } from './api-error';
 import { sendRequest, type RequestParts } from './http';
+import { awaitCode } from './pending-verification';
 
 type InputArgument<E extends Endpoint> =
   object extends EndpointInput<E> ? [input?: EndpointInput<E>] : [input: EndpointInput<E>];
@@ -12,10 +13,7 @@ type InputArgument<E extends Endpoint> =
 function noticeVerification(error: unknown): never {
   const { account } = useSession.getState();
   if (account && failedWith(error, 'verification_required') && error.challenge) {
-    useSession.setState({
-      phase: 'verifying',
-      pending: { challenge: error.challenge, email: account.email, reason: 'newCountry' },
-    });
+    awaitCode(error.challenge, account.email, 'newCountry');
   }
   throw error;
 }

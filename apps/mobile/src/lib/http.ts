@@ -7,7 +7,7 @@ import {
   serverApi,
   WEB_CLIENT_HEADER,
 } from '@rigdeck/contract';
-import { create as createClient, isAxiosError } from 'axios';
+import { create as createClient, isAxiosError, isCancel } from 'axios';
 import { Platform } from 'react-native';
 import { useConnectivity } from '@/stores/connectivity';
 import { ApiError } from './api-error';
@@ -20,6 +20,7 @@ export interface RequestParts {
   params?: unknown;
   query?: unknown;
   body?: unknown;
+  signal?: AbortSignal;
 }
 
 // Coming back online reads everything again, so one dead route among live ones would loop. While a
@@ -66,6 +67,7 @@ export async function sendRequest<E extends Endpoint>(
       baseURL: origin,
       url: endpointUrl(endpoint, parts),
       data: parts.body,
+      signal: parts.signal,
       headers: {
         'Accept-Language': currentLocale(),
         // Left alone, axios calls an empty POST a form, which the server does not take.
@@ -74,7 +76,7 @@ export async function sendRequest<E extends Endpoint>(
         Authorization: accessToken && `Bearer ${accessToken}`,
       },
     })
-    .catch((cause: unknown) => Promise.reject(noAnswer(endpoint, cause)));
+    .catch((cause: unknown) => Promise.reject(isCancel(cause) ? cause : noAnswer(endpoint, cause)));
 
   const succeeded = status === 204 || (status < 300 && typeof data === 'object');
   const refusal = succeeded ? undefined : errorBodySchema.safeParse(data).data?.error;

@@ -3,6 +3,7 @@ import { SECOND, type Tokens } from '@rigdeck/contract';
 import { jwtDecode } from 'jwt-decode';
 import { Platform } from 'react-native';
 import { useSession, type SignedOutNotice } from '@/stores/session';
+import type { Verification } from '@/stores/verification';
 import { abandonSession, endAbandonedSessions } from './abandoned-sessions';
 import { runSignOutHooks } from './sign-out-hooks';
 import { vault } from './vault';
@@ -39,14 +40,23 @@ export async function restoreSession(): Promise<void> {
   if (saved) useSession.setState({ phase: 'signedIn', account: JSON.parse(saved) });
 }
 
-async function dropFromMemory(notice: SignedOutNotice | null): Promise<void> {
-  useSession.setState({ phase: 'signedOut', account: null, pending: null, notice });
+async function dropFromMemory(
+  notice: SignedOutNotice | null,
+  pending: Verification | null = null,
+): Promise<void> {
+  useSession.setState({ phase: 'signedOut', account: null, pending, notice });
   await Promise.allSettled([vault.clear(), runSignOutHooks()]);
 }
 
 /** Wipes this device's side of a session that the server has already ended. */
-export async function forgetSession(notice: SignedOutNotice | null = null): Promise<void> {
-  await Promise.allSettled([dropFromMemory(notice), AsyncStorage.removeItem(ACCOUNT_ITEM)]);
+export async function forgetSession(
+  notice: SignedOutNotice | null = null,
+  keptOnScreen?: Verification,
+): Promise<void> {
+  await Promise.allSettled([
+    dropFromMemory(notice, keptOnScreen),
+    AsyncStorage.removeItem(ACCOUNT_ITEM),
+  ]);
 }
 
 /** Signs out here at once, also with no network. The server is told as soon as it can be reached. */

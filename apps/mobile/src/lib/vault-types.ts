@@ -1,3 +1,5 @@
+import type { Verification } from '@/stores/verification';
+
 export interface HeldTokens {
   accessToken?: string;
   /** By this device's clock. */
@@ -21,6 +23,8 @@ export interface Vault {
   clear(): Promise<void>;
   readAbandoned(): Promise<AbandonedSession[]>;
   writeAbandoned(sessions: AbandonedSession[]): Promise<void>;
+  readVerification(): Promise<Verification | null>;
+  writeVerification(pending: Verification | null): Promise<void>;
   /** Keeps a browser's other tabs, which share its cookies, from refreshing at the same time. */
   exclusively<T>(work: () => Promise<T>): Promise<T>;
   readDeviceKey(email: string): Promise<string | undefined>;

@@ -2,6 +2,7 @@ import type { HeldTokens, Vault } from './vault-types';
 
 const ATTEMPT_ITEM = 'rigdeck.refreshAttempt';
 const ABANDONED_ITEM = 'rigdeck.abandoned';
+const VERIFICATION_ITEM = 'rigdeck.verification';
 
 let inMemory: HeldTokens = {};
 
@@ -19,6 +20,9 @@ export const vault: Vault = {
   readAbandoned: async () => JSON.parse(localStorage.getItem(ABANDONED_ITEM) ?? '[]'),
   writeAbandoned: async (sessions) =>
     localStorage.setItem(ABANDONED_ITEM, JSON.stringify(sessions)),
+  readVerification: async () => JSON.parse(localStorage.getItem(VERIFICATION_ITEM) ?? 'null'),
+  writeVerification: async (pending) =>
+    localStorage.setItem(VERIFICATION_ITEM, JSON.stringify(pending)),
   exclusively: async (work) => await navigator.locks.request('rigdeck.refresh', work),
   readDeviceKey: async () => undefined,
   writeDeviceKey: async () => {},

@@ -26,8 +26,11 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** Which screens exist follows from the session, so no screen navigates after signing in or out. */
 export function RootStack(): ReactElement {
   const phase = useSession((session) => session.phase);
+  const awaitsCode = useSession((session) => session.pending !== null);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* First, so that the app starts on it. */}
+      {awaitsCode && <Stack.Screen name="Verify" component={VerifyScreen} />}
       {phase === 'signedIn' && (
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
@@ -53,9 +56,6 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="ForgotPassword" component={RequestResetScreen} />
           <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </>
-      )}
-      {phase !== 'signedIn' && (
-        <Stack.Screen name="Verify" navigationKey={phase} component={VerifyScreen} />
       )}
     </Stack.Navigator>
   );

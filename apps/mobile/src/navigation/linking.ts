@@ -2,8 +2,8 @@ import { getPathFromState, type LinkingOptions } from '@react-navigation/native'
 import { Platform } from 'react-native';
 import type { StackRoutes } from '@/lib/routes';
 
-// These show the home address: a selection holds too many ids for one, and a challenge does not
-// outlive a reload. Home keeps the closing slash under which the server serves it.
+// These show the home address: a selection holds too many ids for one, and a challenge is a
+// secret. Home keeps the closing slash under which the server serves it.
 const AT_HOME = /^\/app(\/(ApplyPools|Verify)\b.*)?$/;
 
 export const linking: LinkingOptions<StackRoutes> = {

@@ -92,4 +92,6 @@ export const aChallenge = () => ({
   challengeId: randomUUID(),
   deviceLabel: 'Test phone',
   location: { kind: 'located', city: 'Berlin', country: 'DE' },
+  codeExpiresInS: 600,
+  resendInS: 60,
 });

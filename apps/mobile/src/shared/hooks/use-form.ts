@@ -69,10 +69,9 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
     const refusal = error instanceof ApiError ? error : null;
     // A wait is about the whole form, which counts it down.
     const name = refusal && !refusal.retryAfterS && fieldOfError?.[refusal.code];
-    const fields = {
-      ...(name ? { [name]: describeError(error, locale) } : {}),
-      ...refusal?.fields,
-    };
+    const named = refusal?.fields ?? {};
+    const fields =
+      name && Object.keys(named).length === 0 ? { [name]: describeError(error, locale) } : named;
     setErrors(fields);
     setFailed({ error, underField: Object.keys(fields).some((path) => rootOf(path) in values) });
   };

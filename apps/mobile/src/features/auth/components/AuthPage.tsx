@@ -20,7 +20,7 @@ export function AuthPage({ icon, title, message, onBack, children }: AuthPagePro
         <AppText variant="title" centered>
           {title}
         </AppText>
-        <AppText muted centered>
+        <AppText muted centered style={styles.message}>
           {message}
         </AppText>
       </View>
@@ -31,5 +31,7 @@ export function AuthPage({ icon, title, message, onBack, children }: AuthPagePro
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingHorizontal: space.edge + space.sm },
+  // Without a width, a long email address would not be broken across lines.
+  message: { alignSelf: 'stretch' },
   heading: { alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
 });

@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { Button, ConfirmSheet, Consequences } from '@/shared/components';
-import type { PendingChallenge } from '@/stores/session';
-import { disownChallenge } from '../services/challenge';
-import { authStrings } from '../strings';
+import { verifyStrings } from '../verify-strings';
 
-export function NotMeButton({ pending }: { pending: PendingChallenge }): ReactElement {
-  const { t } = useStrings(authStrings);
+export function NotMeButton({ onConfirm }: { onConfirm: () => Promise<void> }): ReactElement {
+  const { t } = useStrings(verifyStrings);
   const [confirming, setConfirming] = useState(false);
   return (
     <>
@@ -16,7 +14,7 @@ export function NotMeButton({ pending }: { pending: PendingChallenge }): ReactEl
           danger
           title={t('notMeTitle')}
           confirmLabel={t('notMeConfirm')}
-          onConfirm={() => disownChallenge(pending)}
+          onConfirm={onConfirm}
           onClose={() => setConfirming(false)}
         >
           <Consequences

@@ -1,52 +1,38 @@
-import { RESEND_COOLDOWN_S, SECOND } from '@rigdeck/contract';
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { SECOND } from '@rigdeck/contract';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { failedWith } from '@/lib/api-error';
 import { useStrings } from '@/lib/i18n';
-import { sizes } from '@/lib/theme';
-import { AppText, Banner, Button, RequestFailure } from '@/shared/components';
-import { useSecondsUntil } from '@/shared/hooks/use-seconds-until';
-import type { PendingChallenge } from '@/stores/session';
-import { mailAnotherCode } from '../services/challenge';
-import { authStrings } from '../strings';
+import { sizes, space } from '@/lib/theme';
+import { AppText, Button, RequestFailure } from '@/shared/components';
+import type { VerificationView } from '../hooks/use-verification';
+import { verifyStrings } from '../verify-strings';
 
-function AfterCooldown({ children }: { children: ReactElement }): ReactElement {
-  const { t, format } = useStrings(authStrings);
-  const [until] = useState(() => Date.now() + RESEND_COOLDOWN_S * SECOND);
-  const secondsLeft = useSecondsUntil(until);
-  if (secondsLeft === 0) return children;
+export function ResendButton({
+  view: { step, resend, resendInMs },
+}: {
+  view: VerificationView;
+}): ReactElement {
+  const { t, format } = useStrings(verifyStrings);
   return (
-    <View style={styles.waiting}>
-      <AppText muted centered tabular>
-        {t('resendIn', { wait: format.duration(secondsLeft * SECOND) })}
-      </AppText>
-    </View>
-  );
-}
-
-export function ResendButton({ pending }: { pending: PendingChallenge }): ReactElement {
-  const { t } = useStrings(authStrings);
-  const [timesSent, setTimesSent] = useState(0);
-  const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: mailAnotherCode,
-    onSuccess: () => setTimesSent((times) => times + 1),
-  });
-  return (
-    <View>
-      {isSuccess && <Banner tone="good" message={t('resent')} />}
-      <RequestFailure error={error} />
-      <AfterCooldown key={timesSent}>
+    <View style={styles.resend}>
+      {!failedWith(resend.error, 'rate_limited') && <RequestFailure error={resend.error} />}
+      {resendInMs > 0 ? (
+        <AppText muted centered tabular>
+          {t('resendIn', { wait: format.duration(Math.ceil(resendInMs / SECOND) * SECOND) })}
+        </AppText>
+      ) : (
         <Button
-          variant="plain"
+          variant={step === 'codeExpired' ? 'primary' : 'plain'}
           label={t('resend')}
-          busy={isPending}
-          onPress={() => mutate(pending)}
+          busy={resend.isPending}
+          onPress={resend.mutate}
         />
-      </AfterCooldown>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  waiting: { minHeight: sizes.target, justifyContent: 'center' },
+  resend: { minHeight: sizes.target, justifyContent: 'center', gap: space.sm },
 });

@@ -1,24 +1,17 @@
-import { authApi } from '@rigdeck/contract';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { AppText, Button, FormFailure, Sheet, TextField } from '@/shared/components';
-import { useForm } from '@/shared/hooks/use-form';
 import { settleStepUp, useStepUp } from '@/stores/step-up';
-import { givePassword } from '../services/step-up';
+import { useStepUpForm } from '../hooks/use-step-up-form';
 import { authStrings } from '../strings';
 
 function PasswordSheet(): ReactElement {
   const { t } = useStrings(authStrings);
   const { t: common } = useStrings(commonStrings);
   const input = useRef<TextInput>(null);
-  const form = useForm({
-    schema: authApi.stepUp.body,
-    initial: { password: '' },
-    fieldOfError: { wrong_password: 'password' },
-    onSubmit: givePassword,
-  });
+  const form = useStepUpForm();
   return (
     <Sheet firstInput={input} title={t('stepUpTitle')} onClose={() => settleStepUp(false)}>
       <AppText muted>{t('stepUpMessage')}</AppText>

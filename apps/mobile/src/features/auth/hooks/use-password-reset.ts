@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { authApi } from '@rigdeck/contract';
+import { useState } from 'react';
+import { failedWith } from '@/lib/api-error';
 import { useForm, type Form } from '@/shared/hooks/use-form';
 import { useSession } from '@/stores/session';
 import {
@@ -21,17 +23,30 @@ export function useResetRequest(): Form<{ email: string }> {
   });
 }
 
-export function useNewPassword(): Form<NewPasswordWithCode> {
+export function useNewPassword(): {
+  form: Form<Required<NewPasswordWithCode>>;
+  needsAuthenticator: boolean;
+} {
   const navigation = useNavigation();
   const typedEmail = useSession((session) => session.typedEmail);
-  return useForm({
+  const [needsAuthenticator, setNeedsAuthenticator] = useState(false);
+  const form = useForm({
     schema: authApi.resetPassword.body,
-    initial: { email: typedEmail, code: '', password: '' },
-    fieldOfError: { wrong_code: 'code' },
+    initial: { email: typedEmail, code: '', password: '', authenticatorCode: '' },
+    toInput: (values) => ({ ...values, authenticatorCode: values.authenticatorCode || undefined }),
+    fieldOfError: {
+      wrong_code: 'code',
+      authenticator_required: 'authenticatorCode',
+      recovery_code_required: 'authenticatorCode',
+    },
     onSubmit: async (body) => {
-      await redeemResetCode(body);
+      await redeemResetCode(body).catch((error: unknown) => {
+        if (failedWith(error, 'authenticator_required')) setNeedsAuthenticator(true);
+        throw error;
+      });
       // A new Sign in screen, since the one beneath still holds the old password.
       navigation.reset({ routes: [{ name: 'SignIn' }] });
     },
   });
+  return { form, needsAuthenticator };
 }

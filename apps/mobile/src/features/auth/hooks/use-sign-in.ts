@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useForm, type Form } from '@/shared/hooks/use-form';
 import { useSession } from '@/stores/session';
 import { signIn, type Credentials } from '../services/sign-in';
+import { useOpenVerification } from './use-verification-navigation';
 
 const credentialsSchema = authApi.login.body.pick({ email: true, password: true });
 
@@ -19,11 +20,10 @@ export function useSignIn(): Form<Credentials> {
     navigation.navigate('ForgotPassword');
   }, [disowned, navigation]);
 
+  useOpenVerification();
   return useForm({
     schema: credentialsSchema,
     initial: { email: typedEmail, password: '' },
-    onSubmit: async (credentials) => {
-      if ((await signIn(credentials)) === 'needsCode') navigation.navigate('Verify');
-    },
+    onSubmit: signIn,
   });
 }

@@ -1,5 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import { AuthenticatorCodeField } from '@/features/account/components/AuthenticatorCodeField';
 import { useStrings } from '@/lib/i18n';
 import { AppText, Button, FormFailure, NewPasswordField, TextField } from '@/shared/components';
 import { AuthPage } from '../components/AuthPage';
@@ -9,7 +10,7 @@ import { authStrings } from '../strings';
 
 export function ResetPasswordScreen(): ReactElement {
   const { t } = useStrings(authStrings);
-  const form = useNewPassword();
+  const { form, needsAuthenticator } = useNewPassword();
   const passwordInput = useRef<TextInput>(null);
   return (
     <AuthPage icon="key-outline" title={t('resetTitle')} message={t('resetMessage')}>
@@ -27,6 +28,12 @@ export function ResetPasswordScreen(): ReactElement {
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
+      {needsAuthenticator && (
+        <AuthenticatorCodeField
+          onSubmitEditing={form.submit}
+          {...form.field('authenticatorCode')}
+        />
+      )}
       <FormFailure form={form} />
       <Button label={t('savePassword')} busy={form.busy} onPress={form.submit} />
       <AppText variant="caption" muted centered>

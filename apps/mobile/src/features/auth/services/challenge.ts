@@ -1,22 +1,70 @@
 import { authApi } from '@rigdeck/contract';
+import { beforeEndingAbandoned } from '@/lib/abandoned-sessions';
 import { callApi } from '@/lib/api';
+import { ApiError } from '@/lib/api-error';
 import { beginSession, forgetSession } from '@/lib/session';
-import { carryEmail, type PendingChallenge } from '@/stores/session';
+import { carryEmail, useSession } from '@/stores/session';
+import {
+  nextVerification,
+  stepOf,
+  type Verification,
+  type VerificationEvent,
+} from '@/stores/verification';
 
-export async function answerChallenge(
-  { challenge: { challengeId }, email }: PendingChallenge,
-  code: string,
+async function advance(event: VerificationEvent): Promise<void> {
+  const { pending, account } = useSession.getState();
+  if (!pending) return;
+  const next = nextVerification(pending, event, Date.now());
+  if (!next) useSession.setState({ phase: 'signedIn', pending: null });
+  else if (next.ending && account) await forgetSession(null, next);
+  else useSession.setState({ pending: next });
+}
+
+function currentStep(): string | null {
+  const { pending } = useSession.getState();
+  return pending && stepOf(pending, Date.now());
+}
+
+/** A refusal that leads to another step is explained by that step. Any other is thrown on. */
+async function advanceOrThrow(type: 'refused' | 'notMeRefused', error: unknown): Promise<void> {
+  const before = currentStep();
+  if (error instanceof ApiError) await advance({ type, refusal: error });
+  if (currentStep() === before) throw error;
+}
+
+export function answerChallenge(
+  { challenge: { challengeId }, attemptId, email }: Verification,
+  codes: { code: string; authenticatorCode?: string },
 ): Promise<void> {
-  await beginSession(await callApi(authApi.verifyCode, { body: { challengeId, code } }), email);
+  const body = { challengeId, attemptId, ...codes };
+  return beforeEndingAbandoned(async () =>
+    beginSession(await callApi(authApi.verifyCode, { body }), email),
+  ).catch((error: unknown) => advanceOrThrow('refused', error));
 }
 
-export async function mailAnotherCode({ challenge }: PendingChallenge): Promise<void> {
-  await callApi(authApi.resendCode, { body: { challengeId: challenge.challengeId } });
+/** Resolves with whether a code was sent. */
+export async function mailAnotherCode({
+  challenge: { challengeId },
+}: Verification): Promise<boolean> {
+  try {
+    await callApi(authApi.resendCode, { body: { challengeId } });
+  } catch (error) {
+    await advanceOrThrow('refused', error);
+    return false;
+  }
+  await advance({ type: 'resent' });
+  return true;
 }
 
-/** "Not me". */
-export async function disownChallenge({ challenge, email }: PendingChallenge): Promise<void> {
-  await callApi(authApi.notMe, { body: { challengeId: challenge.challengeId } });
+export async function reportNotMe({
+  challenge: { challengeId },
+  email,
+}: Verification): Promise<void> {
+  try {
+    await callApi(authApi.notMe, { body: { challengeId } });
+  } catch (error) {
+    return advanceOrThrow('notMeRefused', error);
+  }
   carryEmail(email);
   await forgetSession('disowned');
 }

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, sizes, space } from '@/lib/theme';
 import { AppText, FieldProblem } from '@/shared/components';
-
-const DIGITS = 6;
+import { useEcho } from '@/shared/hooks/use-echo';
+import { codeAfterEdit, DIGITS } from './code-edit';
 
 interface CodeFieldProps {
   label: string;
@@ -22,11 +22,13 @@ export function CodeField({
   onSubmitEditing,
 }: CodeFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const [shown, echo] = useEcho(value);
+  // A refused code is taken off the screen, so that the next one cannot mix with it.
+  const digits = error && shown === value && value.length === DIGITS ? '' : shown;
   const take = (text: string): void => {
-    const digits = text.replace(/\D/g, '');
-    // A whole code that is pasted after a wrong one replaces it.
-    const pasted = digits.length - value.length >= DIGITS;
-    onChangeText(pasted ? digits.slice(value.length).slice(0, DIGITS) : digits.slice(0, DIGITS));
+    const code = codeAfterEdit(digits, text);
+    echo(code);
+    onChangeText(code);
   };
   return (
     <View style={styles.field}>
@@ -40,12 +42,12 @@ export function CodeField({
               key={place}
               style={[
                 styles.box,
-                focused && place === Math.min(value.length, DIGITS - 1) && styles.next,
+                focused && place === Math.min(digits.length, DIGITS - 1) && styles.next,
                 Boolean(error) && styles.invalid,
               ]}
             >
               <AppText variant="figure" maxFontSizeMultiplier={1.6}>
-                {value[place]}
+                {digits[place]}
               </AppText>
             </View>
           ))}
@@ -56,9 +58,9 @@ export function CodeField({
           accessibilityHint={error}
           inputMode="numeric"
           autoComplete="one-time-code"
-          value={value}
+          value={digits}
           onChangeText={take}
-          onSubmitEditing={onSubmitEditing}
+          onSubmitEditing={error ? undefined : onSubmitEditing}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}

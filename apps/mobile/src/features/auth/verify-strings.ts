@@ -1,0 +1,96 @@
+import { defineStrings } from '@/lib/i18n';
+
+/** A step's words are under its own name, and a button that leaves under its screen's name. */
+export const verifyStrings = defineStrings({
+  en: {
+    confirmEmail: 'Confirm your email',
+    confirmSignIn: 'Is this you?',
+    codeSent: 'Enter the six-digit code that we sent to %{email}.',
+    newSignIn: 'This device or location is new to your account.',
+    newCountry: 'This device is in a new country. Your machines carry on meanwhile.',
+    code: 'Verification code',
+    verify: 'Verify',
+    resend: 'Send a new code',
+    resendIn: 'New code in %{wait}',
+    resent: 'A new code is on its way. The earlier one no longer works.',
+    notMe: 'Not me',
+    notMeTitle: 'Lock your account?',
+    notMeSessions: 'Every device is signed out at once.',
+    notMePassword: 'Your password stops working until you reset it by email.',
+    notMeMachines: 'Your machines, schedules and alert emails carry on.',
+    notMeConfirm: 'Sign out everywhere',
+    takenHint: 'If this address already has an account, the email says so and has no code.',
+    authenticatorTitle: 'One more code',
+    authenticator: 'The emailed code is right. Now enter the code from your authenticator app.',
+    codeExpired: 'The code that we sent has expired.',
+    lockedTitle: 'Too many wrong codes',
+    locked:
+      'Devices that are signed in keep working. Wait and ask for a new code, or reset your password now.',
+    lockedFor: 'New sign-ins are locked. Try again in %{wait}.',
+    signInEndedTitle: 'This sign-in has ended',
+    signInEnded: 'It has expired or was cancelled. Sign in again to get a new code.',
+    registrationEndedTitle: 'This registration has ended',
+    registrationEnded:
+      'It has expired or was already finished. Start again, or sign in if you have the account.',
+    registrationFailedTitle: 'Too many wrong codes',
+    registrationFailed: 'No account was created. Start again to get a new code.',
+    sessionRevokedTitle: 'This device was signed out',
+    sessionRevoked:
+      'Its session has ended after five wrong codes. Your machines and schedules carry on.',
+    resetRequiredTitle: 'Sign-in is closed',
+    resetRequired:
+      'Someone else may have your password, so it must be reset before anyone signs in.',
+    notMeFailedTitle: 'Nothing was changed',
+    notMeFailed:
+      'The password has changed since this sign-in, or it is over 7 days old. To take the account back, reset the password.',
+    SignIn: 'Sign in again',
+    Register: 'Start again',
+    ForgotPassword: 'Reset password',
+  },
+  'pt-BR': {
+    confirmEmail: 'Confirme seu e-mail',
+    confirmSignIn: 'É você?',
+    codeSent: 'Digite o código de seis dígitos que enviamos para %{email}.',
+    newSignIn: 'Este aparelho ou local é novo para a sua conta.',
+    newCountry:
+      'Este aparelho está em um novo país. Enquanto isso, suas máquinas seguem como estão.',
+    code: 'Código de verificação',
+    verify: 'Verificar',
+    resend: 'Enviar novo código',
+    resendIn: 'Novo código em %{wait}',
+    resent: 'Um novo código está a caminho. O anterior não vale mais.',
+    notMe: 'Não fui eu',
+    notMeTitle: 'Bloquear sua conta?',
+    notMeSessions: 'Todos os aparelhos são desconectados na hora.',
+    notMePassword: 'Sua senha deixa de valer até você redefini-la por e-mail.',
+    notMeMachines: 'Suas máquinas, os agendamentos e os e-mails de alerta continuam.',
+    notMeConfirm: 'Sair de todos os aparelhos',
+    takenHint: 'Se este e-mail já tiver uma conta, a mensagem avisa e não traz código.',
+    authenticatorTitle: 'Mais um código',
+    authenticator: 'O código do e-mail está certo. Agora digite o código do seu app autenticador.',
+    codeExpired: 'O código que enviamos expirou.',
+    lockedTitle: 'Códigos errados demais',
+    locked:
+      'Os aparelhos já conectados continuam funcionando. Espere e peça um novo código, ou redefina sua senha agora.',
+    lockedFor: 'Novos acessos estão bloqueados. Tente de novo em %{wait}.',
+    signInEndedTitle: 'Este acesso terminou',
+    signInEnded: 'Ele expirou ou foi cancelado. Entre novamente para receber um novo código.',
+    registrationEndedTitle: 'Este cadastro terminou',
+    registrationEnded:
+      'Ele expirou ou já foi concluído. Comece de novo, ou entre se você já tem a conta.',
+    registrationFailedTitle: 'Códigos errados demais',
+    registrationFailed: 'Nenhuma conta foi criada. Comece de novo para receber um novo código.',
+    sessionRevokedTitle: 'Este aparelho foi desconectado',
+    sessionRevoked:
+      'A sessão dele terminou após cinco códigos errados. Suas máquinas e os agendamentos continuam.',
+    resetRequiredTitle: 'O acesso está bloqueado',
+    resetRequired:
+      'Outra pessoa pode ter a sua senha, então é preciso redefini-la antes de entrar.',
+    notMeFailedTitle: 'Nada foi alterado',
+    notMeFailed:
+      'A senha mudou desde este acesso, ou ele tem mais de 7 dias. Para retomar a conta, redefina a senha.',
+    SignIn: 'Entrar novamente',
+    Register: 'Começar de novo',
+    ForgotPassword: 'Redefinir senha',
+  },
+});
