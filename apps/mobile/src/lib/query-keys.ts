@@ -6,6 +6,8 @@ export const queryKeys = {
   account: ['account'],
   activity: ['activity'],
   sessions: ['sessions'],
+  authenticator: ['authenticator'],
+  apiTokens: ['apiTokens'],
   fleet: ['fleet'],
   machine: (machineId: string) => ['machine', machineId],
   history: (machineId: string) => ['history', 'machine', machineId],

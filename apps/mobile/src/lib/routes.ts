@@ -31,6 +31,9 @@ export type StackRoutes = {
   Warranty: { serial?: string } | undefined;
   Sessions: undefined;
   Activity: undefined;
+  Authenticator: undefined;
+  ApiTokens: undefined;
+  Review: undefined;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ActivityScreen } from '@/features/account/screens/ActivityScreen';
+import { ApiTokensScreen } from '@/features/account/screens/ApiTokensScreen';
+import { AuthenticatorScreen } from '@/features/account/screens/AuthenticatorScreen';
+import { ReviewScreen } from '@/features/account/screens/ReviewScreen';
 import { SessionListScreen } from '@/features/account/screens/SessionListScreen';
 import { AlertSettingsScreen } from '@/features/alerts/screens/AlertSettingsScreen';
 import { RegisterScreen } from '@/features/auth/screens/RegisterScreen';
@@ -47,6 +50,9 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Warranty" component={WarrantyScreen} />
           <Stack.Screen name="Sessions" component={SessionListScreen} />
           <Stack.Screen name="Activity" component={ActivityScreen} />
+          <Stack.Screen name="ApiTokens" component={ApiTokensScreen} />
+          <Stack.Screen name="Authenticator" component={AuthenticatorScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
         </>
       )}
       {phase === 'signedOut' && (

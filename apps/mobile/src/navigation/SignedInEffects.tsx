@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useLanguageSync } from '@/features/account/hooks/use-language';
 import { useFollowAlerts } from '@/features/alerts/hooks/use-alert-feed';
+import { useReviewPrompt } from '@/features/account/hooks/use-review';
 import { usePushes } from '@/features/alerts/hooks/use-pushes';
 import { useFollowAgents } from '@/features/binding/hooks/use-agents';
 import { useFollowCommands } from '@/features/commands/hooks/use-follow-commands';
@@ -17,5 +18,6 @@ export function SignedInEffects(): null {
   useFollowAlerts();
   usePushes();
   useLanguageSync();
+  useReviewPrompt();
   return null;
 }

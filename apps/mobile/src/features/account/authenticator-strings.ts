@@ -9,7 +9,7 @@ export const authenticatorStrings = defineStrings({
     offMessage:
       'Whoever reads your email can reset your password. With an authenticator app, they would also need a code from your phone.',
     setUp: 'Set up',
-    onTitle: 'Your account is protected',
+    onTitle: 'The authenticator is on',
     onMessage: 'A new device, a new country and a password reset also need a code from the app.',
     enrolledOn: 'Set up on',
     codesLeft: 'Recovery codes left',
@@ -47,7 +47,7 @@ export const authenticatorStrings = defineStrings({
     offMessage:
       'Quem lê seu e-mail pode redefinir sua senha. Com um app autenticador, também seria preciso um código do seu celular.',
     setUp: 'Configurar',
-    onTitle: 'Sua conta está protegida',
+    onTitle: 'O autenticador está ativado',
     onMessage:
       'Um aparelho novo, um país novo e a redefinição de senha também pedem um código do app.',
     enrolledOn: 'Configurado em',

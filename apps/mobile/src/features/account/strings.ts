@@ -18,7 +18,7 @@ export const accountStrings = defineStrings({
     signOutTitle: 'Sign out of this device?',
     signOutMessage: 'Alerts stop reaching it. Your machines and schedules carry on.',
     currentPassword: 'Current password',
-    changeEndsOthers: 'Your other devices will be signed out.',
+    changeEndsOthers: 'Your other devices will be signed out, and your script tokens revoked.',
     passwordChanged: 'Password changed',
     thisDevice: 'This device',
     unverified: 'Waiting for its code',
@@ -26,12 +26,12 @@ export const accountStrings = defineStrings({
     signOutDevice: 'Sign out %{device}',
     endSessionTitle: 'Sign out this session?',
     endSessionMessage:
-      'Its commands that have not started are cancelled, except Hibernate. If you do not know it, change your password too.',
+      'It will need an emailed code to sign in again. Its commands that have not started are cancelled, except Hibernate. If you do not know it, change your password too.',
     sessionEnded: 'Session signed out',
     signOutAll: 'Sign out everywhere',
     signOutAllTitle: 'Sign out everywhere?',
     signOutAllMessage:
-      'Every device is signed out, this one too. Your machines and schedules carry on.',
+      'Every device is signed out, this one too, and every script token is revoked. Your machines and schedules carry on.',
     deleteData: 'Delete my data',
     deleteTitle: 'Delete your data?',
     deleteSessions: 'Every device is signed out at once.',
@@ -57,7 +57,8 @@ export const accountStrings = defineStrings({
     signOutTitle: 'Sair deste aparelho?',
     signOutMessage: 'Ele deixa de receber alertas. Suas máquinas e os agendamentos continuam.',
     currentPassword: 'Senha atual',
-    changeEndsOthers: 'Seus outros aparelhos serão desconectados.',
+    changeEndsOthers:
+      'Seus outros aparelhos serão desconectados e seus tokens de script, revogados.',
     passwordChanged: 'Senha alterada',
     thisDevice: 'Este aparelho',
     unverified: 'Aguardando o código',
@@ -65,12 +66,12 @@ export const accountStrings = defineStrings({
     signOutDevice: 'Desconectar %{device}',
     endSessionTitle: 'Encerrar esta sessão?',
     endSessionMessage:
-      'Os comandos dela que ainda não começaram são cancelados, exceto Hibernar. Se você não a reconhece, altere também sua senha.',
+      'Ela vai precisar de um código por e-mail para entrar de novo. Os comandos dela que ainda não começaram são cancelados, exceto Hibernar. Se você não a reconhece, altere também sua senha.',
     sessionEnded: 'Sessão encerrada',
     signOutAll: 'Sair de todos os aparelhos',
     signOutAllTitle: 'Sair de todos os aparelhos?',
     signOutAllMessage:
-      'Todos são desconectados, inclusive este. Suas máquinas e os agendamentos continuam.',
+      'Todos são desconectados, inclusive este, e os tokens de script são revogados. Suas máquinas e os agendamentos continuam.',
     deleteData: 'Excluir meus dados',
     deleteTitle: 'Excluir seus dados?',
     deleteSessions: 'Todos os aparelhos são desconectados na hora.',

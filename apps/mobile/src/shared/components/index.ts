@@ -7,6 +7,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';
 export * from './Consequences';
+export * from './CopyButton';
 export * from './DeleteButton';
 export * from './Figure';
 export * from './FormFailure';

@@ -1,21 +1,14 @@
-import { accountApi } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { Button, Consequences, FormFailure, Sheet, TextField } from '@/shared/components';
-import { useForm } from '@/shared/hooks/use-form';
-import { eraseAccount } from '../services/account';
+import { useDeletionForm } from '../hooks/use-account-forms';
 import { accountStrings } from '../strings';
 
 export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useStrings(accountStrings);
   const common = useStrings(commonStrings).t;
-  const form = useForm({
-    schema: accountApi.requestDeletion.body,
-    initial: { password: '' },
-    fieldOfError: { wrong_password: 'password' },
-    onSubmit: eraseAccount,
-  });
+  const form = useDeletionForm();
   return (
     <Sheet title={t('deleteTitle')} onClose={onClose}>
       <Consequences

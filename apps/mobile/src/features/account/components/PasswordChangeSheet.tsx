@@ -1,4 +1,3 @@
-import { authApi } from '@rigdeck/contract';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/lib/i18n';
@@ -12,23 +11,16 @@ import {
   Sheet,
   TextField,
 } from '@/shared/components';
-import { useForm } from '@/shared/hooks/use-form';
-import { replacePassword } from '../services/account';
+import { usePasswordChangeForm } from '../hooks/use-account-forms';
 import { accountStrings } from '../strings';
 
 export function PasswordChangeSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useStrings(accountStrings);
   const common = useStrings(commonStrings).t;
   const newPasswordInput = useRef<TextInput>(null);
-  const form = useForm({
-    schema: authApi.changePassword.body,
-    initial: { currentPassword: '', password: '' },
-    fieldOfError: { wrong_password: 'currentPassword' },
-    onSubmit: async (passwords) => {
-      await replacePassword(passwords);
-      onClose();
-      showToast(t('passwordChanged'));
-    },
+  const form = usePasswordChangeForm(() => {
+    onClose();
+    showToast(t('passwordChanged'));
   });
   return (
     <Sheet title={t('changePassword')} dirty={form.dirty} onClose={onClose}>

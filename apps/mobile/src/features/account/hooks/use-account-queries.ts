@@ -1,4 +1,4 @@
-import type { Activity, DeviceSession, User } from '@rigdeck/contract';
+import type { Activity, User } from '@rigdeck/contract';
 import {
   useInfiniteQuery,
   useQuery,
@@ -6,22 +6,17 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/query-keys';
-import { readAccount, readActivity } from '../services/account';
-import { readSessions } from '../services/sessions';
+import { readAccount, readActivity, type ActivityList } from '../services/account';
 
 export function useAccountDetails(): UseQueryResult<User> {
   return useQuery({ queryKey: queryKeys.account, queryFn: readAccount });
 }
 
-// Someone who opens these lists may be looking for an intruder, so each visit reads them anew.
-export function useDeviceSessions(): UseQueryResult<DeviceSession[]> {
-  return useQuery({ queryKey: queryKeys.sessions, queryFn: readSessions, staleTime: 0 });
-}
-
-export function useActivity(): UseInfiniteQueryResult<Activity[]> {
+/** Someone who opens a list may be looking for an intruder, so each visit reads it anew. */
+export function useActivity(list: ActivityList): UseInfiniteQueryResult<Activity[]> {
   return useInfiniteQuery({
-    queryKey: queryKeys.activity,
-    queryFn: ({ pageParam }) => readActivity(pageParam),
+    queryKey: [...queryKeys.activity, list],
+    queryFn: ({ pageParam }) => readActivity(list, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ items }) => items),

@@ -8,23 +8,38 @@ import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { Button, GroupRow, RowGroup, ScrollPage, TabTitle } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
+import { authenticatorStrings } from '../authenticator-strings';
 import { DeletionSheet } from '../components/DeletionSheet';
 import { IdentityCard } from '../components/IdentityCard';
 import { LanguageChoice } from '../components/LanguageChoice';
 import { PasswordChangeSheet } from '../components/PasswordChangeSheet';
 import { SignOutSheet } from '../components/SignOutSheet';
+import { useAccountDetails } from '../hooks/use-account-queries';
+import { useAuthenticatorStatus } from '../hooks/use-authenticator';
+import { reviewStrings } from '../review-strings';
 import { accountStrings } from '../strings';
+import { tokenStrings } from '../token-strings';
 
 export function AccountScreen(): ReactElement {
   const { t, locale } = useStrings(accountStrings);
   const { navigate } = useNavigation();
   const online = useOnline();
+  const reviewDue = useAccountDetails().data?.reviewDue;
+  const authenticator = useAuthenticatorStatus().data;
   const [sheet, setSheet] = useState<'password' | 'signOut' | 'deletion' | null>(null);
   const close = (): void => setSheet(null);
   return (
     <ScrollPage header={<TabTitle title={t('title')} subtitle={t('subtitle')} />}>
       <IdentityCard />
       <RowGroup title={t('security')}>
+        {reviewDue && (
+          <GroupRow
+            danger
+            icon="warning-outline"
+            title={reviewStrings[locale]('title')}
+            onPress={() => navigate('Review')}
+          />
+        )}
         <GroupRow
           icon="phone-portrait-outline"
           title={t('sessions')}
@@ -38,9 +53,18 @@ export function AccountScreen(): ReactElement {
         />
         <GroupRow
           icon="shield-checkmark-outline"
-          title={t('activity')}
-          onPress={() => navigate('Activity')}
+          title={authenticatorStrings[locale]('title')}
+          value={
+            authenticator && authenticatorStrings[locale](authenticator.enrolledAt ? 'on' : 'off')
+          }
+          onPress={() => navigate('Authenticator')}
         />
+        <GroupRow
+          icon="code-slash-outline"
+          title={tokenStrings[locale]('title')}
+          onPress={() => navigate('ApiTokens')}
+        />
+        <GroupRow icon="time-outline" title={t('activity')} onPress={() => navigate('Activity')} />
       </RowGroup>
       <LanguageChoice />
       <RowGroup title={t('fleet')}>

@@ -16,14 +16,13 @@ import {
 import { useOnline } from '@/stores/connectivity';
 import { SignedInDevice } from '../components/SignedInDevice';
 import { SignOutSheet } from '../components/SignOutSheet';
-import { useDeviceSessions } from '../hooks/use-account-queries';
-import { endEverySession, endOtherSession } from '../services/sessions';
+import { useDeviceSessions } from '../hooks/use-device-sessions';
 import { accountStrings } from '../strings';
 
 export function SessionListScreen(): ReactElement {
   const { t, locale } = useStrings(accountStrings);
   const online = useOnline();
-  const query = useDeviceSessions();
+  const { query, endOther, endAll } = useDeviceSessions();
   const [ending, setEnding] = useState<DeviceSession | null>(null);
   const [endingAll, setEndingAll] = useState(false);
   return (
@@ -61,7 +60,7 @@ export function SessionListScreen(): ReactElement {
           title={t('endSessionTitle')}
           message={t('endSessionMessage')}
           confirmLabel={t('signOut')}
-          onConfirm={() => endOtherSession(ending.id).then(() => showToast(t('sessionEnded')))}
+          onConfirm={() => endOther(ending.id).then(() => showToast(t('sessionEnded')))}
           onClose={() => setEnding(null)}
         >
           <GroupRow
@@ -77,7 +76,7 @@ export function SessionListScreen(): ReactElement {
           title={t('signOutAllTitle')}
           message={t('signOutAllMessage')}
           confirmLabel={t('signOutAll')}
-          onConfirm={endEverySession}
+          onConfirm={endAll}
           onClose={() => setEndingAll(false)}
         />
       )}

@@ -6,8 +6,16 @@ import { forgetSession } from '@/lib/session';
 
 export const readAccount = (): Promise<User> => callApi(accountApi.read);
 
-export const readActivity = (after: string | undefined): Promise<ListPage<Activity>> =>
-  callApi(accountApi.listActivity, { query: { after } });
+const activityLists = { all: accountApi.listActivity, toReview: accountApi.listChangesToReview };
+export type ActivityList = keyof typeof activityLists;
+
+export const readActivity = (list: ActivityList, after?: string): Promise<ListPage<Activity>> =>
+  callApi(activityLists[list], { query: { after } });
+
+export async function finishReview(): Promise<void> {
+  await callApi(accountApi.finishReview);
+  await queryCache.invalidateQueries({ queryKey: queryKeys.account });
+}
 
 export async function replacePassword(body: {
   currentPassword: string;

@@ -35,7 +35,12 @@ export function ResetPasswordScreen(): ReactElement {
         />
       )}
       <FormFailure form={form} />
-      <Button label={t('savePassword')} busy={form.busy} onPress={form.submit} />
+      <Button
+        label={t('savePassword')}
+        busy={form.busy}
+        disabled={Boolean(form.errors.authenticatorCode)}
+        onPress={form.submit}
+      />
       <AppText variant="caption" muted centered>
         {t('resetSignsOut')}
       </AppText>
