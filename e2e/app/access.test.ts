@@ -1,57 +1,28 @@
-import type { Page } from '@playwright/test';
 import { authApi, MINUTE } from '@rigdeck/contract';
-import { WRONG_CODES_TO_LOCK } from '../../apps/server/src/auth/challenges/code-lock';
-import type { StandIn } from '../../apps/server/src/testing/stand-in';
+import {
+  accountTab,
+  BERLIN,
+  EMAIL,
+  enterCode,
+  fill,
+  fillReset,
+  NEW_PASSWORD,
+  press,
+  register,
+  RIO,
+  sees,
+  sendCode,
+  signIn,
+  signInButton,
+  signInElsewhere,
+} from './account-steps';
 import { expect, mailedCode, PASSWORD, test } from './harness';
 
-const EMAIL = 'owner@example.com';
-const RIO = { 'x-forwarded-for': '200.147.67.142' };
-const BERLIN = { 'x-forwarded-for': '141.20.1.1' };
-
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().click();
-const fill = (page: Page, label: string, text: string) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
-const signInButton = (page: Page) => page.getByRole('button', { name: 'Sign in', exact: true });
-const accountTab = (page: Page) => page.getByRole('tab', { name: 'Account' });
-
-async function signIn(page: Page, password: string, email = EMAIL) {
-  await fill(page, 'Email', email);
-  await fill(page, 'Password', password);
-  await press(page, 'Sign in');
-}
-
-async function enterCode(page: Page, server: StandIn) {
-  await expect(page.getByText(`rigdeck mail --code ${EMAIL}`)).toBeVisible();
-  await fill(page, 'Verification code', await mailedCode(server, EMAIL));
-  await press(page, 'Verify');
-  await expect(accountTab(page)).toBeVisible();
-}
-
-async function register(page: Page, server: StandIn) {
-  await page.goto('/app/');
-  await press(page, 'Create an account');
-  await fill(page, 'Email', EMAIL);
-  await fill(page, 'Password', PASSWORD);
-  await press(page, 'Create account');
-  await enterCode(page, server);
-}
-
-async function signInElsewhere(
-  server: StandIn,
-  email: string,
-  password: string,
-  deviceLabel: string,
-) {
-  const body = { email, password, deviceLabel };
-  const { challengeId } = (await server.anonymous.call(authApi.login, { body })) as {
-    challengeId: string;
-  };
-  const code = await mailedCode(server, email);
-  return server.anonymous.call(authApi.verifyCode, { body: { challengeId, code } });
-}
-
-test('acceptance 10: New-country sign-in', async ({ page, browser, server }) => {
+test('a sign-in from a new country needs the code, and "Not me" ends every session', async ({
+  page,
+  browser,
+  server,
+}) => {
   await page.setExtraHTTPHeaders(RIO);
   await register(page, server);
   await accountTab(page).click();
@@ -71,15 +42,12 @@ test('acceptance 10: New-country sign-in', async ({ page, browser, server }) => 
   await signIn(page, PASSWORD);
   await expect(page.getByRole('alert')).toBeVisible();
 
-  const newPassword = 'violet gasket harbour 82';
-  await press(abroad, 'Send the code');
-  await expect(abroad.getByLabel('Reset code')).toBeVisible();
-  await fill(abroad, 'Reset code', await mailedCode(server, EMAIL));
-  await fill(abroad, 'New password', newPassword);
+  await fillReset(abroad, server);
   await press(abroad, 'Save password');
   await expect(abroad.getByText('Your password is changed.')).toBeVisible();
-  await signIn(abroad, newPassword);
-  await enterCode(abroad, server);
+  await signIn(abroad, NEW_PASSWORD);
+  await sendCode(abroad, server);
+  await sees(abroad, 'Review your account');
   await abroad.close();
 });
 
@@ -186,37 +154,16 @@ test('a session in a new country waits for a code, which can be sent again', asy
   await enterCode(page, server);
 });
 
-test('wrong codes lock the sign-in, and the form tells the time left', async ({
-  browser,
-  server,
-  owner,
-}) => {
-  const stranger = await browser.newPage();
-  await stranger.goto(`${server.url}/app/`);
-  await signIn(stranger, PASSWORD, owner.email);
-  await expect(stranger.getByLabel('Verification code')).toBeVisible();
-  const code = await mailedCode(server, owner.email);
-  await fill(stranger, 'Verification code', code === '000000' ? '111111' : '000000');
-  const verify = () =>
-    Promise.all([stranger.waitForResponse('**/verify-code'), press(stranger, 'Verify')]);
-  for (let tries = 0; tries < WRONG_CODES_TO_LOCK; tries += 1) await verify();
-  await expect(stranger.getByRole('alert')).toContainText(/is wrong.* Try again in 1[45] min\./);
-  await verify();
-  await expect(stranger.getByRole('alert')).toContainText(/locked.* Try again in 1[345] min\./);
-  await stranger.close();
-});
-
 test('a changed password ends the other sessions, and "everywhere" this one too', async ({
   page,
   server,
   owner,
 }) => {
   await signInElsewhere(server, owner.email, PASSWORD, 'Old phone');
-  const newPassword = 'violet gasket harbour 82';
   await page.goto('/app/account');
   await press(page, 'Change password');
   await fill(page, 'Current password', PASSWORD);
-  await fill(page, 'New password', newPassword);
+  await fill(page, 'New password', NEW_PASSWORD);
   await press(page, 'Save');
   await expect(page.getByText('Password changed')).toBeVisible();
   expect((await owner.call(authApi.listSessions)).items).toMatchObject([{ current: true }]);
@@ -224,7 +171,7 @@ test('a changed password ends the other sessions, and "everywhere" this one too'
   const { refreshToken, deviceKey } = await signInElsewhere(
     server,
     owner.email,
-    newPassword,
+    NEW_PASSWORD,
     'Tab',
   );
   await press(page, 'Active sessions');

@@ -174,6 +174,16 @@ export async function walkSignedIn(page: Page, account, stop: Stop) {
   await sheet('end session', /Pixel$/);
   await sheet('end all sessions', /^(Sign out everywhere|Sair de todos os aparelhos)$/);
   await screen('activity', 'account/activity');
+  await screen('review', 'account/review');
+  await screen('tokens', 'account/tokens');
+  await sheet('new token', /^(New|Novo) token$/);
+  await screen('authenticator', 'account/authenticator');
+  await press(page, /^(Set up|Configurar)$/);
+  await page.getByLabel(/^(Password|Senha)$/).fill(PASSWORD);
+  await press(page, /^Continu(e|ar)$/);
+  await expect(page.getByRole('img', { name: /^QR/ })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await stop('enrol authenticator');
   await screen('account', 'account');
   await sheet('waves', /^(Start in waves|Partida em ondas)/);
   await sheet('password', /^(Change password|Alterar senha)/);
