@@ -16,6 +16,7 @@ const folderOrders = {
     'schedules',
     'telemetry',
     'fleet',
+    'metrics',
     'auth',
     'account',
     'live',

@@ -6,6 +6,7 @@ import { installDelivery } from './delivery/install';
 import { serveMachines } from './fleet/routes';
 import { installLive } from './live/install';
 import { installMachines } from './machines/install';
+import { serveMetrics } from './metrics/routes';
 import type { Context } from './platform/context';
 import type { Api } from './platform/http/api';
 import { installPools } from './pools/routes';
@@ -26,5 +27,6 @@ export const features: ((api: Api, ctx: Context) => void)[] = [
   installTelemetry,
   installAlerts,
   installDelivery,
+  serveMetrics,
   installLive,
 ];

@@ -154,7 +154,7 @@ export const alertApi = {
     method: 'GET',
     path: '/alerts',
     summary: 'List alerts, newest first: all, the active ones, or the critical among those.',
-    access: 'session',
+    access: 'watch',
     query: pageQuery.extend({ show: alertViewSchema.optional() }),
     replies: { 200: listOf(alertSchema) },
   },

@@ -19,6 +19,8 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The content type of a reply that is text and not JSON. The server streams it. */
+  textType?: string;
   /** By status. The first is the usual one. */
   replies: Record<number, z.ZodType>;
 }

@@ -21,6 +21,7 @@ export * from './limits';
 export * from './live-frames';
 export * from './locale';
 export * from './machines';
+export * from './metrics';
 export * from './notices';
 export * from './orders';
 export * from './pools';

@@ -111,7 +111,7 @@ export const machineApi = {
     path: '/machines',
     summary:
       "List the bound machines, up to 5,000 a page. The first page has the whole fleet's totals.",
-    access: 'session',
+    access: 'watch',
     query: pageQuery,
     replies: { 200: fleetPageSchema },
   },
@@ -119,7 +119,7 @@ export const machineApi = {
     method: 'GET',
     path: '/machines/:id',
     summary: 'Read a machine, also while its binding is pending or after it failed.',
-    access: 'session',
+    access: 'watch',
     params: idParams,
     replies: { 200: machineSchema },
   },
@@ -174,7 +174,7 @@ export const machineApi = {
     method: 'GET',
     path: '/agents',
     summary: 'List your agents with their link state and the machines that they offer.',
-    access: 'session',
+    access: 'watch',
     replies: { 200: listOf(agentSchema) },
   },
   renameAgent: {

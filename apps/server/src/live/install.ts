@@ -1,11 +1,12 @@
 import {
+  type ErrorCode,
   LIVE_HEARTBEAT_MS,
   liveAuthSchema,
   liveCloseCodes,
-  SECOND,
   type LiveFrame,
   type Locale,
   type Localized,
+  SECOND,
 } from '@rigdeck/contract';
 import type { FastifyRequest } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
@@ -19,6 +20,7 @@ import { changeKinds, FleetFeed, type FeedChanges } from './fleet-feed';
 const AUTH_WITHIN_MS = 10 * SECOND;
 const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
 const TRY_AGAIN_LATER = 1013;
+const REFUSALS: ErrorCode[] = ['invalid_token', 'token_not_allowed', 'token_blocked'];
 
 interface Phone {
   sessionId: string;
@@ -42,7 +44,7 @@ function closeCodeOf(error: unknown): number {
   if (error instanceof ApiError && error.code === 'verification_required')
     return liveCloseCodes.verificationRequired;
   const isRefusal =
-    error instanceof SyntaxError || (error instanceof ApiError && error.code === 'invalid_token');
+    error instanceof SyntaxError || (error instanceof ApiError && REFUSALS.includes(error.code));
   return isRefusal ? liveCloseCodes.unauthorized : TRY_AGAIN_LATER;
 }
 

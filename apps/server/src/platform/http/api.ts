@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import {
   localeOf,
   type Access,
@@ -35,7 +36,11 @@ export type Call<E extends Endpoint> = EndpointRequest<E> & {
   reply: FastifyReply;
 };
 
-type Reply<E extends Endpoint> = EndpointReply<E> extends undefined ? void : EndpointReply<E>;
+type Reply<E extends Endpoint> = E extends { textType: string }
+  ? Readable
+  : EndpointReply<E> extends undefined
+    ? void
+    : EndpointReply<E>;
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -86,7 +91,9 @@ export class Api {
           call[part] = schema && requireValid(schema, request[part] ?? {}, locale);
         }
         reply.code(usualStatus);
-        return reply.send(await handle(call as Call<E>));
+        const payload = await handle(call as Call<E>);
+        if (endpoint.textType) reply.type(endpoint.textType);
+        return reply.send(payload);
       },
     });
   }

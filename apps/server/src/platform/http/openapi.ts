@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import * as contract from '@rigdeck/contract';
 import { errorBodySchema, type Endpoint } from '@rigdeck/contract';
-import { upperFirst } from 'es-toolkit';
+import { mapValues, upperFirst } from 'es-toolkit';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
@@ -17,7 +17,10 @@ const operationIds = new Map<unknown, string>(
 );
 
 function operationOf(endpoint: Endpoint): FastifySchema & Record<`x-${string}`, unknown> {
-  const { summary, access, params, query, body, replies } = endpoint;
+  const { summary, access, params, query, body, replies, textType } = endpoint;
+  const successes = textType
+    ? mapValues(replies, (schema) => ({ content: { [textType]: { schema } } }))
+    : replies;
   return {
     operationId: operationIds.get(endpoint),
     summary,
@@ -26,7 +29,7 @@ function operationOf(endpoint: Endpoint): FastifySchema & Record<`x-${string}`, 
     params,
     querystring: query,
     body,
-    response: { ...replies, default: errorBodySchema },
+    response: { ...successes, default: errorBodySchema },
   };
 }
 
