@@ -1,4 +1,4 @@
-import { installAccount } from './account/routes';
+import { installAccount } from './account/install';
 import { installAlerts } from './alerts/install';
 import { installAuth } from './auth/install';
 import { installCommands } from './commands/routes';

@@ -11,6 +11,8 @@ const kinds: ActivityKind[] = [
   'pool_saved',
   'pool_deleted',
   'pool_applied',
+  'pool_trusted',
+  'pool_guard_off',
   'schedule_saved',
   'schedule_deleted',
 ];

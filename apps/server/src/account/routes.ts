@@ -1,13 +1,15 @@
-import { accountApi, HOUR } from '@rigdeck/contract';
+import { accountApi } from '@rigdeck/contract';
+import { listActivity } from '../activity/activity';
+import { clearRefreshCookie } from '../auth/sessions/token-delivery';
 import { findUser } from '../auth/users/users';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { ApiError } from '../platform/http/api-error';
-import { dropOldActivity, listActivity } from '../activity/activity';
-import { serveDeletion } from './deletion';
+import type { Job } from '../platform/jobs';
+import { requestDeletion } from './deletion';
 import { finishReview, listChangesToReview } from './review';
 
-export function installAccount(api: Api, ctx: Context): void {
+export function serveAccount(api: Api, ctx: Context, erasure: Job): void {
   api.serve(accountApi.read, async ({ caller }) => {
     const user = await findUser(ctx.db, 'id', caller.userId);
     if (!user) throw new ApiError('invalid_token');
@@ -36,6 +38,10 @@ export function installAccount(api: Api, ctx: Context): void {
 
   api.serve(accountApi.finishReview, ({ caller }) => finishReview(ctx.db, caller.userId));
 
-  serveDeletion(api, ctx);
-  ctx.jobs.retention(HOUR, 'old activity', () => dropOldActivity(ctx));
+  api.serve(accountApi.requestDeletion, async ({ caller, body, reply }) => {
+    const requestedAt = await requestDeletion(ctx, caller, body.password);
+    void erasure.run();
+    clearRefreshCookie(reply);
+    return { deletionRequestedAt: requestedAt.toISOString() };
+  });
 }

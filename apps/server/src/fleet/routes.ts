@@ -42,7 +42,7 @@ export function serveMachines(api: Api, ctx: Context): void {
   api.serve(machineApi.unbind, async ({ caller, params }) => {
     const unbound = await ctx.db
       .transaction()
-      .execute((trx) => unbindMachines(ctx, trx, caller, params.id));
+      .execute((trx) => unbindMachines(ctx, trx, caller, [params.id]));
     if (unbound === 0) throw notFound();
   });
 }

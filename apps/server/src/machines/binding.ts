@@ -149,18 +149,18 @@ export async function releaseEmptyAgents(ctx: Context, trx: Db, agentIds: string
   );
 }
 
-/** Unbinds one machine, or all of the account's. Everything that hangs on them goes too. */
+/** Unbinds these machines, or all of the account's. Everything that hangs on them goes too. */
 export async function unbindMachines(
   ctx: Context,
   trx: Db,
   actor: Actor,
-  machineId?: string,
+  machineIds?: string[],
 ): Promise<number> {
   await lockFleets(trx, actor.userId);
   const gone = await trx
     .deleteFrom('machines')
     .where('user_id', '=', actor.userId)
-    .$if(machineId !== undefined, (query) => query.where('id', '=', machineId ?? null))
+    .$if(machineIds !== undefined, (query) => query.where('id', '=', anyOf(machineIds ?? [])))
     .returning(['id', 'name', 'agent_id'])
     .execute();
   if (gone.length === 0) return 0;

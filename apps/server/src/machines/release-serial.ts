@@ -11,6 +11,6 @@ export async function releaseSerial(ctx: Context, serial: string): Promise<boole
   if (!machine) return false;
   await ctx.db
     .transaction()
-    .execute((trx) => unbindMachines(ctx, trx, { userId: machine.user_id }, machine.id));
+    .execute((trx) => unbindMachines(ctx, trx, { userId: machine.user_id }, [machine.id]));
   return true;
 }

@@ -57,14 +57,13 @@ export async function revokeSession(
 
 /**
  * Ends every session, challenge and script token and forgets every device, except the `kept`
- * session and its device. Returns the number of sessions that ended.
+ * session and its device.
  */
-export async function revokeAllAccess(
-  ctx: Context,
+export async function revokeCredentials(
   trx: Db,
   userId: string,
   kept?: SessionRow,
-): Promise<number> {
+): Promise<Record<'sessions' | 'tokens', { id: string }[]>> {
   const sessions = await deleteSessions(trx, userId, { except: kept?.id });
   const tokens = await trx
     .deleteFrom('api_tokens')
@@ -78,6 +77,17 @@ export async function revokeAllAccess(
     .where('user_id', '=', userId)
     .where('id', 'is distinct from', kept?.device_id ?? null)
     .execute();
+  return { sessions, tokens };
+}
+
+/** The same, and cancels their commands. Returns the number of sessions that ended. */
+export async function revokeAllAccess(
+  ctx: Context,
+  trx: Db,
+  userId: string,
+  kept?: SessionRow,
+): Promise<number> {
+  const { sessions, tokens } = await revokeCredentials(trx, userId, kept);
   const callerIds = [...sessions, ...tokens].map(({ id }) => id);
   await cancelCommandsOfSessions(ctx, trx, callerIds);
   return sessions.length;

@@ -69,7 +69,7 @@ async function play({ reports, replacedAtS, readAtS }) {
       .executeTakeFirstOrThrow();
     await server.ctx.db
       .transaction()
-      .execute((trx) => unbindMachines(server.ctx, trx, { userId }, machines[1].id));
+      .execute((trx) => unbindMachines(server.ctx, trx, { userId }, [machines[1].id]));
     await bind(machines[2]);
   }
   const events = [
