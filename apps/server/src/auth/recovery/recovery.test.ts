@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { authApi, DAY, MINUTE, type Tokens } from '@rigdeck/contract';
+import { accountApi, authApi, DAY, MINUTE, type Tokens } from '@rigdeck/contract';
 import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../../testing';
 import { revokeSessionsOf } from './host-remedies';
 import { callsTo, NEW_PASSWORD, outcome, PASSWORD, tally, times } from '../testing/accounts';
+import { furnishedAccount } from '../testing/furnished-account';
 
 const server = await startTestServer();
 const home = callsTo(server);
@@ -51,12 +52,34 @@ describe('"Not me"', () => {
     );
   });
 
-  test("changes nothing with a registration's or an invented challenge", async () => {
+  test("changes nothing with a registration's or an invented challenge, and says so", async () => {
     const owner = await home.signUp();
-    await home.notMe((await home.register(owner.email, NEW_PASSWORD)).body);
-    await home.notMe({ challengeId: randomUUID() });
+    const challenges = [
+      (await home.register(owner.email, NEW_PASSWORD)).body,
+      { challengeId: randomUUID() },
+    ];
+    expect(await tally(challenges.map(home.notMe))).toEqual({ challenge_ended: 2 });
     expect(await outcome(home.read(owner))).toBe(200);
     expect(await outcome(home.login(owner.email, { deviceKey: owner.deviceKey }))).toBe(200);
+  });
+
+  test.each([
+    [7 * DAY - MINUTE, 204, 'password_reset_required'],
+    [7 * DAY, 'challenge_ended', 202],
+  ])('after %i ms gives %s, also when pressed twice', async (spanMs, answer, signIn) => {
+    const { email } = await home.signUp();
+    const challenge = await home.challenge(email);
+    await server.advance(spanMs);
+    expect(await tally(times(2, () => home.notMe(challenge)))).toEqual({ [answer]: 2 });
+    expect(await outcome(home.login(email))).toBe(signIn);
+  });
+
+  test('cannot disable a password that was chosen since', async () => {
+    const { email } = await home.signUp();
+    const challenge = await home.challenge(email);
+    await home.reset(email, await resetCodeFor(email));
+    expect(await outcome(home.notMe(challenge))).toBe('challenge_ended');
+    expect(await outcome(home.login(email, { password: NEW_PASSWORD }))).toBe(202);
   });
 
   test('leaves no session to sign-ins that race it', async () => {
@@ -136,6 +159,32 @@ describe('a reset', () => {
     expect(await outcome(home.verify(pending, pendingCode))).toBe('wrong_code');
   });
 
+  test('can be repeated after a lost reply, but that never undoes "Not me"', async () => {
+    const { email } = await home.signUp();
+    const code = await resetCodeFor(email);
+    expect(await tally(times(2, () => home.reset(email, code)))).toEqual({ 204: 2 });
+    await home.notMe((await home.login(email, { password: NEW_PASSWORD })).body);
+    expect(await outcome(home.reset(email, code))).toBe('wrong_code');
+  });
+
+  test('leads to a review of the pool and schedule changes of the last 30 days', async () => {
+    const { user } = await furnishedAccount(server);
+    expect((await user.call(accountApi.read)).reviewDue).toBe(false);
+    await home.reset(user.email, await resetCodeFor(user.email));
+    server.clock.jump(29 * DAY);
+    const { body: challenge } = await home.login(user.email, { password: NEW_PASSWORD });
+    const { body: tokens } = await home.verify(challenge, await home.codeFor(user.email));
+    expect((await home.read(tokens)).body.reviewDue).toBe(true);
+    const { items } = await home.as(tokens).call(accountApi.listChangesToReview);
+    expect(items.map(({ kind }) => kind)).toEqual(['schedule_saved', 'pool_saved']);
+
+    server.clock.jump(DAY);
+    const later = home.as((await home.refresh(tokens)).body);
+    expect((await later.call(accountApi.listChangesToReview)).items).toEqual([]);
+    await later.call(accountApi.finishReview);
+    expect((await later.call(accountApi.read)).reviewDue).toBe(false);
+  });
+
   test('takes no late code, none of another account, and no old or weak password', async () => {
     const { email } = await home.signUp();
     const code = await resetCodeFor(email);
@@ -154,7 +203,7 @@ describe('a reset', () => {
   });
 });
 
-test('a password change needs the old one, ends the other sessions and tells the owner', async () => {
+test('a password change needs the old one, can be repeated, forgets other devices and is mailed', async () => {
   const owner = await home.signUp();
   const tablet = await home.addPhone(owner.email);
   expect(await outcome(changePassword(owner, 'a guess', NEW_PASSWORD))).toBe('wrong_password');
@@ -162,8 +211,14 @@ test('a password change needs the old one, ends the other sessions and tells the
   expect(await outcome(changePassword(owner, PASSWORD, NEW_PASSWORD))).toBe(204);
   expect(await outcome(home.read(owner))).toBe(200);
   expect(await outcome(home.read(tablet))).toBe('invalid_token');
+  expect(await outcome(changePassword(owner, PASSWORD, NEW_PASSWORD))).toBe(204);
+  expect(await outcome(changePassword(owner, PASSWORD, THIRD_PASSWORD))).toBe('wrong_password');
   expect(await outcome(home.login(owner.email))).toBe('invalid_credentials');
   expect((await server.mailTo(owner.email))[0]!.subject).toBe('Your Rigdeck password was changed');
+  const signIns = [owner, tablet].map(({ deviceKey }) =>
+    outcome(home.login(owner.email, { deviceKey, password: NEW_PASSWORD })),
+  );
+  expect(await Promise.all(signIns)).toEqual([200, 202]);
 });
 
 test("the host's remedy ends every session, and the next sign-in needs a code", async () => {

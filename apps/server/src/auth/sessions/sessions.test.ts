@@ -133,6 +133,16 @@ describe('signing out', () => {
     expect(await outcome(owner.attempt(accountApi.read))).toBe(200);
   });
 
+  test('of a lost phone makes it ask for the code again, and of oneself does not', async () => {
+    const owner = await rio.signUp();
+    const lost = await rio.addPhone(owner.email);
+    const params = { id: (await sessionsOf(lost)).find(({ current }) => current)!.id };
+    await rio.as(owner).call(authApi.endSession, { params });
+    await rio.as(owner).call(authApi.logout);
+    expect(await outcome(rio.login(owner.email, { deviceKey: lost.deviceKey }))).toBe(202);
+    expect(await outcome(rio.login(owner.email, { deviceKey: owner.deviceKey }))).toBe(200);
+  });
+
   test('ends this session, or all of them', async () => {
     const owner = await rio.signUp();
     const others = [await rio.addPhone(owner.email), await rio.addPhone(owner.email)];

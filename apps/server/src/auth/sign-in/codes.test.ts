@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { authApi, DAY, MINUTE, SECOND } from '@rigdeck/contract';
 import { describe, expect, test } from 'vitest';
 import { onPostgres, startSecondServer, startTestServer } from '../../testing';
@@ -49,6 +50,23 @@ describe('a code', () => {
     });
     expect(await outcome(home.verify(challenge, code))).toBe('wrong_code');
     expect(await outcome(home.verify(challenge, await home.codeFor(email)))).toBe(200);
+  });
+
+  test('whose reply was lost gives the same attempt the same tokens, until they are used', async () => {
+    const { challenge, code } = await challenged();
+    const attempt = { attemptId: randomUUID() };
+    const { refreshToken, deviceKey } = (await home.verify(challenge, code, attempt)).body;
+    expect((await home.verify(challenge, code, attempt)).body).toMatchObject({
+      refreshToken,
+      deviceKey,
+    });
+    const others = [
+      home.verify(challenge, code, { attemptId: randomUUID() }),
+      home.verify(challenge, otherThan(code), attempt),
+    ];
+    expect(await tally(others)).toEqual({ wrong_code: 2 });
+    expect(await outcome(home.refresh({ refreshToken, deviceKey }))).toBe(200);
+    expect(await outcome(home.verify(challenge, code, attempt))).toBe('wrong_code');
   });
 
   test('fits only its own challenge', async () => {

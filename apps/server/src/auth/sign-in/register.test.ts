@@ -87,6 +87,11 @@ test("a registration's code can be guessed five times, also in parallel, and sta
 test.each([
   ['password1234', 'en', /common password/],
   ['P@ssw0rd1234!', 'pt-BR', /senha é comum/],
+  ['relacionamento', 'pt-BR', /senha é comum/],
+  ['felicidade123', 'pt-BR', /senha é comum/],
+  ['aniversario123', 'pt-BR', /senha é comum/],
+  ['administração', 'pt-BR', /senha é comum/],
+  ['minhasenha123', 'pt-BR', /senha é comum/],
   ['aaaaaaaaaaaaaaaa', 'en', /Repeats/],
   ['abcdefghijklmnop', 'pt-BR', /sequências/],
   ['grubenlampe@example.com', 'en', /your email address/],

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { accountApi, authApi, type Challenge, type Tokens } from '@rigdeck/contract';
+import {
+  accountApi,
+  authApi,
+  type Challenge,
+  tokenApi,
+  type Tokens,
+  type TokenScope,
+} from '@rigdeck/contract';
+import type { ApiClient } from '../../testing/client';
 import type { StandIn } from '../../testing/stand-in';
 import { PASSWORD } from '../../testing/users';
 
@@ -26,8 +34,11 @@ export function callsTo(server: StandIn, address?: string, headers: Record<strin
   const deviceLabel = 'Pixel 9';
   const codeFor = async (email: string) =>
     (await server.mailTo(email)).find((mail) => mail.code)!.code!;
-  const verify = ({ challengeId }: Challenge, code: string) =>
-    client.attempt(authApi.verifyCode, { body: { challengeId, code } });
+  const verify = (
+    { challengeId }: Challenge,
+    code: string,
+    more: { authenticatorCode?: string; attemptId?: string } = {},
+  ) => client.attempt(authApi.verifyCode, { body: { challengeId, code, ...more } });
   const register = (email: string, password = PASSWORD) =>
     client.attempt(authApi.register, { body: { email, password, deviceLabel } });
   const login = (
@@ -58,11 +69,16 @@ export function callsTo(server: StandIn, address?: string, headers: Record<strin
       client.attempt(authApi.resendCode, { body: { challengeId } }),
     notMe: ({ challengeId }: Pick<Challenge, 'challengeId'>) =>
       client.attempt(authApi.notMe, { body: { challengeId } }),
+    /** Presses the button behind the newest mail's link. */
+    async pressMailedNotMe(email: string) {
+      const token = /not-me#(\S+)/.exec((await server.mailTo(email))[0]!.text)![1]!;
+      return client.attempt(authApi.notMeByLink, { body: { token } });
+    },
     refresh: ({ refreshToken, deviceKey }: Partial<Tokens>, attemptId: string = randomUUID()) =>
       client.attempt(authApi.refresh, { body: { refreshToken, deviceKey, attemptId } }),
     forgot: (email: string) => client.attempt(authApi.forgotPassword, { body: { email } }),
-    reset: (email: string, code: string, password = NEW_PASSWORD) =>
-      client.attempt(authApi.resetPassword, { body: { email, code, password } }),
+    reset: (email: string, code: string, password = NEW_PASSWORD, authenticatorCode?: string) =>
+      client.attempt(authApi.resetPassword, { body: { email, code, password, authenticatorCode } }),
     async guessWrong(email: string, count: number) {
       const opened = await challenge(email);
       const wrong = otherThan(await codeFor(email));
@@ -70,6 +86,12 @@ export function callsTo(server: StandIn, address?: string, headers: Record<strin
       return opened;
     },
   };
+}
+
+/** Calls with a new token of the owner's. */
+export async function newScript(owner: ApiClient, scope: TokenScope) {
+  const made = await owner.call(tokenApi.create, { body: { label: 'Script', scope } });
+  return Object.assign(owner.with({ authorization: `Bearer ${made.token}` }), made);
 }
 
 /** A refusal's code, or else the status. */
