@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { DestinationList } from '@/features/alerts/components/DestinationList';
 import { useStrings } from '@/lib/i18n';
 import {
   Banner,
@@ -24,6 +25,7 @@ export function ReviewScreen(): ReactElement {
   return (
     <ScrollPage header={<TopBar title={t('title')} />} onRefresh={changes.refetch}>
       <Banner tone="warning" message={t('intro')} />
+      <DestinationList />
       <ActivityRows
         query={changes}
         title={t('changes')}
