@@ -1,6 +1,5 @@
 import {
   PROCEED_WINDOW_MS,
-  proceedPayloadSchemas,
   commandTraits,
   SECOND,
   START_WINDOW_MS,
@@ -9,15 +8,14 @@ import {
   type Mode,
   type ServerFrame,
 } from '@rigdeck/contract';
-import { sleep, type Cancel } from '../platform/clock';
+import type { Cancel } from '../platform/clock';
 import { KeyedQueue } from '../platform/keyed-queue';
 import { Lights } from './lights';
-import { failureCodeOf, Operation } from './operation';
+import { Operation } from './operation';
+import { carryOut, planOf } from './plans';
 import type { SwitchingPorts } from './ports';
-import { readModeBack, restart, setMode, setPools } from './procedures';
+import { readModeBack } from './procedures';
 
-const CONTACT_TRIES = 3;
-const CONTACT_PAUSE_MS = 2 * SECOND;
 /** Leaves the result time to reach the server before its own deadline. */
 const RESULT_MARGIN_MS = 5 * SECOND;
 const RECOVERY_MS = 60 * SECOND;
@@ -32,11 +30,6 @@ interface Offer {
   type: CommandType;
   firstAckAt: number;
   cancelLapse: Cancel;
-}
-
-interface Plan {
-  perform(operation: Operation): Promise<void>;
-  mode?: Mode;
 }
 
 /**
@@ -108,7 +101,7 @@ export class CommandRunner {
     const offer = this.takeOffer(id);
     if (!offer || now - offer.firstAckAt > PROCEED_WINDOW_MS) return this.close(id);
     const { serial, type, firstAckAt } = offer;
-    const plan = this.planOf(type, payload);
+    const plan = planOf(type, payload, this.lights);
     if (!plan) return this.end(id, 'unsupported');
 
     // The server's deadline counts from its receipt of an ack, which cannot precede the first.
@@ -125,41 +118,8 @@ export class CommandRunner {
     } catch {
       return this.end(id, 'not_started');
     }
-    const perform = (): Promise<CommandError | undefined> => this.perform(plan, operation);
+    const perform = (): Promise<CommandError | undefined> => carryOut(plan, operation, clock);
     await this.end(id, await (type === 'locate' ? perform() : this.queue.run(serial, perform)));
-  }
-
-  private planOf(type: CommandType, payload: unknown): Plan | undefined {
-    switch (type) {
-      case 'setMode': {
-        const { data } = proceedPayloadSchemas.setMode.safeParse(payload);
-        return data && { mode: data.mode, perform: (operation) => setMode(operation, data.mode) };
-      }
-      case 'locate': {
-        const { data } = proceedPayloadSchemas.locate.safeParse(payload);
-        return data && { perform: (operation) => this.lights.locate(operation, data.on) };
-      }
-      case 'setPools': {
-        const { data } = proceedPayloadSchemas.setPools.safeParse(payload);
-        return data && { perform: (operation) => setPools(operation, data.pools) };
-      }
-      case 'restart':
-        return { perform: restart };
-    }
-  }
-
-  private async perform(plan: Plan, operation: Operation): Promise<CommandError | undefined> {
-    for (let tries = 1; ; tries += 1) {
-      try {
-        await plan.perform(operation);
-        return undefined;
-      } catch (error) {
-        const code = failureCodeOf(error);
-        if (operation.hasWritten) return code === 'not_applied' ? code : 'unconfirmed';
-        if (code !== 'unreachable' || tries === CONTACT_TRIES) return code ?? 'not_started';
-        await sleep(this.ports.clock, CONTACT_PAUSE_MS);
-      }
-    }
   }
 
   /** A crash came after the start. Only a mode proves by itself that the command took effect. */
