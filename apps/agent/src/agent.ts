@@ -52,7 +52,7 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     recognise,
     log,
     onReport: (serial, figures) => link.outbox.report(serial, figures),
-    onListChange: () => link.listChanged(),
+    onListChange: () => link.helloChanged(),
   });
   const link: Link = new Link({
     access: { url: options.serverUrl, ca: options.ca, secret: secret.trim() },
@@ -61,6 +61,8 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     bound: roster.all().flatMap(({ bound, listed }) => (bound ? [listed.serial] : [])),
     listMachines: () => fleet.list(),
     onBound: (serials) => fleet.setBound(serials),
+    trouble: () => undefined,
+    onHandover: () => runner.distrustEarlierAcks(),
     onCommand: (frame) => runner.receive(frame),
     onChange: options.onChange,
   });

@@ -9,6 +9,9 @@ import { SECOND } from './time';
 
 export const AGENT_PROTOCOL = 1;
 
+/** The server closes a link with this code when an older copy of the agent is connected. */
+export const COPIED_AGENT_CLOSE_CODE = 4409;
+
 /** An agent starts only on a `proceed` that arrives this soon after its first ack. */
 export const PROCEED_WINDOW_MS = 10 * SECOND;
 /** A write that has not begun this long after the `proceed` is abandoned. */
@@ -34,6 +37,8 @@ export const agentFrameSchema = z.discriminatedUnion('type', [
     type: z.literal('hello'),
     protocol: z.literal(AGENT_PROTOCOL),
     version: lineSchema.max(40).optional().catch(undefined),
+    /** Made up at each start, so that the server can tell two copies of one agent apart. */
+    processId: lineSchema.max(64).optional(),
     trouble: ownTroubleSchema.optional().catch(undefined),
     claimCode: claimCodeSchema.optional(),
     machines: z.array(listedMachineSchema).max(limits.machinesPerAgent),
@@ -71,6 +76,8 @@ export const proceedPayloadSchemas = {
 };
 
 export const serverFrameSchema = z.discriminatedUnion('type', [
+  // First on a link whose hello has a `processId`. `handovers` counts the changes of process.
+  z.object({ type: z.literal('welcome'), handovers: z.int() }),
   // `claimed`: an account owns this agent, so its claim code no longer counts.
   z.object({ type: z.literal('bound'), serials: z.array(z.string()), claimed: z.boolean() }),
   z.object({

@@ -22,8 +22,7 @@ export async function probe(host: string, details: EntryDetails): Promise<void> 
     const identity = await miner.identify();
     const { serial, mac } = marksOf(identity);
     const report = { serial: serial ?? mac, ts: new Date().toISOString(), ...figures };
-    const { firmware } = miner;
-    const description = { ...describeMiner(miner, identity), model: identity.model, firmware, mac };
+    const description = { ...describeMiner(miner, identity), model: identity.model, mac };
     console.log(JSON.stringify({ ...report, ...description }, null, 2));
   } catch (error) {
     if (!(error instanceof MinerError)) throw error;

@@ -11,6 +11,7 @@ export function describeMiner(
   const isIdentified = hasMarks(marksOf(identity));
   return {
     model: identity.model || miner.firmware,
+    firmware: miner.firmware,
     ...abilitiesOf(isIdentified ? miner.controls : {}),
     limitation: miner.limitation ?? (isIdentified ? undefined : 'no_identity'),
   };

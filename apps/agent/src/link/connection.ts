@@ -1,4 +1,10 @@
-import { limits, SECOND, serverFrameSchema, type ServerFrame } from '@rigdeck/contract';
+import {
+  COPIED_AGENT_CLOSE_CODE,
+  limits,
+  SECOND,
+  type ServerFrame,
+  serverFrameSchema,
+} from '@rigdeck/contract';
 import WebSocket from 'ws';
 import { every, type Cancel, type Clock } from '../platform/clock';
 import { linkProblemOf, type LinkProblem } from './link-problems';
@@ -82,7 +88,7 @@ export class Connection implements Wire {
       if (frame) this.events.received(frame);
     });
     socket.on('error', (error) => (problem = linkProblemOf(error)));
-    socket.on('close', () => {
+    socket.on('close', (code) => {
       stopPinging?.();
       if (this.isStopped) return;
       if (this.clock.monotonicMs() - openedAt > STEADY_AFTER_MS) this.failures = 0;
@@ -90,7 +96,7 @@ export class Connection implements Wire {
       this.cancelRetry = this.clock.after(longestMs * (0.25 + 0.75 * Math.random()), () =>
         this.start(),
       );
-      this.events.closed(problem);
+      this.events.closed(code === COPIED_AGENT_CLOSE_CODE ? 'copied' : problem);
     });
   }
 

@@ -1,4 +1,4 @@
-import { AGENT_PROTOCOL, limits, type ListedMachine } from '@rigdeck/contract';
+import { AGENT_PROTOCOL, type AgentFrameOf, limits, type ListedMachine } from '@rigdeck/contract';
 
 /** Leaves room for the fields around the list. */
 const MAX_LIST_BYTES = limits.messageBytes - 1024;
@@ -20,10 +20,13 @@ export function splitToFit<T>(items: T[], maxCount: number, bytesOf: (item: T) =
   return lists;
 }
 
-export function helloFrames(listed: ListedMachine[], claimCode: string | undefined): string[] {
+/** A hello's fields besides its machines. */
+type HelloHead = Pick<AgentFrameOf<'hello'>, 'claimCode' | 'version' | 'processId' | 'trouble'>;
+
+export function helloFrames(listed: ListedMachine[], head?: HelloHead): string[] {
   const bytesOf = (machine: ListedMachine): number => Buffer.byteLength(JSON.stringify(machine));
   return splitToFit(listed, limits.machinesPerAgent, bytesOf).map((machines, position, all) => {
     const more = position < all.length - 1 || undefined;
-    return JSON.stringify({ type: 'hello', protocol: AGENT_PROTOCOL, claimCode, machines, more });
+    return JSON.stringify({ type: 'hello', protocol: AGENT_PROTOCOL, ...head, machines, more });
   });
 }

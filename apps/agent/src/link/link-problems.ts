@@ -26,6 +26,11 @@ export const linkProblemWording = {
     'pt-BR':
       'O servidor recusou o relay. Confira se o endereço é de um servidor Rigdeck e se o proxy, caso exista, repassa WebSockets. O relay continua tentando.',
   },
+  copied: {
+    en: 'Another relay is running from a copy of this data folder, and the server keeps to that one. Stop one of the two. To run both, give this one an empty --data-dir and claim it in the app.',
+    'pt-BR':
+      'Outro relay está em execução com uma cópia desta pasta de dados, e o servidor fica com ele. Pare um dos dois. Para usar ambos, dê a este um --data-dir vazio e vincule-o no app.',
+  },
 } satisfies Record<string, Localized>;
 
 export type LinkProblem = keyof typeof linkProblemWording;

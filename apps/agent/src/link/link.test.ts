@@ -15,6 +15,7 @@ async function linked(access = {}, options = {}) {
     clock,
     bound: [],
     listMachines: () => machines,
+    trouble: () => undefined,
     onBound: () => {},
     onCommand: () => {},
     onChange: () => {},
@@ -89,7 +90,7 @@ test('tells many changes of the list in one hello', async () => {
   const { clock, link, machines, hello } = await linked();
   for (const serial of ['SERIAL0001', 'SERIAL0002']) {
     machines.push({ serial, model: 'Antminer S21', capabilities: [] });
-    link.listChanged();
+    link.helloChanged();
   }
   await clock.advance(2 * SECOND);
   expect((await hello(2)).machines).toHaveLength(2);

@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import {
-  CLAIM_CODE_LENGTH,
-  MINUTE,
-  SECOND,
   type AgentFrameOf,
+  CLAIM_CODE_LENGTH,
   type ListedMachine,
+  MINUTE,
+  type OwnTrouble,
+  SECOND,
   type ServerFrame,
 } from '@rigdeck/contract';
+import manifest from '../../package.json' with { type: 'json' };
 import { coalesced, type Cancel, type Clock } from '../platform/clock';
 import { randomCode } from '../platform/random-code';
 import type { CommandFrame } from '../switching/command-runner';
@@ -25,6 +28,9 @@ export interface LinkOptions {
   /** What was bound when the agent last ran. It holds until the server says otherwise. */
   bound: Iterable<string>;
   listMachines(): ListedMachine[];
+  trouble(): OwnTrouble | undefined;
+  /** Another process with this agent's secret has had the link since this one last did. */
+  onHandover(): void;
   onBound(serials: ReadonlySet<string>): void;
   onCommand(frame: CommandFrame): void;
   /** The state, the claim code or what the server knows of the list may have changed. */
@@ -38,9 +44,11 @@ export class Link {
   /** Only while the agent belongs to nobody. */
   claimCode?: string;
   readonly outbox: Outbox;
-  readonly listChanged: () => void;
+  readonly helloChanged: () => void;
   private readonly connection: Connection;
   private bound: Set<string>;
+  private readonly processId = randomUUID();
+  private handovers?: number;
   private lastHello?: string;
   private cancelRenewal?: Cancel;
 
@@ -49,7 +57,7 @@ export class Link {
     this.bound = new Set(options.bound);
     this.outbox = new Outbox(clock);
     this.outbox.setBound(this.bound);
-    this.listChanged = coalesced(clock, GATHER_CHANGES_MS, () => this.sayHello());
+    this.helloChanged = coalesced(clock, GATHER_CHANGES_MS, () => this.sayHello());
     this.connection = new Connection(access, clock, {
       opened: () => this.sayHello(),
       received: (frame) => this.receive(frame),
@@ -78,7 +86,12 @@ export class Link {
 
   private sayHello(): void {
     if (!this.connection.isOpen) return;
-    const frames = helloFrames(this.options.listMachines(), this.claimCode);
+    const frames = helloFrames(this.options.listMachines(), {
+      claimCode: this.claimCode,
+      version: manifest.version,
+      processId: this.processId,
+      trouble: this.options.trouble(),
+    });
     const hello = frames.join();
     if (hello === this.lastHello) return;
     this.lastHello = hello;
@@ -87,6 +100,10 @@ export class Link {
 
   private receive(frame: ServerFrame): void {
     switch (frame.type) {
+      case 'welcome':
+        if (frame.handovers !== this.handovers) this.options.onHandover();
+        this.handovers = frame.handovers;
+        return;
       case 'bound':
         this.bound = new Set(frame.serials);
         return this.applyBinding(frame.claimed);

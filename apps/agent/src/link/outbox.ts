@@ -68,6 +68,7 @@ export class Outbox {
 
   /** One that finds the link down is dropped: the server asks for it again. */
   result(frame: AgentFrameOf<'result'>): void {
+    if (!this.wire) return;
     this.results.push(frame);
     this.flushResultsSoon();
   }
@@ -78,6 +79,7 @@ export class Outbox {
 
   disconnect(): void {
     this.wire = undefined;
+    this.results = [];
     for (const seq of [...this.inFlight.keys()]) this.notStored(seq);
     this.backfillFrom = -Infinity;
   }

@@ -33,10 +33,6 @@ describe('never starts', () => {
       await rig.offer('restart', id);
       await rig.clock.advance(6 * SECOND);
     },
-    'on frames replayed after a restart': async (rig, id) => {
-      rig.crashAndRestart();
-      await rig.offer('restart', id);
-    },
     'after a drop': (rig, id) => rig.receive({ type: 'drop', id }),
     'after an ask': (rig, id) => rig.receive({ type: 'ask', id }),
     'when the journal cannot be written': (rig) => (rig.disk.isFull = true),
@@ -52,6 +48,23 @@ describe('never starts', () => {
     expect(rig.writes()).toEqual([]);
   });
 
+  test('on frames replayed after a restart', async () => {
+    const rig = await antminer();
+    const id = await rig.offer('restart');
+    rig.crashAndRestart();
+    await rig.offer('restart', id);
+    await rig.receive({ type: 'proceed', id, payload: {} });
+    expect(await rig.outcomeOf(id)).toBe('unconfirmed');
+    expect(rig.writes()).toEqual([]);
+  });
+
+  test('when not even the ack can be written, and says so at once', async () => {
+    const rig = await antminer();
+    rig.disk.isFull = true;
+    expect(rig.resultsOf(await rig.begin('restart'))).toEqual(['not_started']);
+    expect(rig.writes()).toEqual([]);
+  });
+
   test('an unknown command that it answered for, even after a restart', async () => {
     const rig = await antminer();
     const id = randomUUID();
@@ -59,7 +72,7 @@ describe('never starts', () => {
     rig.crashAndRestart();
     await rig.offer('restart', id);
     await rig.receive({ type: 'proceed', id, payload: {} });
-    expect(rig.resultsOf(id)).toEqual(['not_started', 'not_started']);
+    expect(rig.resultsOf(id)).toEqual(['unconfirmed', 'unconfirmed']);
     expect(rig.writes()).toEqual([]);
   });
 
@@ -111,6 +124,30 @@ test.each([
     expect(rig.writes()).toHaveLength(1);
   },
 );
+
+test('a journal cut at any byte never says that a restart which ran did not start', async () => {
+  const rig = await antminer();
+  const id = await rig.begin('restart');
+  const whole = rig.disk.text;
+  for (let length = 0; length < whole.length; length += 1) {
+    rig.disk.text = whole.slice(0, length);
+    rig.crashAndRestart();
+    await rig.receive({ type: 'ask', id });
+  }
+  expect(rig.writes()).toEqual(['reboot']);
+  expect(rig.resultsOf(id)).toEqual(Array(whole.length).fill('unconfirmed'));
+});
+
+test('an ack proves nothing once a copy of the agent has had the link', async () => {
+  const rig = await antminer();
+  const before = await rig.offer('restart');
+  rig.runner.distrustEarlierAcks();
+  const after = await rig.offer('restart');
+  expect([await rig.outcomeOf(before), await rig.outcomeOf(after)]).toEqual([
+    'unconfirmed',
+    'not_started',
+  ]);
+});
 
 test('runs the writes to one machine in order, and lets locate pass', async () => {
   const rig = await antminer();

@@ -10,6 +10,7 @@ import {
 } from '@rigdeck/contract';
 import type { Cancel } from '../platform/clock';
 import { KeyedQueue } from '../platform/keyed-queue';
+import type { JournalEntry } from './journal';
 import { Lights } from './lights';
 import { Operation } from './operation';
 import { carryOut, planOf } from './plans';
@@ -39,6 +40,13 @@ interface Offer {
  */
 export class CommandRunner {
   private readonly offers = new Map<string, Offer>();
+  /** Commands whose ack is being written to the journal. */
+  private readonly acking = new Set<string>();
+  /**
+   * Acks that prove `not_started` by themselves. Any other may have been followed by a start, in a
+   * copy of this agent or in a line that the journal has lost.
+   */
+  private trustedAcks = new WeakSet<JournalEntry>();
   private readonly running = new Set<Promise<void>>();
   private readonly queue = new KeyedQueue();
   private readonly lights: Lights;
@@ -47,7 +55,6 @@ export class CommandRunner {
   constructor(private readonly ports: SwitchingPorts) {
     this.lights = new Lights(ports);
     for (const entry of ports.journal.all()) {
-      if (entry.stage === 'acked') this.track(this.end(entry.id, 'not_started'));
       if (entry.stage === 'started') this.track(this.recover(entry.id, entry.serial, entry.mode));
     }
   }
@@ -56,6 +63,11 @@ export class CommandRunner {
     if (frame.type === 'command') this.track(this.ack(frame.id, frame.serial, frame.commandType));
     else if (frame.type === 'proceed') this.track(this.proceed(frame.id, frame.payload));
     else this.track(this.close(frame.id));
+  }
+
+  /** Another process with this agent's secret has had the link, and may have taken its commands. */
+  distrustEarlierAcks(): void {
+    this.trustedAcks = new WeakSet();
   }
 
   /** Starts nothing new, and resolves when the commands under way have ended. */
@@ -75,17 +87,22 @@ export class CommandRunner {
   private async ack(id: string, serial: string, type: CommandType): Promise<void> {
     const { clock, journal, send } = this.ports;
     if (this.draining) return;
-    if (journal.get(id)) {
-      await journal.settled();
-      return send({ type: 'ack', id });
-    }
-    await journal.record({ stage: 'acked', id });
-    // An `ask`, a `drop` or a stray `proceed` may have closed it meanwhile.
-    if (journal.get(id)?.stage === 'acked' && !this.draining) {
+    const isNew = !journal.get(id);
+    try {
+      if (!isNew) return await journal.settled();
+      const entry = { stage: 'acked', id } as const;
+      this.trustedAcks.add(entry);
+      this.acking.add(id);
+      await journal.record(entry);
+      // An `ask`, a `drop` or a stray `proceed` may have closed it meanwhile.
+      if (!this.acking.has(id) || this.draining) return;
       const cancelLapse = clock.after(PROCEED_WINDOW_MS + 1, () => this.track(this.close(id)));
       this.offers.set(id, { serial, type, firstAckAt: clock.monotonicMs(), cancelLapse });
+    } finally {
+      if (isNew) this.acking.delete(id);
+      // Also without an offer, so that the command fails at once rather than expires.
+      send({ type: 'ack', id });
     }
-    send({ type: 'ack', id });
   }
 
   private takeOffer(id: string): Offer | undefined {
@@ -137,11 +154,16 @@ export class CommandRunner {
   /** Answers for a command, and makes sure that one which has not started never will. */
   private async close(id: string): Promise<void> {
     this.takeOffer(id);
+    this.acking.delete(id);
     const entry = this.ports.journal.get(id);
-    if (entry?.stage === 'started') return;
-    if (entry?.stage !== 'ended') return this.end(id, 'not_started');
-    await this.ports.journal.settled();
-    this.sendResult(id, entry.error);
+    if (!entry) return this.end(id, 'unconfirmed');
+    if (entry.stage === 'started') return;
+    try {
+      await this.ports.journal.settled();
+    } finally {
+      if (entry.stage === 'ended') this.sendResult(id, entry.error);
+      else this.sendResult(id, this.trustedAcks.has(entry) ? 'not_started' : 'unconfirmed');
+    }
   }
 
   private async end(id: string, error: CommandError | undefined): Promise<void> {

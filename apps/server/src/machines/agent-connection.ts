@@ -1,5 +1,6 @@
 import {
   agentFrameSchema,
+  COPIED_AGENT_CLOSE_CODE,
   limits,
   type AgentFrame,
   type AgentFrameOf,
@@ -10,6 +11,7 @@ import type { RawData, WebSocket } from 'ws';
 import { describeBreach, type AgentLink } from '../platform/agent-links';
 import type { Context } from '../platform/context';
 import { forgetIfUnclaimed } from './agents';
+import { handOver } from './copied-agents';
 import { findAgent, recordHello } from './hello';
 import type { LinkState } from './link-state';
 
@@ -122,6 +124,17 @@ export class AgentConnection implements AgentLink {
     if (more) return void (this.listedSoFar = listed);
 
     const isFirst = this.agentId === '';
+    const { processId = '' } = hello;
+    const isHandover = known && known.process_id !== processId;
+    // A later hello of a link that another process has taken since.
+    if (isHandover && !isFirst) return this.close();
+    const handovers = isHandover
+      ? await handOver(this.ctx, known.id, processId)
+      : (known?.handovers ?? 0);
+    if (handovers === null) {
+      return this.socket.close(COPIED_AGENT_CLOSE_CODE, 'A copy of this agent is connected.');
+    }
+    if (isFirst && processId) this.send({ type: 'welcome', handovers });
     const agentId = await recordHello(this.ctx, this.secretHash, known, {
       ...hello,
       machines: listed,

@@ -1,4 +1,5 @@
 import type { Agent } from '@rigdeck/contract';
+import { pick } from 'es-toolkit';
 import { sql } from 'kysely';
 import { recordActivity } from '../activity/activity';
 import type { Context } from '../platform/context';
@@ -24,7 +25,7 @@ type Offer = Agent['offered'][number];
 export async function listAgents(ctx: Context, userId: string): Promise<Agent[]> {
   const rows = await ctx.db
     .selectFrom('agents')
-    .select(['id', 'name', 'version', 'trouble', 'server_id', 'last_contact_at'])
+    .select(['id', 'name', 'version', 'trouble', 'server_id', 'last_contact_at', 'copy_seen_at'])
     .select((eb) => [
       eb
         .selectFrom('machines')
@@ -39,11 +40,12 @@ export async function listAgents(ctx: Context, userId: string): Promise<Agent[]>
     .where('user_id', '=', userId)
     .orderBy('since')
     .execute();
-  return rows.map(({ server_id: serverId, last_contact_at: lastContactAt, ...row }) => ({
-    ...row,
+  return rows.map((row) => ({
+    ...pick(row, ['id', 'name', 'version', 'offered']),
+    connected: row.server_id !== null,
+    lastContactAt: (row.server_id ? ctx.clock.now() : row.last_contact_at)?.toISOString() ?? null,
+    trouble: row.copy_seen_at ? 'copied' : row.trouble,
     boundCount: row.boundCount ?? 0,
-    connected: serverId !== null,
-    lastContactAt: (serverId ? ctx.clock.now() : lastContactAt)?.toISOString() ?? null,
   }));
 }
 

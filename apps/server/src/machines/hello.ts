@@ -9,7 +9,7 @@ import { claimHash, settleWaitingClaims } from './claims';
 
 export type Hello = Omit<AgentFrameOf<'hello'>, 'machines'> & { machines: ListedMachine[] };
 
-const knownColumns = ['id', 'user_id', 'hello_hash'] as const;
+const knownColumns = ['id', 'user_id', 'hello_hash', 'process_id', 'handovers'] as const;
 type KnownAgent = Pick<Selectable<Tables['agents']>, (typeof knownColumns)[number]>;
 
 export const sha256 = (text: string): string =>
@@ -28,7 +28,7 @@ export async function recordHello(
   ctx: Context,
   secretHash: string,
   known: KnownAgent | undefined,
-  { machines: given, claimCode, version, trouble }: Hello,
+  { machines: given, claimCode, version, trouble, processId }: Hello,
 ): Promise<string> {
   const machines = [...new Map(given.map((each) => [each.serial, each])).values()];
   const hash = sha256(JSON.stringify([machines, version, trouble]));
@@ -43,7 +43,13 @@ export async function recordHello(
   const agent = await ctx.db.transaction().execute(async (trx) => {
     const stored = await trx
       .insertInto('agents')
-      .values({ secret_hash: secretHash, hello_machines: jsonb(machines), ...said, ...shownCode })
+      .values({
+        secret_hash: secretHash,
+        process_id: processId,
+        hello_machines: jsonb(machines),
+        ...said,
+        ...shownCode,
+      })
       .onConflict((conflict) =>
         conflict
           .column('secret_hash')

@@ -13,7 +13,10 @@ const HEARTBEAT_MS = 10 * SECOND;
 export const SERVER_SILENCE_MS = 45 * SECOND;
 const AGENTS_PER_TRANSACTION = 500;
 
-function tellOwners(db: Db, agents: { id: string; user_id: string | null }[]): Promise<void> {
+export function tellOwners(
+  db: Db,
+  agents: { id: string; user_id: string | null }[],
+): Promise<void> {
   const owned = agents.flatMap(({ id, user_id }) => (user_id ? { id, user_id } : []));
   return publishToOwners(db, 'agents', owned);
 }

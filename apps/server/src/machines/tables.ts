@@ -37,6 +37,14 @@ declare module '../platform/db/database' {
       /** Without a link, when it was last heard. With one, when that opened. */
       last_contact_at: Date | null;
       trouble: OwnTrouble | null;
+      /** The process that last had its link. Empty if the hello named none. */
+      process_id: Generated<string>;
+      /** The last few that had it, oldest first. */
+      process_ids: Generated<string[]>;
+      /** How often the link has passed to another process. */
+      handovers: Generated<number>;
+      /** Set while two processes are using its secret. */
+      copy_seen_at: Date | null;
     };
     /** Bound machines only. One that is pending or failed is a row in `claims`. */
     machines: {

@@ -8,7 +8,12 @@ alter table agents
   add version text,
   add server_id uuid,
   add last_contact_at timestamptz,
-  add trouble text;
+  add trouble text,
+  add process_id text not null default '',
+  add process_ids text[] not null default '{}',
+  add handovers integer not null default 0,
+  add copy_seen_at timestamptz;
+create index on agents (copy_seen_at) where copy_seen_at is not null;
 create index on agents (server_id) where server_id is not null;
 
 update agents set name = 'Relay ' || numbered.place
