@@ -1,13 +1,13 @@
-import { randomBytes } from 'node:crypto';
-import { join } from 'node:path';
-import { SECOND } from '@rigdeck/contract';
+import { type ListedMachine, SECOND } from '@rigdeck/contract';
 import { sleep, type Clock } from './platform/clock';
-import { holdDataFolder, readOrCreate } from './platform/data-folder';
+import type { DataFolder } from './platform/data-folder';
 import { recognise } from './drivers/recognise';
 import { Fleet } from './fleet/fleet';
 import type { AddressList } from './fleet/address-list';
 import { Roster } from './fleet/roster';
+import { FolderHealth } from './folder-health';
 import { Link } from './link/link';
+import { loadSecret } from './link/secret';
 import { openJournalFile } from './switching/journal-file';
 import { CommandRunner } from './switching/command-runner';
 
@@ -19,7 +19,7 @@ const WAIT_STEP_MS = 25;
 export interface AgentOptions {
   serverUrl: URL;
   ca?: string;
-  dataDir: string;
+  folder: DataFolder;
   addresses: AddressList;
   clock: Clock;
   /** The link's state, the claim code or the list of machines may have changed. */
@@ -30,22 +30,35 @@ export interface AgentOptions {
 export interface Agent {
   fleet: Fleet;
   link: Link;
+  health: FolderHealth;
   /** Looks for the miners, and then connects. */
   start(): void;
   /** Gives commands and reports under way a few seconds to end. The caller stops the clock. */
   stop(): Promise<void>;
 }
 
-/** Opens the data folder, and joins the fleet, the link and switching. */
-export async function openAgent(options: AgentOptions): Promise<Agent> {
-  const { clock, dataDir, log } = options;
-  const lock = await holdDataFolder(dataDir);
-  const secret = await readOrCreate(join(dataDir, 'secret'), () =>
-    randomBytes(32).toString('base64url'),
-  );
-  const roster = await Roster.open(join(dataDir, 'machines.json'));
-  const journal = await openJournalFile(join(dataDir, 'journal'));
+/** No command starts without its line in the journal. */
+function withoutCommands(machine: ListedMachine): ListedMachine {
+  const limitation =
+    machine.capabilities.length > 0 ? 'agent_folder_unwritable' : machine.limitation;
+  return { ...machine, capabilities: [], limitation };
+}
 
+/** Reads the data folder, and joins the fleet, the link and switching. */
+export async function openAgent(options: AgentOptions): Promise<Agent> {
+  const { clock, folder, log } = options;
+  const secret = await loadSecret(folder);
+  const roster = await Roster.open(folder);
+  const journal = await openJournalFile(folder);
+
+  const health = new FolderHealth({
+    clock,
+    folder,
+    journal,
+    roster,
+    log,
+    onChange: () => link.helloChanged(),
+  });
   const fleet = new Fleet({
     clock,
     roster,
@@ -59,9 +72,10 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     clock,
     log,
     bound: roster.all().flatMap(({ bound, listed }) => (bound ? [listed.serial] : [])),
-    listMachines: () => fleet.list(),
+    listMachines: () =>
+      health.trouble === 'folder_unwritable' ? fleet.list().map(withoutCommands) : fleet.list(),
     onBound: (serials) => fleet.setBound(serials),
-    trouble: () => undefined,
+    trouble: () => health.trouble,
     onHandover: () => runner.distrustEarlierAcks(),
     onCommand: (frame) => runner.receive(frame),
     onChange: options.onChange,
@@ -75,6 +89,8 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     report: (serial, reading, beganAt) => fleet.report(serial, reading, beganAt),
   });
 
+  await health.check();
+
   async function waitUntil(holds: () => boolean, atMostMs: number): Promise<void> {
     const until = clock.monotonicMs() + atMostMs;
     while (!holds() && clock.monotonicMs() < until) await sleep(clock, WAIT_STEP_MS);
@@ -83,6 +99,7 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
   return {
     fleet,
     link,
+    health,
     start() {
       fleet.watch(options.addresses);
       // A first hello that already lists the miners spares a prompt claim the answer "not listed".
@@ -94,8 +111,9 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
       link.outbox.flush();
       await waitUntil(() => !link.outbox.awaitsServer, DRAIN_REPORTS_MS);
       await link.stop();
-      await Promise.all([roster.save(), journal.settled()]);
-      await lock.release();
+      // A folder that cannot be written has been told of already.
+      await Promise.allSettled([roster.save(), journal.settled()]);
+      await folder.release().catch(() => {});
     },
   };
 }

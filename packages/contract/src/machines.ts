@@ -40,6 +40,7 @@ export const limitationSchema = z.enum([
   'wrong_password',
   'write_api_off',
   'one_time_codes',
+  'agent_folder_unwritable',
   'web_server_down',
   'api_port_down',
 ]);

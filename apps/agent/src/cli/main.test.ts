@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { groupInFours, reportSchema } from '@rigdeck/contract';
 import { minersCsv } from '@rigdeck/simulator';
@@ -107,4 +107,14 @@ test('run has no default range', async () => {
   ]);
   expect(await agent.exited).toBe(1);
   expect(agent.output).toMatch(/No miner is listed/);
+});
+
+test('a secret that was cut short is named, and is left as it is', async () => {
+  const { dataDir, start } = await setUp();
+  mkdirSync(dataDir);
+  writeFileSync(join(dataDir, 'secret'), 'only-the-first-half');
+  const agent = start();
+  expect(await agent.exited).toBe(1);
+  expect(agent.output).toMatch(/^rigdeck-agent: \S+secret is damaged.*Replace a relay/);
+  expect(readFileSync(join(dataDir, 'secret'), 'utf8')).toBe('only-the-first-half');
 });

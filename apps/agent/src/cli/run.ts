@@ -5,6 +5,7 @@ import { AddressList, entriesOf } from '../fleet/address-list';
 import { readMinersFile, watchMinersFile } from '../fleet/miners-file';
 import { agentSocketUrl, readCaFile } from '../link/server-address';
 import { startPage } from '../page/page-server';
+import { DataFolder } from '../platform/data-folder';
 import { announcer } from './announcer';
 
 export interface RunOptions {
@@ -18,7 +19,7 @@ export interface RunOptions {
 }
 
 export async function run(options: RunOptions): Promise<void> {
-  const { dataDir, miners: minersPath } = options;
+  const { miners: minersPath } = options;
   const serverUrl = agentSocketUrl(options.server);
   const ca = options.ca === undefined ? undefined : await readCaFile(options.ca);
   const named = (options.miner ?? []).flatMap((host) => entriesOf(host));
@@ -33,11 +34,12 @@ export async function run(options: RunOptions): Promise<void> {
     : new AddressList().add(named);
 
   const stopRequested = shutdownSignal();
+  const folder = await DataFolder.open(options.dataDir);
   const announce = announcer();
   const agent = await openAgent({
     serverUrl,
     ca,
-    dataDir,
+    folder,
     addresses,
     clock: startSystemClock(),
     onChange: () => announce(agent.link, agent.fleet.list()),
@@ -48,10 +50,11 @@ export async function run(options: RunOptions): Promise<void> {
   const page = await startPage({
     host: options.pageHost,
     port: options.pagePort,
-    dataDir,
+    folder,
     facts: () => ({
       linkState: link.state,
       claimCode: link.claimCode,
+      isFolderUnwritable: agent.health.trouble === 'folder_unwritable',
       minersFileProblem,
       rows: fleet.rows(),
     }),

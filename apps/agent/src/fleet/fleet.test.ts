@@ -1,9 +1,8 @@
-import { join } from 'node:path';
 import { FROZEN_FIRMWARE_CODE, MINUTE, REPORT_INTERVAL_MS, serialPattern } from '@rigdeck/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { recognise } from '../drivers/recognise';
 import { answering } from '../drivers/testing/miners';
-import { ownHost, scratchFolder, someFigures, startMiner } from '../testing/fixtures';
+import { ownHost, scratchDataFolder, someFigures, startMiner } from '../testing/fixtures';
 import { ManualClock } from '../testing/manual-clock';
 import { Fleet } from './fleet';
 import { AddressList, entriesOf } from './address-list';
@@ -20,9 +19,10 @@ const at = ({ host, ports }, details = {}) =>
   });
 
 /** A fleet that has polled once, with everything that it found bound. */
-async function watching(entries, { folder = scratchFolder(), hangsOn = '' } = {}) {
+async function watching(entries, { folder, hangsOn = '' } = {}) {
   const clock = new ManualClock();
-  const roster = await Roster.open(join(folder, 'machines.json'));
+  folder ??= await scratchDataFolder();
+  const roster = await Roster.open(folder);
   onTestFinished(roster.save);
   const reports = [];
   const asked = [];

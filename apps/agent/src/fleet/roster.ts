@@ -1,10 +1,12 @@
-import { RemedyError, writeSecretFile } from '@rigdeck/cli-kit';
+import { RemedyError } from '@rigdeck/cli-kit';
 import { coalesce, listedMachineSchema } from '@rigdeck/contract';
 import { z } from 'zod';
-import { readOrCreate } from '../platform/data-folder';
+import type { DataFolder } from '../platform/data-folder';
 import type { MachineNotes } from '../drivers/driver';
 import { randomCode } from '../platform/random-code';
 import { hasMarks, marksMatch, type Marks } from './identity';
+
+const FILE = 'machines.json';
 
 const knownMachineSchema = z.object({
   /** As the server is told. Its `serial` is the machine's id, and never changes. */
@@ -23,13 +25,14 @@ export class Roster {
   private readonly byMark = new Map<string, KnownMachine[]>();
   private readonly byAddress = new Map<string, KnownMachine>();
   /** Resolves once every change so far is on disk. */
-  readonly save = coalesce(() => writeSecretFile(this.path, JSON.stringify(this.all())));
+  readonly save = coalesce(() => this.folder.replace(FILE, JSON.stringify(this.all())));
 
-  private constructor(private readonly path: string) {}
+  private constructor(private readonly folder: DataFolder) {}
 
-  static async open(path: string): Promise<Roster> {
-    const text = await readOrCreate(path, () => '[]');
-    const roster = new Roster(path);
+  static async open(folder: DataFolder): Promise<Roster> {
+    const text = (await folder.read(FILE)) ?? '[]';
+    const path = folder.pathOf(FILE);
+    const roster = new Roster(folder);
     try {
       for (const machine of z.array(knownMachineSchema).parse(JSON.parse(text)))
         roster.add(machine);

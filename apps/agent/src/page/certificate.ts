@@ -1,10 +1,10 @@
-import { X509Certificate } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { isIP } from 'node:net';
-import { writeSecretFile } from '@rigdeck/cli-kit';
 import { DAY } from '@rigdeck/contract';
 import { generate } from 'selfsigned';
-import { readOrCreate } from '../platform/data-folder';
+import type { DataFolder } from '../platform/data-folder';
 
+const FILE = 'page.pem';
 /** Apple's devices refuse a certificate that lasts over 825 days. */
 const LIFE_MS = 820 * DAY;
 const RENEW_WITHIN_MS = 400 * DAY;
@@ -27,15 +27,28 @@ async function makePem(names: string[]): Promise<string> {
   return `${made.cert}\n${made.private}`;
 }
 
+function isUsable(pem: string, names: string[]): boolean {
+  try {
+    const certificate = new X509Certificate(pem);
+    return (
+      certificate.checkPrivateKey(createPrivateKey(pem)) &&
+      names.every((name) =>
+        isIP(name) ? certificate.checkIP(name) : certificate.checkHost(name),
+      ) &&
+      Date.parse(certificate.validFrom) < Date.now() &&
+      Date.parse(certificate.validTo) > Date.now() + RENEW_WITHIN_MS
+    );
+  } catch {
+    return false;
+  }
+}
+
 /** The page's own certificate and key in one PEM text. Kept, so that a browser asks only once. */
-export async function pageCertificate(path: string, names: string[]): Promise<string> {
-  const stored = await readOrCreate(path, () => makePem(names));
-  const certificate = new X509Certificate(stored);
-  const coversNames = names.every((name) =>
-    isIP(name) ? certificate.checkIP(name) : certificate.checkHost(name),
-  );
-  if (coversNames && Date.parse(certificate.validTo) > Date.now() + RENEW_WITHIN_MS) return stored;
+export async function pageCertificate(folder: DataFolder, names: string[]): Promise<string> {
+  const stored = await folder.read(FILE);
+  if (stored && isUsable(stored, names)) return stored;
   const renewed = await makePem(names);
-  await writeSecretFile(path, renewed);
+  // The page works without the file.
+  await folder.replace(FILE, renewed).catch(() => {});
   return renewed;
 }

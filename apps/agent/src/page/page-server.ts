@@ -4,9 +4,9 @@ import type { IncomingMessage } from 'node:http';
 import { createServer } from 'node:https';
 import { isIP, isIPv6, type AddressInfo } from 'node:net';
 import { hostname, networkInterfaces } from 'node:os';
-import { join } from 'node:path';
 import { RemedyError } from '@rigdeck/cli-kit';
 import { localeOf, SECOND } from '@rigdeck/contract';
+import type { DataFolder } from '../platform/data-folder';
 import { pageCertificate } from './certificate';
 import { renderPage, type PageFacts } from './render';
 import { stylesheet } from './style';
@@ -26,7 +26,7 @@ const commonHeaders = {
 export interface PageOptions {
   host: string;
   port: number;
-  dataDir: string;
+  folder: DataFolder;
   facts(): PageFacts;
 }
 
@@ -47,11 +47,11 @@ function addressesServed(host: string): string[] {
 }
 
 /** Serves the read-only local page over HTTPS. */
-export async function startPage({ host, port, dataDir, facts }: PageOptions): Promise<Page> {
+export async function startPage({ host, port, folder, facts }: PageOptions): Promise<Page> {
   const served = addressesServed(host.toLowerCase());
   const computer = hostname().toLowerCase();
   const ownNames = new Set(['localhost', computer, `${computer}.local`, ...served]);
-  const pem = await pageCertificate(join(dataDir, 'page.pem'), ['localhost', ...served]);
+  const pem = await pageCertificate(folder, ['localhost', ...served]);
 
   function answer({ method, url = '', headers }: IncomingMessage): Answer {
     // Another site can point a name of its own at this address. It cannot do so with a number.

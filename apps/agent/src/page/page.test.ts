@@ -1,5 +1,6 @@
+import { statSync, truncateSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
-import { scratchFolder, someFigures } from '../testing/fixtures';
+import { scratchDataFolder, someFigures } from '../testing/fixtures';
 import { readPage } from '../testing/read-page';
 import { startPage } from './page-server';
 
@@ -11,14 +12,15 @@ const row = (number, changes = {}) => ({
   ...changes,
 });
 
-async function serve(rows, dataDir = scratchFolder()) {
+async function serve(rows, folder?) {
+  folder ??= await scratchDataFolder();
   const facts = () => ({ linkState: 'connected', claimCode: '7K2M9QXD4TBH', rows });
-  const page = await startPage({ host: '127.0.0.1', port: 0, dataDir, facts });
+  const page = await startPage({ host: '127.0.0.1', port: 0, folder, facts });
   onTestFinished(page.close);
   return {
     page,
-    dataDir,
-    get: (path = '', options = {}) => readPage(page.urls[0] + path, dataDir, options),
+    folder,
+    get: (path = '', options = {}) => readPage(page.urls[0] + path, folder.path, options),
   };
 }
 
@@ -68,5 +70,12 @@ test('answers only reads, only under its own names, and only with strong TLS', a
 
 test('keeps its certificate across restarts', async () => {
   const first = await serve([]);
-  expect((await serve([], first.dataDir)).page.fingerprint).toBe(first.page.fingerprint);
+  expect((await serve([], first.folder)).page.fingerprint).toBe(first.page.fingerprint);
+});
+
+test.each([0, 0.3, 0.9])('makes a new certificate when %f of its file is left', async (share) => {
+  const { folder } = await serve([]);
+  const file = folder.pathOf('page.pem');
+  truncateSync(file, Math.floor(statSync(file).size * share));
+  expect((await (await serve([], folder)).get()).status).toBe(200);
 });

@@ -4,13 +4,14 @@ import type { LinkState } from '../link/link';
 import { linkProblemWording } from '../link/link-problems';
 import { html, type Html } from './html';
 import { machineCard, needsAttention } from './machine-card';
-import { pageWording } from './wording';
+import { pageWording, troubleWording } from './wording';
 
 const ROWS_A_PAGE = 30;
 
 export interface PageFacts {
   linkState: LinkState;
   claimCode?: string;
+  isFolderUnwritable?: boolean;
   minersFileProblem?: string;
   rows: FleetRow[];
 }
@@ -74,6 +75,9 @@ export function renderPage(facts: PageFacts, params: URLSearchParams, locale: Lo
       <h2>${words.minersFile}</h2>
       <p>${minersFileProblem}</p>
     </section>`;
+  const folderProblem =
+    facts.isFolderUnwritable &&
+    html`<p class="card">${troubleWording.agent_folder_unwritable[locale]}</p>`;
   const search = html`<form role="search">
     <label class="muted" for="q">${words.searchLabel}</label>
     <input id="q" name="q" type="search" value="${query}" />
@@ -105,7 +109,7 @@ export function renderPage(facts: PageFacts, params: URLSearchParams, locale: Lo
             <h1>${words.title}</h1>
             ${pill}
           </header>
-          ${note}
+          ${note} ${folderProblem}
           <section class="card figure">${claim}</section>
           ${fileProblem}
           <div class="heading">

@@ -50,6 +50,11 @@ export const troubleWording = {
     en: 'This relay already serves 5,000 machines. Move some to another relay.',
     'pt-BR': 'Este relay já atende 5.000 máquinas. Passe algumas para outro relay.',
   },
+  agent_folder_unwritable: {
+    en: 'This relay cannot write to its data folder, so it watches but does not switch. Check that the disk is neither full nor read-only.',
+    'pt-BR':
+      'Este relay não consegue gravar na pasta de dados, por isso acompanha, mas não comanda. Confira se o disco não está cheio nem somente para leitura.',
+  },
   no_identity: {
     en: 'It has no serial or MAC address, so the relay cannot be sure to switch the right machine. Update its firmware, or switch it on its own page.',
     'pt-BR':

@@ -1,12 +1,12 @@
-import { appendFile } from 'node:fs/promises';
-import { writeSecretFile } from '@rigdeck/cli-kit';
-import { readOrCreate } from '../platform/data-folder';
+import type { DataFolder } from '../platform/data-folder';
 import { Journal } from './journal';
 
-export async function openJournalFile(path: string): Promise<Journal> {
+export const JOURNAL_FILE = 'journal';
+
+export async function openJournalFile(folder: DataFolder): Promise<Journal> {
   const storage = {
-    append: (text: string) => appendFile(path, text, { mode: 0o600, flush: true }),
-    replace: (text: string) => writeSecretFile(path, text),
+    append: (text: string) => folder.append(JOURNAL_FILE, text),
+    replace: (text: string) => folder.replace(JOURNAL_FILE, text),
   };
-  return new Journal(storage, await readOrCreate(path, () => ''));
+  return new Journal(storage, (await folder.read(JOURNAL_FILE)) ?? '');
 }

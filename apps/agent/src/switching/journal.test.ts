@@ -1,7 +1,6 @@
 import { appendFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { scratchFolder } from '../testing/fixtures';
+import { scratchDataFolder } from '../testing/fixtures';
 import { Journal } from './journal';
 import { openJournalFile } from './journal-file';
 
@@ -13,11 +12,12 @@ function inMemory(keptEntries?: number) {
 }
 
 test('survives a torn last line, and so does what is written after it', async () => {
-  const path = join(scratchFolder(), 'journal');
-  await (await openJournalFile(path)).record({ stage: 'ended', id: 'before' });
+  const folder = await scratchDataFolder();
+  const path = folder.pathOf('journal');
+  await (await openJournalFile(folder)).record({ stage: 'ended', id: 'before' });
   appendFileSync(path, '\n{"stage":"sta\0\0');
-  await (await openJournalFile(path)).record({ stage: 'acked', id: 'after' });
-  expect((await openJournalFile(path)).all().map(({ id }) => id)).toEqual(['before', 'after']);
+  await (await openJournalFile(folder)).record({ stage: 'acked', id: 'after' });
+  expect((await openJournalFile(folder)).all().map(({ id }) => id)).toEqual(['before', 'after']);
   expect(statSync(path).mode & 0o777).toBe(0o600);
 });
 

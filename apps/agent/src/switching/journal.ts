@@ -29,7 +29,6 @@ function parseLine(line: string): JournalEntry | undefined {
   try {
     return entrySchema.parse(JSON.parse(line));
   } catch {
-    // Torn by a crash. It was never durable, so nothing acted on it.
     return undefined;
   }
 }
@@ -40,9 +39,13 @@ const linesOf = (entries: JournalEntry[]): string =>
 
 /** The latest stage of each recent command, kept across crashes. */
 export class Journal {
+  /** Whether it was opened with a line that cannot be read. */
+  readonly wasDamaged: boolean = false;
   private readonly entries = new Map<string, JournalEntry>();
   private unsaved: JournalEntry[] = [];
   private storedLines: number;
+  /** The stored text is damaged or lacks entries. */
+  private mustRewrite: boolean;
   private readonly commit = coalesce(() => this.save());
 
   constructor(
@@ -55,7 +58,9 @@ export class Journal {
     for (const line of lines) {
       const entry = parseLine(line);
       if (entry) this.remember(entry);
+      else if (line) this.wasDamaged = true;
     }
+    this.mustRewrite = this.wasDamaged;
   }
 
   get(id: string): JournalEntry | undefined {
@@ -85,13 +90,22 @@ export class Journal {
 
   private async save(): Promise<void> {
     const batch = this.unsaved;
-    if (batch.length === 0) return;
     this.unsaved = [];
     this.storedLines += batch.length;
-    if (this.storedLines <= 2 * this.keptEntries) return this.storage.append(linesOf(batch));
+    try {
+      if (this.mustRewrite || this.storedLines > 2 * this.keptEntries) await this.rewrite();
+      else if (batch.length > 0) await this.storage.append(linesOf(batch));
+      this.mustRewrite = false;
+    } catch (error) {
+      this.mustRewrite = true;
+      throw error;
+    }
+  }
+
+  private rewrite(): Promise<void> {
     for (const { id, stage } of this.entries.values()) {
       if (this.entries.size <= this.keptEntries) break;
-      if (stage === 'ended') this.entries.delete(id);
+      if (stage === 'ended' || stage === 'acked') this.entries.delete(id);
     }
     this.storedLines = this.entries.size;
     return this.storage.replace(linesOf(this.all()));

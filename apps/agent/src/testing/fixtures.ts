@@ -5,10 +5,17 @@ import { join } from 'node:path';
 import { startSimulatedMiner, type SimulatedMinerOptions } from '@rigdeck/simulator';
 import { onTestFinished, vi } from 'vitest';
 import type { Reading } from '../drivers/driver';
+import { DataFolder } from '../platform/data-folder';
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'rigdeck-agent-'));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true, maxRetries: 5 }));
+  return folder;
+}
+
+export async function scratchDataFolder() {
+  const folder = await DataFolder.open(scratchFolder());
+  onTestFinished(() => folder.release());
   return folder;
 }
 

@@ -31,6 +31,8 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
     pool_field_rejected: 'The machine cannot store this URL, worker or password. Edit the profile.',
     refused: 'The machine refused it. Look at its own web page for the cause.',
     not_applied: 'The machine said yes and did not change. Retry, or restart it.',
+    agent_folder_unwritable:
+      'Its relay cannot write to its data folder, so it cannot switch safely. Check the relay’s disk.',
     one_time_codes: 'The machine asks for one-time codes. Turn OTP off on its own web page.',
     web_server_down: 'The machine’s web server does not answer. Turn its power off and on.',
     api_port_down: 'The machine does not answer on port 4433. Restart it, or check the firewall.',
@@ -66,6 +68,8 @@ export const reasonStrings = defineStrings<CommandError | Limitation>({
       'A máquina não aceita essa URL, esse worker ou essa senha. Edite o perfil.',
     refused: 'A máquina recusou. Veja a causa na página web dela.',
     not_applied: 'A máquina aceitou, mas nada mudou. Repita ou reinicie a máquina.',
+    agent_folder_unwritable:
+      'O relay não consegue gravar na pasta de dados, por isso não pode comandar com segurança. Confira o disco dele.',
     one_time_codes: 'A máquina pede códigos de uso único. Desative o OTP na página web dela.',
     web_server_down: 'O servidor web da máquina não responde. Desligue e religue a energia dela.',
     api_port_down: 'A máquina não responde na porta 4433. Reinicie-a ou confira o firewall.',
