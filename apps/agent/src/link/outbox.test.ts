@@ -145,3 +145,17 @@ test('splits the longest list over hellos that each fit a frame', () => {
   expect(hellos.flatMap(({ machines }) => machines)).toHaveLength(limits.machinesPerAgent);
   expect(Buffer.byteLength(texts[0])).toBeLessThan(limits.messageBytes);
 });
+
+test.each([2 * SECOND, HOUR])(
+  'dates reports in their order when the clock steps back by %i ms',
+  async (stepMs) => {
+    const { clock, frames, report } = setUp();
+    report();
+    await clock.advance(SECOND);
+    clock.wallOffsetMs -= stepMs;
+    report();
+    await clock.advance(SECOND);
+    const [first, second] = frames.map(({ reports }) => Date.parse(reports[0].ts));
+    expect(second - first).toBe(SECOND);
+  },
+);

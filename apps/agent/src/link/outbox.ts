@@ -35,7 +35,7 @@ export class Outbox {
   private readonly boundSince = new Map<string, number>();
   private nextSeq = 0;
   private backfillFrom = -Infinity;
-  private wallOffsetMs = Infinity;
+  private wallOffsetMs = -Infinity;
   private readonly flushReportsSoon: () => void;
   private readonly flushResultsSoon: () => void;
 
@@ -149,11 +149,11 @@ export class Outbox {
 
   /**
    * Dates reports at sending, so that `sentAt` minus `ts` is their true age even if the wall clock
-   * has jumped. Unless it has, a report that is sent twice carries the same `ts`.
+   * has jumped. Only a jump forward is followed, so a newer report never has an earlier `ts`.
    */
   private instantWriter(): (monotonicMs: number) => string {
     const offsetMs = Math.round(this.clock.wallMs() - this.clock.monotonicMs());
-    if (Math.abs(offsetMs - this.wallOffsetMs) > SECOND) this.wallOffsetMs = offsetMs;
+    if (offsetMs > this.wallOffsetMs + SECOND) this.wallOffsetMs = offsetMs;
     return (monotonicMs) => new Date(monotonicMs + this.wallOffsetMs).toISOString();
   }
 }
