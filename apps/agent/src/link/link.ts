@@ -119,6 +119,7 @@ export class Link {
       case 'busy':
         return this.outbox.notStored(frame.seq);
       case 'error':
+        this.outbox.refused();
         return this.options.log(`The server refused something: ${JSON.stringify(frame.message)}`);
       default:
         // Even before `bound`, a result must find its way back.

@@ -1,4 +1,5 @@
 import { agentFrameSchema, HOUR, limits, MINUTE, reportSchema, SECOND } from '@rigdeck/contract';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { someFigures } from '../testing/fixtures';
 import { ManualClock } from '../testing/manual-clock';
@@ -159,3 +160,59 @@ test.each([2 * SECOND, HOUR])(
     expect(second - first).toBe(SECOND);
   },
 );
+
+const payingTo = (worker) => ({
+  ...someFigures,
+  pools: [{ url: 'stratum+tcp://pool.example.com:3333', worker }],
+});
+
+test('leaves out pools that the server has, and sends them again every five minutes', async () => {
+  const { clock, frames, report } = setUp();
+  for (let n = 0; n < 30; n += 1) {
+    report(1, payingTo(n < 25 ? 'owner' : 'thief'));
+    await clock.advance(250);
+  }
+  expect(frames.flatMap(({ reports }, n) => (reports[0].pools ? n : []))).toEqual([
+    0, 1, 20, 21, 25, 26,
+  ]);
+});
+
+test('whatever becomes of earlier frames, a stored report leaves the server with its pools', async () => {
+  const fate = fc.constantFrom(
+    ...Array(6).fill('stored'),
+    'late',
+    'busy',
+    'refused',
+    'cut',
+    'rebound',
+  );
+  const steps = fc.array(fc.tuple(fc.constantFrom('a', 'a', 'a', 'b'), fate), { minLength: 30 });
+  const holds = fc.asyncProperty(steps, async (each) => {
+    const { clock, outbox, wire, frames, report } = setUp({ stores: false });
+    const waiting = [];
+    let onServer;
+    for (const [worker, outcome] of each) {
+      report(1, payingTo(worker));
+      await clock.advance(2 * SECOND);
+      const sent = frames.splice(0);
+      for (const { seq, backfill } of sent) if (backfill) outbox.stored(seq);
+      const frame = sent.find(({ backfill }) => !backfill);
+      if (outcome === 'stored' || outcome === 'late') waiting.push([frame, worker]);
+      if (outcome === 'late') continue;
+      for (const [{ seq, reports }, wanted] of waiting.splice(0)) {
+        onServer = reports[0].pools?.[0].worker ?? onServer;
+        expect(onServer).toBe(wanted);
+        outbox.stored(seq);
+      }
+      if (outcome === 'busy') outbox.notStored(frame.seq);
+      if (outcome === 'refused') outbox.refused();
+      if (outcome === 'cut') outbox.disconnect();
+      if (outcome === 'rebound') outbox.setBound(new Set());
+      if (outcome === 'cut' || outcome === 'rebound') onServer = undefined;
+      outbox.stored(frame.seq);
+      outbox.connect(wire);
+      outbox.setBound(new Set([SERIAL]));
+    }
+  });
+  await fc.assert(holds, { seed: 1, numRuns: 20 });
+});

@@ -3,6 +3,7 @@ import { coalesced, every, type Cancel, type Clock } from '../platform/clock';
 import type { Reading } from '../drivers/driver';
 import { Backlog, type HeldReport } from './backlog';
 import { splitToFit } from './frames';
+import { SentPools, type PoolsRecord } from './sent-pools';
 
 const GATHER_REPORTS_MS = 250;
 const GATHER_RESULTS_MS = 20;
@@ -22,6 +23,7 @@ export interface Wire {
 interface Flight {
   reports: HeldReport[];
   backfill: boolean;
+  pools: PoolsRecord[];
   cancelTimeout: Cancel;
 }
 
@@ -33,6 +35,7 @@ export class Outbox {
   private readonly inFlight = new Map<number, Flight>();
   private readonly backlog: Backlog;
   private readonly boundSince = new Map<string, number>();
+  private readonly sentPools = new SentPools();
   private nextSeq = 0;
   private backfillFrom = -Infinity;
   private wallOffsetMs = -Infinity;
@@ -54,7 +57,9 @@ export class Outbox {
   setBound(serials: ReadonlySet<string>): void {
     const now = Math.floor(this.clock.monotonicMs());
     for (const serial of this.boundSince.keys()) {
-      if (!serials.has(serial)) this.boundSince.delete(serial);
+      if (serials.has(serial)) continue;
+      this.boundSince.delete(serial);
+      this.sentPools.forget(serial);
     }
     for (const serial of serials) {
       if (!this.boundSince.has(serial)) this.boundSince.set(serial, now);
@@ -82,17 +87,23 @@ export class Outbox {
     this.results = [];
     for (const seq of [...this.inFlight.keys()]) this.notStored(seq);
     this.backfillFrom = -Infinity;
+    this.sentPools.forgetAll();
   }
 
   stored(seq: number): void {
-    this.inFlight.get(seq)?.cancelTimeout();
-    this.inFlight.delete(seq);
+    for (const record of this.endFlight(seq)?.pools ?? []) record.timesStored += 1;
   }
 
   notStored(seq: number): void {
-    this.backlog.keep(this.inFlight.get(seq)?.reports ?? []);
-    this.stored(seq);
+    const flight = this.endFlight(seq);
+    this.backlog.keep(flight?.reports ?? []);
+    if (!flight?.backfill) this.sentPools.forgetAll();
     this.backfillFrom = this.clock.monotonicMs() + BUSY_PAUSE_MS;
+  }
+
+  /** The server dropped a frame or a report, and does not say whose. */
+  refused(): void {
+    this.sentPools.forgetAll();
   }
 
   flush(): void {
@@ -107,6 +118,13 @@ export class Outbox {
       false,
     );
     for (const frame of results) wire?.send(JSON.stringify(frame));
+  }
+
+  private endFlight(seq: number): Flight | undefined {
+    const flight = this.inFlight.get(seq);
+    flight?.cancelTimeout();
+    this.inFlight.delete(seq);
+    return flight;
   }
 
   /** One frame at a time, on an idle socket, so that nothing urgent queues behind a backlog. */
@@ -131,15 +149,20 @@ export class Outbox {
     for (const reports of splitToFit(wanted, limits.reportsPerFrame, bytesOf)) {
       const seq = this.nextSeq++;
       const cancelTimeout = this.clock.after(STORED_WITHIN_MS, () => this.notStored(seq));
-      this.inFlight.set(seq, { reports, backfill, cancelTimeout });
+      const pools: PoolsRecord[] = [];
+      this.inFlight.set(seq, { reports, backfill, pools, cancelTimeout });
       const frame = {
         type: 'reports',
         seq,
-        reports: reports.map(([takenAt, serial, figures]) => ({
-          serial,
-          ts: instant(takenAt),
-          ...(JSON.parse(figures) as Reading),
-        })),
+        reports: reports.map(([takenAt, serial, figures]) => {
+          const report = { serial, ts: instant(takenAt), ...(JSON.parse(figures) as Reading) };
+          // Backfill only fills the chart, so it says nothing of what the server knows.
+          if (backfill || !report.pools) return report;
+          const record = this.sentPools.toSend(serial, report.pools);
+          if (record) pools.push(record);
+          else report.pools = undefined;
+          return report;
+        }),
         sentAt: instant(this.clock.monotonicMs()),
         backfill: backfill || undefined,
       };
