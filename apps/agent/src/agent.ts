@@ -74,7 +74,10 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     bound: roster.all().flatMap(({ bound, listed }) => (bound ? [listed.serial] : [])),
     listMachines: () =>
       health.trouble === 'folder_unwritable' ? fleet.list().map(withoutCommands) : fleet.list(),
-    onBound: (serials) => fleet.setBound(serials),
+    onBound(serials) {
+      fleet.setBound(serials);
+      runner.lights.putOutAllBut(serials);
+    },
     trouble: () => health.trouble,
     onHandover: () => runner.distrustEarlierAcks(),
     onCommand: (frame) => runner.receive(frame),
@@ -85,7 +88,7 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     journal,
     log,
     send: (frame) => link.send(frame),
-    find: (serial) => fleet.target(serial),
+    find: (serial, options) => fleet.target(serial, options),
     report: (serial, reading, beganAt) => fleet.report(serial, reading, beganAt),
   });
 

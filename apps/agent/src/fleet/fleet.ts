@@ -63,11 +63,11 @@ export class Fleet {
     }
   }
 
-  target(serial: string): SwitchTarget | undefined {
+  target(serial: string, options?: { evenIfUnbound: boolean }): SwitchTarget | undefined {
     const { roster } = this.options;
     const machine = roster.get(serial);
-    const miner = machine?.bound && this.poller.addressOf(machine)?.miner;
-    if (!machine || !miner) return undefined;
+    const miner = machine && this.poller.addressOf(machine)?.miner;
+    if (!miner || !(machine.bound || options?.evenIfUnbound)) return undefined;
     return {
       miner,
       notes: roster.notesOf(machine),

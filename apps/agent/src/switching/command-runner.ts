@@ -49,7 +49,7 @@ export class CommandRunner {
   private trustedAcks = new WeakSet<JournalEntry>();
   private readonly running = new Set<Promise<void>>();
   private readonly queue = new KeyedQueue();
-  private readonly lights: Lights;
+  readonly lights: Lights;
   private draining = false;
 
   constructor(private readonly ports: SwitchingPorts) {

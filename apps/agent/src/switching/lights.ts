@@ -33,7 +33,7 @@ export class Lights {
   locate(operation: Operation, on: boolean): Promise<void> {
     const { serial } = operation;
     const { clock, journal } = this.ports;
-    return this.takeOver(operation, async () => {
+    return this.inPlaceOfEarlier(operation, async () => {
       const { lapsesAfterS } = required(operation.controls.light);
       if (!on) {
         await switchLight(operation, false);
@@ -55,8 +55,15 @@ export class Lights {
     });
   }
 
+  /** Nobody can switch off the light of a machine that was unbound. */
+  putOutAllBut(bound: ReadonlySet<string>): void {
+    for (const serial of [...this.timers.keys()]) {
+      if (!bound.has(serial)) this.schedule(serial, this.ports.clock.monotonicMs(), 0);
+    }
+  }
+
   /** The newest wish wins: whatever still repeats or reads back for this light gives way. */
-  private async takeOver(operation: Operation, task: () => Promise<void>): Promise<void> {
+  private async inPlaceOfEarlier(operation: Operation, task: () => Promise<void>): Promise<void> {
     const { serial } = operation;
     this.latest.get(serial)?.abandon();
     this.latest.set(serial, operation);
@@ -87,8 +94,9 @@ export class Lights {
     const { clock } = this.ports;
     const until = clock.monotonicMs() + UPKEEP_WINDOW_MS;
     const limits = { startBy: until, lastWriteBy: until, giveUpAt: until };
-    const operation = new Operation(this.ports, serial, limits);
-    await this.takeOver(operation, async () => {
+    const find: SwitchingPorts['find'] = () => this.ports.find(serial, { evenIfUnbound: isLast });
+    const operation = new Operation({ ...this.ports, find }, serial, limits);
+    await this.inPlaceOfEarlier(operation, async () => {
       let lapsesAfterS: number | undefined;
       try {
         ({ lapsesAfterS } = required(operation.controls.light));

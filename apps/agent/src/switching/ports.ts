@@ -17,7 +17,7 @@ export interface SwitchingPorts {
   /** May lose the frame. A result must not overtake a report given before it. */
   send(frame: AgentFrameOf<'ack' | 'result'>): void;
   /** Asked again at every step, since a machine can move. Undefined when it is nowhere. */
-  find(serial: string): SwitchTarget | undefined;
+  find(serial: string, options?: { evenIfUnbound: boolean }): SwitchTarget | undefined;
   /** `beganAt` is when the read began, by the monotonic clock. */
   report(serial: string, reading: Reading, beganAt: number): void;
   log(message: string): void;
