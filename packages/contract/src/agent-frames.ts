@@ -41,7 +41,8 @@ export const agentFrameSchema = z.discriminatedUnion('type', [
     processId: lineSchema.max(64).optional(),
     trouble: ownTroubleSchema.optional().catch(undefined),
     claimCode: claimCodeSchema.optional(),
-    machines: z.array(listedMachineSchema).max(limits.machinesPerAgent),
+    /** Checked one by one with `listedMachineSchema`, so that a bad one does not cost the others. */
+    machines: z.array(z.unknown()).max(limits.machinesPerAgent),
     /** The list is too long for one frame, and goes on in the next hello. */
     more: z.boolean().optional(),
   }),

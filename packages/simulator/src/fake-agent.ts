@@ -64,6 +64,7 @@ export class FakeAgent {
   private readonly offered = new Map<string, FrameOf<'command'>>();
   private readonly awaitingStored = new Map<number, (stored: boolean) => void>();
   private socket?: WebSocket;
+  private onBound?: () => void;
   private seq = 0;
 
   constructor(readonly options: FakeAgentOptions) {}
@@ -78,8 +79,9 @@ export class FakeAgent {
     socket.on('message', (data) => this.handle(JSON.parse(data.toString()) as ServerFrame));
     socket.on('error', () => socket.terminate());
     this.sayHello();
-    await new Promise((resolve, reject) => {
-      socket.once('message', resolve).once('close', (code, reason) => {
+    await new Promise<void>((resolve, reject) => {
+      this.onBound = resolve;
+      socket.once('close', (code, reason) => {
         clearInterval(timer);
         if (this.socket === socket) this.awaitingStored.forEach((settle) => settle(false));
         reject(new Error(`closed with ${code} ${reason.toString()}`));
@@ -157,6 +159,7 @@ export class FakeAgent {
     this.options.onFrame?.(frame);
     switch (frame.type) {
       case 'bound':
+        this.onBound?.();
         return this.rebind(frame.serials, [...this.bound], frame.claimed);
       case 'boundChange':
         return this.rebind(frame.added, frame.removed, frame.claimed);

@@ -1,7 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
-import { agentFrameSchema, limits, type AgentFrame, type ServerFrame } from '@rigdeck/contract';
+import {
+  type AgentFrame,
+  agentFrameSchema,
+  limits,
+  listedMachineSchema,
+  type ServerFrame,
+} from '@rigdeck/contract';
 import { generate } from 'selfsigned';
 import { WebSocketServer } from 'ws';
 
@@ -54,7 +60,8 @@ export async function startFrameServer({ bindAll, onFrame }: FrameServerOptions 
       else server.frames.push(frame);
       if (frame.type === 'reports') server.send({ type: 'stored', seq: frame.seq });
       if (frame.type !== 'hello') return;
-      if (bindAll) for (const { serial } of frame.machines) server.bound.add(serial);
+      if (bindAll)
+        for (const each of frame.machines) server.bound.add(listedMachineSchema.parse(each).serial);
       if (frame.more) return;
       server.send({ type: 'bound', serials: [...server.bound], claimed: server.bound.size > 0 });
     });

@@ -1,10 +1,11 @@
 import {
+  type AgentFrame,
+  type AgentFrameOf,
   agentFrameSchema,
   COPIED_AGENT_CLOSE_CODE,
   limits,
-  type AgentFrame,
-  type AgentFrameOf,
   type ListedMachine,
+  listedMachineSchema,
   type ServerFrame,
 } from '@rigdeck/contract';
 import type { RawData, WebSocket } from 'ws';
@@ -111,7 +112,14 @@ export class AgentConnection implements AgentLink {
   }
 
   private async greet({ machines, more, ...hello }: AgentFrameOf<'hello'>): Promise<void> {
-    const listed = this.listedSoFar.concat(machines);
+    const checked = machines.map((machine) => listedMachineSchema.safeParse(machine));
+    const firstBad = checked.findIndex(({ error }) => error);
+    const error = checked[firstBad]?.error;
+    if (error) {
+      const message = `machines[${firstBad}] was dropped. ${describeBreach(error)}`;
+      this.send({ type: 'error', message });
+    }
+    const listed = this.listedSoFar.concat(checked.flatMap(({ data }) => data ?? []));
     this.listedSoFar = [];
     if (listed.length > limits.machinesPerAgent) {
       const message = `An agent lists at most ${limits.machinesPerAgent} machines.`;

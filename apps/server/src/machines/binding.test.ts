@@ -146,6 +146,18 @@ test('a new hello updates what a machine can do, and keeps the name that the own
   });
 });
 
+test('a bad machine in a hello is named, and costs the others nothing', async () => {
+  const user = await newUser(server);
+  const { agent, serials } = await newAgent(server, [{}, { model: 'S19\0' }, { serial: 'x' }, {}]);
+  expect(agent.framesOf('error')).toMatchObject([
+    { message: expect.stringMatching(/^machines\[1\].*model/s) },
+  ]);
+  expect((await bind(user, serials[0], agent.claimCode)).body.bindState).toBe('bound');
+  expect((await user.call(machineApi.listAgents)).items).toMatchObject([
+    { offered: [{ serial: serials[3] }] },
+  ]);
+});
+
 test('a broken frame is answered with its cause and costs nothing else', async () => {
   const { agent } = await newAgent(server);
   agent.send({ type: 'ack', id: 'nope' });
