@@ -195,8 +195,10 @@ export class FakeAgent {
     if (commandType === 'setMode') this.set(serial, proceedPayloadSchemas.setMode.parse(payload));
     if (commandType === 'restart') this.set(serial, { uptimeS: 0 });
     if (commandType === 'setPools') {
-      const [first] = proceedPayloadSchemas.setPools.parse(payload).pools;
-      this.set(serial, { pool: first && { url: first.url, worker: first.worker } });
+      const pools = proceedPayloadSchemas.setPools
+        .parse(payload)
+        .pools.map(({ url, worker }) => ({ url, worker }));
+      this.set(serial, { pool: pools[0], pools });
     }
     void this.report([serial]);
     this.send({ type: 'result', id, ok: true });
