@@ -107,8 +107,9 @@ export async function startAgent(
   const file = join(folder, 'miners.csv');
   await writeFile(file, minersCsv(miners));
   const link = ['--server', server.url, '--ca', server.caFile];
-  const args = ['run', ...link, '--data-dir', folder, '--page-port', '0', '--miners', file];
-  return launch(program, args, env);
+  const args = ['run', ...link, '--page-port', '0', '--miners', file];
+  const launchOn = (dataDir: string) => launch(program, [...args, '--data-dir', dataDir], env);
+  return { ...launchOn(folder), folder, minersFile: file, launchOn };
 }
 
 /** Starts a new agent for these miners, and resolves once it shows its code and a serial. */

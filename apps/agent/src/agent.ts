@@ -78,6 +78,13 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
       fleet.setBound(serials);
       runner.lights.putOutAllBut(serials);
     },
+    notesOf: (serial) => roster.get(serial)?.notes ?? {},
+    onRemembered(machines) {
+      fleet.restore(machines);
+      for (const { serial, lightOffInMs } of machines) {
+        if (lightOffInMs !== undefined) runner.lights.inherit(serial, lightOffInMs);
+      }
+    },
     trouble: () => health.trouble,
     onHandover: () => runner.distrustEarlierAcks(),
     onCommand: (frame) => runner.receive(frame),
@@ -92,6 +99,7 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
     report: (serial, reading, beganAt) => fleet.report(serial, reading, beganAt),
   });
 
+  roster.onNotesChange = (serial) => link.sendNotes(serial);
   await health.check();
 
   async function waitUntil(holds: () => boolean, atMostMs: number): Promise<void> {

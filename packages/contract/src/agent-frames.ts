@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ownTroubleSchema } from './agents';
 import { limits } from './limits';
+import { marksSchema } from './machine-marks';
 import { claimCodeSchema, limitationSchema, machineNameSchema } from './machines';
 import { commandTypeSchema } from './orders';
 import { idSchema, instantSchema, lineSchema, serialSchema } from './primitives';
@@ -29,8 +30,23 @@ export const listedMachineSchema = z.object({
   /** By default 3. */
   poolSlots: z.int().min(0).max(64).optional(),
   limitation: limitationSchema.optional(),
+  marks: marksSchema.optional(),
 });
 export type ListedMachine = z.infer<typeof listedMachineSchema>;
+
+/** What a driver must remember about a machine, such as its power profile before sleep. */
+const driverNotesSchema = z
+  .record(lineSchema.max(40), lineSchema.max(200))
+  .refine((notes) => Object.keys(notes).length <= 16, 'At most 16 notes');
+export type DriverNotes = z.infer<typeof driverNotesSchema>;
+
+/** A bound machine as the server knows it, for an agent that may be new to it. */
+const rememberedMachineSchema = listedMachineSchema.extend({
+  notes: driverNotesSchema.optional(),
+  /** Its light was switched on, and is to go off in this long. */
+  lightOffInMs: z.number().min(0).optional(),
+});
+export type RememberedMachine = z.infer<typeof rememberedMachineSchema>;
 
 export const agentFrameSchema = z.discriminatedUnion('type', [
   z.object({
@@ -54,6 +70,7 @@ export const agentFrameSchema = z.discriminatedUnion('type', [
     sentAt: instantSchema.optional(),
     backfill: z.boolean().optional(),
   }),
+  z.object({ type: z.literal('notes'), serial: serialSchema, notes: driverNotesSchema }),
   z.object({ type: z.literal('ack'), id: idSchema }),
   z.object({
     type: z.literal('result'),
@@ -79,6 +96,8 @@ export const proceedPayloadSchemas = {
 export const serverFrameSchema = z.discriminatedUnion('type', [
   // First on a link whose hello has a `processId`. `handovers` counts the changes of process.
   z.object({ type: z.literal('welcome'), handovers: z.int() }),
+  // On such a link, before the `bound` or `boundChange` that names these machines.
+  z.object({ type: z.literal('remembered'), machines: z.array(rememberedMachineSchema) }),
   // `claimed`: an account owns this agent, so its claim code no longer counts.
   z.object({ type: z.literal('bound'), serials: z.array(z.string()), claimed: z.boolean() }),
   z.object({

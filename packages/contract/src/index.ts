@@ -20,6 +20,7 @@ export * from './holds';
 export * from './limits';
 export * from './live-frames';
 export * from './locale';
+export * from './machine-marks';
 export * from './machines';
 export * from './metrics';
 export * from './notices';

@@ -1,7 +1,7 @@
-import type { ListedMachine } from '@rigdeck/contract';
+import { hasMarks, type ListedMachine } from '@rigdeck/contract';
 import { abilitiesOf } from '../switching/abilities';
 import type { Identity, Miner } from '../drivers/driver';
-import { hasMarks, marksOf } from './identity';
+import { marksOf } from './identity';
 
 /** A machine that cannot be told from another is never switched. */
 export function describeMiner(

@@ -1,9 +1,9 @@
-import type { ListedMachine } from '@rigdeck/contract';
+import { type ListedMachine, marksMatch, type RememberedMachine } from '@rigdeck/contract';
 import type { Reading } from '../drivers/driver';
 import { FaultDetector } from '../drivers/fault-detector';
 import type { SwitchTarget } from '../switching/ports';
 import type { AddressList } from './address-list';
-import { marksMatch, marksOf } from './identity';
+import { marksOf } from './identity';
 import { MachineList, type MachineListOptions } from './machine-list';
 import type { Recognise } from './polled-address';
 import { Poller } from './poller';
@@ -47,11 +47,15 @@ export class Fleet {
   }
 
   list(): ListedMachine[] {
-    return this.machines.all().map((machine) => machine.listed);
+    return this.machines.all().map(({ listed, marks }) => ({ ...listed, marks }));
   }
 
   rows(): FleetRow[] {
     return rowsOf(this.machines.all(), this.poller, (machine) => this.latest.get(machine)?.figures);
+  }
+
+  restore(remembered: RememberedMachine[]): void {
+    this.machines.restore(remembered);
   }
 
   setBound(serials: ReadonlySet<string>): void {

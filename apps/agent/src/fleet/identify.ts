@@ -1,6 +1,6 @@
-import { MINUTE } from '@rigdeck/contract';
+import { hasMarks, type Marks, marksMatch, MINUTE } from '@rigdeck/contract';
 import { MinerError, type Identity, type Miner } from '../drivers/driver';
-import { hasMarks, marksMatch, marksOf, type Marks } from './identity';
+import { marksOf } from './identity';
 import type { MachineList } from './machine-list';
 import type { KnownMachine, Roster } from './roster';
 import type { PolledAddress, AddressProblem } from './polled-address';

@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { limits, MINUTE, SECOND } from '@rigdeck/contract';
+import {
+  hasMarks,
+  limits,
+  MINUTE,
+  pairMachines,
+  type RememberedMachine,
+  SECOND,
+} from '@rigdeck/contract';
 import type { Identity, Miner } from '../drivers/driver';
 import { coalesced, every, type Clock } from '../platform/clock';
 import { addressLabel } from './address-list';
@@ -66,6 +73,31 @@ export class MachineList {
     }
     if (earlierHere && !roster.get(earlierHere.listed.serial)) this.answeredAt.delete(earlierHere);
     this.answeredAt.set(machine, clock.monotonicMs());
+  }
+
+  /** Gives machines the ids and notes that they have on the server, and lists those not found yet. */
+  restore(remembered: RememberedMachine[]): void {
+    const { roster } = this.options;
+    const arriving = remembered.filter(({ serial }) => !roster.get(serial)?.bound);
+    const unbound = roster.all().filter(({ bound }) => !bound);
+    const pairs = pairMachines(
+      arriving,
+      unbound.map((machine) => ({ ...machine.listed, marks: machine.marks, machine })),
+    );
+    for (const each of arriving) {
+      const found = pairs.get(each)?.machine;
+      // With no marks it could not be recognised later, and would only hold its id.
+      if (!found && !(each.marks && hasMarks(each.marks))) continue;
+      const machine = roster.adopt(each, found);
+      if (!this.answeredAt.has(machine)) this.answeredAt.set(machine, -Infinity);
+    }
+    for (const { serial, notes } of remembered) {
+      const machine = roster.get(serial);
+      if (!machine) continue;
+      // The agent that has had the machine bound has the newer notes.
+      machine.notes = machine.bound ? { ...notes, ...machine.notes } : (notes ?? machine.notes);
+    }
+    this.changed();
   }
 
   /** Has the roster saved, and the server told. */

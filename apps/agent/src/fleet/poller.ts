@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import { hasMarks } from '@rigdeck/contract';
 import type { Miner, Reading } from '../drivers/driver';
 import type { Clock } from '../platform/clock';
 import type { AddressList } from './address-list';
 import { identityOf, whoAnswered } from './identify';
-import { hasMarks, marksOf } from './identity';
+import { marksOf } from './identity';
 import type { MachineList } from './machine-list';
 import { PollScheduler } from './poll-scheduler';
 import { PolledAddress, readProblemOf, type Recognise } from './polled-address';

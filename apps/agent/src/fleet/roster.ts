@@ -1,10 +1,17 @@
 import { RemedyError } from '@rigdeck/cli-kit';
-import { coalesce, listedMachineSchema } from '@rigdeck/contract';
+import {
+  coalesce,
+  hasMarks,
+  type ListedMachine,
+  listedMachineSchema,
+  MADE_UP_ID_PREFIX,
+  type Marks,
+  marksMatch,
+} from '@rigdeck/contract';
 import { z } from 'zod';
 import type { DataFolder } from '../platform/data-folder';
 import type { MachineNotes } from '../drivers/driver';
 import { randomCode } from '../platform/random-code';
-import { hasMarks, marksMatch, type Marks } from './identity';
 
 const FILE = 'machines.json';
 
@@ -21,6 +28,7 @@ export type KnownMachine = z.infer<typeof knownMachineSchema>;
 
 /** Every machine that the agent has met, kept across restarts. */
 export class Roster {
+  onNotesChange?: (serial: string) => void;
   private readonly byId = new Map<string, KnownMachine>();
   private readonly byMark = new Map<string, KnownMachine[]>();
   private readonly byAddress = new Map<string, KnownMachine>();
@@ -63,12 +71,17 @@ export class Roster {
       .find((machine) => marksMatch(machine.marks, marks));
   }
 
-  /** Its id is its serial, else its MAC, else one made up here. */
   enrol(marks: Marks): KnownMachine {
-    const serial =
-      [marks.serial, marks.mac].find((mark) => mark && !this.byId.has(mark)) ??
-      `RD${randomCode(12)}`;
-    const listed = { serial, model: '', capabilities: [] };
+    const listed = { serial: this.freeIdFor(marks), model: '', capabilities: [] };
+    return this.add({ listed, marks, addressKey: null, bound: false, notes: {} });
+  }
+
+  /** Takes in a machine that is bound on the server. `found` is that machine, if it was met here. */
+  adopt(bound: ListedMachine, found: KnownMachine | undefined): KnownMachine {
+    const holder = this.byId.get(bound.serial);
+    if (holder && holder !== found) this.changeId(holder, this.freeIdFor(holder.marks));
+    if (found) return this.changeId(found, bound.serial);
+    const { marks = { serial: null, mac: null }, ...listed } = listedMachineSchema.parse(bound);
     return this.add({ listed, marks, addressKey: null, bound: false, notes: {} });
   }
 
@@ -99,9 +112,24 @@ export class Roster {
       get: (key) => machine.notes[key],
       set: (key, value) => {
         machine.notes[key] = value;
+        this.onNotesChange?.(machine.listed.serial);
         return this.save();
       },
     };
+  }
+
+  /** Its serial, else its MAC, else one made up here. */
+  private freeIdFor({ serial, mac }: Marks): string {
+    return (
+      [serial, mac].find((mark) => mark && !this.byId.has(mark)) ??
+      MADE_UP_ID_PREFIX + randomCode(12)
+    );
+  }
+
+  private changeId(machine: KnownMachine, serial: string): KnownMachine {
+    this.byId.delete(machine.listed.serial);
+    machine.listed = { ...machine.listed, serial };
+    return this.add(machine);
   }
 
   private add(machine: KnownMachine): KnownMachine {

@@ -15,6 +15,7 @@ async function linked(access = {}, options = {}) {
     clock,
     bound: [],
     listMachines: () => machines,
+    notesOf: () => ({}),
     trouble: () => undefined,
     onBound: () => {},
     onCommand: () => {},

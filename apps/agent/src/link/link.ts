@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import {
   type AgentFrameOf,
   CLAIM_CODE_LENGTH,
+  type DriverNotes,
   type ListedMachine,
   MINUTE,
   type OwnTrouble,
+  type RememberedMachine,
   SECOND,
   type ServerFrame,
 } from '@rigdeck/contract';
@@ -28,6 +30,8 @@ export interface LinkOptions {
   /** What was bound when the agent last ran. It holds until the server says otherwise. */
   bound: Iterable<string>;
   listMachines(): ListedMachine[];
+  notesOf(serial: string): DriverNotes;
+  onRemembered(machines: RememberedMachine[]): void;
   trouble(): OwnTrouble | undefined;
   /** Another process with this agent's secret has had the link since this one last did. */
   onHandover(): void;
@@ -49,6 +53,9 @@ export class Link {
   private bound: Set<string>;
   private readonly processId = randomUUID();
   private handovers?: number;
+  /** Bound machines whose notes this connection has carried. */
+  private notesSent = new Set<string>();
+  private remembered: RememberedMachine[] = [];
   private lastHello?: string;
   private cancelRenewal?: Cancel;
 
@@ -63,6 +70,8 @@ export class Link {
       received: (frame) => this.receive(frame),
       closed: (problem) => {
         this.lastHello = undefined;
+        this.notesSent.clear();
+        this.remembered = [];
         this.outbox.disconnect();
         this.state = problem;
         options.onChange();
@@ -82,6 +91,12 @@ export class Link {
   send(frame: AgentFrameOf<'ack' | 'result'>): void {
     if (frame.type === 'ack') this.connection.send(JSON.stringify(frame));
     else this.outbox.result(frame);
+  }
+
+  sendNotes(serial: string): void {
+    const notes = this.options.notesOf(serial);
+    if (Object.keys(notes).length === 0) return;
+    this.connection.send(JSON.stringify({ type: 'notes', serial, notes }));
   }
 
   private sayHello(): void {
@@ -104,12 +119,17 @@ export class Link {
         if (frame.handovers !== this.handovers) this.options.onHandover();
         this.handovers = frame.handovers;
         return;
+      case 'remembered':
+        return void this.remembered.push(...frame.machines);
       case 'bound':
         this.bound = new Set(frame.serials);
         return this.applyBinding(frame.claimed);
       case 'boundChange':
         // One that is added while bound was unbound meanwhile, and starts afresh for its new owner.
-        for (const serial of [...frame.removed, ...frame.added]) this.bound.delete(serial);
+        for (const serial of [...frame.removed, ...frame.added]) {
+          this.bound.delete(serial);
+          this.notesSent.delete(serial);
+        }
         this.outbox.setBound(this.bound);
         this.options.onBound(this.bound);
         for (const serial of frame.added) this.bound.add(serial);
@@ -130,9 +150,12 @@ export class Link {
 
   private applyBinding(claimed: boolean): void {
     this.state = 'connected';
+    if (this.remembered.length > 0) this.options.onRemembered(this.remembered.splice(0));
     this.outbox.setBound(this.bound);
     this.outbox.connect(this.connection);
     this.options.onBound(this.bound);
+    for (const serial of this.bound) if (!this.notesSent.has(serial)) this.sendNotes(serial);
+    this.notesSent = new Set(this.bound);
     const wasReleased = !claimed && !this.claimCode;
     this.setClaimed(claimed);
     // A new code is shown with the answer to its hello, when the server knows it.

@@ -21,13 +21,15 @@ export class Lights {
   private readonly timers = new Map<string, Cancel>();
 
   constructor(private readonly ports: SwitchingPorts) {
-    const { clock, journal } = ports;
-    for (const entry of journal.all()) {
-      if (entry.stage !== 'lit') continue;
-      // The wall clock may have jumped while the agent was down.
-      const leftMs = Math.min(Math.max(entry.offAt - clock.wallMs(), 0), LIT_MS);
-      this.schedule(entry.serial, clock.monotonicMs() + leftMs, UPKEEP_WINDOW_MS + LAPSE_MARGIN_MS);
+    for (const entry of ports.journal.all()) {
+      if (entry.stage === 'lit') this.resume(entry.serial, entry.offAt - ports.clock.wallMs());
     }
+  }
+
+  /** Takes on a light that an earlier agent switched on. */
+  inherit(serial: string, offInMs: number): void {
+    const isKnown = this.timers.has(serial) || this.ports.journal.get(journalKey(serial));
+    if (!isKnown) this.resume(serial, offInMs);
   }
 
   locate(operation: Operation, on: boolean): Promise<void> {
@@ -72,6 +74,12 @@ export class Lights {
     } finally {
       if (this.latest.get(serial) === operation) this.latest.delete(serial);
     }
+  }
+
+  private resume(serial: string, offInMs: number): void {
+    // The wall clock may have jumped since it was lit.
+    const offAt = this.ports.clock.monotonicMs() + Math.min(Math.max(offInMs, 0), LIT_MS);
+    this.schedule(serial, offAt, UPKEEP_WINDOW_MS + LAPSE_MARGIN_MS);
   }
 
   private schedule(serial: string, offAt: number, withinMs: number): void {

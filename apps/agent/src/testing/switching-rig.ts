@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE, type CommandType } from '@rigdeck/contract';
+import { type CommandType, marksMatch, MINUTE } from '@rigdeck/contract';
 import type { SimulatedMinerOptions } from '@rigdeck/simulator';
 import { recognise } from '../drivers/recognise';
-import { marksMatch, marksOf } from '../fleet/identity';
+import { marksOf } from '../fleet/identity';
 import { Journal } from '../switching/journal';
 import { CommandRunner } from '../switching/command-runner';
 import { startMiner } from './fixtures';

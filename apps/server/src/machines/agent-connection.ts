@@ -15,6 +15,7 @@ import { forgetIfUnclaimed } from './agents';
 import { handOver } from './copied-agents';
 import { findAgent, recordHello } from './hello';
 import type { LinkState } from './link-state';
+import { sendRemembered } from './remembered';
 
 const MAX_UNSENT_BYTES = 8 * limits.messageBytes;
 const TRY_AGAIN_LATER = 1013;
@@ -35,6 +36,8 @@ export class AgentConnection implements AgentLink {
   machineIds = new Map<string, string>();
   readonly openedAt = Date.now();
 
+  /** An agent that names no process is older than that frame. */
+  private takesRemembered = false;
   private heardAt = performance.now();
   private listedSoFar: ListedMachine[] = [];
   private work = Promise.resolve();
@@ -67,11 +70,8 @@ export class AgentConnection implements AgentLink {
   refresh(): void {
     this.inTurn(async () => {
       const before = { userId: this.userId, machineIds: this.machineIds };
-      await this.readBinding();
-      // A serial that was unbound and bound again is a new machine, which wants a first report.
-      const added = [...this.machineIds]
-        .filter(([serial, id]) => before.machineIds.get(serial) !== id)
-        .map(([serial]) => serial);
+      const added = await this.readBinding();
+      if (this.takesRemembered && added.length > 0) await sendRemembered(this.ctx, this, added);
       const removed = [...before.machineIds.keys()].filter((each) => !this.machineIds.has(each));
       if (added.length + removed.length === 0 && before.userId === this.userId) return;
       this.send({ type: 'boundChange', added, removed, claimed: this.userId !== null });
@@ -148,7 +148,16 @@ export class AgentConnection implements AgentLink {
       machines: listed,
     });
     if (agentId !== this.agentId) this.register(agentId);
-    await this.readBinding();
+    const added = await this.readBinding();
+    this.takesRemembered = processId !== '';
+    if (this.takesRemembered && added.length > 0) {
+      const knownToIt = new Set(isFirst ? listed.map(({ serial }) => serial) : []);
+      await sendRemembered(
+        this.ctx,
+        this,
+        added.filter((serial) => !knownToIt.has(serial)),
+      );
+    }
     this.send({ type: 'bound', serials: [...this.machineIds.keys()], claimed: !!this.userId });
     this.ctx.agents.emit(isFirst ? 'opened' : 'rebound', this);
   }
@@ -162,7 +171,9 @@ export class AgentConnection implements AgentLink {
     this.linkState.changed(agentId);
   }
 
-  private async readBinding(): Promise<void> {
+  /** Gives the serials that are new to this link. One that was unbound and bound again is new. */
+  private async readBinding(): Promise<string[]> {
+    const before = this.machineIds;
     const rows = await this.ctx.db
       .selectFrom('agents')
       .leftJoin('machines', 'machines.agent_id', 'agents.id')
@@ -172,6 +183,9 @@ export class AgentConnection implements AgentLink {
     this.userId = rows[0]?.user_id ?? null;
     this.machineIds = new Map(
       rows.flatMap(({ serial, id }) => (serial && id ? [[serial, id]] : [])),
+    );
+    return [...this.machineIds].flatMap(([serial, id]) =>
+      before.get(serial) === id ? [] : serial,
     );
   }
 

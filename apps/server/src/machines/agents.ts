@@ -1,15 +1,11 @@
 import type { Agent } from '@rigdeck/contract';
 import { pick } from 'es-toolkit';
 import { sql } from 'kysely';
-import { recordActivity } from '../activity/activity';
 import type { Context } from '../platform/context';
-import { anyOf } from '../platform/db/database';
 import { publish } from '../platform/events';
 import type { Caller } from '../platform/http/api';
-import { ApiError, notFound } from '../platform/http/api-error';
-import { refundAttempt, spendAttempt } from '../platform/throttle';
-import { updateDescriptions, bindListed, releaseEmptyAgents } from './binding';
-import { claimAgent, claimHash, claimThrottle } from './claims';
+import { notFound } from '../platform/http/api-error';
+import { bindListed } from './binding';
 import { lockFleets } from './fleet-lock';
 
 export async function forgetIfUnclaimed(ctx: Context, agentId: string): Promise<void> {
@@ -80,44 +76,5 @@ export function bindAll(ctx: Context, caller: Caller, agentId: string): Promise<
       .where('user_id', '=', caller.userId)
       .executeTakeFirstOrThrow(notFound);
     return bindListed(ctx, trx, caller, agent);
-  });
-}
-
-/** Moves machines to the relay that replaces theirs. They keep their ids, and so their history. */
-export async function moveToAgent(
-  ctx: Context,
-  caller: Caller,
-  claimCode: string,
-): Promise<{ agentId: string; moved: number }> {
-  const { userId } = caller;
-  await spendAttempt(ctx, claimThrottle(userId));
-  return ctx.db.transaction().execute(async (trx) => {
-    await lockFleets(trx, userId);
-    const agent = await claimAgent(ctx, trx, userId, claimHash(ctx, claimCode));
-    if (!agent) throw new ApiError('claim_code_unknown');
-    const moving = await trx
-      .selectFrom('machines')
-      .select(['id', 'agent_id'])
-      .where('user_id', '=', userId)
-      .where('serial', '=', anyOf(agent.machines.map(({ serial }) => serial)))
-      .execute();
-    if (moving.length === 0) throw new ApiError('nothing_to_move');
-
-    const ids = moving.map(({ id }) => id);
-    await trx
-      .updateTable('machines')
-      .set({ agent_id: agent.id })
-      .where('id', '=', anyOf(ids))
-      .execute();
-    await updateDescriptions(trx, userId, agent);
-    await releaseEmptyAgents(
-      ctx,
-      trx,
-      moving.map(({ agent_id }) => agent_id),
-    );
-    await recordActivity(ctx, trx, caller, { kind: 'machines_moved', count: ids.length });
-    await publish(trx, 'machines', userId, ids);
-    await refundAttempt(ctx, trx, claimThrottle(userId));
-    return { agentId: agent.id, moved: ids.length };
   });
 }

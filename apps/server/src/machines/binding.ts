@@ -1,37 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type ListedMachine } from '@rigdeck/contract';
 import { sortBy } from 'es-toolkit';
-import type { Expression, ExpressionBuilder, Selectable, SqlBool } from 'kysely';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { recordActivity, type Actor } from '../activity/activity';
 import type { Context } from '../platform/context';
-import { givenRows, insertRows } from '../platform/db/bulk';
+import { insertRows } from '../platform/db/bulk';
 import { anyOf, type Db, type Tables } from '../platform/db/database';
 import { publish, publishEach } from '../platform/events';
 import { ApiError } from '../platform/http/api-error';
+import { describedColumns, toDescription } from './descriptions';
 import { lockFleets } from './fleet-lock';
 
 export interface OwnedAgent {
   id: string;
   machines: ListedMachine[];
-}
-
-/** The columns of a machine that follow its agent's hello. */
-const described = ['model', 'firmware', 'address', 'abilities'] as const;
-type Description = Pick<Selectable<Tables['machines']>, 'serial' | (typeof described)[number]>;
-
-function describe(listed: ListedMachine): Description {
-  return {
-    serial: listed.serial,
-    model: listed.model,
-    firmware: listed.firmware ?? null,
-    address: listed.address ?? null,
-    abilities: {
-      capabilities: listed.capabilities,
-      whileHibernating: listed.whileHibernating ?? [],
-      poolSlots: listed.poolSlots ?? limits.poolsPerProfile,
-      limitation: listed.limitation ?? null,
-    },
-  };
 }
 
 export function hasNoMachines(eb: ExpressionBuilder<Tables, 'agents'>): Expression<SqlBool> {
@@ -75,7 +57,7 @@ export async function bindListed(
   const claimIds = new Map(claims.map(({ serial, id }) => [serial, id]));
   // In one order, so that two accounts that bind the same serials cannot deadlock.
   const rows = sortBy(free, ['serial']).map((listed) => ({
-    ...describe(listed),
+    ...toDescription(listed),
     id: claimIds.get(listed.serial) ?? randomUUID(),
     user_id: actor.userId,
     agent_id: agent.id,
@@ -89,7 +71,7 @@ export async function bindListed(
     'serial',
     'name',
     'bound_at',
-    ...described,
+    ...describedColumns,
   ] as const;
   const bound = await insertRows(trx, 'machines', columns, rows)
     .onConflict((conflict) => conflict.column('serial').doNothing())
@@ -113,32 +95,11 @@ export async function bindListed(
   return ids.length;
 }
 
-/** Brings the bound machines' descriptions up to what their agent now lists. */
-export async function updateDescriptions(db: Db, userId: string, agent: OwnedAgent): Promise<void> {
-  const changed = await db
-    .updateTable('machines')
-    .from(givenRows('machines', ['serial', ...described], agent.machines.map(describe)))
-    .set(({ ref }) => Object.fromEntries(described.map((name) => [name, ref(`given.${name}`)])))
-    .where('machines.agent_id', '=', agent.id)
-    .whereRef('machines.serial', '=', 'given.serial')
-    .where((eb) =>
-      eb.or(
-        described.map((name) =>
-          eb(`machines.${name}`, 'is distinct from', eb.ref(`given.${name}`)),
-        ),
-      ),
-    )
-    .returning('machines.id')
-    .execute();
-  const ids = changed.map(({ id }) => id);
-  if (ids.length > 0) await publish(db, 'machines', userId, ids);
-}
-
 /** Tells these agents that they lost machines. One that is left with none belongs to nobody. */
 export async function releaseEmptyAgents(ctx: Context, trx: Db, agentIds: string[]): Promise<void> {
   await trx
     .updateTable('agents')
-    .set({ user_id: null, name: '', since: ctx.clock.now() })
+    .set({ user_id: null, name: '', replaced_by: null, since: ctx.clock.now() })
     .where('id', '=', anyOf(agentIds))
     .where(hasNoMachines)
     .execute();

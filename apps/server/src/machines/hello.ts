@@ -4,8 +4,9 @@ import type { Selectable } from 'kysely';
 import type { Context } from '../platform/context';
 import { jsonb, type Tables } from '../platform/db/database';
 import { publish } from '../platform/events';
-import { updateDescriptions } from './binding';
 import { claimHash, settleWaitingClaims } from './claims';
+import { updateDescriptions } from './descriptions';
+import { moveLateFinds } from './replacement';
 
 export type Hello = Omit<AgentFrameOf<'hello'>, 'machines'> & { machines: ListedMachine[] };
 
@@ -35,7 +36,7 @@ export async function recordHello(
   // A reconnect changes nothing, and thousands of them come at once.
   if (known?.user_id && known.hello_hash === hash) return known.id;
 
-  const said = { hello_hash: hash, version: version ?? null, trouble: trouble ?? null };
+  const said = { hello_hash: '', version: version ?? null, trouble: trouble ?? null };
   const shownCode = {
     claim_hash: claimCode ? claimHash(ctx, claimCode) : null,
     since: ctx.clock.now(),
@@ -58,7 +59,6 @@ export async function recordHello(
       .returning(['id', 'user_id', 'claim_hash'])
       .executeTakeFirstOrThrow();
     if (stored.user_id) {
-      await updateDescriptions(trx, stored.user_id, { id: stored.id, machines });
       await publish(trx, 'agents', stored.user_id, [stored.id]);
       return stored;
     }
@@ -67,6 +67,12 @@ export async function recordHello(
     }
     return { ...stored, ...shownCode };
   });
+  if (agent.user_id) {
+    await moveLateFinds(ctx, agent.user_id, { id: agent.id, machines });
+    await updateDescriptions(ctx.db, agent.id, machines);
+  }
   await settleWaitingClaims(ctx, agent);
+  // Last, so that a hello which failed halfway is taken in again.
+  await ctx.db.updateTable('agents').set({ hello_hash: hash }).where('id', '=', agent.id).execute();
   return agent.id;
 }

@@ -1,7 +1,8 @@
 import { machineApi } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
-import { bindAll, listAgents, moveToAgent, renameAgent } from './agents';
+import { bindAll, listAgents, renameAgent } from './agents';
+import { moveToAgent } from './replacement';
 
 export function serveAgents(api: Api, ctx: Context): void {
   api.serve(machineApi.listAgents, async ({ caller }) => ({

@@ -1,7 +1,9 @@
 import type {
+  DriverNotes,
   HoldReason,
   ListedMachine,
   Machine,
+  Marks,
   Mode,
   OwnTrouble,
   ReportedPool,
@@ -37,6 +39,8 @@ declare module '../platform/db/database' {
       /** Without a link, when it was last heard. With one, when that opened. */
       last_contact_at: Date | null;
       trouble: OwnTrouble | null;
+      /** The agent that its remaining machines move to, once that one finds them. */
+      replaced_by: string | null;
       /** The process that last had its link. Empty if the hello named none. */
       process_id: Generated<string>;
       /** The last few that had it, oldest first. */
@@ -56,6 +60,9 @@ declare module '../platform/db/database' {
       model: string;
       firmware: string | null;
       address: string | null;
+      /** These two are kept for the agent that replaces its present one. */
+      marks: Marks | null;
+      driver_notes: DriverNotes | null;
       abilities: Abilities;
       bound_at: Date;
       active_pool_profile_id: string | null;

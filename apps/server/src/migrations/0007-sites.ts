@@ -9,6 +9,7 @@ alter table agents
   add server_id uuid,
   add last_contact_at timestamptz,
   add trouble text,
+  add replaced_by uuid,
   add process_id text not null default '',
   add process_ids text[] not null default '{}',
   add handovers integer not null default 0,
@@ -24,7 +25,7 @@ where numbered.id = agents.id;
 update agents set last_contact_at = (select max(seen_at)
   from machines join latest_reports on machine_id = machines.id where agent_id = agents.id);
 
-alter table machines add address text, add firmware text;
+alter table machines add address text, add firmware text, add marks jsonb, add driver_notes jsonb;
 
 update machines set address = listed.address
 from agents, jsonb_to_recordset(agents.hello_machines) as listed (serial text, address text)

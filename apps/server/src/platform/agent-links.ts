@@ -24,6 +24,7 @@ interface LinkEvents {
   rebound: [link: AgentLink];
   closed: [link: AgentLink];
   reports: [link: AgentLink, frame: AgentFrameOf<'reports'>];
+  notes: [link: AgentLink, frame: AgentFrameOf<'notes'>];
   ack: [link: AgentLink, frame: AgentFrameOf<'ack'>];
   result: [link: AgentLink, frame: AgentFrameOf<'result'>];
   /** Reports that came over these links are now their machines' latest. Most have no audience. */
