@@ -1,4 +1,4 @@
-import { machineApi } from '@rigdeck/contract';
+import { historyApi, HOUR, machineApi } from '@rigdeck/contract';
 import { randomSerial } from '@rigdeck/simulator';
 import { expect, test } from 'vitest';
 import { newAgent, newFleet, newUser, startTestServer, until } from '../testing';
@@ -13,6 +13,15 @@ async function replaceWith(user, machines) {
   return { agent, ...(await user.call(machineApi.moveToAgent, { body })) };
 }
 
+async function kill(user, { agent, agentId }) {
+  await agent.disconnect();
+  await until(async () =>
+    (await user.call(machineApi.listAgents)).items.some(
+      ({ id, connected }) => id === agentId && !connected,
+    ),
+  );
+}
+
 async function find(agent, ...machines) {
   const answers = agent.framesOf('bound').length;
   agent.options.machines.push(...machines);
@@ -23,8 +32,10 @@ async function find(agent, ...machines) {
 test("a machine found late follows through two replacements, and another site's stays", async () => {
   const user = await newUser(server);
   const other = await newFleet(server, user);
-  const [on, off] = (await newFleet(server, user, 2)).machines;
-  await replaceWith(user, [on]);
+  const first = await newFleet(server, user, 2);
+  const [on, off] = first.machines;
+  await kill(user, first);
+  await kill(user, await replaceWith(user, [on]));
   const { agent, agentId } = await replaceWith(user, [on]);
   await find(agent, off, other.machine);
   expect(await agentOf(user, off)).toBe(agentId);
@@ -62,4 +73,20 @@ test('an address moves a machine of the replaced site, and not one of another si
   expect(moved).toBe(2);
   expect(await agentOf(user, old.machines[1])).toBe(agentId);
   expect(await agentOf(user, other.machine)).toBe(other.agentId);
+});
+
+test("a site's history goes to the agent that replaces it", async () => {
+  const user = await newUser(server);
+  const old = await newFleet(server, user);
+  await old.agent.report();
+  await server.advance(HOUR / 2);
+  const ratesOf = async (agentId) =>
+    (await user.call(historyApi.fleet, { query: { agentId } })).points
+      .map(({ hashrateThs }) => hashrateThs)
+      .filter(Boolean);
+  const before = await ratesOf(old.agentId);
+  expect(before).not.toEqual([]);
+  await user.stepUp();
+  const { agentId } = await replaceWith(user, old.machines);
+  expect(await ratesOf(agentId)).toEqual(before);
 });

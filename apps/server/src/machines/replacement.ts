@@ -1,6 +1,6 @@
 // Machines that move to the agent which replaces theirs keep their ids, and so their history.
 import { pairMachines, type ListedMachine } from '@rigdeck/contract';
-import { uniq } from 'es-toolkit';
+import { countBy, uniq } from 'es-toolkit';
 import { recordActivity, type Actor } from '../activity/activity';
 import type { Context } from '../platform/context';
 import { anyOf, jsonb, type Db } from '../platform/db/database';
@@ -9,12 +9,13 @@ import { publish } from '../platform/events';
 import type { Caller } from '../platform/http/api';
 import { ApiError } from '../platform/http/api-error';
 import { refundAttempt, spendAttempt } from '../platform/throttle';
+import { listAgents } from './agents';
 import { releaseEmptyAgents, type OwnedAgent } from './binding';
 import { claimAgent, claimHash, claimThrottle } from './claims';
 import { describedColumns, toListedMachine, updateDescriptions } from './descriptions';
 import { lockFleets } from './fleet-lock';
 
-const MACHINES_PER_READ = 1000;
+const ROWS_PER_STATEMENT = 1000;
 
 type BoundMachine = ListedMachine & { id: string; agentId: string };
 /** Each bound machine with what the new agent lists for it, perhaps under another serial. */
@@ -27,7 +28,7 @@ async function machinesOf(db: Db, agents: { id: string }[]): Promise<BoundMachin
     .select(['id', 'agent_id', 'serial', ...describedColumns])
     .where('agent_id', '=', anyOf(agents.map(({ id }) => id)))
     .orderBy('id');
-  const chunks = inChunks(MACHINES_PER_READ, (after, limit) =>
+  const chunks = inChunks(ROWS_PER_STATEMENT, (after, limit) =>
     query.where('id', '>', after).limit(limit).execute(),
   );
   for await (const rows of chunks) {
@@ -108,6 +109,21 @@ async function move(
   return moved.length;
 }
 
+async function handOnHistory(db: Db, userId: string, oldId: string, newId: string): Promise<void> {
+  const ofOldSite = { user_id: userId, scope_id: oldId };
+  const some = db
+    .selectFrom('fleet_rollups')
+    .select('ts')
+    .where(({ and }) => and(ofOldSite))
+    .limit(ROWS_PER_STATEMENT);
+  const update = db
+    .updateTable('fleet_rollups')
+    .set({ scope_id: newId })
+    .where(({ and }) => and(ofOldSite))
+    .where('ts', 'in', some);
+  while ((await update.executeTakeFirst()).numUpdatedRows > 0);
+}
+
 /** Claims the agent that shows this code, and moves to it the account's machines that it has found. */
 export async function moveToAgent(
   ctx: Context,
@@ -125,19 +141,18 @@ export async function moveToAgent(
     .orderBy('since')
     .limit(1)
     .executeTakeFirstOrThrow(() => new ApiError('claim_code_unknown'));
-  const owned = await db
-    .selectFrom('agents')
-    .select(['id', 'name', 'server_id'])
-    .where('user_id', '=', userId)
-    .execute();
-  const silentIds = owned.flatMap(({ id, server_id }) => (server_id ? [] : id));
+  const owned = await listAgents(ctx, userId);
+  const silentIds = owned.flatMap(({ id, connected }) => (connected ? [] : id));
   const pairs = pairAcrossSites(await machinesOf(db, owned), shown.machines, silentIds);
-  const [replacedId] = agentIdsOf(pairs);
-  const name = owned.find(({ id }) => id === replacedId)?.name;
+  const leaving = countBy([...pairs.keys()], ({ agentId }) => agentId);
+  // One that goes on working with other machines keeps its name and its history.
+  const replaced = owned.find(
+    ({ id, connected, boundCount }) => leaving[id] && (!connected || leaving[id] === boundCount),
+  );
 
   const moved = await db.transaction().execute(async (trx) => {
     await lockFleets(trx, userId);
-    const agent = await claimAgent(ctx, trx, userId, hash, name);
+    const agent = await claimAgent(ctx, trx, userId, hash, replaced?.name);
     if (agent?.id !== shown.id) throw new ApiError('claim_code_unknown');
     const count = await move(ctx, trx, caller, agent, pairs);
     if (count === 0) throw new ApiError('nothing_to_move');
@@ -145,6 +160,7 @@ export async function moveToAgent(
     return count;
   });
   await updateDescriptions(db, shown.id, underBoundSerials(shown.machines, pairs));
+  if (replaced) await handOnHistory(db, userId, replaced.id, shown.id);
   return { agentId: shown.id, moved };
 }
 
