@@ -23,8 +23,8 @@ type Amount = number | null | undefined;
 type Moment = string | number | null | undefined;
 
 interface Doubts {
-  isEstimate: boolean;
-  isIncomplete: boolean;
+  isEstimate?: boolean;
+  isIncomplete?: boolean;
 }
 
 export interface Formats {
@@ -34,7 +34,7 @@ export interface Formats {
   /** With "≈" when it uses rated watts, and "at least" when it lacks some machines. */
   powerSum(sum: PowerSum): Quantity;
   energy(kwh: Amount, doubts: Doubts): Quantity;
-  efficiency(joulesPerTh: Amount): Quantity;
+  efficiency(joulesPerTh: Amount, doubts: Doubts): Quantity;
   temperature(celsius: Amount): Quantity;
   percent(outOf100: Amount): Quantity;
   duration(ms: Amount): string;
@@ -151,7 +151,11 @@ function formatsFor(locale: Locale): Formats {
         isIncomplete: sum.unknownPowerCount > 0,
       }),
     energy: (kwh, doubts) => doubted(scaled(kwh, energyScale), doubts),
-    efficiency: (joulesPerTh) => scaled(joulesPerTh, efficiencyScale, () => 1),
+    efficiency: (joulesPerTh, doubts) =>
+      doubted(
+        scaled(joulesPerTh, efficiencyScale, () => 1),
+        doubts,
+      ),
     temperature: (celsius) => quantity(celsius, '°C', 1),
     percent: (outOf100) => quantity(outOf100, '%'),
     duration: (ms) => (ms == null ? DASH : durationParts(ms).join(' ')),

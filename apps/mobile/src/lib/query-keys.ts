@@ -1,4 +1,4 @@
-import type { AlertView } from '@rigdeck/contract';
+import { type AlertView, type HistoryRange } from '@rigdeck/contract';
 
 /** A shorter key is the prefix of the longer ones in its group, so it invalidates them too. */
 export const queryKeys = {
@@ -10,8 +10,8 @@ export const queryKeys = {
   apiTokens: ['apiTokens'],
   fleet: ['fleet'],
   machine: (machineId: string) => ['machine', machineId],
-  history: (machineId: string) => ['history', 'machine', machineId],
-  fleetHistory: ['history', 'fleet'],
+  allHistory: ['history'],
+  history: (subjectId: string, range: HistoryRange) => ['history', subjectId, range],
   agents: ['agents'],
   allAlerts: ['alerts'],
   alerts: (view: AlertView) => ['alerts', view],

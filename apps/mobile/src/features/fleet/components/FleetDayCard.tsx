@@ -3,84 +3,108 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import { AppText, FigureCard, Tappable } from '@/shared/components';
-import { useFleet } from '@/stores/fleet';
-import { useDay } from '../hooks/use-history';
-import { measureFormats, seriesOf, wordRange, type Measure } from '../rules/series';
+import type { ShownTotals } from '../hooks/use-shown-totals';
+import type { Measure } from '../rules/series';
 import { fleetStrings } from '../strings';
-import { DayCurve } from './DayCurve';
+import { FleetCurve, type FleetCurveProps } from './FleetCurve';
+import { TotalHashrate } from './FleetHero';
 
-const measures: Measure[] = ['hashrateThs', 'tempC', 'powerW'];
+const measures = ['hashrateThs', 'tempC', 'powerW'] as const;
 
-interface CellProps {
-  measure: Measure;
-  selected: boolean;
-  onPress: () => void;
-}
+type TotalsProps = FleetCurveProps & { totals: ShownTotals };
 
-function TotalCell({ measure, selected, onPress }: CellProps): ReactElement {
+function LackingPower({ count }: { count: number }): ReactElement | null {
   const { t, format } = useStrings(fleetStrings);
-  const total = useFleet((fleet) => fleet.totals?.[measure === 'tempC' ? 'avgTempC' : measure]);
+  if (count === 0) return null;
   return (
-    <Tappable
-      role="radio"
-      aria-checked={selected}
-      onPress={onPress}
-      style={[styles.cell, selected && styles.selected]}
-    >
-      <AppText variant="caption" muted={!selected} centered>
-        {t(measure)}
-      </AppText>
-      <AppText variant="strong" tabular centered>
-        {format[measureFormats[measure]](total).text}
-      </AppText>
-    </Tappable>
+    <AppText variant="caption" muted>
+      {t('lackingPower', { count, shown: format.number(count) })}
+    </AppText>
   );
 }
 
-export function FleetDayCard(): ReactElement {
-  const { t, locale } = useStrings(fleetStrings);
+export function FleetDayCard({ totals, ...curve }: TotalsProps): ReactElement {
+  const { t, format } = useStrings(fleetStrings);
   const [shown, setShown] = useState<Measure>('hashrateThs');
-  const { data, error } = useDay();
-  const series = data && seriesOf(data, shown);
-  const absence = data ? t('noReadings') : error ? t('historyFailed') : '';
+  const figures = {
+    hashrateThs: format.hashrate(totals.hashrateThs),
+    tempC: format.temperature(totals.avgTempC),
+    powerW: format.powerSum(totals),
+  };
   return (
     <FigureCard style={styles.card}>
-      <View style={styles.caption}>
-        <AppText variant="label">{t('lastDay')}</AppText>
-        <AppText variant="caption" muted tabular>
-          {series ? wordRange(series, shown, locale) : absence}
-        </AppText>
-      </View>
-      <DayCurve spots={series?.spots ?? []} />
-      <View role="radiogroup" style={styles.cells}>
+      <FleetCurve {...curve} measure={shown} />
+      <View role="radiogroup" style={styles.line}>
         {measures.map((measure) => (
-          <TotalCell
+          <Tappable
             key={measure}
-            measure={measure}
-            selected={measure === shown}
+            role="radio"
+            aria-checked={measure === shown}
             onPress={() => setShown(measure)}
-          />
+            style={[styles.cell, measure === shown && styles.selected]}
+          >
+            <AppText variant="caption" muted={measure !== shown} centered>
+              {t(measure)}
+            </AppText>
+            <AppText variant="strong" tabular centered>
+              {figures[measure].text}
+            </AppText>
+          </Tappable>
         ))}
       </View>
+      <LackingPower count={totals.unknownPowerCount} />
+    </FigureCard>
+  );
+}
+
+/** The same figures in a third of the height. */
+export function CompactDayCard({ totals, ...curve }: TotalsProps): ReactElement {
+  const { t, format } = useStrings(fleetStrings);
+  const figures = { tempC: format.temperature(totals.avgTempC), powerW: format.powerSum(totals) };
+  return (
+    <FigureCard style={styles.compact}>
+      <View style={styles.line}>
+        <View style={styles.hashrate}>
+          <TotalHashrate totals={totals} />
+        </View>
+        <View style={styles.curve}>
+          <FleetCurve {...curve} measure="hashrateThs" small />
+        </View>
+      </View>
+      <View style={styles.others}>
+        {(['tempC', 'powerW'] as const).map((measure) => (
+          <AppText key={measure} variant="caption" muted>
+            {`${t(measure)} `}
+            <AppText variant="label" tabular>
+              {figures[measure].text}
+            </AppText>
+          </AppText>
+        ))}
+      </View>
+      <LackingPower count={totals.unknownPowerCount} />
     </FigureCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.xs },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingHorizontal: space.xs,
-  },
-  cells: { flexDirection: 'row', gap: space.sm },
+  compact: { paddingVertical: space.sm, gap: space.xs / 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
-    paddingVertical: space.sm,
+    padding: space.sm,
     borderRadius: radius.cell,
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.accent, boxShadow: shadows.accent },
+  hashrate: { flexShrink: 1, minWidth: '50%' },
+  curve: { flexGrow: 1, flexBasis: 96 },
+  others: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

@@ -1,44 +1,42 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { colors } from '@/lib/theme';
-import { Figure, MinerDrawing, Pill, Tappable } from '@/shared/components';
-import { useFleet } from '@/stores/fleet';
+import { Figure, MinerDrawing } from '@/shared/components';
+import type { ShownTotals } from '../hooks/use-shown-totals';
 import { fleetStrings } from '../strings';
+import { ActiveAlertsLink } from './ActiveAlertsLink';
 
-export function FleetHero(): ReactElement {
-  const { t, format } = useStrings(fleetStrings);
-  const navigation = useNavigation();
-  const hashrateThs = useFleet((fleet) => fleet.totals?.hashrateThs);
-  const count = useFleet((fleet) => fleet.totals?.activeAlertCount ?? 0);
-  const live = useFleet((fleet) => fleet.confirmed);
+/** A total in PH/s or EH/s has its TH/s in the caption. */
+export function TotalHashrate({
+  totals,
+  hero,
+}: {
+  totals: ShownTotals;
+  hero?: boolean;
+}): ReactElement {
+  const { format } = useStrings(fleetStrings);
+  const { hashrateThs, caption, isLive } = totals;
   const total = format.hashrate(hashrateThs);
-  const caption = t(live ? 'totalHashrate' : 'lastTotalHashrate');
   const scaledUp = total.unit === 'PH/s' || total.unit === 'EH/s';
+  return (
+    <Figure
+      hero={hero}
+      {...total}
+      color={isLive ? colors.ink : colors.muted}
+      label={scaledUp ? `${caption}: ${format.number(hashrateThs)}\u00a0TH/s` : caption}
+    />
+  );
+}
+
+export function FleetHero({ totals }: { totals: ShownTotals }): ReactElement {
   return (
     <View style={styles.hero}>
       <View style={styles.words}>
-        <Figure
-          hero
-          {...total}
-          color={live ? colors.ink : colors.muted}
-          label={scaledUp ? `${caption}: ${format.number(hashrateThs)}\u00a0TH/s` : caption}
-        />
-        <Tappable
-          role="link"
-          onPress={() =>
-            navigation.navigate('Tabs', {
-              screen: 'Alerts',
-              params: { show: count > 0 ? 'active' : 'all' },
-            })
-          }
-          style={styles.alerts}
-        >
-          <Pill tone={count > 0 ? 'danger' : 'neutral'} label={t('activeAlerts', { count })} />
-        </Tappable>
+        <TotalHashrate hero totals={totals} />
+        <ActiveAlertsLink />
       </View>
-      <MinerDrawing size={116} standing={live ? 'online' : 'offline'} />
+      <MinerDrawing size={116} standing={totals.isLive ? 'online' : 'offline'} />
     </View>
   );
 }
@@ -46,5 +44,4 @@ export function FleetHero(): ReactElement {
 const styles = StyleSheet.create({
   hero: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
-  alerts: { alignSelf: 'flex-start', justifyContent: 'center' },
 });

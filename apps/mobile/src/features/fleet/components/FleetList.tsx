@@ -7,43 +7,49 @@ import { space } from '@/lib/theme';
 import { EmptyState, LiveList } from '@/shared/components';
 import { usePull } from '@/shared/hooks/use-pull';
 import { useFleetList } from '../hooks/use-fleet-list';
-import { refreshAll } from '../services/read-fleet';
+import { useRefreshAll } from '../hooks/use-live-fleet';
+import { useSteadyRows } from '../hooks/use-steady-rows';
 import { fleetStrings } from '../strings';
 import { FleetListHead } from './FleetListHead';
 import { MachineRow } from './MachineRow';
 
 export function FleetList(): ReactElement {
   const { t } = useStrings(fleetStrings);
-  const { filter, changeFilter, foundCounts, matching, rows, hold, letGo } = useFleetList();
+  const list = useFleetList();
+  const { order, isCompact } = list;
+  const { rows, onTouch, onRelease } = useSteadyRows(list);
   const maxTempC = useMaxTempC();
-  const refresh = usePull(refreshAll);
+  const refresh = usePull(useRefreshAll());
   return (
-    <View style={styles.list} onTouchStart={hold} onTouchEnd={letGo} onTouchCancel={letGo}>
+    <View
+      style={styles.list}
+      onTouchStart={onTouch}
+      onTouchEnd={onRelease}
+      onTouchCancel={onRelease}
+    >
       <LiveList
         data={rows}
         keyExtractor={(id) => id}
-        renderItem={({ item }) => <MachineRow id={item} maxTempC={maxTempC} />}
-        ListHeaderComponent={
-          <FleetListHead
-            filter={filter}
-            onChange={changeFilter}
-            foundCounts={foundCounts}
-            matching={matching}
-          />
-        }
+        renderItem={({ item }) => (
+          <MachineRow id={item} maxTempC={maxTempC} order={order} compact={isCompact} />
+        )}
+        ListHeaderComponent={<FleetListHead list={list} />}
         ListEmptyComponent={
           <EmptyState
             icon="search"
             title={t('noMatch')}
             message={t('noMatchHint')}
-            action={{ label: t('showAll'), onPress: () => changeFilter() }}
+            action={{
+              label: t('showAll'),
+              onPress: () => list.choose({ search: '', group: null }),
+            }}
           />
         }
         ListFooterComponent={<AdSlotView />}
         ListFooterComponentStyle={styles.foot}
-        onScrollBeginDrag={hold}
-        onScrollEndDrag={letGo}
-        onMomentumScrollEnd={letGo}
+        onScrollBeginDrag={onTouch}
+        onScrollEndDrag={onRelease}
+        onMomentumScrollEnd={onRelease}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}

@@ -7,88 +7,88 @@ import { space } from '@/lib/theme';
 import { AppText, Button, RoundButton, TextField } from '@/shared/components';
 import { useCanSwitch } from '@/stores/fleet';
 import { addToSelection, startSelecting, useSelection } from '@/stores/selection';
-import type { ListFilter, StandingCounts } from '../rules/list-entries';
+import type { FleetListState } from '../hooks/use-fleet-list';
 import { fleetStrings } from '../strings';
-import { FleetDayCard } from './FleetDayCard';
-import { FleetHero } from './FleetHero';
-import { StandingChips } from './StandingChips';
+import { FleetTotals } from './FleetTotals';
+import { GroupChips } from './GroupChips';
+import { SiteBanner } from './SiteBanner';
+import { SiteChoice } from './SiteChoice';
+import { SortChoice } from './SortChoice';
 
-interface FleetListHeadProps {
-  filter: ListFilter;
-  onChange: (change: Partial<ListFilter>) => void;
-  foundCounts: StandingCounts | null;
-  matching: readonly string[];
-}
+/** Further silent sites are marked in the site choice. */
+const MOST_SITE_BANNERS = 3;
 
-export function FleetListHead({
-  filter,
-  onChange,
-  foundCounts,
-  matching,
-}: FleetListHeadProps): ReactElement {
+export function FleetListHead({ list }: { list: FleetListState }): ReactElement {
   const { t } = useStrings(fleetStrings);
+  const { matching, isCompact, site, sites, choose } = list;
   const canSwitch = useCanSwitch();
   const selecting = useSelection((selection) => selection.selecting);
-  // The totals make way while searching, or the keyboard would cover the results.
+  // The totals shrink while searching, or the keyboard would cover the results.
   const [searching, setSearching] = useState(false);
   const endSearch = (): void => {
     Keyboard.dismiss();
     setSearching(false);
-    onChange({ search: '' });
+    choose({ search: '' });
   };
+  const silentSites = (site ? [site] : sites).filter(({ silence }) => silence);
+  const select = (
+    <Button
+      variant="plain"
+      label={selecting ? t('selectMatching', { count: matching.length }) : t('select')}
+      disabled={!canSwitch || matching.length === 0}
+      onPress={selecting ? () => addToSelection(matching) : startSelecting}
+      style={styles.select}
+    />
+  );
   return (
-    <View style={styles.head}>
-      {!searching && <FleetAdvice />}
-      <ActiveBatches />
-      <View>
-        {!searching && <FleetHero />}
-        {!searching && <FleetDayCard />}
-        <View style={styles.title}>
-          <AppText variant="section">{t('machines')}</AppText>
-          <Button
-            variant="plain"
-            label={selecting ? t('selectMatching', { count: matching.length }) : t('select')}
-            disabled={!canSwitch || matching.length === 0}
-            onPress={selecting ? () => addToSelection(matching) : startSelecting}
-          />
+    <View style={list.canSort ? undefined : styles.spaced}>
+      <View style={styles.head}>
+        <SiteChoice list={list} />
+        {silentSites.slice(0, MOST_SITE_BANNERS).map((silent) => (
+          <SiteBanner key={silent.id} site={silent} />
+        ))}
+        {!searching && <FleetAdvice />}
+        <ActiveBatches />
+        <FleetTotals list={list} compact={isCompact || searching} />
+        <View style={styles.line}>
+          {!isCompact && <AppText variant="section">{t('machines')}</AppText>}
+          {!isCompact && select}
+          <View style={isCompact ? styles.search : styles.wide}>
+            <TextField
+              kind="search"
+              icon="search"
+              hideLabel
+              label={t('search')}
+              placeholder={t(isCompact ? 'searchShortExample' : 'searchExample')}
+              value={list.search}
+              onChangeText={(search) => choose({ search })}
+              onFocus={() => setSearching(true)}
+              trailing={
+                searching && (
+                  <RoundButton
+                    variant="plain"
+                    icon="close"
+                    label={t('endSearch')}
+                    onPress={endSearch}
+                  />
+                )
+              }
+            />
+          </View>
+          {isCompact && select}
         </View>
-        <TextField
-          kind="search"
-          icon="search"
-          hideLabel
-          label={t('search')}
-          placeholder={t('searchExample')}
-          value={filter.search}
-          onChangeText={(search) => onChange({ search })}
-          onFocus={() => setSearching(true)}
-          trailing={
-            searching && (
-              <RoundButton
-                variant="plain"
-                icon="close"
-                label={t('endSearch')}
-                onPress={endSearch}
-              />
-            )
-          }
-        />
+        <GroupChips list={list} />
       </View>
-      <StandingChips
-        foundCounts={foundCounts}
-        chosen={filter.standing}
-        onChoose={(standing) => onChange({ standing })}
-      />
+      {list.canSort && <SortChoice list={list} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { gap: space.sm, paddingBottom: space.md },
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: space.xs,
-  },
+  head: { gap: space.sm },
+  spaced: { paddingBottom: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  select: { flexShrink: 1, marginLeft: 'auto' },
+  search: { flexGrow: 1, flexBasis: 200 },
+  wide: { width: '100%' },
 });

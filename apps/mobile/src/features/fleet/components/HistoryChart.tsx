@@ -1,4 +1,4 @@
-import type { ReadingHistory } from '@rigdeck/contract';
+import { DAY, type ReadingHistory } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -6,37 +6,34 @@ import { useStrings } from '@/lib/i18n';
 import { colors, space, tones } from '@/lib/theme';
 import { AppText } from '@/shared/components';
 import { detailStrings } from '../detail-strings';
-import { measureFormats, pointAt, seriesOf, spanOf, wordRange } from '../rules/series';
+import { historyStrings } from '../history-strings';
+import { readingAt, seriesOf, spanOf, wordPoint, wordRange, type ChartLine } from '../rules/series';
 import { SkiaTrace } from './SkiaTrace';
 
-const panels = {
-  hashrateThs: { name: 'hashrate', color: colors.chartLine },
-  tempC: { name: 'temperature', color: tones.info.text },
-} as const;
-
-interface PanelProps {
+interface PanelProps extends ChartLine {
   history: ReadingHistory;
-  measure: keyof typeof panels;
-  limitC?: number | null;
   /** Where the finger is, from 0 to 1. */
   fingerX: number | null;
 }
 
 function Panel({ history, measure, limitC = null, fingerX }: PanelProps): ReactElement | null {
-  const { t, locale, format } = useStrings(detailStrings);
+  const { t, locale, format } = useStrings(historyStrings);
   const series = seriesOf(history, measure, limitC);
   if (!series) return null;
-  const { name, color } = panels[measure];
-  const figure = format[measureFormats[measure]];
+  const color =
+    measure === 'hashrateThs' || measure === 'powerW' ? colors.chartLine : tones.info.text;
   const range = wordRange(series, measure, locale);
-  const limit = limitC === null ? '' : t('limit', { limit: figure(limitC).text });
-  const summary = `${t(name)}: ${range}. ${limit}`.trim();
+  const limit =
+    limitC === null
+      ? ''
+      : detailStrings[locale]('limit', { limit: format.temperature(limitC).text });
+  const summary = `${t(measure)}: ${range}. ${limit}`.trim();
   return (
     <View accessible role="img" aria-label={summary} style={styles.panel}>
       <View style={styles.ends}>
-        <AppText variant="label">{t(name)}</AppText>
+        <AppText variant="label">{t(measure)}</AppText>
         <AppText variant={fingerX === null ? 'caption' : 'label'} muted={fingerX === null} tabular>
-          {fingerX === null ? range : figure(pointAt(history, fingerX)[measure]).text}
+          {fingerX === null ? range : wordPoint(readingAt(history, fingerX).point, measure, locale)}
         </AppText>
       </View>
       {limit ? <AppText variant="caption" color={colors.danger}>{`- - ${limit}`}</AppText> : null}
@@ -48,9 +45,13 @@ function Panel({ history, measure, limitC = null, fingerX }: PanelProps): ReactE
   );
 }
 
-export function DayChart(props: Pick<PanelProps, 'history' | 'limitC'>): ReactElement {
-  const { t, format } = useStrings(detailStrings);
-  const { history, limitC } = props;
+interface HistoryChartProps {
+  history: ReadingHistory;
+  lines: readonly ChartLine[];
+}
+
+export function HistoryChart({ history, lines }: HistoryChartProps): ReactElement {
+  const { t, format } = useStrings(historyStrings);
   const [width, setWidth] = useState(1);
   const [fingerX, setFingerX] = useState<number | null>(null);
   const follow = ({ x }: { x: number }): void => setFingerX(Math.min(1, Math.max(0, x / width)));
@@ -67,14 +68,15 @@ export function DayChart(props: Pick<PanelProps, 'history' | 'limitC'>): ReactEl
     <GestureDetector gesture={scrub} touchAction="pan-y">
       <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <AppText variant="caption" muted={fingerX === null}>
-          {fingerX === null ? t('chartHint') : format.dateTime(pointAt(history, fingerX).ts)}
+          {fingerX === null ? t('chartHint') : format.dateTime(readingAt(history, fingerX).atMs)}
         </AppText>
-        <Panel history={history} measure="hashrateThs" fingerX={fingerX} />
-        <Panel history={history} measure="tempC" limitC={limitC} fingerX={fingerX} />
+        {lines.map((line) => (
+          <Panel key={line.measure} history={history} fingerX={fingerX} {...line} />
+        ))}
         <View style={styles.ends}>
           {[fromMs, (fromMs + toMs) / 2, toMs].map((moment) => (
             <AppText key={moment} variant="caption" muted tabular>
-              {format.clock(moment)}
+              {toMs - fromMs > 2 * DAY ? format.date(moment) : format.clock(moment)}
             </AppText>
           ))}
         </View>
@@ -86,7 +88,12 @@ export function DayChart(props: Pick<PanelProps, 'history' | 'limitC'>): ReactEl
 const styles = StyleSheet.create({
   chart: { gap: space.sm },
   panel: { gap: space.xs },
-  ends: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  ends: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   plot: { height: 96, borderBottomWidth: 1, borderColor: colors.outline, pointerEvents: 'none' },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1.5, backgroundColor: colors.ink },
 });

@@ -1,36 +1,61 @@
-import { headlineTempC, SECOND, type Report } from '@rigdeck/contract';
+import { SECOND, worstHeat, type Machine } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMaxTempC } from '@/features/alerts/hooks/use-alert-rules';
 import { useStrings } from '@/lib/i18n';
 import { colors, space } from '@/lib/theme';
-import { AppText, Figure, FigureCard } from '@/shared/components';
+import { AppText, Card, Figure, FigureCard } from '@/shared/components';
 import { detailStrings } from '../detail-strings';
-import { joulesPerTerahash, percentOfExpected } from '../rules/figures';
+import { useAssumedMaxTempC } from '../hooks/use-temp-limit';
+import { drawOf, percentOfExpected } from '../rules/figures';
+import { wordEfficiency } from '../rules/row-wording';
 
 const PERCENT_PER_SEGMENT = 5;
 const segments = Array.from({ length: 100 / PERCENT_PER_SEGMENT }, (_, index) => index);
 
-/** With no current report, every figure is a dash. */
-export function MachineFigures({ report }: { report: Report | null }): ReactElement {
-  const { t, format } = useStrings(detailStrings);
+/** An offline machine's last figures are grey, under their date. */
+export function MachineFigures({ machine }: { machine: Machine }): ReactElement {
+  const { t, locale, format } = useStrings(detailStrings);
+  const report = machine.latest;
+  const isOld = machine.status === 'offline';
+  const [Surface, color] = isOld ? [Card, colors.muted] : [FigureCard, colors.ink];
+  const isLimitKnown = useMaxTempC() !== null;
+  const maxTempC = useAssumedMaxTempC();
+  const heat = report && worstHeat(report, maxTempC);
   const percent = percentOfExpected(report);
   const filled = Math.round((percent ?? 0) / PERCENT_PER_SEGMENT);
-  const efficiency = joulesPerTerahash(report);
   const expected = format.hashrate(report?.expectedHashrateThs).text;
   const figures = {
-    temperature: format.temperature(report && headlineTempC(report)),
-    power: format.power(report?.powerW),
-    efficiency: { value: format.number(efficiency, 1), unit: efficiency === null ? '' : 'J/TH' },
+    temperature: {
+      ...format.temperature(heat?.tempC),
+      label:
+        heat && isLimitKnown
+          ? t(`${heat.sensor}OfLimit`, { limit: format.temperature(heat.limitC).text })
+          : t('temperature'),
+    },
+    power: format.powerSum(drawOf(machine, report)),
+    efficiency: wordEfficiency(machine, report, locale),
     uptime: { value: format.duration(report?.uptimeS && report.uptimeS * SECOND) },
   };
   return (
     <View style={styles.grid}>
-      <FigureCard style={styles.wide}>
-        <Figure {...format.hashrate(report?.hashrateThs)} label={t('hashrate')} />
+      {isOld && report && (
+        <AppText role="heading" variant="strong" muted style={styles.wide}>
+          {t('lastFigures', { when: format.dateTime(report.ts) })}
+        </AppText>
+      )}
+      <Surface style={styles.wide}>
+        <Figure {...format.hashrate(report?.hashrateThs)} label={t('hashrate')} color={color} />
         {percent !== null && (
           <View aria-hidden style={styles.bar}>
             {segments.map((index) => (
-              <View key={index} style={[styles.segment, index < filled && styles.filled]} />
+              <View
+                key={index}
+                style={[
+                  styles.segment,
+                  index < filled && (isOld ? styles.wasFilled : styles.filled),
+                ]}
+              />
             ))}
           </View>
         )}
@@ -41,11 +66,11 @@ export function MachineFigures({ report }: { report: Report | null }): ReactElem
               : t('ofExpected', { percent: format.percent(percent).text, expected })}
           </AppText>
         )}
-      </FigureCard>
+      </Surface>
       {(['temperature', 'power', 'efficiency', 'uptime'] as const).map((name) => (
-        <FigureCard key={name} style={styles.half}>
-          <Figure {...figures[name]} label={t(name)} />
-        </FigureCard>
+        <Surface key={name} style={styles.half}>
+          <Figure label={t(name)} color={color} {...figures[name]} />
+        </Surface>
       ))}
     </View>
   );
@@ -57,5 +82,6 @@ const styles = StyleSheet.create({
   half: { flexGrow: 1, flexBasis: '45%' },
   bar: { flexDirection: 'row', gap: space.xs },
   segment: { flex: 1, height: 14, borderRadius: 4, backgroundColor: colors.track },
+  wasFilled: { backgroundColor: colors.outline },
   filled: { backgroundColor: colors.accent },
 });

@@ -8,9 +8,10 @@ import { space } from '@/lib/theme';
 import { AppText, Banner, MinerDrawing, StandingPill } from '@/shared/components';
 import { useServerNow } from '@/shared/hooks/use-server-now';
 import { detailStrings } from '../detail-strings';
-import { useSilentRelaySize } from '../hooks/use-silent-relay';
-import { faultsOf } from '../rules/faults';
+import { useFleetSites } from '../hooks/use-sites';
+import { faultsOf, warningsOf } from '../rules/faults';
 import { clockOrDate, currentReport } from '../rules/figures';
+import { SiteBanner } from './SiteBanner';
 
 export function MachineHero({ machine }: { machine: Machine }): ReactElement {
   const { t, locale, format } = useStrings(detailStrings);
@@ -23,8 +24,8 @@ export function MachineHero({ machine }: { machine: Machine }): ReactElement {
   const silence = lastSeenAt
     ? t('silent', { when: clockOrDate(lastSeenAt, now, format), age })
     : t('neverReported');
-  const count = useSilentRelaySize(machine);
-  const advice = count > 1 ? t('checkRelay', { count }) : t('checkMachine');
+  const site = useFleetSites().find(({ id }) => id === machine.agentId);
+  const advice = site?.silence ? '' : ` ${t('checkMachine')}`;
   return (
     <>
       <View style={styles.hero}>
@@ -41,7 +42,9 @@ export function MachineHero({ machine }: { machine: Machine }): ReactElement {
         </View>
       </View>
       <Banner message={faultsOf(machine, maxTempC, locale).join('\n')} />
-      <Banner tone="neutral" message={report ? null : `${silence} ${advice}`} />
+      <Banner tone="warning" message={warningsOf(machine, locale).join('\n')} />
+      {site && <SiteBanner site={site} />}
+      <Banner tone="neutral" message={report ? null : silence + advice} />
       <Banner tone="info" message={report?.starting ? t('startingUp') : null} />
     </>
   );

@@ -1,54 +1,34 @@
-import { headlineTempC, standingOf, type Locale, type Machine } from '@rigdeck/contract';
+import { defaultAlertRules, displayNameOf, standingOf } from '@rigdeck/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HoldLabel } from '@/features/commands/components/HoldLabel';
 import { ForeignPoolMark } from '@/features/pools/components/ForeignPool';
-import { formats } from '@/lib/format';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
-import { colors, radius, shadows, space } from '@/lib/theme';
-import {
-  AppText,
-  Icon,
-  IconTile,
-  StandingPill,
-  standingTones,
-  Tappable,
-} from '@/shared/components';
+import { colors, radius, shadows, space, tones } from '@/lib/theme';
+import { AppText, Icon, IconTile, Pill, standingTones, Tappable } from '@/shared/components';
 import { useCanSwitch, useFleet, useMachine } from '@/stores/fleet';
 import { toggleSelected, useSelection } from '@/stores/selection';
-import { faultsOf } from '../rules/faults';
-import { currentReport } from '../rules/figures';
-import { fleetStrings } from '../strings';
-
-function figuresLine(machine: Machine, locale: Locale): string {
-  const [t, format] = [fleetStrings[locale], formats[locale]];
-  const report = currentReport(machine);
-  if (!report) {
-    const { lastSeenAt } = machine;
-    return lastSeenAt ? t('lastSeen', { when: format.dateTime(lastSeenAt) }) : t('neverSeen');
-  }
-  return [
-    // The pill of a faulty machine does not say that it has been put to sleep.
-    machine.status === 'faulty' && machine.mode === 'hibernating'
-      ? commonStrings[locale]('hibernating')
-      : format.hashrate(report.hashrateThs).text,
-    format.temperature(headlineTempC(report)).text,
-    report.starting ? t('starting') : format.power(report.powerW).text,
-  ].join(' · ');
-}
+import { faultsOf, hasWarning, warningsOf } from '../rules/faults';
+import { figuresLine } from '../rules/row-wording';
+import type { SortOrder } from '../rules/sorting';
 
 interface MachineRowProps {
   id: string;
   maxTempC: number | null;
+  order: SortOrder;
+  compact: boolean;
 }
 
 /** It reads its own machine from the store, so a report renders this row and no other. */
 export const MachineRow = memo(function MachineRow({
   id,
   maxTempC,
+  order,
+  compact,
 }: MachineRowProps): ReactElement | null {
-  const { locale } = useStrings(fleetStrings);
+  const { t, locale } = useStrings(commonStrings);
   const navigation = useNavigation();
   const machine = useMachine(id);
   const canSwitch = useCanSwitch();
@@ -60,39 +40,69 @@ export const MachineRow = memo(function MachineRow({
   const standing = standingOf(machine);
   const [fault] = faultsOf(machine, maxTempC, locale);
   const toggle = (): void => toggleSelected(id);
-  const tone = standing === 'online' ? 'accent' : standingTones[standing];
+  const warning = warningsOf(machine, locale).join(' · ');
+  const tone = standing === 'online' && hasWarning(machine) ? 'warning' : standingTones[standing];
+  const pill = <Pill label={t(standing)} tone={tone} />;
+  // In full: names of one site differ only at their ends.
+  const name = <AppText variant="strong">{displayNameOf(machine)}</AppText>;
+  const figures = (
+    <AppText
+      variant={compact ? 'caption' : 'label'}
+      tabular
+      muted={!live || standing === 'offline'}
+    >
+      {figuresLine(machine, { order, maxTempC: maxTempC ?? defaultAlertRules.maxTempC }, locale)}
+    </AppText>
+  );
   return (
     <Tappable
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selecting ? selected : undefined}
       onPress={selecting ? toggle : () => navigation.navigate('MachineDetail', { machineId: id })}
       onLongPress={canSwitch ? toggle : undefined}
-      style={[styles.row, selected && styles.selected]}
+      style={[styles.row, compact && styles.compact, selected && styles.selected]}
     >
-      <IconTile name="hardware-chip-outline" tone={tone} size={40} />
+      {!compact && (
+        <IconTile name="hardware-chip-outline" tone={tone === 'good' ? 'accent' : tone} size={40} />
+      )}
       <View style={styles.words}>
-        {/* In full and on its own line: names of one site differ only at their ends. */}
-        <AppText variant="strong">{machine.name}</AppText>
-        <View style={styles.identity}>
-          <AppText variant="caption" muted numberOfLines={1}>
-            {machine.name === machine.serial ? machine.model : machine.serial}
-          </AppText>
-          <StandingPill standing={standing} />
-        </View>
-        <AppText variant="label" tabular muted={!live || standing === 'offline'}>
-          {figuresLine(machine, locale)}
-        </AppText>
+        {compact ? (
+          <View style={styles.identity}>
+            <View style={styles.shrinking}>
+              {name}
+              {figures}
+            </View>
+            {pill}
+          </View>
+        ) : (
+          <>
+            {name}
+            <View style={styles.identity}>
+              <AppText variant="caption" muted numberOfLines={1}>
+                {machine.serial}
+              </AppText>
+              {pill}
+            </View>
+            {figures}
+          </>
+        )}
         <ForeignPoolMark machine={machine} />
         {fault ? (
           <AppText variant="caption" color={colors.danger} numberOfLines={3}>
             {fault}
           </AppText>
         ) : null}
+        {warning ? (
+          <AppText variant="caption" color={tones.warning.text}>
+            {warning}
+          </AppText>
+        ) : null}
+        <HoldLabel machine={machine} />
       </View>
       {selecting ? (
         <Icon name={selected ? 'checkbox' : 'square-outline'} size={24} />
       ) : (
-        <Icon name="chevron-forward" size={16} color={colors.muted} />
+        !compact && <Icon name="chevron-forward" size={16} color={colors.muted} />
       )}
     </Tappable>
   );
@@ -111,6 +121,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  compact: {
+    marginBottom: space.xs,
+    paddingVertical: space.xs + 1,
+    paddingLeft: space.md,
+    borderRadius: radius.cell,
+  },
+  shrinking: { flexShrink: 1 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   words: { flex: 1, gap: 1 },
   identity: {

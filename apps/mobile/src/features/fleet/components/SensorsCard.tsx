@@ -7,61 +7,109 @@ import { colors, radius, space, tones } from '@/lib/theme';
 import { AppText, Card } from '@/shared/components';
 import { detailStrings } from '../detail-strings';
 import { faultStrings } from '../fault-strings';
+import { boardsOf, isDeadBoard, isStoppedFan, looseChipTemps } from '../rules/sensors';
 
-interface SensorGroupProps {
-  kind: 'board' | 'chip' | 'fan';
-  values: number[];
-  limitC?: number | null;
+interface Part {
+  name: string;
+  /** The first is its main one. */
+  figures: string[];
+  trouble: string | false;
 }
 
-function SensorGroup({ kind, values, limitC }: SensorGroupProps): ReactElement | null {
-  const { t, locale, format } = useStrings(detailStrings);
-  if (values.length === 0) return null;
+interface PartGroupProps {
+  title: string;
+  limits?: string;
+  parts: Part[];
+}
+
+function PartGroup({ title, limits, parts }: PartGroupProps): ReactElement | null {
+  if (parts.length === 0) return null;
   return (
     <View style={styles.group}>
       <View style={styles.heading}>
         <AppText role="heading" variant="strong">
-          {t(`${kind}s`)}
+          {title}
         </AppText>
-        {limitC != null && (
+        {limits ? (
           <AppText variant="caption" muted>
-            {t('limit', { limit: format.temperature(limitC).text })}
+            {limits}
           </AppText>
-        )}
+        ) : null}
       </View>
       <View style={styles.cells}>
-        {values.map((value, index) => {
-          const hot = value >= (limitC ?? Infinity);
-          return (
-            <View key={index} accessible style={[styles.cell, hot && styles.hot]}>
-              <AppText variant="caption" color={hot ? colors.danger : colors.muted}>
-                {t(kind, { number: index + 1 })}
+        {parts.map(({ name, figures, trouble }, place) => (
+          <View key={place} accessible style={[styles.cell, !!trouble && styles.troubled]}>
+            <AppText variant="caption" color={trouble ? colors.danger : colors.muted}>
+              {name}
+            </AppText>
+            {figures.map((figure, index) => (
+              <AppText
+                key={index}
+                variant={index === 0 ? 'strong' : 'caption'}
+                tabular
+                color={trouble ? colors.danger : colors.ink}
+              >
+                {figure}
               </AppText>
-              <AppText variant="strong" tabular color={hot ? colors.danger : colors.ink}>
-                {kind === 'fan' ? `${format.number(value)} RPM` : format.temperature(value).text}
+            ))}
+            {trouble ? (
+              <AppText variant="label" color={colors.danger} centered>
+                {trouble}
               </AppText>
-              {hot && (
-                <AppText variant="label" color={colors.danger} centered>
-                  {faultStrings[locale]('heat')}
-                </AppText>
-              )}
-            </View>
-          );
-        })}
+            ) : null}
+          </View>
+        ))}
       </View>
     </View>
   );
 }
 
 export function SensorsCard({ report }: { report: Report }): ReactElement | null {
+  const { t, locale, format } = useStrings(detailStrings);
+  const fault = faultStrings[locale];
   const maxTempC = useMaxTempC();
-  const { tempsC, fanRpm, chipTempsC = [], chipLimitC } = report;
-  if (tempsC.length + chipTempsC.length + fanRpm.length === 0) return null;
+  const chipLimitC = report.chipLimitC ?? maxTempC;
+  const degrees = (tempC: number | null): string => format.temperature(tempC).text;
+  const limit = (limitC: number | null, wording: 'limit' | 'chipLimit' = 'limit'): string[] =>
+    limitC === null ? [] : [t(wording, { limit: degrees(limitC) })];
+  const heat = (tempC: number | null, limitC: number | null): string | false =>
+    (tempC ?? -Infinity) >= (limitC ?? Infinity) && fault('heat');
+
+  const listed = boardsOf(report);
+  const hasHashrates = listed.some(({ hashrateThs }) => hashrateThs !== null);
+  const hasTemps = listed.some(({ tempC }) => tempC !== null);
+  const hasChips = listed.some(({ chipTempC }) => chipTempC !== null);
+  const boards = listed.map((board) => ({
+    name: t('board', { number: board.number }),
+    figures: [
+      ...(hasHashrates ? [format.hashrate(board.hashrateThs).text] : []),
+      ...(hasTemps ? [degrees(board.tempC)] : []),
+      ...(hasChips ? [t('chipAt', { temp: degrees(board.chipTempC) })] : []),
+    ],
+    trouble: isDeadBoard(board, report)
+      ? fault('deadBoard')
+      : heat(board.tempC, maxTempC) || heat(board.chipTempC, chipLimitC),
+  }));
+  const chips = looseChipTemps(report).map((tempC, index) => ({
+    name: t('chip', { number: index + 1 }),
+    figures: [degrees(tempC)],
+    trouble: heat(tempC, chipLimitC),
+  }));
+  const fans = report.fanRpm.map((rpm, index) => ({
+    name: t('fan', { number: index + 1 }),
+    figures: [`${format.number(rpm)} RPM`],
+    trouble: isStoppedFan(rpm, report) && fault('stoppedFan'),
+  }));
+  if (boards.length + chips.length + fans.length === 0) return null;
+  const boardLimits = [
+    ...limit(hasTemps ? maxTempC : null),
+    ...limit(hasChips ? chipLimitC : null, 'chipLimit'),
+  ];
   return (
     <Card style={styles.card}>
-      <SensorGroup kind="board" values={tempsC} limitC={maxTempC} />
-      <SensorGroup kind="chip" values={chipTempsC} limitC={chipLimitC ?? maxTempC} />
-      <SensorGroup kind="fan" values={fanRpm} />
+      <PartGroup title={t('boards')} limits={boardLimits.join(' · ')} parts={boards} />
+      <PartGroup title={t('chips')} limits={limit(chipLimitC).join()} parts={chips} />
+      <PartGroup title={t('fans')} parts={fans} />
     </Card>
   );
 }
@@ -80,10 +128,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '30%',
     alignItems: 'center',
-    justifyContent: 'center',
     padding: space.sm,
     borderRadius: radius.tile,
     backgroundColor: colors.field,
   },
-  hot: { backgroundColor: tones.danger.fill },
+  troubled: { backgroundColor: tones.danger.fill },
 });

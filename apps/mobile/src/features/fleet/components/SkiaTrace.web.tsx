@@ -2,7 +2,7 @@ import { WithSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { Component, type ReactElement } from 'react';
 import { currentLocale } from '@/lib/i18n';
 import { AppText } from '@/shared/components';
-import { detailStrings } from '../detail-strings';
+import { historyStrings } from '../history-strings';
 import type { TraceProps } from './Trace';
 
 /**
@@ -18,7 +18,7 @@ export class SkiaTrace extends Component<TraceProps, { failed: boolean }> {
 
   override render(): ReactElement {
     if (this.state.failed) {
-      return <AppText muted>{detailStrings[currentLocale()]('chartFailed')}</AppText>;
+      return <AppText muted>{historyStrings[currentLocale()]('chartFailed')}</AppText>;
     }
     return (
       <WithSkiaWeb<TraceProps>

@@ -3,7 +3,7 @@ import { fleetOutdated } from '@/lib/live-changes';
 import { useSession } from '@/stores/session';
 import { keepSnapshot } from '../services/keep-snapshot';
 import { startLiveLink } from '../services/live-link';
-import { readFleet } from '../services/read-fleet';
+import { readFleet, refreshAll } from '../services/read-fleet';
 
 /** Fills the fleet store for as long as it is mounted: first from the phone, then from the server. */
 export function useLiveFleet(): void {
@@ -12,3 +12,6 @@ export function useLiveFleet(): void {
   useEffect(() => (userId ? startLiveLink() : undefined), [userId]);
   useEffect(() => fleetOutdated.subscribe(() => void readFleet()), []);
 }
+
+/** For pulling a screen down. */
+export const useRefreshAll = (): (() => Promise<void>) => refreshAll;

@@ -1,6 +1,14 @@
-import { describeFault, worstHeat, type Locale, type Machine } from '@rigdeck/contract';
+import {
+  type AlertKind,
+  alertTitles,
+  describeFault,
+  type Locale,
+  type Machine,
+  worstHeat,
+} from '@rigdeck/contract';
 import { formats } from '@/lib/format';
 import { faultStrings } from '../fault-strings';
+import { percentOfExpected } from './figures';
 
 /** Why a machine is faulty, heat first. `maxTempC` is null while the account's limit is unknown. */
 export function faultsOf(machine: Machine, maxTempC: number | null, locale: Locale): string[] {
@@ -15,4 +23,27 @@ export function faultsOf(machine: Machine, maxTempC: number | null, locale: Loca
     return [t(`${heat.sensor}Heat`, figures), ...faults];
   }
   return faults.length > 0 ? faults : [t('heat')];
+}
+
+/** Its open alerts, but for those that its status or the mark of a foreign pool already tell. */
+function warningKindsOf({ status, openAlerts }: Machine): AlertKind[] {
+  if (!openAlerts || status === 'offline') return [];
+  const told: AlertKind[] = ['offline', 'poolChanged'];
+  if (status === 'faulty') told.push('overTemp', 'hardwareFault');
+  return openAlerts.filter((kind) => !told.includes(kind));
+}
+
+export const hasWarning = (machine: Machine): boolean =>
+  !!machine.foreignPool || warningKindsOf(machine).length > 0;
+
+export function warningsOf(machine: Machine, locale: Locale): string[] {
+  const percent = percentOfExpected(machine.latest);
+  return warningKindsOf(machine).map((kind) => {
+    const title = alertTitles[kind][locale];
+    if (kind !== 'lowHashrate' || percent === null) return title;
+    return faultStrings[locale]('ofExpected', {
+      title,
+      percent: formats[locale].percent(percent).text,
+    });
+  });
 }

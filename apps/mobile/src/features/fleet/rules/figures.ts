@@ -1,4 +1,4 @@
-import type { Machine, Report } from '@rigdeck/contract';
+import { powerOf, totalWatts, type Machine, type PowerSum, type Report } from '@rigdeck/contract';
 import type { Formats } from '@/lib/format';
 
 /** An offline machine's last report is no current figure. */
@@ -12,10 +12,15 @@ export function percentOfExpected(report: Report | null): number | null {
   return (Math.max(0, report.hashrateThs) / expected) * 100;
 }
 
-export function joulesPerTerahash(report: Report | null): number | null {
-  const watts = report?.powerW ?? 0;
-  const hashrate = report?.hashrateThs ?? 0;
-  return watts > 0 && hashrate > 0 ? watts / hashrate : null;
+/** What a machine drew at this report of its own, measured or estimated. */
+export const drawOf = ({ ratedPowerW }: Machine, latest: Report | null): PowerSum =>
+  powerOf([{ status: 'online', ratedPowerW, latest }]);
+
+/** Infinite for a running machine that draws power and hashes nothing. */
+export function joulesPerTerahash(machine: Machine, report: Report | null): number | null {
+  const watts = totalWatts(drawOf(machine, report));
+  if (!watts || report?.mode !== 'running' || report.hashrateThs === null) return null;
+  return watts / report.hashrateThs;
 }
 
 /** The time alone today, and with its date on any other day. */

@@ -1,71 +1,105 @@
-import { foldText, type Machine, type Standing, standingOf } from '@rigdeck/contract';
+import {
+  displayNameOf,
+  foldText,
+  standingOf,
+  type Machine,
+  type Standing,
+} from '@rigdeck/contract';
+import { hasWarning } from './faults';
+import { wordsOf, type Searchable } from './search';
 
-export const byUrgency: readonly Standing[] = ['faulty', 'offline', 'online', 'hibernating'];
-
-/** What decides whether and where a machine is listed. A report seldom changes it. */
-export interface Listed {
+/** What decides whether a machine is listed. A report seldom changes it. */
+export interface ListEntry extends Searchable {
   id: string;
-  name: string;
   standing: Standing;
-  nameWords: string;
-  searchText: string;
-  sortKey: string;
+  hasWarning: boolean;
+  isHeld: boolean;
+  nameKey: string;
+  /** What its words were made from. */
+  texts: Texts;
 }
 
-export interface ListFilter {
-  search: string;
-  standing: Standing | null;
+type Texts = Pick<Machine, 'name' | 'model' | 'firmware' | 'address'> & { worker?: string };
+
+const isHeld = ({ hold }: Machine): boolean => !!hold;
+
+function hasSameTexts({ texts }: ListEntry, machine: Machine): boolean {
+  return (
+    texts.name === machine.name &&
+    texts.model === machine.model &&
+    texts.firmware === machine.firmware &&
+    texts.address === machine.address &&
+    texts.worker === workerOf(machine)
+  );
 }
 
-/** Between spaces, with each number a word of its own: "a07-1" is " a 7 1 ". */
-const wordsOf = (text: string): string =>
-  ` ${text.replace(/0*(\d+)/g, ' $1 ')} `.replace(/[\s_.,:/#·()-]+/g, ' ');
+/** A sleeping machine has no pool in use. */
+const workerOf = ({ latest, pools }: Machine): string | undefined =>
+  (latest?.pool ?? pools?.[0])?.worker;
 
-function listed(machine: Machine): Listed {
-  const { id, name, serial } = machine;
-  const standing = standingOf(machine);
-  const plainName = foldText(name);
-  const searchText = `${plainName}\n${serial.toLowerCase()}`;
+const stillHolds = (entry: ListEntry, machine: Machine): boolean =>
+  entry.standing === standingOf(machine) &&
+  entry.hasWarning === hasWarning(machine) &&
+  entry.isHeld === isHeld(machine) &&
+  entry.agentId === machine.agentId &&
+  hasSameTexts(entry, machine);
+
+function entryOf(machine: Machine): ListEntry {
+  const { id, agentId, name, serial, model, firmware, address } = machine;
+  const worker = workerOf(machine);
+  // A serial's letters and digits are no words, or "a1" would find machines at random.
+  const wordsIn = (text?: string | null): string =>
+    text ? wordsOf(text.replace(serial, ' ')) : '';
+  const nameWords = wordsIn(name);
   // Padded so that Rack 2 comes before Rack 10. A collator is far too slow for thousands of names.
-  const nameKey = plainName.replace(/\d+/g, (digits) => digits.padStart(10, '0'));
-  const sortKey = `${byUrgency.indexOf(standing)}${nameKey}\n${serial}`;
-  return { id, name, standing, nameWords: wordsOf(plainName), searchText, sortKey };
+  const padded = foldText(displayNameOf(machine)).replace(/\d+/g, (n) => n.padStart(10, '0'));
+  return {
+    id,
+    agentId,
+    standing: standingOf(machine),
+    hasWarning: hasWarning(machine),
+    isHeld: isHeld(machine),
+    serial: serial.toLowerCase(),
+    nameKey: `${padded}\n${serial}`,
+    nameWords,
+    words: [nameWords, ...[model, firmware, address, worker].map(wordsIn)].join('|'),
+    texts: { name, model, firmware, address, worker },
+  };
 }
 
-/** Those that need attention first, then by name. Returns `previous` itself if it still holds. */
-export function relist(
-  previous: readonly Listed[],
+/** The entries of these machines, by name. Returns `previous` itself if it still holds. */
+export function updateEntries(
+  previous: readonly ListEntry[],
   machines: ReadonlyMap<string, Machine>,
-): readonly Listed[] {
-  const listing = previous.filter(({ id, name, standing }) => {
-    const machine = machines.get(id);
-    return machine?.name === name && standingOf(machine) === standing;
+): readonly ListEntry[] {
+  const entries = previous.filter((entry) => {
+    const machine = machines.get(entry.id);
+    return machine && stillHolds(entry, machine);
   });
-  if (listing.length === previous.length && listing.length === machines.size) return previous;
-  const kept = new Set(listing.map(({ id }) => id));
+  if (entries.length === previous.length && entries.length === machines.size) return previous;
+  const kept = new Set(entries.map(({ id }) => id));
   for (const machine of machines.values()) {
-    if (!kept.has(machine.id)) listing.push(listed(machine));
+    if (!kept.has(machine.id)) entries.push(entryOf(machine));
   }
-  return listing.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
+  return entries.sort((a, b) => (a.nameKey < b.nameKey ? -1 : 1));
 }
 
-/**
- * What is found gets switched together, so "aisle 1" must not bring Aisle 11 or a serial with a 1.
- * Part of a word, or of a serial, counts only when no name has the typed words whole and in order.
- */
-export function searchListing(listing: readonly Listed[], search: string): readonly Listed[] {
-  const text = foldText(search);
-  if (!text) return listing;
-  const words = wordsOf(text);
-  const named = words.trim() ? listing.filter(({ nameWords }) => nameWords.includes(words)) : [];
-  return named.length > 0 ? named : listing.filter(({ searchText }) => searchText.includes(text));
+/** The four standings add up to the fleet. The other two cut across them. */
+export type Group = Standing | 'warning' | 'held';
+export type GroupCounts = Record<Group, number>;
+
+export function isInGroup(entry: ListEntry, group: Group): boolean {
+  if (group === 'warning') return entry.hasWarning;
+  return group === 'held' ? entry.isHeld : entry.standing === group;
 }
 
-export type StandingCounts = Record<Standing, number>;
-
-export function countStandings(listing: readonly Listed[]): StandingCounts {
-  const counts = { online: 0, offline: 0, faulty: 0, hibernating: 0 };
-  for (const { standing } of listing) counts[standing] += 1;
+export function countGroups(entries: readonly ListEntry[]): GroupCounts {
+  const counts = { online: 0, offline: 0, faulty: 0, hibernating: 0, warning: 0, held: 0 };
+  for (const entry of entries) {
+    counts[entry.standing] += 1;
+    if (entry.hasWarning) counts.warning += 1;
+    if (entry.isHeld) counts.held += 1;
+  }
   return counts;
 }
 
@@ -73,8 +107,7 @@ export function countStandings(listing: readonly Listed[]): StandingCounts {
 export function keepPlaces(
   showing: readonly string[],
   matching: readonly string[],
-  listing: readonly Listed[],
+  machines: ReadonlyMap<string, Machine>,
 ): string[] {
-  const existing = new Set(listing.map(({ id }) => id));
-  return [...new Set([...showing.filter((id) => existing.has(id)), ...matching])];
+  return [...new Set([...showing.filter((id) => machines.has(id)), ...matching])];
 }

@@ -1,22 +1,53 @@
-import { MINUTE, type HistoryPoint, type Locale, type ReadingHistory } from '@rigdeck/contract';
-import { formats } from '@/lib/format';
-import { fleetStrings } from '../strings';
+import {
+  MINUTE,
+  totalWatts,
+  worstHeat,
+  type HistoryPoint,
+  type Locale,
+  type ReadingHistory,
+  type Report,
+} from '@rigdeck/contract';
+import { DASH, formats } from '@/lib/format';
+import { historyStrings } from '../history-strings';
 
-export type Measure = 'hashrateThs' | 'tempC' | 'powerW';
+/** A machine, a site, or with neither the whole fleet. */
+export interface HistorySubject {
+  machineId?: string;
+  agentId?: string;
+}
 
-export const measureFormats = {
-  hashrateThs: 'hashrate',
-  tempC: 'temperature',
-  powerW: 'power',
-} as const;
+export type Measure = 'hashrateThs' | 'powerW' | 'tempC' | 'boardTempC' | 'chipTempC';
+
+export interface ChartLine {
+  measure: Measure;
+  limitC?: number | null;
+}
+
+/** Each kind of sensor against its own limit, with the one that is nearer to it first. */
+export function machineLines(latest: Report | null, maxTempC: number | null): ChartLine[] {
+  const board = { measure: 'boardTempC', limitC: maxTempC } as const;
+  const chip = { measure: 'chipTempC', limitC: latest?.chipLimitC ?? maxTempC } as const;
+  const isChipNearer = latest && worstHeat(latest, maxTempC ?? Infinity)?.sensor === 'chip';
+  return [{ measure: 'hashrateThs' }, ...(isChipNearer ? [chip, board] : [board, chip])];
+}
+
+const valueOf = (point: HistoryPoint, measure: Measure): number | null =>
+  measure === 'powerW' ? totalWatts(point) : (point[measure] ?? null);
+
+export function wordPoint(point: HistoryPoint | null, measure: Measure, locale: Locale): string {
+  const format = formats[locale];
+  if (!point) return DASH;
+  if (measure === 'powerW') return format.powerSum(point).text;
+  return format[measure === 'hashrateThs' ? 'hashrate' : 'temperature'](point[measure]).text;
+}
 
 /** Both run from 0 to 1, with y upwards. A null y is a gap. */
 export type Spot = { x: number; y: number | null };
 
 export interface Series {
   spots: Spot[];
-  lowest: number;
-  highest: number;
+  lowest: HistoryPoint;
+  highest: HistoryPoint;
   /** Where the limit lies on y. */
   limitY: number | null;
 }
@@ -33,10 +64,16 @@ export function seriesOf(
   measure: Measure,
   limit: number | null = null,
 ): Series | null {
-  const values = history.points.flatMap((point) => point[measure] ?? []);
-  if (values.length === 0) return null;
-  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  const [low, high] = [Math.min(lowest, limit ?? lowest), Math.max(highest, limit ?? highest)];
+  const known = history.points
+    .flatMap((point) => {
+      const value = valueOf(point, measure);
+      return value === null ? [] : { point, value };
+    })
+    .sort((a, b) => a.value - b.value);
+  const [lowest, highest] = [known[0], known.at(-1)];
+  if (!lowest || !highest) return null;
+  const low = Math.min(lowest.value, limit ?? Infinity);
+  const high = Math.max(highest.value, limit ?? -Infinity);
   // The least margin keeps a steady machine's small wobble from looking like a collapse.
   const margin = Math.max((high - low) * 0.1, Math.abs(high) * 0.05) || 1;
   const yOf = (value: number | null): number | null =>
@@ -44,15 +81,14 @@ export function seriesOf(
   const { fromMs, toMs } = spanOf(history);
   const spots = history.points.map((point) => ({
     x: Math.min(1, (Date.parse(point.ts) - fromMs) / (toMs - fromMs)),
-    y: yOf(point[measure]),
+    y: yOf(valueOf(point, measure)),
   }));
-  return { spots, lowest, highest, limitY: yOf(limit) };
+  return { spots, lowest: lowest.point, highest: highest.point, limitY: yOf(limit) };
 }
 
 export function wordRange({ lowest, highest }: Series, measure: Measure, locale: Locale): string {
-  const figure = formats[locale][measureFormats[measure]];
-  const [low, high] = [figure(lowest).text, figure(highest).text];
-  return low === high ? low : fleetStrings[locale]('range', { low, high });
+  const [low, high] = [wordPoint(lowest, measure, locale), wordPoint(highest, measure, locale)];
+  return low === high ? low : historyStrings[locale]('range', { low, high });
 }
 
 /** The stretches between gaps. */
@@ -66,10 +102,13 @@ export function unbrokenRuns(spots: readonly Spot[]): { x: number; y: number }[]
 }
 
 /** What was read at `x`. Inside a gap that is nothing, and not the nearest reading. */
-export function pointAt(history: ReadingHistory, x: number): Pick<HistoryPoint, 'ts' | Measure> {
+export function readingAt(
+  history: ReadingHistory,
+  x: number,
+): { atMs: number; point: HistoryPoint | null } {
   const { fromMs, toMs } = spanOf(history);
   const atMs = fromMs + x * (toMs - fromMs);
   const point = history.points.filter(({ ts }) => Date.parse(ts) <= atMs).at(-1);
-  if (point && (point.hashrateThs ?? point.tempC) !== null) return point;
-  return { ts: new Date(atMs).toISOString(), hashrateThs: null, tempC: null, powerW: null };
+  const isGap = !point || (point.hashrateThs ?? point.tempC ?? point.powerW) === null;
+  return isGap ? { atMs, point: null } : { atMs: Date.parse(point.ts), point };
 }

@@ -14,17 +14,19 @@ import {
 import { usePull } from '@/shared/hooks/use-pull';
 import { useCanSwitch, useFleet } from '@/stores/fleet';
 import { useSelection } from '@/stores/selection';
+import { ActiveAlertsLink } from '../components/ActiveAlertsLink';
 import { FleetList } from '../components/FleetList';
 import { FleetTitle, StaleBanner } from '../components/Freshness';
 import { SelectionBar } from '../components/SelectionBar';
-import { refreshAll } from '../services/read-fleet';
+import { useIsCompact } from '../hooks/use-fleet-list';
+import { useRefreshAll } from '../hooks/use-live-fleet';
 import { fleetStrings } from '../strings';
 
 function NoMachines({ add }: { add: Parameters<typeof RoundButton>[0] }): ReactElement {
   const { t } = useStrings(fleetStrings);
   const known = useFleet((fleet) => fleet.totals !== null);
   const failure = useFleet((fleet) => fleet.failure);
-  const { refreshing, onRefresh } = usePull(refreshAll);
+  const { refreshing, onRefresh } = usePull(useRefreshAll());
   if (!known) {
     return failure && !refreshing ? (
       <ErrorState error={failure} onRetry={onRefresh} />
@@ -48,15 +50,22 @@ export function DashboardScreen(): ReactElement {
   const canSwitch = useCanSwitch();
   const hasMachines = useFleet((fleet) => fleet.totals !== null && fleet.machines.size > 0);
   const selecting = useSelection((selection) => selection.selecting);
+  const isCompact = useIsCompact();
   const add = {
     icon: 'add',
     label: t('addMachine'),
     disabled: !canSwitch,
     onPress: () => navigation.navigate('AddMachine'),
   } as const;
+  const actions = (
+    <View style={styles.actions}>
+      {isCompact && <ActiveAlertsLink />}
+      <RoundButton {...add} />
+    </View>
+  );
   return (
     <Page
-      header={<FleetTitle action={hasMachines && <RoundButton {...add} />} />}
+      header={<FleetTitle action={hasMachines && actions} />}
       footer={selecting && <SelectionBar />}
     >
       <View style={styles.banner}>
@@ -67,4 +76,7 @@ export function DashboardScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: space.edge } });
+const styles = StyleSheet.create({
+  actions: { maxWidth: '62%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  banner: { paddingHorizontal: space.edge },
+});

@@ -1,6 +1,8 @@
+import { displayNameOf } from '@rigdeck/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMaxTempC } from '@/features/alerts/hooks/use-alert-rules';
 import { MoreMachinesBanner } from '@/features/binding/components/MoreMachinesBanner';
 import { CommandStatus } from '@/features/commands/components/CommandStatus';
 import { HoldBanner } from '@/features/commands/components/HoldBanner';
@@ -14,15 +16,17 @@ import { space } from '@/lib/theme';
 import { EmptyState, LoadingState, ScrollPage, TopBar } from '@/shared/components';
 import { useFleet, useMachine } from '@/stores/fleet';
 import { StaleBanner } from '../components/Freshness';
-import { MachineDayCard } from '../components/HistoryCard';
+import { HistoryCard } from '../components/HistoryCard';
 import { MachineFacts } from '../components/MachineFacts';
 import { MachineFigures } from '../components/MachineFigures';
 import { MachineHero } from '../components/MachineHero';
 import { MachineLinks } from '../components/MachineLinks';
+import { RatedPowerRow } from '../components/RatedPowerRow';
 import { SensorsCard } from '../components/SensorsCard';
 import { detailStrings } from '../detail-strings';
+import { useRefreshAll } from '../hooks/use-live-fleet';
 import { currentReport } from '../rules/figures';
-import { refreshAll } from '../services/read-fleet';
+import { machineLines } from '../rules/series';
 
 /** Only a list from the server can show that a machine is gone. */
 function MissingMachine(): ReactElement {
@@ -48,9 +52,11 @@ function MissingMachine(): ReactElement {
 export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): ReactElement {
   const machine = useMachine(route.params.machineId);
   const report = machine ? currentReport(machine) : null;
+  const maxTempC = useMaxTempC();
+  const refreshAll = useRefreshAll();
   const header = (
     <>
-      <TopBar title={machine?.name} />
+      <TopBar title={machine && displayNameOf(machine)} />
       <View style={styles.banner}>
         <StaleBanner whileUpdating />
       </View>
@@ -66,11 +72,15 @@ export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): Rea
           <MachineHero machine={machine} />
           <CommandStatus machine={machine} />
           <MachineActions machine={machine} />
-          <MachineFigures report={report} />
+          <MachineFigures machine={machine} />
+          <RatedPowerRow machine={machine} />
           <HoldCard machine={machine}>
             <NextSwitchRow machine={machine} />
           </HoldCard>
-          <MachineDayCard machine={machine} />
+          <HistoryCard
+            subject={{ machineId: machine.id }}
+            lines={machineLines(machine.latest, maxTempC)}
+          />
           {report && <SensorsCard report={report} />}
           <MachineFacts machine={machine} />
           <MachineLinks machine={machine} />

@@ -1,8 +1,11 @@
-import { historyApi, type ReadingHistory } from '@rigdeck/contract';
+import { historyApi, type HistoryRange, type ReadingHistory } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
+import type { HistorySubject } from '../rules/series';
 
-/** With no machine, the whole fleet's. */
-export const fetchDay = (machineId?: string): Promise<ReadingHistory> =>
+export const fetchReadingHistory = (
+  { machineId, agentId }: HistorySubject,
+  range: HistoryRange,
+): Promise<ReadingHistory> =>
   machineId
-    ? callApi(historyApi.machine, { params: { id: machineId } })
-    : callApi(historyApi.fleet);
+    ? callApi(historyApi.machine, { params: { id: machineId }, query: { range } })
+    : callApi(historyApi.fleet, { query: { range, agentId } });

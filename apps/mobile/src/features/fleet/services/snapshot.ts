@@ -1,14 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { standingOf, type Machine } from '@rigdeck/contract';
+import { powerOf, type Machine } from '@rigdeck/contract';
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
+import { AppState } from 'react-native';
 import type { FleetPicture } from '@/stores/fleet';
 import { useSession } from '@/stores/session';
-import { byUrgency } from '../rules/list-entries';
+import { sortMachines } from '../rules/sorting';
 import { packMachines, unpackMachines } from './snapshot-packing';
 
 const PREFIX = 'rigdeck.snapshot.';
-/** The number changes with the packing, so that another release's snapshot is not misread. */
+/** The number changes when a snapshot of the release before could be misread. */
 const MANIFEST_ITEM = `${PREFIX}1`;
 /** Few enough to pack between two frames. */
 const MACHINES_PER_PART = 100;
@@ -38,9 +39,21 @@ async function removeAllBut(kept: readonly string[]): Promise<void> {
   if (unwanted.length > 0) await AsyncStorage.multiRemove(unwanted);
 }
 
-function mostUrgentFirst(machines: FleetPicture['machines']): Machine[] {
-  const all = [...machines.values()];
-  return byUrgency.flatMap((standing) => all.filter((machine) => standingOf(machine) === standing));
+/**
+ * Lets touches and drawing in: a browser's storage would otherwise make a save one long task.
+ * Android runs no timer in the background, so there, and on the way there, nothing waits for one.
+ */
+function letOthersRun(): Promise<void> {
+  if (AppState.currentState === 'background') return Promise.resolve();
+  return new Promise((resolve) => {
+    const timer = setTimeout(goOn);
+    const leaving = AppState.addEventListener('change', goOn);
+    function goOn(): void {
+      clearTimeout(timer);
+      leaving.remove();
+      resolve();
+    }
+  });
 }
 
 /** A fleet that does not fit keeps its totals and the machines that most need attention. */
@@ -48,13 +61,12 @@ export function saveSnapshot(userId: string, picture: FleetPicture): Promise<voi
   const signedOut = (): boolean => useSession.getState().account?.userId !== userId;
   return inTurn(async () => {
     await removeAllBut([MANIFEST_ITEM, ...((await readManifest())?.parts ?? [])]);
-    const machines = mostUrgentFirst(picture.machines);
+    const machines = sortMachines([...picture.machines.values()], 'attention');
     const generation = randomUUID();
     const parts: string[] = [];
     let bytes = 0;
     for (let from = 0; from < machines.length; from += MACHINES_PER_PART) {
-      // Lets touches and drawing in: a browser's storage would otherwise make this one long task.
-      await new Promise((resolve) => setTimeout(resolve));
+      await letOthersRun();
       const packed = packMachines(machines.slice(from, from + MACHINES_PER_PART));
       bytes += new TextEncoder().encode(packed).length;
       if (bytes > BUDGET_BYTES || signedOut()) break;
@@ -81,7 +93,9 @@ export function loadSnapshot(userId: string): Promise<FleetPicture | null> {
       if (packed === null) return null;
       for (const machine of unpackMachines(packed)) machines.set(machine.id, machine);
     }
-    return { machines, totals, lastUpdatedAt, clockOffsetMs };
+    // Release 0.1.0 saved measured watts alone, and did not count the machines that they lack.
+    const completed = totals && { ...powerOf(machines.values()), ...totals };
+    return { machines, totals: completed, lastUpdatedAt, clockOffsetMs };
   }).catch(() => null);
 }
 
