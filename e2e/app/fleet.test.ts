@@ -2,14 +2,19 @@ import { machineApi, MINUTE } from '@rigdeck/contract';
 import { button } from './control-steps';
 import { expect, newFleet, signUp, test } from './harness';
 
-test('acceptance 1: Empty start', async ({ page, server }) => {
+test('a new account is offered to add a machine', async ({ page, server }) => {
   await signUp(page, server);
   await page.goto('/app/');
   await expect(page.getByText('No machines yet')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Add machine' })).toBeEnabled();
 });
 
-test('acceptance 11: Offline phone', async ({ page, context, server, owner }) => {
+test('an offline phone shows its last snapshot, dated, with the controls off', async ({
+  page,
+  context,
+  server,
+  owner,
+}) => {
   const { agent } = await newFleet(server, owner, [{ name: 'Garage' }], true);
   await agent.report();
   await page.goto('/app/');
@@ -106,4 +111,61 @@ test('polls while there is no socket, and notices an unbound machine', async ({
 
   await owner.call(machineApi.unbind, { params: { id: machine.id } });
   await expect(page.getByText('This machine is not in your fleet')).toBeVisible();
+});
+
+test('the list comes back after its last match left it while another screen was open', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { agent, machine } = await newFleet(
+    server,
+    owner,
+    [{ name: 'Garage' }, { name: 'Shed' }],
+    true,
+  );
+  agent.set(machine.serial, { mode: 'hibernating' });
+  await agent.report();
+  await page.goto('/app/');
+  const row = (name) => page.getByRole('button', { name });
+
+  await page.getByRole('radio', { name: 'Hibernating 1' }).click();
+  await row('Garage').click();
+  await button(page, 'Run').click();
+  await expect(button(page, 'Hibernate')).toBeEnabled();
+  await button(page, 'Back').click();
+  await button(page, 'Show all machines').click();
+  for (const name of ['Garage', 'Shed']) await expect(row(name)).toBeInViewport();
+
+  await page.getByLabel('Search by name or serial').fill('garage');
+  await row('Garage').click();
+  await owner.call(machineApi.unbind, { params: machine });
+  await button(page, 'Back to the fleet').click();
+  await button(page, 'Show all machines').click();
+  await row('Shed').click();
+  await expect(page.getByRole('heading', { name: 'Shed' })).toBeVisible();
+});
+
+test('power says which machines it lacks, until their rated watts are given', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { agent, machine } = await newFleet(server, owner, [{ serial: 'UNNAMED4821' }, {}], true);
+  agent.set(machine.serial, { powerW: null });
+  await agent.report();
+  await page.goto('/app/');
+  const power = page.getByRole('radio', { name: /^Power/ });
+  await expect(power).toContainText('at least 3,250 W');
+  await expect(page.getByText('Power lacks 1 machine')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Antminer S19 4821' }).click();
+  await page.getByRole('button', { name: 'Rated power' }).click();
+  await page.getByLabel('Rated watts').fill('3.000');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Use whole watts')).toBeVisible();
+  await page.getByLabel('Rated watts').fill('3000');
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await expect(power).toHaveText('Power≈ 6,250 W');
 });

@@ -112,6 +112,10 @@ export async function walkSignedIn(page: Page, account, stop: Stop) {
   const { healthy, hot, asleep, silent, batch } = account;
   const { screen, sheet } = visitor(page, stop);
   await screen('fleet', '');
+  await press(page, /24 h/);
+  await expect(page.getByText(/^Energ/)).toBeVisible();
+  await stop('fleet history');
+  await press(page, /24 h/);
   await press(page, /^(Select|Selecionar)$/);
   for (const name of ['Rack 1 · 1', 'Rack 2 · 2'])
     await page.getByRole('checkbox', { name }).click();

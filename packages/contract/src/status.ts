@@ -38,11 +38,6 @@ export function worstHeat(report: Temperatures, maxTempC: number): Heat | null {
   );
 }
 
-/** The one temperature that stands for a machine: its hottest board, else its hottest chip. */
-export function headlineTempC(report: Temperatures): number | null {
-  return highest(report.tempsC) ?? highest(report.chipTempsC);
-}
-
 /** `silentForMs` is the time since the last report by the server's clock. */
 export function statusOf(
   latest: (Temperatures & { errorCodes: { length: number } }) | null,

@@ -60,6 +60,7 @@ function entryOf(machine: Machine): ListEntry {
     hasWarning: hasWarning(machine),
     isHeld: isHeld(machine),
     serial: serial.toLowerCase(),
+    worker: foldText(worker ?? ''),
     nameKey: `${padded}\n${serial}`,
     nameWords,
     words: [nameWords, ...[model, firmware, address, worker].map(wordsIn)].join('|'),

@@ -6,6 +6,7 @@ export interface Searchable {
   agentId: string | null;
   /** In lower case. */
   serial: string;
+  worker: string;
   /** See `wordsOf`. `words` holds the name's too. */
   nameWords: string;
   words: string;
@@ -59,7 +60,10 @@ export function search<Found extends Searchable>(
       (machine) => hasWhole(machine) || (maybeSerial && machine.serial.endsWith(term)),
       hasPart,
     ];
-    return readings.find((test) => machines.some(test)) ?? (({ serial }) => serial.includes(term));
+    return (
+      readings.find((test) => machines.some(test)) ??
+      (({ serial, worker }) => serial.includes(term) || worker === term)
+    );
   }
 
   const terms: string[] = [];

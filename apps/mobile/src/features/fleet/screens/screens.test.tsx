@@ -22,16 +22,21 @@ const aPoint = (hoursAgo, tempC) => ({
   ts: new Date(Date.parse(SEEN_AT) - hoursAgo * HOUR).toISOString(),
   hashrateThs: tempC && 100,
   tempC,
+  boardTempC: tempC,
   powerW: null,
 });
-const day = { points: [aPoint(24, 71), aPoint(12, null), aPoint(6, 73)], to: SEEN_AT };
+const day = {
+  points: [aPoint(24, 71), aPoint(12, null), aPoint(6, 73), aPoint(2, null)],
+  to: SEEN_AT,
+};
 
-async function show(Screen, machines, confirmed = true) {
+async function show(Screen, machines, confirmed = true, agents = []) {
   await signInAsOwner();
   answer(alertApi.readRules, defaultAlertRules);
-  for (const list of [commandApi.list, commandApi.listBatches, machineApi.listAgents]) {
+  for (const list of [commandApi.list, commandApi.listBatches]) {
     answer(list, { items: [], next: null });
   }
+  answer(machineApi.listAgents, { items: agents, next: null });
   for (const history of [historyApi.fleet, historyApi.machine]) answer(history, day);
   useFleet.setState({ ...aPicture(machines), confirmed });
   renderScreen(Screen, { machineId: machines[0].id });
@@ -82,21 +87,66 @@ test('points at the relay only while all of its machines are offline', async () 
   const silent = ['SILENT01', 'SILENT02'].map((serial) =>
     aMiner(serial, {}, { status: 'offline', agentId: 'shed' }),
   );
-  await show(MachineDetailScreen, [...silent, aMiner('AWAY0001', {}, { agentId: 'garage' })]);
-  expect(screen.getByText(/All 2 machines on its relay are offline/)).toBeOnTheScreen();
+  await show(
+    MachineDetailScreen,
+    [...silent, aMiner('AWAY0001', {}, { agentId: 'garage' })],
+    true,
+    [
+      {
+        id: 'shed',
+        name: 'Shed',
+        connected: false,
+        lastContactAt: null,
+        boundCount: 2,
+        offered: [],
+      },
+    ],
+  );
+  expect(screen.getByText(/Shed: its relay is silent/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Last figures, from Mar 1/)).toBeOnTheScreen();
+  expect(screen.getByText('3,250')).toBeOnTheScreen();
   act(() => upsertMachines([{ ...silent[1], status: 'online' }]));
   expect(screen.getByText(/Check its power, its network and its relay/)).toBeOnTheScreen();
 });
 
-test('a finger on the chart reads the point under it, and nothing in a gap', async () => {
+test('a finger on the chart reads the point under it, and nothing in a gap or after the last reading', async () => {
   await show(MachineDetailScreen, [aMiner('CHART001')]);
-  const panel = screen.getByLabelText('Temperature: 71 °C to 73 °C. Limit 85 °C');
+  const panel = screen.getByLabelText('Board temperature: 71 °C to 73 °C. Limit 85 °C');
   fireEvent(panel, 'layout', { nativeEvent: { layout: { width: 240 } } });
   const finger = () => screen.UNSAFE_getByType(GestureDetector).props.gesture.handlers;
   act(() => finger().onUpdate({ x: 200 }));
-  expect(panel).toHaveTextContent(/^Temperature73 °C/);
+  expect(panel).toHaveTextContent(/^Board temperature73 °C/);
   act(() => finger().onUpdate({ x: 150 }));
-  expect(panel).toHaveTextContent(/^Temperature–/);
+  expect(panel).toHaveTextContent(/^Board temperature–/);
+  act(() => finger().onUpdate({ x: 235 }));
+  expect(panel).toHaveTextContent(/^Board temperature–/);
   act(() => finger().onFinalize());
   expect(panel).toHaveTextContent(/71 °C to 73 °C/);
+});
+
+test('a dead board and a standing fan keep their numbers, and a small hashrate has its own prefix', async () => {
+  const boards = [
+    { number: 6, hashrateThs: 0, tempC: null, chipTempC: null },
+    { number: 7, hashrateThs: 0.000126, tempC: 61, chipTempC: null },
+  ];
+  await show(MachineDetailScreen, [aMiner('BOARDS01', { boards, fanRpm: [0, 4800] })]);
+  expect(screen.root).toHaveTextContent(/Board 60 TH\/s–Not hashingBoard 7126 MH\/s61 °C/);
+  expect(screen.root).toHaveTextContent(/Fan 10 RPMStoppedFan 24,800 RPM/);
+});
+
+test('a row tells an open warning and the temperature that matters, and both groups can be filtered', async () => {
+  await show(DashboardScreen, [
+    aMiner('RACK1', { hashrateThs: 68.6 }, { openAlerts: ['lowHashrate'] }),
+    aMiner('RACK2', { tempsC: [60], chipTempsC: [74], chipLimitC: 72 }, { status: 'faulty' }),
+    aMiner('RACK3', {}, { hold: { reason: 'repair', until: null } }),
+  ]);
+  const row = (name = /RACK/) => screen.getByRole('button', { name });
+  expect(row(/RACK2/)).toHaveTextContent(/TH\/s · 74 °C/);
+  expect(screen.queryByLabelText('Sort by')).toBeNull();
+  fireEvent.press(screen.getByLabelText('Warning 1'));
+  await settle();
+  expect(row()).toHaveTextContent(/RACK1.*Low hashrate: 66% of expected/);
+  fireEvent.press(screen.getByLabelText('Held 1'));
+  await settle();
+  expect(row()).toHaveTextContent(/RACK3/);
 });

@@ -4,6 +4,7 @@ import { authApi, liveCloseCodes, machineApi } from '@rigdeck/contract';
 import { forgetSession } from '@/lib/session';
 import { replaceFleet, upsertMachines, useFleet } from '@/stores/fleet';
 import { answer, issueTokens, owner, signInAsOwner } from '@/testing/fake-server';
+import { moveApp } from '@/testing/phone';
 import { aMiner, aPage, aPicture, SEEN_AT } from '../testing/machines';
 import { startLiveLink } from './live-link';
 import { loadSnapshot, saveSnapshot } from './snapshot';
@@ -72,6 +73,17 @@ describe('the snapshot', () => {
   const picture = aPicture([
     aMiner('CHIPS001', { chipTempsC: [80], chipLimitC: 95, pool: null }),
     aMiner('PLAIN001'),
+    aMiner(
+      'BOARDS01',
+      { boards: [{ number: 6, hashrateThs: 0, tempC: null, chipTempC: 71 }] },
+      {
+        address: '127.0.0.9',
+        pools: ['site.BOARDS01', 'spare'].map((worker, slot) => ({
+          url: `localhost:${slot}`,
+          worker,
+        })),
+      },
+    ),
     aMiner('SILENT01', {}, { status: 'offline', latest: null, lastSeenAt: null }),
   ]);
 
@@ -92,6 +104,35 @@ describe('the snapshot', () => {
     useFleet.setState(await loadSnapshot(owner.userId));
     await replaceFleet(async () => aPicture([asleep]));
     expect(useFleet.getState().machines.get(running.id)).toEqual({ ...asleep, runningW: 3250 });
+  });
+
+  test('opens when release 0.1.0 saved it', async () => {
+    const part =
+      '[[{"userId":"u1","agentId":"a1","model":"Antminer S19","bindState":"bound","bindError":null,"status":"online","mode":"running","activePoolProfileId":null,"locateUntil":null,"capabilities":["setMode"],"whileHibernating":[],"poolSlots":3,"limitation":null,"latest":{"mode":"running","errorCodes":[],"pool":{"url":"stratum+tcp://localhost:3333"}}}],[[0,"m1","OLD00001","Garage",1772366400000,[1772366400000,95.5,100,null,3600,[60,61],[4800],null,"me.1"],null]]]';
+    const totals = { online: 1, offline: 0, faulty: 0, hibernating: 0, powerW: null };
+    const manifest = { userId: owner.userId, parts: ['rigdeck.snapshot.old.0'], totals };
+    await AsyncStorage.setItem('rigdeck.snapshot.old.0', part);
+    await AsyncStorage.setItem('rigdeck.snapshot.1', JSON.stringify(manifest));
+    const saved = await loadSnapshot(owner.userId);
+    expect(saved.totals).toEqual({ ...totals, estimatedPowerW: 0, unknownPowerCount: 1 });
+    expect(saved.machines.get('m1')).toMatchObject({
+      name: 'Garage',
+      hold: null,
+      address: null,
+      latest: { hashrateThs: 95.5, tempsC: [60, 61], pool: { worker: 'me.1' } },
+    });
+  });
+
+  test('is saved with no timer once the app is left, also when it was under way', async () => {
+    const machines = Array.from({ length: 250 }, (_, index) => aMiner(`SERIAL00${index}`));
+    jest.useFakeTimers();
+    const saving = saveSnapshot(owner.userId, aPicture(machines));
+    while (jest.getTimerCount() === 0) await Promise.resolve();
+    moveApp('background');
+    await saving;
+    jest.useRealTimers();
+    moveApp('active');
+    expect((await loadSnapshot(owner.userId)).machines.size).toBe(250);
   });
 
   test('stays as it was when a newer one is cut short', async () => {
