@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import { AppText, FigureCard, Tappable } from '@/shared/components';
@@ -10,6 +10,8 @@ import { FleetCurve, type FleetCurveProps } from './FleetCurve';
 import { TotalHashrate } from './FleetHero';
 
 const measures = ['hashrateThs', 'tempC', 'powerW'] as const;
+/** Three share a small phone's line, unless the text is large. */
+const CELL_WIDTH = 72;
 
 type TotalsProps = FleetCurveProps & { totals: ShownTotals };
 
@@ -25,6 +27,7 @@ function LackingPower({ count }: { count: number }): ReactElement | null {
 
 export function FleetDayCard({ totals, ...curve }: TotalsProps): ReactElement {
   const { t, format } = useStrings(fleetStrings);
+  const { fontScale } = useWindowDimensions();
   const [shown, setShown] = useState<Measure>('hashrateThs');
   const figures = {
     hashrateThs: format.hashrate(totals.hashrateThs),
@@ -41,7 +44,11 @@ export function FleetDayCard({ totals, ...curve }: TotalsProps): ReactElement {
             role="radio"
             aria-checked={measure === shown}
             onPress={() => setShown(measure)}
-            style={[styles.cell, measure === shown && styles.selected]}
+            style={[
+              styles.cell,
+              { flexBasis: CELL_WIDTH * fontScale },
+              measure === shown && styles.selected,
+            ]}
           >
             <AppText variant="caption" muted={measure !== shown} centered>
               {t(measure)}
@@ -94,7 +101,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    padding: space.sm,
+    paddingVertical: space.sm,
     borderRadius: radius.cell,
     backgroundColor: colors.card,
   },

@@ -27,7 +27,7 @@ function CountChip({ list, group, label, count }: CountChipProps): ReactElement 
       aria-checked={selected}
       aria-label={`${label} ${count}`}
       onPress={() => list.choose({ group: selected ? null : group })}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, !(group in standingTones) && styles.extra, selected && styles.selected]}
     >
       <View style={styles.count}>
         <View style={[styles.dot, { backgroundColor: tones[groupTones[group]].text }]} />
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  extra: { maxWidth: '33%' },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   dot: { width: 8, height: 8, borderRadius: radius.pill },

@@ -88,7 +88,13 @@ export function seriesOf(
 
 export function wordRange({ lowest, highest }: Series, measure: Measure, locale: Locale): string {
   const [low, high] = [wordPoint(lowest, measure, locale), wordPoint(highest, measure, locale)];
-  return low === high ? low : historyStrings[locale]('range', { low, high });
+  if (low === high) return low;
+  // One "at least" covers both ends.
+  const unknownPowerCount = lowest.unknownPowerCount + highest.unknownPowerCount;
+  return historyStrings[locale]('range', {
+    low: wordPoint({ ...lowest, unknownPowerCount }, measure, locale),
+    high: wordPoint({ ...highest, unknownPowerCount: 0 }, measure, locale),
+  });
 }
 
 /** The stretches between gaps. */
