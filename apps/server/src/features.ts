@@ -12,7 +12,7 @@ import type { Api } from './platform/http/api';
 import { installPools } from './pools/routes';
 import { installTelemetry } from './telemetry/install';
 import { installSchedules } from './schedules/routes';
-import { installWarranty } from './warranty/routes';
+import { installWarranty } from './warranty/install';
 
 /** A feature's `install.ts` adds its routes, jobs and listeners. One with routes alone needs none. */
 export const features: ((api: Api, ctx: Context) => void)[] = [
