@@ -45,7 +45,7 @@ program
   .addOption(
     new Option(
       '--date-order <order>',
-      say('day first or month first', 'dia primeiro ou mês primeiro'),
+      say('day, month or year first', 'dia, mês ou ano primeiro'),
     ).choices(dateOrders),
   )
   .action(async (file, options) =>

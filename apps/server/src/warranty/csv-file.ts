@@ -1,7 +1,7 @@
 import { readSpreadsheet, RemedyError, rowError } from '@rigdeck/cli-kit';
 import { limits, serialSchema } from '@rigdeck/contract';
 import type { WarrantyRow } from './source';
-import { readWrittenDate, type DateOrder, type DateReadings } from './written-date';
+import { dateOrders, readWrittenDate, type DateOrder, type DateReadings } from './written-date';
 
 const columns = {
   serial: ['serial', 'serial number', 'serial no', 'sn', 'número de série', 'nº de série', 'série'],
@@ -38,7 +38,7 @@ async function readEntries(path: string): Promise<{ entries: Entry[]; dates: Wri
   function dateAt(row: number, text: string): WrittenDate {
     const date = dates.get(text) ?? { ...readWrittenDate(text), text, row };
     dates.set(text, date);
-    if (date.dmy ?? date.mdy) return date;
+    if (dateOrders.some((order) => date[order])) return date;
     throw rowError(
       path,
       row,
@@ -72,28 +72,31 @@ async function readEntries(path: string): Promise<{ entries: Entry[]; dates: Wri
   return { entries, dates: [...dates.values()] };
 }
 
-/** One order holds for the whole file. A date that fits only one order settles it. */
+/** One order holds for the whole file. Each date rules out the orders that it does not fit. */
 function orderOf(path: string, dates: WrittenDate[], stated?: DateOrder): DateOrder {
-  const dayFirst = dates.find((date) => !date.mdy);
-  const monthFirst = dates.find((date) => !date.dmy);
-  const order = stated ?? (dayFirst ? 'dmy' : 'mdy');
-  const misfit = order === 'dmy' ? monthFirst : dayFirst;
-  if (misfit) {
-    const settledBy = stated ? `--date-order ${stated}` : `"${dayFirst?.text}"`;
-    throw rowError(
-      path,
-      misfit.row,
-      `"${misfit.text}" has its day and month in another order than ${settledBy}. Use one order in the whole file.`,
-      `"${misfit.text}" tem dia e mês em outra ordem que ${settledBy}. Use uma só ordem em todo o arquivo.`,
-    );
+  let orders: readonly [DateOrder, ...DateOrder[]] = stated ? [stated] : dateOrders;
+  let settledBy = `--date-order ${stated}`;
+  for (const date of dates) {
+    const [first, ...others] = orders.filter((order) => date[order]);
+    if (!first) {
+      throw rowError(
+        path,
+        date.row,
+        `"${date.text}" has its day, month and year in another order than ${settledBy}. Use one order in the whole file.`,
+        `"${date.text}" tem dia, mês e ano em outra ordem que ${settledBy}. Use uma só ordem em todo o arquivo.`,
+      );
+    }
+    if (others.length + 1 < orders.length) settledBy = `"${date.text}"`;
+    orders = [first, ...others];
   }
-  const unclear = dates.find((date) => date.dmy !== date.mdy);
-  if (!unclear || (stated ?? dayFirst ?? monthFirst)) return order;
+  const unclear = dates.find((date) => orders.some((order) => date[order] !== date[orders[0]]));
+  if (!unclear) return orders[0];
+  const choices = orders.map((order) => `--date-order ${order} (${unclear[order]})`);
   throw rowError(
     path,
     unclear.row,
-    `"${unclear.text}" could be day first or month first, and no other date settles it. Add --date-order dmy or --date-order mdy.`,
-    `"${unclear.text}" pode ser dia/mês ou mês/dia, e nenhuma outra data resolve a dúvida. Acrescente --date-order dmy ou --date-order mdy.`,
+    `"${unclear.text}" could be more than one date, and no other date settles it. Add ${choices.join(' or ')}.`,
+    `"${unclear.text}" pode ser mais de uma data, e nenhuma outra resolve a dúvida. Acrescente ${choices.join(' ou ')}.`,
   );
 }
 

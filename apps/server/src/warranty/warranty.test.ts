@@ -69,13 +69,17 @@ describe('the file', () => {
     '05-mar-26',
     'March 5th, 2026',
     '5 de março de 2026',
-  ])('%s is 5 March under either order', (text) => {
-    expect(readWrittenDate(text)).toEqual({ dmy: '2026-03-05', mdy: '2026-03-05' });
+  ])('%s is 5 March under any order', (text) => {
+    expect(readWrittenDate(text)).toEqual({
+      dmy: '2026-03-05',
+      mdy: '2026-03-05',
+      ymd: '2026-03-05',
+    });
   });
 
   test.each(['', '46086', '2026-02-30', '31/31/2026', 'soon', '5 ma 2026', '03/2026'])(
     '"%s" is no date',
-    (text) => expect(readWrittenDate(text)).toEqual({ dmy: null, mdy: null }),
+    (text) => expect(readWrittenDate(text)).toEqual({ dmy: null, mdy: null, ymd: null }),
   );
 
   test('a Brazilian spreadsheet reads like a clean file', async () => {
@@ -95,6 +99,18 @@ describe('the file', () => {
     ]);
     expect(saved).toEqual(clean);
     expect(clean).toHaveLength(2);
+  });
+
+  test('a year of two digits is never guessed', async () => {
+    const lines = [HEADER, 'AAAA1111,S19,26-03-14,27-03-14'];
+    await expect(read(lines)).rejects.toThrow(
+      'Add --date-order dmy (2014-03-26) or --date-order ymd (2026-03-14).',
+    );
+    expect(await read(lines, 'ymd')).toMatchObject([
+      { shipDate: '2026-03-14', warrantyEnd: '2027-03-14' },
+    ]);
+    expect((await read([...lines, 'BBBB2222,S19,,25-12-2014']))[0].warrantyEnd).toBe('2014-03-27');
+    expect((await read([HEADER, 'AAAA1111,S19,,3/14/26']))[0].warrantyEnd).toBe('2026-03-14');
   });
 
   test('day and month are never guessed', async () => {

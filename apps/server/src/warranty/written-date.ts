@@ -1,5 +1,6 @@
 import { foldText } from '@rigdeck/contract';
-export const dateOrders = ['dmy', 'mdy'] as const;
+
+export const dateOrders = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
 /** What a written date means under each order, as YYYY-MM-DD. Null where it is no date. */
@@ -22,6 +23,8 @@ function calendarDate(year: string, month: string | number, day: string): string
   return exists ? date.toISOString().slice(0, 10) : null;
 }
 
+const inAnyOrder = (date: string | null): DateReadings => ({ dmy: date, mdy: date, ymd: date });
+
 /** Reads a date as spreadsheets write it in English and Portuguese. A time after it is ignored. */
 export function readWrittenDate(written: string): DateReadings {
   const parts = foldText(written)
@@ -29,11 +32,15 @@ export function readWrittenDate(written: string): DateReadings {
     .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(/\bde\b|(?<=\d)(st|nd|rd|th|o)\b/g, '')
     .match(/[a-z]+|\d+/g);
-  if (parts?.length !== 3) return { dmy: null, mdy: null };
+  if (parts?.length !== 3) return inAnyOrder(null);
   const [first, second, third] = parts as [string, string, string];
-  const either = (date: string | null): DateReadings => ({ dmy: date, mdy: date });
-  if (monthOf(first)) return either(calendarDate(third, monthOf(first), second));
-  if (/^\d{4}$/.test(first)) return either(calendarDate(first, monthOf(second) || second, third));
-  if (monthOf(second)) return either(calendarDate(third, monthOf(second), first));
-  return { dmy: calendarDate(third, second, first), mdy: calendarDate(third, first, second) };
+  if (monthOf(first)) return inAnyOrder(calendarDate(third, monthOf(first), second));
+  if (/^\d{4}$/.test(first))
+    return inAnyOrder(calendarDate(first, monthOf(second) || second, third));
+  if (monthOf(second)) return inAnyOrder(calendarDate(third, monthOf(second), first));
+  return {
+    dmy: calendarDate(third, second, first),
+    mdy: calendarDate(third, first, second),
+    ymd: calendarDate(first, second, third),
+  };
 }
