@@ -59,6 +59,7 @@ test('streams a file far longer than the search for its header', async () => {
 
 test.each([
   ['no header', 'A1,S19\n', /no header.*serial/],
+  ['a missing column', 'Site A\nid;model\nA1;S19\n', /row 2: .* no column named "serial"/],
   ['an empty file', '', /no header/],
   ['two columns for one', 'serial,número de série\nA,B\n', /row 1: two columns/],
   ['an unquoted separator', 'serial,model\nA1,S19, Pro\n', /row 2: it has more cells/],

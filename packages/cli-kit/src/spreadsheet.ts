@@ -11,7 +11,7 @@ const MAX_ROW_BYTES = 64 * 1024;
 export interface SpreadsheetLayout<Column extends string> {
   /** Each column's headings, the usual one first. Case, accents and punctuation do not matter. */
   columns: Record<Column, readonly string[]>;
-  /** The header is the first row that has all of these. */
+  /** A file whose header lacks one of these is refused. */
   required: readonly NoInfer<Column>[];
   maxRows: number;
   /** Lets a file with no header be a plain list of this column, in which `#` starts a remark. */
@@ -94,7 +94,7 @@ function recordsOf(
 
 const simplify = (heading: string): string => foldText(heading).replace(/[^a-z0-9]/g, '');
 
-/** Tries each separator, and keeps the one under which most headings are known. */
+/** Tries each separator. The best row lacks the fewest required headings, and has the most known ones. */
 async function findHeader<Column extends string>(
   path: string,
   { columns, required, plainListOf }: SpreadsheetLayout<Column>,
@@ -104,29 +104,34 @@ async function findHeader<Column extends string>(
       columns[column].map((heading) => [simplify(heading), column] as const),
     ),
   );
-  let best: Header<Column> | undefined;
-  let bestKnown: Column[] = [];
+  const candidates: Header<Column>[] = [];
   for (const separator of SEPARATORS) {
     let rowNumber = 0;
     for await (const record of recordsOf(path, separator, HEADER_WITHIN_ROWS)) {
       rowNumber += 1;
       const found = record.map((heading) => columnByHeading.get(simplify(heading)));
-      const known = found.filter((column) => column !== undefined);
-      if (known.length > bestKnown.length && required.every((column) => known.includes(column))) {
-        best = { separator, rowNumber, columns: found };
-        bestKnown = known;
-        break;
-      }
+      const isRemark = plainListOf && record[0]?.startsWith('#') && !found.includes(plainListOf);
+      if (found.some(Boolean) && !isRemark)
+        candidates.push({ separator, rowNumber, columns: found });
     }
   }
+  const knownIn = (header: Header<Column>): Column[] =>
+    header.columns.filter((column) => column !== undefined);
+  const missingFrom = (header: Header<Column>): Column[] =>
+    required.filter((column) => !header.columns.includes(column));
+  const namesOf = (some: readonly Column[]): string =>
+    some.map((column) => `"${columns[column][0]}"`).join(', ');
+  const [best] = candidates.sort(
+    (a, b) =>
+      missingFrom(a).length - missingFrom(b).length || knownIn(b).length - knownIn(a).length,
+  );
   if (!best) {
     if (plainListOf) return { separator: SEPARATORS, rowNumber: 0, columns: [plainListOf] };
-    const names = required.map((column) => columns[column][0]).join(', ');
-    throw new RemedyError(
-      `${path} has no header in its first ${HEADER_WITHIN_ROWS} rows. Add a row that names these columns: ${names}.`,
-      `${path} não tem cabeçalho nas primeiras ${HEADER_WITHIN_ROWS} linhas. Inclua uma linha com o nome destas colunas: ${names}.`,
-    );
+    throw noHeader(path, namesOf(required));
   }
+  if (missingFrom(best).length > 0)
+    throw missingColumn(path, best.rowNumber, namesOf(missingFrom(best)));
+  const bestKnown = knownIn(best);
   const repeated = bestKnown.find((column, position) => bestKnown.indexOf(column) !== position);
   if (!repeated) return best;
   throw rowError(
@@ -134,6 +139,22 @@ async function findHeader<Column extends string>(
     best.rowNumber,
     `two columns could be "${columns[repeated][0]}". Rename or remove one.`,
     `duas colunas podem ser "${columns[repeated][0]}". Renomeie ou remova uma delas.`,
+  );
+}
+
+function noHeader(path: string, names: string): RemedyError {
+  return new RemedyError(
+    `${path} has no header in its first ${HEADER_WITHIN_ROWS} rows. Add a row that names these columns: ${names}.`,
+    `${path} não tem cabeçalho nas primeiras ${HEADER_WITHIN_ROWS} linhas. Inclua uma linha com o nome destas colunas: ${names}.`,
+  );
+}
+
+function missingColumn(path: string, number: number, names: string): RemedyError {
+  return rowError(
+    path,
+    number,
+    `the header has no column named ${names}. Add it, or rename the column that holds it.`,
+    `o cabeçalho não tem a coluna ${names}. Inclua-a ou renomeie a coluna que tem esse dado.`,
   );
 }
 

@@ -9,6 +9,8 @@ const columns = {
   shipDate: ['ship date', 'shipped', 'shipping date', 'data de envio', 'data de embarque', 'envio'],
   warrantyEnd: [
     'warranty end',
+    'warranty ends',
+    'warranty ended',
     'warranty end date',
     'warranty until',
     'end date',
@@ -16,6 +18,7 @@ const columns = {
     'término da garantia',
     'vencimento da garantia',
     'garantia até',
+    'terminou em',
   ],
 } as const;
 
@@ -48,7 +51,7 @@ async function readEntries(path: string): Promise<{ entries: Entry[]; dates: Wri
   }
 
   const entries: Entry[] = [];
-  const required = ['serial', 'model', 'shipDate', 'warrantyEnd'] as const;
+  const required = ['serial', 'warrantyEnd'] as const;
   const rows = readSpreadsheet(path, { columns, required, maxRows: limits.importRows });
   for await (const { number: row, cells } of rows) {
     const serial = serialSchema.safeParse(cells.serial).data;

@@ -101,6 +101,24 @@ describe('the file', () => {
     expect(clean).toHaveLength(2);
   });
 
+  test.each([
+    'Serial number,Warranty ends',
+    'serial,Warranty ended',
+    'Número de série,Garantia até',
+    'serial,Terminou em',
+    'serial,end date',
+  ])('the header %s is enough', async (header) => {
+    expect(await read([header, 'AAAA1111,2026-03-14'])).toEqual([
+      { serial: 'AAAA1111', model: null, shipDate: null, warrantyEnd: '2026-03-14' },
+    ]);
+  });
+
+  test('a missing column is named', async () => {
+    await expect(read(['serial,model,ship date', 'AAAA1111,S19,2026-03-14'])).rejects.toThrow(
+      'row 1: the header has no column named "warranty end"',
+    );
+  });
+
   test('a year of two digits is never guessed', async () => {
     const lines = [HEADER, 'AAAA1111,S19,26-03-14,27-03-14'];
     await expect(read(lines)).rejects.toThrow(
