@@ -25,6 +25,12 @@ export async function importWarranties(
   options: { dateOrder?: DateOrder },
 ): Promise<void> {
   const rows = await readWarrantyFile(file, options.dateOrder);
+  console.log(
+    say(
+      'The file is valid. If the import is interrupted, run it again.',
+      'O arquivo é válido. Se a importação for interrompida, execute-a de novo.',
+    ),
+  );
   await withContext(({ db }) => storeWarranties(db, rows));
   console.log(say(`Records imported: ${rows.length}`, `Registros importados: ${rows.length}`));
 }

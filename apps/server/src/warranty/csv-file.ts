@@ -113,8 +113,9 @@ export async function readWarrantyFile(path: string, stated?: DateOrder): Promis
   const bySerial = new Map<string, WarrantyRow>();
   for (const { row, serial, model, ...written } of entries) {
     const shipDate = written.shipDate?.[order] ?? null;
-    const warrantyEnd = written.warrantyEnd[order];
-    if (shipDate && warrantyEnd && warrantyEnd < shipDate) {
+    // Every date fits the order that `orderOf` chose.
+    const warrantyEnd = written.warrantyEnd[order] as string;
+    if (shipDate && warrantyEnd < shipDate) {
       throw rowError(
         path,
         row,

@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
-import { sql } from 'kysely';
-import { jsonb, type Db } from '../platform/db/database';
+import { insertRows } from '../platform/db/bulk';
+import type { Db } from '../platform/db/database';
 import type { WarrantyFacts } from './tables';
 
 export interface WarrantySource {
@@ -8,9 +8,9 @@ export interface WarrantySource {
   find(serial: string): Promise<WarrantyFacts | null>;
 }
 
-export type WarrantyRow = WarrantyFacts & { serial: string };
+export type WarrantyRow = WarrantyFacts & { serial: string; warrantyEnd: string };
 
-const ROWS_PER_STATEMENT = 5000;
+const ROWS_PER_STATEMENT = 1000;
 
 /** The built-in source: a table that the host fills from a CSV file. */
 export function importedWarranties(db: Db): WarrantySource {
@@ -18,11 +18,7 @@ export function importedWarranties(db: Db): WarrantySource {
     async find(serial) {
       const facts = await db
         .selectFrom('warranty_records')
-        .select([
-          'model',
-          sql<string | null>`to_char(ship_date, 'YYYY-MM-DD')`.as('shipDate'),
-          sql<string>`to_char(warranty_end, 'YYYY-MM-DD')`.as('warrantyEnd'),
-        ])
+        .select(['model', 'ship_date as shipDate', 'warranty_end as warrantyEnd'])
         .where('serial', '=', serial)
         .executeTakeFirst();
       return facts ?? null;
@@ -30,17 +26,34 @@ export function importedWarranties(db: Db): WarrantySource {
   };
 }
 
-/** Adds the rows or replaces those of the same serial, all or none. */
-export function storeWarranties(db: Db, rows: WarrantyRow[]): Promise<void> {
-  return db.transaction().execute(async (trx) => {
-    for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
-      await sql`
-        insert into warranty_records (serial, model, ship_date, warranty_end)
-        select * from jsonb_to_recordset(${jsonb(some)})
-          as row (serial text, model text, "shipDate" date, "warrantyEnd" date)
-        on conflict (serial) do update set model = excluded.model,
-          ship_date = excluded.ship_date, warranty_end = excluded.warranty_end`.execute(trx);
-    }
-    await trx.deleteFrom('warranty_cache').execute();
-  });
+/**
+ * Adds the rows or replaces those of the same serial. A column that no row fills keeps what is
+ * stored. There is no transaction around it, since a long one would hold up every command.
+ */
+export async function storeWarranties(db: Db, rows: WarrantyRow[]): Promise<void> {
+  const hasModels = rows.some(({ model }) => model);
+  const hasShipDates = rows.some(({ shipDate }) => shipDate);
+  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
+    const records = some.map(({ serial, model, shipDate, warrantyEnd }) => ({
+      serial,
+      model,
+      ship_date: shipDate,
+      warranty_end: warrantyEnd,
+    }));
+    await insertRows(
+      db,
+      'warranty_records',
+      ['serial', 'model', 'ship_date', 'warranty_end'],
+      records,
+    )
+      .onConflict((conflict) =>
+        conflict.column('serial').doUpdateSet(({ ref }) => ({
+          warranty_end: ref('excluded.warranty_end'),
+          ...(hasModels && { model: ref('excluded.model') }),
+          ...(hasShipDates && { ship_date: ref('excluded.ship_date') }),
+        })),
+      )
+      .execute();
+  }
+  await db.deleteFrom('warranty_cache').execute();
 }

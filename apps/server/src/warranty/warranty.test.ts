@@ -38,6 +38,17 @@ describe('lookup', () => {
     expect((await lookUp('LATECOMER')).body.model).toBe('Antminer S19');
   });
 
+  test('an import of end dates alone keeps the models and ship dates', async () => {
+    const serials = Array.from({ length: 1001 }, (_, index) => `EXTENDED${index}`);
+    await storeWarranties(
+      server.ctx.db,
+      serials.map((serial) => ({ serial, ...record })),
+    );
+    const extended = { serial: 'EXTENDED1000', warrantyEnd: '2031-03-01' };
+    await storeWarranties(server.ctx.db, [{ ...extended, model: null, shipDate: null }]);
+    expect((await lookUp(extended.serial)).body).toMatchObject({ ...record, ...extended });
+  });
+
   test('an invalid serial is refused', async () => {
     const { status, error } = await lookUp('short');
     expect([status, Object.keys(error.fields)]).toEqual([400, ['serial']]);
