@@ -4,14 +4,14 @@ import { expect, newFleet, signUp, test } from './harness';
 
 const SERIAL = 'SMTTD4X2021A0017';
 
-const addExpiredRecord = (server: StandIn) =>
+const addRecord = (server: StandIn, warrantyEnd: string) =>
   server.ctx.db
     .insertInto('warranty_records')
     .values({
       serial: SERIAL,
       model: 'Antminer S19j Pro',
       ship_date: '2021-03-01',
-      warranty_end: '2022-03-01',
+      warranty_end: warrantyEnd,
     })
     .execute();
 
@@ -20,9 +20,12 @@ async function lookUp(page: Page, serial: string) {
   await page.getByRole('button', { name: 'Look up' }).click();
 }
 
-test('acceptance 9: Warranty lookup', async ({ page, server }) => {
+test('an expired warranty shows its dates, and a bad serial is never looked up', async ({
+  page,
+  server,
+}) => {
   await signUp(page, server);
-  await addExpiredRecord(server);
+  await addRecord(server, '2022-03-01');
   const lookups: string[] = [];
   page.on('request', (request) => lookups.push(...(request.url().match(/\/warranty\/.*/) ?? [])));
   await page.goto('/app/warranty');
@@ -41,7 +44,7 @@ test("a machine's warranty is pre-filled, and kept for an outage", async ({
   server,
   owner,
 }) => {
-  await addExpiredRecord(server);
+  await addRecord(server, '2022-03-01');
   const { machine } = await newFleet(server, owner, [{ serial: SERIAL }]);
   await page.goto(`/app/machines/${machine.id}`);
   await page.getByRole('button', { name: 'Warranty' }).click();
@@ -54,4 +57,18 @@ test("a machine's warranty is pre-filled, and kept for an outage", async ({
   await lookUp(page, SERIAL);
   await expect(page.getByText(/This is the result from \w+ \d+, \d{4}/)).toBeVisible();
   await expect(page.getByText('Mar 1, 2022')).toBeVisible();
+});
+
+test.describe('in São Paulo', () => {
+  test.use({ timezoneId: 'America/Sao_Paulo' });
+
+  test('a warranty holds until midnight there', async ({ page, server }) => {
+    server.clock.jumpTo('2040-01-07T00:31:00Z');
+    await page.clock.setSystemTime(server.clock.now());
+    await signUp(page, server);
+    await addRecord(server, '2040-01-06');
+    await page.goto(`/app/warranty?serial=${SERIAL}`);
+    await expect(page.getByText('Jan 6, 2040')).toBeVisible();
+    await expect(page.getByText('Active', { exact: true })).toBeVisible();
+  });
 });

@@ -7,12 +7,22 @@ export const warrantyRecordSchema = z.object({
   model: z.string().nullable(),
   shipDate: z.iso.date().nullable(),
   warrantyEnd: z.iso.date().nullable(),
+  /** By the date in UTC. The app works it out again by its reader's date. */
   status: z.enum(['active', 'expired', 'unknown']),
   fetchedAt: instantSchema,
   /** The source could not be reached, so this is what it said at `fetchedAt`. */
   stale: z.boolean(),
 });
 export type WarrantyRecord = z.infer<typeof warrantyRecordSchema>;
+
+/** A warranty holds through its last day. Both dates are YYYY-MM-DD. */
+export function warrantyStatusOn(
+  day: string,
+  warrantyEnd: string | null,
+): WarrantyRecord['status'] {
+  if (warrantyEnd === null) return 'unknown';
+  return day <= warrantyEnd ? 'active' : 'expired';
+}
 
 export const warrantyApi = {
   lookUp: {

@@ -1,4 +1,4 @@
-import { DAY, type WarrantyRecord } from '@rigdeck/contract';
+import { DAY, warrantyStatusOn, type WarrantyRecord } from '@rigdeck/contract';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { ApiError } from '../platform/http/api-error';
@@ -8,12 +8,6 @@ import type { WarrantyFacts } from './tables';
 const CACHE_MS = DAY;
 
 const unknownFacts: WarrantyFacts = { model: null, shipDate: null, warrantyEnd: null };
-
-/** A warranty holds through its last day, in UTC. */
-function statusOn(now: Date, warrantyEnd: string | null): WarrantyRecord['status'] {
-  if (warrantyEnd === null) return 'unknown';
-  return now.toISOString().slice(0, 10) <= warrantyEnd ? 'active' : 'expired';
-}
 
 export async function lookUpWarranty(
   { db, clock, log }: Context,
@@ -43,7 +37,7 @@ export async function lookUpWarranty(
     }
   }
   const facts = entry.facts ?? unknownFacts;
-  const status = statusOn(now, facts.warrantyEnd);
+  const status = warrantyStatusOn(now.toISOString().slice(0, 10), facts.warrantyEnd);
   return { serial, ...facts, status, fetchedAt: entry.fetched_at.toISOString(), stale };
 }
 

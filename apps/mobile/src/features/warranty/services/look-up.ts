@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { warrantyApi, type WarrantyRecord } from '@rigdeck/contract';
+import { MINUTE, warrantyApi, warrantyStatusOn, type WarrantyRecord } from '@rigdeck/contract';
 import { callApi } from '@/lib/api';
 import { failedWith } from '@/lib/api-error';
 import { serverNow } from '@/stores/fleet';
@@ -10,11 +10,13 @@ const RECORDS_KEPT = 100;
 export const isOutage = (error: unknown): boolean =>
   failedWith(error, 'network') || failedWith(error, 'unavailable');
 
-/** A warranty may have ended since it was kept. */
-function asOfToday(kept: WarrantyRecord): WarrantyRecord {
-  const today = new Date(serverNow()).toISOString().slice(0, 10);
-  const ended = kept.warrantyEnd !== null && kept.warrantyEnd < today;
-  return { ...kept, status: ended ? 'expired' : kept.status, stale: true };
+/** By the date where the reader is, which the server does not know. */
+function asOfToday(record: WarrantyRecord): WarrantyRecord {
+  const now = serverNow();
+  const today = new Date(now - new Date(now).getTimezoneOffset() * MINUTE)
+    .toISOString()
+    .slice(0, 10);
+  return { ...record, status: warrantyStatusOn(today, record.warrantyEnd) };
 }
 
 /** The server's answer or, while there is none, the last one that this phone got. */
@@ -24,10 +26,10 @@ export async function lookUpWarranty(serial: string): Promise<WarrantyRecord> {
     const record = await callApi(warrantyApi.lookUp, { params: { serial } });
     const others = kept.filter((other) => other.serial !== serial).slice(0, RECORDS_KEPT - 1);
     await AsyncStorage.setItem(RECORDS_ITEM, JSON.stringify([record, ...others]));
-    return record;
+    return asOfToday(record);
   } catch (error) {
     const earlier = kept.find((record) => record.serial === serial);
-    if (earlier && isOutage(error)) return asOfToday(earlier);
+    if (earlier && isOutage(error)) return asOfToday({ ...earlier, stale: true });
     throw error;
   }
 }
