@@ -54,7 +54,9 @@ test("a machine's warranty is pre-filled, and kept for an outage", async ({
   await page.context().setOffline(true);
   await lookUp(page, 'NEVERASKED01');
   await expect(page.getByRole('alert')).toHaveText('Unavailable, try later');
-  await lookUp(page, SERIAL);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Rename' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Warranty' }).click();
   await expect(page.getByText(/This is the result from \w+ \d+, \d{4}/)).toBeVisible();
   await expect(page.getByText('Mar 1, 2022')).toBeVisible();
 });

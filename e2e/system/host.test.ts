@@ -67,7 +67,7 @@ test('after kill -9 a restart has the account, the machine and the acknowledged 
   expect((await owner.call(machineApi.read, { params: machine })).latest.hashrateThs).toBe(123.25);
 });
 
-test('warranties are imported while the server runs, all or nothing', async () => {
+test('warranties are imported while the server runs, and none from a bad file', async () => {
   const file = join(folder, 'warranty.csv');
   const lookUp = () => owner.call(warrantyApi.lookUp, { params: { serial: SERIAL } });
   const good = `serial;model;ship date;warranty end\n${SERIAL};S19;25/12/2020;25/12/2021\n`;

@@ -25,7 +25,14 @@ export function MachineLinks({ machine }: { machine: Machine }): ReactElement {
     <>
       <RowGroup>
         {links.map(([name, icon, open]) => (
-          <GroupRow key={name} title={t(name)} icon={icon} disabled={disabled} onPress={open} />
+          <GroupRow
+            key={name}
+            title={t(name)}
+            icon={icon}
+            // The phone keeps warranty results, so they can be read offline.
+            disabled={disabled && name !== 'warranty'}
+            onPress={open}
+          />
         ))}
       </RowGroup>
       <RowGroup>
