@@ -53,3 +53,20 @@ it('offers no sleep through the older API of a WhatsMiner whose port 4433 is dow
   await expect(miner.read()).rejects.toThrow('unknown_firmware');
   expect((await recognise(address)).firmware).toBe('whatsminer-v3');
 });
+
+it.each([
+  ['whatsminer-v3', 'whatsminer'],
+  ['antminer', 'http'],
+] as const)(
+  'a %s that misses one answer on its %s port keeps its controls',
+  async (family, port) => {
+    const { machine, address } = await simulated({ family });
+    // Port 4028 is asked first: three questions for a WhatsMiner, and two for an Antminer.
+    let requests = family === 'antminer' ? 3 : 4;
+    Object.defineProperty(machine.faults, 'downPort', {
+      get: () => (requests-- > 0 ? port : undefined),
+    });
+    const miner = await recognise(address);
+    expect([miner.firmware, miner.limitation]).toEqual([family, undefined]);
+  },
+);

@@ -1,5 +1,6 @@
 import type { RawReading } from '../parsing/reading';
 import { dig, numberOf, textOf, type Fields } from '../parsing/values';
+import { unlessForeign } from '../transport/connection';
 import { getJson, type HttpClient } from '../transport/http';
 
 const DEFAULT_CUTOFF_C = 70;
@@ -22,7 +23,8 @@ export const isNerd = (info: Fields): boolean =>
 
 /** What a NerdQAxe tells differently from a Bitaxe. Early builds have no dashboard page. */
 export async function readNerdFigures(web: HttpClient, info: Fields): Promise<Partial<RawReading>> {
-  const error = numberOf(dig(await getJson(web, '/api/v2/dashboard'), 'system', 'boardError')) ?? 0;
+  const dashboard = await getJson(web, '/api/v2/dashboard').catch(unlessForeign);
+  const error = numberOf(dig(dashboard, 'system', 'boardError')) ?? 0;
   return {
     chipLimitC: (numberOf(info.overheat_temp) || DEFAULT_CUTOFF_C) - BELOW_CUTOFF_C,
     errorCodes: [BOARD_ERRORS[error] ?? `boardError:${error}`],

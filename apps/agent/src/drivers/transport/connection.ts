@@ -81,7 +81,7 @@ export async function orNothing<T>(asking: Promise<T>): Promise<T | undefined> {
   }
 }
 
-/** While recognising: a reply in another protocol, or one that wants another login, is no match. */
+/** For a page that may not exist: a reply in another protocol, or wanting another login, is none. */
 export function unlessForeign(error: unknown): undefined {
   const isLocked = error instanceof MinerError && error.code === 'wrong_password';
   if (isLocked || error instanceof GarbledReply) return undefined;
