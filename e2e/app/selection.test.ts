@@ -42,7 +42,7 @@ test('a kW figure picks the least efficient running machines of those shown', as
   await page.goto('/app/');
   await selectMachines(page, []);
   await page.getByRole('searchbox').fill('rack');
-  await button(page, 'Select by kW').click();
+  await button(page, 'By kW').click();
   await page.getByLabel('Load to shed').fill('50');
   await expect(page.getByRole('dialog')).toContainText('do not reach your figure');
   await page.getByLabel('Load to shed').fill('4,5');

@@ -121,7 +121,7 @@ export async function walkSignedIn(page: Page, account, stop: Stop) {
     await page.getByRole('checkbox', { name }).click();
   await stop('selection');
   await sheet('hibernate many', /^Hiberna(te|r)$/);
-  await sheet('select by power', /^(Select by|Selecionar por) kW$/);
+  await sheet('select by power', /^(By|Por) kW$/);
   await sheet('more actions', /^(More actions|Mais ações)$/, async () => {
     await press(page, /^(Add a schedule|Adicionar agendamento)/);
     await expect(page.getByRole('switch').first()).toBeVisible();

@@ -11,6 +11,7 @@ export const selectionStrings = defineStrings({
     moreActions: 'More actions',
     addSchedule: 'Add a schedule',
     byPower: 'Select by kW',
+    byPowerShort: 'By kW',
     byPowerAdvice:
       'Adds running machines from those that the list shows, the least efficient first, until the selection reaches this load.',
     kilowatts: 'Load to shed, in kW',
@@ -37,6 +38,7 @@ export const selectionStrings = defineStrings({
     moreActions: 'Mais ações',
     addSchedule: 'Adicionar agendamento',
     byPower: 'Selecionar por kW',
+    byPowerShort: 'Por kW',
     byPowerAdvice:
       'Acrescenta máquinas que estão minerando, entre as que a lista mostra e das menos eficientes primeiro, até a seleção atingir esta carga.',
     kilowatts: 'Carga a cortar, em kW',

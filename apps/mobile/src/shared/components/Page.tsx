@@ -24,7 +24,7 @@ export function Page({ header, footer, plain, children }: PageProps): ReactEleme
   return (
     <View style={styles.page}>
       {!plain && (
-        <LinearGradient colors={gradients.page} style={StyleSheet.absoluteFill}>
+        <LinearGradient colors={gradients.page} style={styles.backdrop}>
           <View style={styles.disc} />
         </LinearGradient>
       )}
@@ -72,6 +72,8 @@ export function ScrollPage({
 
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.card },
+  // Clips the disc, or a browser could scroll the page sideways to it.
+  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden' },
   disc: {
     position: 'absolute',
     top: -110,

@@ -50,7 +50,7 @@ export function BatchSummaryCard({ batch }: { batch: Batch }): ReactElement {
         <View style={{ flexGrow: undone, backgroundColor: tones.danger.text }} />
         <View style={{ flexGrow: pending }} />
       </View>
-      {shed && (
+      {shed && done > 0 && (
         <Figure
           {...format.powerSum({ ...shed, estimatedPowerW: shed.estimatedPowerW ?? 0 })}
           label={batchStrings[locale]('loadShed')}

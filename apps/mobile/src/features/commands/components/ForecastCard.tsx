@@ -22,10 +22,10 @@ export function ForecastCard({ order, forecast, selectedCount }: ForecastCardPro
   const loadLabel = wakes ? 'loadAdded' : order.type === 'setMode' ? 'loadShed' : 'loadPaused';
   const spanMs = waves && goesInWaves(order) ? waveSpanMs(changing, waves) : 0;
   const notes = [
+    load.powerW !== null && order.type === 'setMode' && t(wakes ? 'loadAsSeen' : 'loadAtMost'),
     changesLoad(order) &&
       load.unknownPowerCount > 0 &&
       t('loadUnknown', { count: load.unknownPowerCount }),
-    load.powerW !== null && order.type === 'setMode' && t(wakes ? 'loadAsSeen' : 'loadAtMost'),
     waves &&
       spanMs > 0 &&
       t(waves.perAgent ? 'sitesWavePlan' : 'wavePlan', {

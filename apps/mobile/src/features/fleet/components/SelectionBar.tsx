@@ -6,8 +6,8 @@ import { batchStrings } from '@/features/commands/batch-strings';
 import { BatchSheet } from '@/features/commands/components/BatchSheet';
 import { orderIcons, orderToApply, plainOrders } from '@/features/commands/rules/orders';
 import { commandStrings } from '@/features/commands/strings';
-import { ScheduleManySheet } from '@/features/schedules/components/ScheduleManySheet';
 import { ForeignPoolSelection } from '@/features/pools/components/ForeignPool';
+import { ScheduleManySheet } from '@/features/schedules/components/ScheduleManySheet';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { AppText, Button, Card, GroupRow, RoundButton, Sheet } from '@/shared/components';
@@ -44,12 +44,7 @@ export function SelectionBar(): ReactElement {
           )}
         </View>
         {!profile && (
-          <RoundButton
-            variant="plain"
-            icon="speedometer-outline"
-            label={t('byPower')}
-            onPress={() => setOpen('byPower')}
-          />
+          <Button variant="plain" label={t('byPowerShort')} onPress={() => setOpen('byPower')} />
         )}
         {!profile && (
           <RoundButton
@@ -140,7 +135,7 @@ export function SelectionBar(): ReactElement {
 const styles = StyleSheet.create({
   bar: { padding: space.md, paddingTop: space.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
-  count: { flex: 1, paddingLeft: space.sm },
+  count: { flex: 1, paddingLeft: space.sm, paddingVertical: space.xs },
   modes: { flexWrap: 'wrap', gap: space.sm },
   mode: { flexGrow: 1 },
 });

@@ -65,7 +65,7 @@ export function ScheduleRow({
               {wake && `\n${wordRule(wake, locale, 'rule')}`}
             </AppText>
             <AppText variant="caption" muted>
-              {`${wordDays(days, locale)} · ${wordTimeZone(timezone)}`}
+              {`${wordDays(days, locale)}\n${wordTimeZone(timezone)}`}
             </AppText>
             {namesMachines && <MachinesLine machineIds={entry.machineIds} />}
           </View>
