@@ -1,13 +1,13 @@
 // The one way in which alerts are raised, reworded, repeated and cleared.
 import { randomUUID } from 'node:crypto';
-import { severityOf, type AlertCause, type AlertKind } from '@rigdeck/contract';
+import { severityOf, type AlertCause } from '@rigdeck/contract';
 import { isEqual, uniq } from 'es-toolkit';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { publish } from '../platform/events';
 import { ALERTS_PER_TRANSACTION, isOpen, isWanted } from './conditions';
 import type { TroubleChange } from './rules/check-report';
-import { detailsSeen, hasWorsened, paramsToShow } from './rules/worsening';
+import { detailsSeen, nextStep, paramsToShow } from './rules/worsening';
 import { findWanted, lockOpenAlerts, saveAlerts, type AlertKey, type AlertRow } from './store';
 
 export type AlertChange = TroubleChange & AlertKey;
@@ -47,11 +47,9 @@ export async function changeAlerts(ctx: Context, trx: Db, changes: AlertChange[]
     if (alert && !params) close(alert);
     if (!params || !origin) continue;
 
-    const isNews = !alert || hasReturned || hasWorsened(alert, params);
-    if (alert && !(isNews && alert.acknowledged)) {
-      // An alert that nobody has acknowledged stays one alert, and is repeated only when it worsens.
-      if (hasWorsened(alert, params))
-        update(alert, { needs_notice: true, notified_params: params });
+    const step = alert ? nextStep(alert, params, hasReturned) : 'raise';
+    if (alert && step !== 'raise') {
+      if (step === 'repeat') update(alert, { needs_notice: true, notified_params: params });
       const shown = paramsToShow(type, alert.params, params);
       if (!isEqual(shown, alert.params)) {
         update(alert, { params: shown, earlier_details: detailsSeen(alert) });

@@ -2,7 +2,7 @@ import { defaultAlertRules, MINUTE, SECOND } from '@rigdeck/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { checkReport } from './check-report';
-import { hasWorsened } from './worsening';
+import { nextStep } from './worsening';
 
 const STEP = 15 * SECOND;
 const healthy = {
@@ -26,7 +26,10 @@ function machine() {
     silence: (spanMs) => (now += spanMs),
     reports(reading, spanMs = STEP) {
       for (const end = now + spanMs; now < end; [last, now] = [now, now + STEP]) {
-        const report = { ...healthy, ...(typeof reading === 'function' ? reading(now / STEP) : reading) };
+        const report = {
+          ...healthy,
+          ...(typeof reading === 'function' ? reading(now / STEP) : reading),
+        };
         const before = { ...tracked.troubles };
         const changes = checkReport(tracked, { report, now, silentForMs: now - last, rules });
         // As it is stored.
@@ -124,7 +127,7 @@ describe('lowHashrate', () => {
   test('worsens under half of what was last told', () => {
     const params = { percent: 70, minPercent: 80 };
     const alert = { type: 'lowHashrate', params, notified_params: params, earlier_details: [] };
-    expect([35, 34.9].map((percent) => hasWorsened(alert, { percent }))).toEqual([false, true]);
+    expect([35, 34.9].map((percent) => nextStep(alert, { percent }))).toEqual(['reword', 'repeat']);
   });
 
   test('with no expected hashrate, only zero is low', () => {
@@ -157,7 +160,9 @@ describe('lowHashrate', () => {
 });
 
 test('hardwareFault clears after 5 minutes with no code, and silence does not count', () => {
-  const one = machine().reports({ errorCodes: ['110'] }).reports({});
+  const one = machine()
+    .reports({ errorCodes: ['110'] })
+    .reports({});
   one.silence(570 * SECOND);
   expect(one.reports({}, 6 * MINUTE).events).toEqual(['+hardwareFault 0', '-hardwareFault 900']);
 });
@@ -216,7 +221,10 @@ describe('poolTrouble', () => {
     const [one, pool] = [machine(), { url: 'pool.example:3333', worker: 'owner' }];
     one.order(() => ({ backupUrl: pool.url }));
     one.reports({ pool }, 6 * MINUTE).order(() => ({ backupUrl: undefined }));
-    expect(one.reports({ pool }, 6 * MINUTE).events).toEqual(['+poolTrouble 300', '-poolTrouble 660']);
+    expect(one.reports({ pool }, 6 * MINUTE).events).toEqual([
+      '+poolTrouble 300',
+      '-poolTrouble 660',
+    ]);
   });
 });
 
@@ -225,7 +233,10 @@ describe('rebooting', () => {
 
   test('is raised at the third reboot, and clears 30 minutes after the last', () => {
     const one = machine().reports(every(6), 10 * MINUTE);
-    expect(one.reports({ uptimeS: 900 }, 31 * MINUTE).events).toEqual(['+rebooting 270', '-rebooting 2340']);
+    expect(one.reports({ uptimeS: 900 }, 31 * MINUTE).events).toEqual([
+      '+rebooting 270',
+      '-rebooting 2340',
+    ]);
   });
 
   test('is not raised by reboots that are far apart, or that commands asked for', () => {

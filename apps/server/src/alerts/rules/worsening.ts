@@ -56,6 +56,7 @@ interface OpenAlert<Type extends AlertKind> {
   params: AlertParams[Type];
   notified_params: AlertParams[Type];
   earlier_details: string[];
+  acknowledged: boolean;
 }
 
 /** Every code or pool that this alert has shown. */
@@ -64,7 +65,7 @@ export function detailsSeen<Type extends AlertKind>(alert: OpenAlert<Type>): str
   return union(shown, alert.earlier_details).slice(0, DETAILS_KEPT);
 }
 
-export function hasWorsened<Type extends AlertKind>(
+function hasWorsened<Type extends AlertKind>(
   alert: OpenAlert<Type>,
   present: AlertParams[Type],
 ): boolean {
@@ -72,4 +73,15 @@ export function hasWorsened<Type extends AlertKind>(
   if (comparison.isWorse?.(alert.notified_params, present)) return true;
   const seen = detailsSeen(alert);
   return comparison.details?.(present).some((detail) => !seen.includes(detail)) ?? false;
+}
+
+/** An acknowledged alert gives way to a new one. Any other stays, and is told again only if worse. */
+export function nextStep<Type extends AlertKind>(
+  alert: OpenAlert<Type>,
+  present: AlertParams[Type],
+  hasReturned = false,
+): 'raise' | 'repeat' | 'reword' {
+  const isWorse = hasWorsened(alert, present);
+  if (alert.acknowledged && (isWorse || hasReturned)) return 'raise';
+  return isWorse ? 'repeat' : 'reword';
 }

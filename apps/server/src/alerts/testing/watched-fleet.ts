@@ -65,11 +65,11 @@ export async function startSteppedServer(options?: StandInOptions) {
     /** What a restart does to the rules. */
     loseMemoryOf: ({ machines }: WatchedFleet) => known.forget(machines.map(({ id }) => id)),
     /** Moves the clock, stores a report of each machine, and sends what is due. */
-    async step(spanMs: number, fleets: WatchedFleet[], isSilent = (_id: string) => false) {
+    async step(spanMs: number, fleets: WatchedFleet[], silentIds = new Set<string>()) {
       clock.jump(spanMs);
       const now = clock.now();
       const deliveries = fleets.flatMap(({ agent, agentId, machines }) => {
-        const heard = machines.filter(({ id }) => !isSilent(id));
+        const heard = machines.filter(({ id }) => !silentIds.has(id));
         const reports = heard.map(({ serial }) => agent.readingOf(serial));
         const { arrivals } = readFrame(
           { type: 'reports', seq: 0, reports, sentAt: now.toISOString() },
