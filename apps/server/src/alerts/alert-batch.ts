@@ -10,6 +10,7 @@ import { saveSeenPools, type SeenPoolsRow } from './pool-guard/seen-pools';
 import { changeAlerts, type AlertChange } from './raise';
 import { checkReport } from './rules/check-report';
 import {
+  afterApply,
   backupUrlOf,
   chosenPoolColumns,
   isAmong,
@@ -30,9 +31,14 @@ export interface CheckedMachine {
   isOutdated: boolean;
 }
 
+interface StoredPools {
+  chosen: ChosenPools & { applied_at: Date | null };
+  seen: SeenPools;
+}
+
 export class AlertBatch {
   /** Pools are judged as a machine is loaded, so that no list of them stays in memory. */
-  private readonly pools = new Map<string, { chosen: ChosenPools; seen: SeenPools }>();
+  private readonly pools = new Map<string, StoredPools>();
   private readonly changedPools = new Map<string, SeenPoolsRow>();
   private readonly changedMemories = new Map<string, RuleMemory>();
   private readonly changes: AlertChange[] = [];
@@ -49,7 +55,7 @@ export class AlertBatch {
       .leftJoin('alert_states', 'alert_states.machine_id', 'id')
       .leftJoin('machine_pools', 'machine_pools.machine_id', 'id')
       .select(['id', 'commanded_mode', 'commanded_mode_at', 'disturbed_at', ...chosenPoolColumns])
-      .select(['report', 'memory', 'seen'])
+      .select(['applied_at', 'report', 'memory', 'seen'])
       .select((eb) =>
         jsonArrayFrom(
           eb
@@ -109,9 +115,16 @@ export class AlertBatch {
     if (!pools) return;
     const { tracked, userId } = machine;
     const before = pools.seen;
-    const seen = (pools.seen = seePools(pools.chosen, before, report));
-    // A report made before an apply ended may show the pools that it replaced. The next one decides.
-    if (now < unlessFuture(tracked.disturbedAt, now)) {
+    const { chosen } = pools;
+    const appliedAt = chosen.applied_at?.getTime();
+    const predatesApply = now < unlessFuture(appliedAt, now);
+    const known =
+      appliedAt && !predatesApply
+        ? afterApply(before, chosen.applied_pools ?? [], appliedAt)
+        : before;
+    const seen = (pools.seen = seePools(chosen, known, report));
+    // It may show the pools that the apply replaced, so the next report decides.
+    if (predatesApply) {
       seen.foreign = seen.foreign.filter((pool) => isAmong(before.foreign, pool));
       machine.isOutdated = true;
     }

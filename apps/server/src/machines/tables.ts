@@ -68,6 +68,8 @@ declare module '../platform/db/database' {
       active_pool_profile_id: string | null;
       /** The pools of its last done apply, or those that its owner accepted since. */
       applied_pools: ReportedPool[] | null;
+      /** When its last apply was done. */
+      applied_at: Date | null;
       /** The pools of an apply under way, and of later applies that ended in an unknown state. */
       applying_pools: ReportedPool[] | null;
       unconfirmed_pools: ReportedPool[] | null;

@@ -3,7 +3,7 @@ update alert_rules set rules = rules || jsonb_build_object(
   'heatGuard', false,
   'enabled', (rules -> 'enabled') || '{"poolTrouble": true, "rebooting": true}');
 
-alter table machines add applying_pools jsonb, add unconfirmed_pools jsonb;
+alter table machines add applied_at timestamptz, add applying_pools jsonb, add unconfirmed_pools jsonb;
 -- An apply that is under way holds the pools that its machine had before.
 update machines set unconfirmed_pools = replaced_pools
 from commands where machine_id = machines.id and replaced_pools is not null;

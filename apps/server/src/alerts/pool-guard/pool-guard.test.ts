@@ -82,6 +82,20 @@ test('during an apply both sets count, and a done one replaces the old', async (
   expect(await alerts()).toMatchObject([{ params: own }]);
 });
 
+test.each([own, thief])(
+  'a done apply settles the slots of firmware that lists none: $worker',
+  async (pool) => {
+    const { reports, read, startApply } = await guarded();
+    await reports(on(pool));
+    await reports({ pool: null, pools: undefined });
+    await (
+      await startApply(next)
+    )();
+    await until(async () => (await reports(), (await read()).pools[0].worker === next.worker));
+    expect(await read()).not.toHaveProperty('openAlerts');
+  },
+);
+
 test.each([
   ['refused', [next, thief]],
   ['unconfirmed', [thief]],

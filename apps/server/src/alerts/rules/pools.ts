@@ -15,6 +15,8 @@ export interface SeenPools {
   /** Each from its first report that had any. They count until the owner chooses pools. */
   learnedInUse?: ReportedPool[];
   learnedSlots?: ReportedPool[];
+  /** The time of the last done apply that is accounted for here. */
+  appliedAt?: number;
   /** The one in use comes first. */
   foreign: ForeignPool[];
 }
@@ -68,6 +70,13 @@ function learn(chosen: ChosenPools, seen: SeenPools, inUse: ReportedPool[]): See
     ...(learnedSlots.length > 0 && { learnedSlots }),
     ...seen,
   };
+}
+
+/** A done apply read every slot back. Some firmware then lists none, while it sleeps or starts. */
+export function afterApply(seen: SeenPools, applied: ReportedPool[], appliedAt: number): SeenPools {
+  if (seen.appliedAt === appliedAt) return seen;
+  const showTheApply = applied.every((pool) => seen.slots.some((slot) => isAmong([pool], slot)));
+  return { ...seen, appliedAt, slots: showTheApply ? seen.slots : applied, foreign: [] };
 }
 
 export function seePools(

@@ -18,6 +18,7 @@ export const effectColumns = [
   'commanded_mode_at',
   'disturbed_at',
   'applied_pools',
+  'applied_at',
   'applying_pools',
   'unconfirmed_pools',
   'active_pool_profile_id',
@@ -89,6 +90,7 @@ export function effectsOfEnd(
   return {
     ...ended,
     applied_pools: pools,
+    applied_at: now,
     unconfirmed_pools: null,
     active_pool_profile_id: command.payload.profileId,
   };
