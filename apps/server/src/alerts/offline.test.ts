@@ -1,4 +1,4 @@
-import { alertApi, machineApi, MINUTE, SECOND } from '@rigdeck/contract';
+import { alertApi, HOUR, machineApi, MINUTE, SECOND } from '@rigdeck/contract';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../testing';
 import { newWatchedFleet } from './testing/watched-fleet';
@@ -108,6 +108,23 @@ test("a server's own outage calls no machine offline, and no site down", async (
   expect(await alerts()).toEqual([]);
   await server.advance(1);
   expect(await alerts()).toMatchObject([{ type: 'offline', params: { minutes: 70 } }]);
+});
+
+test('a date that was 3 hours ahead for minutes hides neither heat nor silence', async () => {
+  const [dead, hot] = [await site(1), await site(1)];
+  const setWrongBy = async (spanMs) => {
+    server.clock.setWrongBy(spanMs);
+    await server.advance(0);
+    await server.advance(2 * MINUTE);
+  };
+  await setWrongBy(3 * HOUR);
+  await dead.reports();
+  await hot.reports({ tempsC: [86] });
+  await server.advance(0);
+  await setWrongBy(0);
+  await hot.reports({ tempsC: [110] }, MINUTE);
+  expect((await hot.notices()).map(({ body }) => body).join()).toContain('110');
+  expect((await dead.read()).status).toBe('offline');
 });
 
 test('5,000 machines that go down and come back make two notices', async () => {
