@@ -202,6 +202,7 @@ test.runIf(onPostgres)('two servers raise an alert and tell it once', async () =
   const second = await startSecondServer(server);
   await second.advance(0);
   const [some, all] = [await fleet(50), await fleet(3)];
+  await all.setLink(false);
   server.clock.jump(50 * SECOND);
   for (let round = 0; round < 12; round++) {
     await some.agent.report([some.machine.serial]);
@@ -210,5 +211,5 @@ test.runIf(onPostgres)('two servers raise an alert and tell it once', async () =
   await Promise.all([server.advance(0), second.advance(0)]);
   expect(await some.alerts()).toHaveLength(49);
   expect(await some.notices()).toMatchObject([{ title: 'Offline: 49 machines' }]);
-  expect(await all.notices()).toMatchObject([{ data: { type: 'machinesDown' } }]);
+  expect(await all.notices()).toMatchObject([{ data: { type: 'agentDown' } }]);
 });

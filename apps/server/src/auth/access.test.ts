@@ -105,6 +105,7 @@ test('pools, bindings and other sessions need a fresh password, and nothing else
     'POST /api-tokens',
     'POST /api-tokens/{id}/approve',
     'POST /auth/logout-all',
+    'POST /machines/trust-pools',
     'PUT /alert-destinations/{id}',
     'PUT /pools/{id}',
   ]);

@@ -86,7 +86,7 @@ test('"Not me" closes the sockets, and leaves miners, alert mail and schedules g
   await home.notMe(await home.challenge(user.email));
   expect(await phone.closed).toBe(liveCloseCodes.unauthorized);
   await overheat();
-  await until(async () => JSON.stringify(await server.mailTo(user.email)).includes(machine.serial));
+  await until(async () => JSON.stringify(await server.mailTo(user.email)).includes('Too hot'));
   expect(agent.framesOf('command')).toEqual([]);
 
   server.clock.jump(3 * MINUTE);
