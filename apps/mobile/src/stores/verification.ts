@@ -72,11 +72,14 @@ function afterRefusal(before: Verification, refusal: Refusal, now: number): Veri
   // The session has ended, or was verified in another tab. Its next request shows which.
   if (before.reason === 'newCountry' && challengeState === 'ended') return null;
   const next = { ...before, changedAt: now };
-  if (retryAfterS)
-    next[code === 'rate_limited' ? 'resendAt' : 'lockedUntil'] = now + retryAfterS * SECOND;
   if (code === 'authenticator_required') next.needsAuthenticator = true;
-  if (code === 'wrong_code')
-    next.needsAuthenticator = Boolean(fields?.authenticatorCode) && !retryAfterS;
+  if (code === 'wrong_code') next.needsAuthenticator = Boolean(fields?.authenticatorCode);
+  if (retryAfterS && code === 'rate_limited') {
+    next.resendAt = now + retryAfterS * SECOND;
+  } else if (retryAfterS) {
+    next.lockedUntil = now + retryAfterS * SECOND;
+    next.needsAuthenticator = false;
+  }
   if (challengeState === 'code_expired') next.codeExpiresAt = next.resendAt = now;
   else if (challengeState) next.ending = endingOf(before.reason, challengeState);
   if (resetRequired || code === 'password_reset_required') next.ending = 'resetRequired';
@@ -102,7 +105,7 @@ export function nextVerification(
       return afterRefusal(before, event.refusal, now);
     case 'notMeRefused':
       return event.refusal.code === 'challenge_ended'
-        ? { ...before, ending: 'notMeFailed' }
+        ? { ...before, ending: 'notMeFailed', lockedUntil: 0 }
         : before;
   }
 }
