@@ -31,8 +31,8 @@ test('an authenticator is set up, is needed on a new device, and is removed', as
   await accountTab(page).click();
   await page.getByRole('button', { name: /^Authenticator app/ }).click();
   await press(page, 'Set up');
-  const key = await page.getByText(/^([A-Z2-7]{4} ?){8}$/).innerText();
-  const nextCode = authenticatorApp(server, key);
+  const key = await page.getByText(/^([A-Z2-7]{4}\s?){8}$/).innerText();
+  const nextCode = authenticatorApp(server, key.replace(/\s/g, ''));
   await fill(page, 'Authenticator code', nextCode());
   await press(page, 'Turn on');
   const recoveryCodes = (await page.getByText(/^\w{4}-\w{4}-/).innerText()).split('\n');

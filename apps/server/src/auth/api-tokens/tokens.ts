@@ -39,7 +39,7 @@ export function createApiToken(
     const { user } = await lockSession(ctx, trx, caller);
     const existing = await listApiTokens(trx, user.id);
     if (existing.length >= limits.apiTokensPerAccount) throw new ApiError('too_many_tokens');
-    const token = API_TOKEN_PREFIX + newSecret();
+    const token = API_TOKEN_PREFIX + newSecret('hex');
     const token_hash = hashSecret(ctx, 'api token', token);
     const { id } = await trx
       .insertInto('api_tokens')

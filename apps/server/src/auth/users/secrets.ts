@@ -11,7 +11,8 @@ type SecretKind =
   | 'not-me link'
   | 'api token';
 
-export const newSecret = (): string => randomBytes(32).toString('base64url');
+export const newSecret = (encoding: 'base64url' | 'hex' = 'base64url'): string =>
+  randomBytes(32).toString(encoding);
 
 /** The same seed gives the same secret, so a lost reply can be repeated without being stored. */
 export const deriveSecret = (ctx: Context, kind: SecretKind, seed: string): string =>

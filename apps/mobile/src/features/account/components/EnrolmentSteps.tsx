@@ -16,6 +16,10 @@ interface EnrolmentStepsProps {
   onEnrolled: (recoveryCodes: string[]) => void;
 }
 
+/** Four groups of four characters to a line. */
+const spaced = (key: string): string =>
+  (key.match(/.{1,16}/g) ?? []).map(groupInFours).join('\n').replaceAll('-', ' ');
+
 export function EnrolmentSteps({ enrolment, onEnrolled }: EnrolmentStepsProps): ReactElement {
   const { t } = useStrings(authenticatorStrings);
   const form = useEnrolmentForm(enrolment, onEnrolled);
@@ -29,16 +33,19 @@ export function EnrolmentSteps({ enrolment, onEnrolled }: EnrolmentStepsProps): 
         </AppText>
         <AppText muted>{t('addHow')}</AppText>
         <QrSquare text={enrolment.uri} label={t('qrCode')} />
-        <SecretBox text={groupInFours(enrolment.key).replaceAll('-', ' ')} />
+        <SecretBox text={spaced(enrolment.key)} />
         <View style={styles.ways}>
           <Button
             compact
             variant="secondary"
             icon="open-outline"
             label={t('open')}
+            style={styles.way}
             onPress={openApp}
           />
-          <CopyButton label={t('copyKey')} text={enrolment.key} />
+          <View style={styles.way}>
+            <CopyButton label={t('copyKey')} text={enrolment.key} />
+          </View>
         </View>
       </Card>
       <Card style={styles.step}>
@@ -55,5 +62,6 @@ export function EnrolmentSteps({ enrolment, onEnrolled }: EnrolmentStepsProps): 
 
 const styles = StyleSheet.create({
   step: { gap: space.md },
-  ways: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
+  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  way: { flexGrow: 1 },
 });

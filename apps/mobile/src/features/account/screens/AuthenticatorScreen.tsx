@@ -48,18 +48,16 @@ function Enrolled({ since, codesLeft }: { since: string; codesLeft: number }): R
   );
 }
 
-function Content(): ReactElement {
+function StatusOrEnrolment({
+  onEnrolled,
+}: {
+  onEnrolled: (recoveryCodes: string[]) => void;
+}): ReactElement {
   const { t } = useStrings(authenticatorStrings);
   const online = useOnline();
   const status = useAuthenticatorStatus();
   const start = useEnrolmentStart();
-  const [recoveryCodes, setRecoveryCodes] = useState<string[] | null>(null);
-  const finish = (): void => {
-    start.reset();
-    setRecoveryCodes(null);
-  };
-  if (recoveryCodes) return <RecoveryCodes codes={recoveryCodes} onSaved={finish} />;
-  if (start.data) return <EnrolmentSteps enrolment={start.data} onEnrolled={setRecoveryCodes} />;
+  if (start.data) return <EnrolmentSteps enrolment={start.data} onEnrolled={onEnrolled} />;
   return (
     <QueryView query={status}>
       {({ enrolledAt, recoveryCodesLeft }) =>
@@ -84,9 +82,15 @@ function Content(): ReactElement {
 
 export function AuthenticatorScreen(): ReactElement {
   const { t } = useStrings(authenticatorStrings);
+  const [codes, setCodes] = useState<string[] | null>(null);
   return (
-    <ScrollPage header={<TopBar title={t('title')} />}>
-      <Content />
+    // The key makes the recovery codes start at the top.
+    <ScrollPage key={codes ? 'codes' : 'status'} header={<TopBar title={t('title')} />}>
+      {codes ? (
+        <RecoveryCodes codes={codes} onSaved={() => setCodes(null)} />
+      ) : (
+        <StatusOrEnrolment onEnrolled={setCodes} />
+      )}
     </ScrollPage>
   );
 }
