@@ -11,8 +11,6 @@ export const agentStrings = defineStrings({
     run: 'Then run this, with the machine’s address in place of %{placeholder}:',
     addressPlaceholder: 'MINER_ADDRESS',
     copy: 'Copy command',
-    copied: 'Command copied.',
-    copyFailed: 'Could not copy. Select the command and copy it by hand.',
   },
   'pt-BR': {
     title: 'Inicie o relay',
@@ -25,7 +23,5 @@ export const agentStrings = defineStrings({
     run: 'Depois execute isto, com o endereço da máquina no lugar de %{placeholder}:',
     addressPlaceholder: 'IP_DA_MAQUINA',
     copy: 'Copiar comando',
-    copied: 'Comando copiado.',
-    copyFailed: 'Não foi possível copiar. Selecione o comando e copie manualmente.',
   },
 });

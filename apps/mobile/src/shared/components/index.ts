@@ -5,6 +5,7 @@ export * from './BrandMark';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './ChipChoice';
 export * from './ConfirmSheet';
 export * from './Consequences';
 export * from './CopyButton';

@@ -1,13 +1,11 @@
 import { tokenScopeSchema } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
-import { space } from '@/lib/theme';
 import {
   AppText,
   Banner,
   Button,
-  Chip,
+  ChipChoice,
   CopyButton,
   FormFailure,
   Sheet,
@@ -34,31 +32,16 @@ export function NewTokenSheet({ onClose }: { onClose: () => void }): ReactElemen
   return (
     <Sheet title={t('add')} dirty={form.dirty} onClose={onClose}>
       <TextField label={t('label')} hint={t('labelHint')} {...form.field('label')} />
-      <View style={styles.scope}>
-        <AppText variant="strong" aria-hidden>
-          {t('scope')}
-        </AppText>
-        <View role="radiogroup" aria-label={t('scope')} style={styles.choices}>
-          {tokenScopeSchema.options.map((scope) => (
-            <Chip
-              key={scope}
-              label={t(scope)}
-              selected={scope === form.values.scope}
-              onPress={() => form.set('scope', scope)}
-            />
-          ))}
-        </View>
-        <AppText variant="caption" muted>
-          {t(`${form.values.scope}Meaning`)}
-        </AppText>
-      </View>
+      <ChipChoice
+        label={t('scope')}
+        options={tokenScopeSchema.options}
+        nameOf={t}
+        value={form.values.scope}
+        onChange={(scope) => form.set('scope', scope)}
+      />
+      <AppText muted>{t(`${form.values.scope}Meaning`)}</AppText>
       <FormFailure form={form} />
       <Button label={t('create')} busy={form.busy} onPress={form.submit} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  scope: { gap: space.xs, paddingHorizontal: space.xs },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

@@ -1,12 +1,18 @@
 import { severitySchema, type Destination } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import { Banner, Button, DeleteButton, RequestFailure, Sheet } from '@/shared/components';
+import {
+  Banner,
+  Button,
+  ChipChoice,
+  DeleteButton,
+  RequestFailure,
+  Sheet,
+} from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { destinationStrings } from '../destination-strings';
 import { useDestinationActions } from '../hooks/use-destinations';
 import { healthOf } from '../rules/destination-health';
-import { ChipChoice } from './ChipChoice';
 
 interface DestinationSheetProps {
   destination: Destination;

@@ -2,11 +2,10 @@ import { destinationFormatSchema, severitySchema } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
-import { Button, FormFailure, Sheet, TextField } from '@/shared/components';
+import { Button, ChipChoice, FormFailure, Sheet, TextField } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
 import { destinationStrings } from '../destination-strings';
 import { useNewDestinationForm } from '../hooks/use-destinations';
-import { ChipChoice } from './ChipChoice';
 
 interface NewDestinationSheetProps {
   onAdded: (id: string) => void;

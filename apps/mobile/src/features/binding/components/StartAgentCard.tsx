@@ -1,10 +1,8 @@
 import type { ServerInfo } from '@rigdeck/contract';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import { AppText, Banner, Button, QueryView } from '@/shared/components';
+import { AppText, Banner, CopyButton, QueryView } from '@/shared/components';
 import { useServerInfoQuery } from '@/shared/hooks/use-server-info';
-import { showToast } from '@/lib/toast';
 import { agentCommand, INSTALL_COMMAND, servesOnlyItself } from '../services/agent-command';
 import { agentStrings } from '../agent-strings';
 import { ShellCommand } from './ShellCommand';
@@ -14,10 +12,6 @@ function Instructions({ server }: { server: ServerInfo }): ReactElement {
   const { t } = useStrings(agentStrings);
   const placeholder = t('addressPlaceholder');
   const command = agentCommand(server, placeholder);
-  const copy = async (): Promise<void> => {
-    const copied = await setStringAsync(command.join(' '));
-    showToast(t(copied ? 'copied' : 'copyFailed'), { failed: !copied });
-  };
   return (
     <>
       {servesOnlyItself(server) && <Banner tone="accent" message={t('localOnly')} />}
@@ -26,7 +20,7 @@ function Instructions({ server }: { server: ServerInfo }): ReactElement {
       {server.privateCa && <AppText muted>{t('copyCa')}</AppText>}
       <AppText muted>{t('run', { placeholder })}</AppText>
       <ShellCommand parts={command} />
-      <Button compact variant="secondary" icon="copy-outline" label={t('copy')} onPress={copy} />
+      <CopyButton label={t('copy')} text={command.join(' ')} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
-import { AppText, Chip } from '@/shared/components';
+import { AppText } from './AppText';
+import { Chip } from './Chip';
 
 interface ChipChoiceProps<Option> {
   label: string;
