@@ -8,6 +8,7 @@ export const reviewStrings = defineStrings({
     changes: 'Pool and schedule changes, last 30 days',
     noChanges: 'No pool or schedule was changed.',
     openPools: 'Check your pools',
+    openSchedules: 'Check your schedules',
     done: 'I have checked these',
   },
   'pt-BR': {
@@ -17,6 +18,7 @@ export const reviewStrings = defineStrings({
     changes: 'Mudanças em pools e agendamentos, últimos 30 dias',
     noChanges: 'Nenhuma pool ou agendamento foi alterado.',
     openPools: 'Conferir suas pools',
+    openSchedules: 'Conferir seus agendamentos',
     done: 'Já conferi',
   },
 });

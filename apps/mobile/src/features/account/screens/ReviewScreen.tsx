@@ -41,6 +41,11 @@ export function ReviewScreen(): ReactElement {
           title={t('openPools')}
           onPress={() => navigate('Tabs', { screen: 'Pools' }, { pop: true })}
         />
+        <GroupRow
+          icon="calendar-outline"
+          title={t('openSchedules')}
+          onPress={() => navigate('AllSchedules')}
+        />
       </RowGroup>
       <RequestFailure error={finish.error} />
       <Button
