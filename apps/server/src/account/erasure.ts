@@ -7,7 +7,7 @@ import { mailboxOf } from '../platform/mail/spool';
 import { eraseRawReadings } from '../telemetry/retention';
 
 const MACHINES_AT_ONCE = 200;
-const ROWS_AT_ONCE = 2000;
+const ROWS_AT_ONCE = 1000;
 
 /** Takes away, in short statements, rows that a cascade would otherwise delete in a long one. */
 async function deleteAhead<Table extends keyof Tables>(
