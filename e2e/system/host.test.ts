@@ -134,6 +134,19 @@ test('release-serial unbinds a machine, and says when nobody has it', async () =
   expectRefusal(await host.run('release-serial', SERIAL), /No account has/);
 });
 
+test('mail --code prints no old code after a taken address was registered', async () => {
+  const body = { email: owner.email, password: 'otter lantern gravel meadow', deviceLabel: 'Tab' };
+  await owner.call(authApi.register, { body });
+  await until(async () => (await host.run('mail', owner.email)).stdout.includes('already'));
+  expectRefusal(await host.run('mail', owner.email, '--code'), /already has an account/);
+});
+
+test('remove-authenticator says when there is none to remove', async () => {
+  expect((await host.run('remove-authenticator', owner.email)).stdout).toContain(
+    'has no authenticator',
+  );
+});
+
 test('revoke-sessions signs the account out, also while the server is stopped', async () => {
   expect(await server.stop()).toBe(0);
   expect((await host.run('revoke-sessions', owner.email)).stdout).toContain('ended: 1');
