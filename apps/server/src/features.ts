@@ -1,7 +1,7 @@
 import { installAccount } from './account/install';
 import { installAlerts } from './alerts/install';
 import { installAuth } from './auth/install';
-import { installCommands } from './commands/routes';
+import { installCommands } from './commands/install';
 import { installDelivery } from './delivery/install';
 import { serveMachines } from './fleet/routes';
 import { installLive } from './live/install';

@@ -120,8 +120,8 @@ export const errorCatalog = {
   ),
   not_restorable: refusal(
     409,
-    'Only a batch that hibernated machines can be restored.',
-    'Só é possível restaurar um lote que hibernou máquinas.',
+    'Only a batch that hibernated machines can be restored, and none that version 0.1.0 made.',
+    'Só é possível restaurar um lote que hibernou máquinas, e nenhum feito pela versão 0.1.0.',
   ),
   already_started: refusal(
     409,

@@ -1,20 +1,18 @@
-import { commandApi, HOUR, SECOND } from '@rigdeck/contract';
+import { commandApi } from '@rigdeck/contract';
 import { requireOwnMachine } from '../machines/owned';
 import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { notFound } from '../platform/http/api-error';
-import { listBatches, readBatch, sendBatch, stopBatch } from './batches/send';
+import { restoreBatch, sendBatch } from './batches/send';
+import { stopBatch } from './batches/stop';
+import { listBatches, readBatch } from './batches/view';
 import { cancelCommand } from './cancel';
-import { resendWhenReachable } from './agents/resend';
-import { inCommandTransaction } from './store/transaction';
-import { AnswerInbox } from './agents/inbox';
 import { sendCommand } from './send';
-import { dropOldCommands, sendDueWaves, sweepLapsed } from './send-waves';
 import { readCommands, readHistory } from './view';
-import { readWaveSettings, saveWaveSettings } from './store/waves';
+import { readWaveSettings, saveWaveSettings } from './waves';
 
-export function installCommands(api: Api, ctx: Context): void {
-  const { db, jobs } = ctx;
+export function serveCommands(api: Api, ctx: Context): void {
+  const { db } = ctx;
 
   api.serve(commandApi.send, ({ caller, params, body }) =>
     sendCommand(ctx, caller, params.id, body),
@@ -35,7 +33,12 @@ export function installCommands(api: Api, ctx: Context): void {
     cancelCommand(ctx, caller.userId, params.id, params.commandId),
   );
 
-  api.serve(commandApi.sendBatch, ({ caller, body }) => sendBatch(ctx, caller, body));
+  api.serve(commandApi.sendBatch, ({ caller, body, locale }) =>
+    sendBatch(ctx, caller, body, locale),
+  );
+  api.serve(commandApi.restoreBatch, ({ caller, params, body }) =>
+    restoreBatch(ctx, caller, params.id, body.id),
+  );
   api.serve(commandApi.listBatches, ({ caller, query }) =>
     listBatches(db, caller.userId, query.after),
   );
@@ -43,16 +46,5 @@ export function installCommands(api: Api, ctx: Context): void {
   api.serve(commandApi.stopBatch, ({ caller, params }) => stopBatch(ctx, caller.userId, params.id));
 
   api.serve(commandApi.readWaves, ({ caller }) => readWaveSettings(db, caller.userId));
-  api.serve(commandApi.saveWaves, async ({ caller: { userId }, body }) => {
-    const settings = { ...(await readWaveSettings(db, userId)), ...body };
-    await inCommandTransaction(ctx, [userId], (tx) => saveWaveSettings(tx, userId, settings));
-    return settings;
-  });
-
-  const inbox = new AnswerInbox(ctx);
-  // A result that waited out a database outage counts before its command's deadline does.
-  jobs.every(SECOND, 'lapsed commands', async () => (await inbox.flush()) && sweepLapsed(ctx));
-  resendWhenReachable(ctx);
-  jobs.every(SECOND / 4, 'waves', () => sendDueWaves(ctx));
-  jobs.retention(HOUR, 'old commands', () => dropOldCommands(ctx));
+  api.serve(commandApi.saveWaves, ({ caller, body }) => saveWaveSettings(ctx, caller.userId, body));
 }

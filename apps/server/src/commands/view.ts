@@ -1,14 +1,7 @@
-import type { Command, ListPage, Order } from '@rigdeck/contract';
-import type { SelectQueryBuilder } from 'kysely';
-import { anyOf, type Db, type Tables } from '../platform/db/database';
+import type { Command, ListPage } from '@rigdeck/contract';
+import { anyOf, type Db } from '../platform/db/database';
 import { olderThan, readPage } from '../platform/http/paging';
-import type { CommandRow } from './tables';
-
-export const PAGE_SIZE = 50;
-
-export function orderOf({ type, payload }: Pick<Tables['commands'], keyof Order>): Order {
-  return { type, payload } as Order;
-}
+import { orderOf, PAGE_SIZE, selectCommands, type CommandRow } from './store/commands';
 
 export function commandOf(row: CommandRow): Command {
   return {
@@ -18,16 +11,12 @@ export function commandOf(row: CommandRow): Command {
     state: row.state,
     waitingFor: row.waiting_for,
     error: row.error,
-    source: row.rule ? 'schedule' : 'user',
+    source: row.source,
     requestedBy: row.requested_by,
     batchId: row.batch_id,
     createdAt: row.created_at.toISOString(),
     updatedAt: row.updated_at.toISOString(),
   };
-}
-
-export function selectCommands(db: Db): SelectQueryBuilder<Tables, 'commands', CommandRow> {
-  return db.selectFrom('commands').selectAll().$castTo<CommandRow>();
 }
 
 /** Those of these commands that are the account's, oldest first. */

@@ -1,4 +1,5 @@
 import { machineApi, type Machine } from '@rigdeck/contract';
+import { endHold, setHold } from '../commands/holds/set-hold';
 import { unbindMachines } from '../machines/binding';
 import { openClaim, readClaim } from '../machines/claims';
 import type { Context } from '../platform/context';
@@ -36,6 +37,16 @@ export function serveMachines(api: Api, ctx: Context): void {
         .executeTakeFirstOrThrow(notFound);
       await publish(trx, 'machines', caller.userId, [params.id]);
     });
+    return readMachine(caller.userId, params.id);
+  });
+
+  api.serve(machineApi.setHold, async ({ caller, params, body, locale }) => {
+    await setHold(ctx, caller, params.id, body, locale);
+    return readMachine(caller.userId, params.id);
+  });
+
+  api.serve(machineApi.endHold, async ({ caller, params }) => {
+    await endHold(ctx, caller, params.id);
     return readMachine(caller.userId, params.id);
   });
 

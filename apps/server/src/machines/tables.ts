@@ -16,6 +16,10 @@ export type Abilities = Pick<
   'capabilities' | 'whileHibernating' | 'poolSlots' | 'limitation'
 >;
 
+/** Columns of `machines` that only commands/ uses, and so declares. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface SwitchingColumns {}
+
 declare module '../platform/db/database' {
   interface Tables {
     /** The running servers, each with its latest heartbeat. */
@@ -51,7 +55,7 @@ declare module '../platform/db/database' {
       copy_seen_at: Date | null;
     };
     /** Bound machines only. One that is pending or failed is a row in `claims`. */
-    machines: {
+    machines: SwitchingColumns & {
       id: Generated<string>;
       user_id: string;
       agent_id: string;

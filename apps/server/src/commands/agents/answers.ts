@@ -4,7 +4,7 @@ import { anyOf } from '../../platform/db/database';
 import { unsealPools } from '../../pools/slots';
 import { inCommandTransaction, type CommandTransaction } from '../store/transaction';
 import type { CommandQueue } from '../rules/queue';
-import type { CommandRow } from '../tables';
+import type { QueuedCommand } from '../rules/command';
 
 /** How long a result waits for the report that was sent ahead of it to be stored. */
 const REPORT_LAG_MS = 3 * SECOND;
@@ -17,17 +17,25 @@ export interface Answer {
   receivedAt: number;
 }
 
-function proceed({ ctx, frames }: CommandTransaction, agentId: string, command: CommandRow): void {
+function proceed(
+  { ctx, frames }: CommandTransaction,
+  agentId: string,
+  command: QueuedCommand,
+): void {
   const payload =
     command.type === 'setPools' ? { pools: unsealPools(ctx.keys, command) } : command.payload;
   frames.push([agentId, { type: 'proceed', id: command.id, payload }]);
 }
 
 /** The phone, and the next command's checks, should see the mode no later than `done`. */
-function isAheadOfItsReport(queue: CommandQueue, command: CommandRow, receivedAt: number): boolean {
+function isAheadOfItsReport(
+  queue: CommandQueue,
+  command: QueuedCommand,
+  receivedAt: number,
+): boolean {
   return (
     command.type === 'setMode' &&
-    command.state === 'acked' &&
+    command.progress.stage === 'acked' &&
     command.payload.mode !== queue.machine.mode &&
     performance.now() - receivedAt < REPORT_LAG_MS
   );

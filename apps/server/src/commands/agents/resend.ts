@@ -1,10 +1,10 @@
 import { OFFLINE_AFTER_MS, SECOND } from '@rigdeck/contract';
-import { sql } from 'kysely';
+import { expressionBuilder } from 'kysely';
 import { after } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { anyOf } from '../../platform/db/database';
+import { anyOf, type Tables } from '../../platform/db/database';
 import { updateQueues } from '../store/transaction';
-import { isPending } from '../tables';
+import { isPending } from '../store/commands';
 
 /** Sends the commands that waited for a link or a machine which this server can now reach. */
 async function sendWaiting(ctx: Context, agentIds?: string[]): Promise<void> {
@@ -13,7 +13,7 @@ async function sendWaiting(ctx: Context, agentIds?: string[]): Promise<void> {
     .innerJoin('machines', 'machines.id', 'commands.machine_id')
     .innerJoin('latest_reports', 'latest_reports.machine_id', 'commands.machine_id')
     .select(['commands.user_id', 'commands.machine_id', 'machines.agent_id'])
-    .where('state', '=', sql.lit('queued'))
+    .where('state', '=', 'queued')
     .where('commands.due_at', 'is not', null)
     .where('seen_at', '>', after(ctx.clock.now(), -OFFLINE_AFTER_MS))
     .$if(!!agentIds, (query) => query.where('machines.agent_id', '=', anyOf(agentIds ?? [])))
@@ -28,7 +28,10 @@ async function sendWaiting(ctx: Context, agentIds?: string[]): Promise<void> {
 /** Offers again what was sent and, on a new link, asks about what the agent was told to start. */
 async function repeatOpen(ctx: Context, isNewLink: Map<string, boolean>): Promise<void> {
   // Only the agent that acked can answer, even if the machine has moved to another since.
-  const addressee = sql<string>`coalesce(acked_by, agent_id)`;
+  const addressee = expressionBuilder<Tables, 'commands' | 'machines'>().fn.coalesce(
+    'acked_by',
+    'machines.agent_id',
+  );
   const open = await ctx.db
     .selectFrom('commands')
     .innerJoin('machines', 'machines.id', 'machine_id')
@@ -45,7 +48,20 @@ async function repeatOpen(ctx: Context, isNewLink: Map<string, boolean>): Promis
   }
 }
 
-/** Follows the links of this server. However many agents turn up at once, a round is two queries. */
+/** Frees the machines that moved to these agents from what their former agent left unfinished. */
+async function passAbandoned(ctx: Context, agentIds: string[]): Promise<void> {
+  const moved = await ctx.db
+    .selectFrom('commands')
+    .innerJoin('machines', 'machines.id', 'machine_id')
+    .select(['commands.user_id', 'machine_id'])
+    .where(isPending)
+    .where('machines.agent_id', '=', anyOf(agentIds))
+    .whereRef('commands.agent_id', '<>', 'machines.agent_id')
+    .execute();
+  await updateQueues(ctx, moved);
+}
+
+/** Follows the links of this server. However many agents turn up at once, a round is three queries. */
 export function resendWhenReachable(ctx: Context): void {
   const reachable = new Set<string>();
   const relinked = new Map<string, boolean>();
@@ -61,7 +77,10 @@ export function resendWhenReachable(ctx: Context): void {
     reachable.clear();
     relinked.clear();
     try {
-      if (round.relinked.size > 0) await repeatOpen(ctx, round.relinked);
+      if (round.relinked.size > 0) {
+        await repeatOpen(ctx, round.relinked);
+        await passAbandoned(ctx, [...round.relinked.keys()]);
+      }
       if (round.agentIds.length > 0) await sendWaiting(ctx, round.agentIds);
     } catch (error) {
       for (const agentId of round.agentIds) note(agentId, round.relinked.get(agentId));

@@ -1,142 +1,147 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  isPendingState,
-  type Batch,
-  type BatchResult,
-  type BatchSummary,
-  type ListPage,
-  type Order,
-} from '@rigdeck/contract';
-import { sql } from 'kysely';
+import { setsMode, type Batch, type BatchRequest, type Locale } from '@rigdeck/contract';
+import { chunk } from 'es-toolkit';
 import type { Context } from '../../platform/context';
-import { jsonb, type Db } from '../../platform/db/database';
+import type { Db } from '../../platform/db/database';
 import type { Caller } from '../../platform/http/api';
-import { ApiError, notFound, refuseTakenId } from '../../platform/http/api-error';
-import { olderThan, readPage } from '../../platform/http/paging';
-import { cancelWhere } from '../cancel';
-import { inCommandTransaction } from '../store/transaction';
-import { inCallersTransaction, placeOrder } from '../send';
-import { isPending } from '../tables';
-import { orderOf, PAGE_SIZE } from '../view';
+import { ApiError, notFound } from '../../platform/http/api-error';
+import { announceApplied } from '../../pools/notices';
+import { openProfile } from '../../pools/profiles';
+import { sealPools } from '../../pools/slots';
+import { modeOrder } from '../rules/enqueue';
+import { refusalBy } from '../rules/machine';
+import {
+  askerOf,
+  inCallersTransaction,
+  requireFutureEnd,
+  requirePermission,
+  stopsOnlyFaulty,
+} from '../store/callers';
+import { orderOf } from '../store/commands';
+import { loadMachines, type MachineRow } from '../store/machines';
+import { MACHINES_PER_TRANSACTION } from '../store/transaction';
+import { placeBatches, storeBatch, type NewBatch } from './place';
+import { readBatch } from './view';
 
-const plainBatch = {
-  source: 'user',
-  requestedBy: null,
-  hold: null,
-  restores: null,
-  restoredBy: null,
-} as const;
+type AskedBatch = Omit<NewBatch, 'plan' | 'dueAt'>;
 
-export async function readBatch(db: Db, userId: string, id: string): Promise<Batch> {
-  const batch = await db
-    .selectFrom('batches')
-    .selectAll()
-    .where('id', '=', id)
-    .where('user_id', '=', userId)
-    .executeTakeFirstOrThrow(notFound);
-  const commands = await db
-    .selectFrom('commands')
-    .select(['machine_id as machineId', 'state', 'waiting_for as waitingFor', 'error'])
-    .where('batch_id', '=', id)
-    .where('user_id', '=', userId)
-    .execute();
-  const byMachine = new Map(commands.map((command) => [command.machineId, command]));
-  // A machine with neither a command nor a reason is not the account's, or no longer.
-  const results = batch.machine_ids.map(
-    (machineId): BatchResult =>
-      byMachine.get(machineId) ?? {
-        machineId,
-        state: 'skipped',
-        waitingFor: null,
-        error: batch.skipped[machineId] ?? 'not_found',
-      },
+/** Whether this very batch is stored already. Throws when another one has its id. */
+async function isRepeat(
+  db: Db,
+  { id, asker, order, machineIds, hold, restores }: AskedBatch,
+): Promise<boolean> {
+  const known = await db.selectFrom('batches').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!known) return false;
+  const isSame = isDeepStrictEqual(
+    [known.user_id, orderOf(known), known.machine_ids.toSorted(), known.hold, known.restores],
+    [asker.user_id, order, machineIds.toSorted(), hold ?? null, restores ?? null],
   );
-  return {
-    id,
-    ...orderOf(batch),
-    createdAt: batch.created_at.toISOString(),
-    ...plainBatch,
-    shed: null,
-    total: batch.total,
-    pending: commands.filter(({ state }) => isPendingState(state)).length,
-    results,
-  };
+  if (!isSame) throw new ApiError('id_taken');
+  return true;
 }
 
-export function listBatches(
+/** `onStored` runs once, however often the request is repeated. */
+function storeCallersBatch(
+  ctx: Context,
+  caller: Caller,
+  batch: Omit<NewBatch, 'dueAt'>,
+  onStored?: (trx: Db) => Promise<unknown>,
+): Promise<void> {
+  return inCallersTransaction(ctx, caller, async ({ trx, now }) => {
+    if (await storeBatch(trx, { ...batch, dueAt: now })) await onStored?.(trx);
+    else await isRepeat(trx, batch);
+  });
+}
+
+async function* machinesOf(
   db: Db,
-  userId: string,
-  afterId: string | undefined,
-): Promise<ListPage<BatchSummary>> {
-  const pendingCount = sql<number>`(
-    select count(*)::int from commands where batch_id = batches.id and ${isPending})`;
-  return readPage(PAGE_SIZE, async (limit) => {
-    const rows = await db
-      .selectFrom('batches')
-      .select(['id', 'type', 'payload', 'created_at', 'total', pendingCount.as('pending')])
-      .where('user_id', '=', userId)
-      .where(olderThan('batches', ['user_id', userId], afterId))
-      .orderBy('seq', 'desc')
-      .limit(limit)
-      .execute();
-    return rows.map(({ id, total, pending, created_at, ...order }) => ({
-      id,
-      ...orderOf(order),
-      createdAt: created_at.toISOString(),
-      ...plainBatch,
-      total,
-      pending,
-    }));
+  { asker, machineIds }: AskedBatch,
+): AsyncGenerator<MachineRow[]> {
+  for (const some of chunk(machineIds, MACHINES_PER_TRANSACTION)) {
+    yield await loadMachines(db, [asker.user_id], some);
+  }
+}
+
+async function isAnswerToFaults(
+  { db, clock }: Context,
+  caller: Caller,
+  batch: AskedBatch,
+): Promise<boolean> {
+  if (!setsMode(batch.order, 'hibernating')) return false;
+  for await (const some of machinesOf(db, batch)) {
+    if (!(await stopsOnlyFaulty(db, caller, some, clock.now()))) return false;
+  }
+  return true;
+}
+
+/** The batch keeps its own copy of the profile, and the owner is told before any machine gets it. */
+async function storePoolBatch(
+  ctx: Context,
+  caller: Caller,
+  batch: AskedBatch,
+  profileId: string,
+): Promise<void> {
+  const profile = await openProfile(ctx, ctx.db, caller.userId, profileId);
+  let count = 0;
+  for await (const some of machinesOf(ctx.db, batch)) {
+    count += some.filter((machine) => !refusalBy(machine, 'setPools', profile.pools.length)).length;
+  }
+  const plan = {
+    kind: 'request',
+    sealedPools: sealPools(ctx.keys, batch.id, profile.pools),
+  } as const;
+  await storeCallersBatch(ctx, caller, { ...batch, plan }, async (trx) => {
+    if (count > 0) await announceApplied(ctx, trx, caller, profile, count);
   });
 }
 
 export async function sendBatch(
   ctx: Context,
   caller: Caller,
-  { id, machineIds: named, ...asked }: Order & { id: string; machineIds: string[] },
+  request: BatchRequest,
+  locale: Locale,
 ): Promise<Batch> {
-  const order = orderOf(asked);
-  const machineIds = [...new Set(named)];
-  await inCallersTransaction(ctx, caller, async (tx) => {
-    const { trx } = tx;
-    const known = await trx
-      .selectFrom('batches')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (known) {
-      const isRepeat = isDeepStrictEqual(
-        [known.user_id, orderOf(known), known.machine_ids.toSorted()],
-        [caller.userId, order, machineIds.toSorted()],
-      );
-      if (isRepeat) return;
-      throw new ApiError('id_taken');
+  requirePermission(caller, request);
+  const { id, hold, includeHeld, endHold } = request;
+  const order = orderOf(request);
+  const batch = {
+    id,
+    asker: askerOf(caller),
+    order,
+    hold,
+    machineIds: [...new Set(request.machineIds)],
+  };
+  if (!(await isRepeat(ctx.db, batch))) {
+    requireFutureEnd(hold?.until, ctx.clock.now(), 'hold.until', locale);
+    if (order.type === 'setPools')
+      await storePoolBatch(ctx, caller, batch, order.payload.profileId);
+    else {
+      const isForFault = await isAnswerToFaults(ctx, caller, batch);
+      const plan = { kind: 'request', includeHeld, endHold, isForFault } as const;
+      await storeCallersBatch(ctx, caller, { ...batch, plan });
     }
-    const queues = await tx.load(machineIds);
-    const skipped: Record<string, string> = {};
-    for (const [queue, outcome] of await placeOrder(tx, caller, queues, { order, batchId: id })) {
-      if (typeof outcome === 'string') skipped[queue.machine.id] = outcome;
-    }
-    await trx
-      .insertInto('batches')
-      .values({
-        id,
-        user_id: caller.userId,
-        ...order,
-        total: machineIds.length,
-        machine_ids: jsonb(machineIds),
-        skipped,
-        created_at: tx.now,
-      })
-      .execute()
-      .catch(refuseTakenId);
-  });
+  }
+  await placeBatches(ctx, caller.userId);
   return readBatch(ctx.db, caller.userId, id);
 }
 
-export async function stopBatch(ctx: Context, userId: string, id: string): Promise<Batch> {
-  await inCommandTransaction(ctx, [userId], (tx) =>
-    cancelWhere(tx, sql<boolean>`batch_id = ${id}`),
+export async function restoreBatch(
+  ctx: Context,
+  caller: Caller,
+  restores: string,
+  id: string,
+): Promise<Batch> {
+  const { machine_ids: machineIds, is_restorable: isRestorable } = await ctx.db
+    .selectFrom('batches')
+    .select(['machine_ids', 'is_restorable'])
+    .where('id', '=', restores)
+    .where('user_id', '=', caller.userId)
+    .executeTakeFirstOrThrow(notFound);
+  if (!isRestorable) throw new ApiError('not_restorable');
+  const batch = { id, asker: askerOf(caller), order: modeOrder('running'), machineIds, restores };
+  await storeCallersBatch(ctx, caller, { ...batch, plan: { kind: 'restore' } }, (trx) =>
+    trx.updateTable('batches').set({ restored_by: id }).where('id', '=', restores).execute(),
   );
-  return readBatch(ctx.db, userId, id);
+  await placeBatches(ctx, caller.userId);
+  return readBatch(ctx.db, caller.userId, id);
 }

@@ -1,115 +1,144 @@
 import {
   ACK_WINDOW_MS,
+  commandTraits,
   goesInWaves,
   GRACE_MS,
-  isPendingState,
-  OFFLINE_AFTER_MS,
-  refusalOf,
-  commandTraits,
+  SECOND,
+  setsMode,
   type CommandError,
   type Mode,
-  type Order,
-  type Refusal,
 } from '@rigdeck/contract';
-import type { Abilities } from '../../machines/tables';
 import { after } from '../../platform/clock';
 import type { Keys } from '../../platform/keys';
-import { effectsOfEnd, effectsOfStart, type CommandEffects } from './effects';
-import type { CommandRow, Progress } from '../tables';
-import { HANDOVER_MS, isPatient } from '../timing';
+import { isPatient, type QueuedCommand } from './command';
+import {
+  effectsOfEnd,
+  effectsOfStart,
+  intentAtHibernateEnd,
+  intentAtHibernateStart,
+} from './effects';
+import { isOnline, refusalBy, sheddableWatts, type SwitchedMachine } from './machine';
+import { ackOf, type Ending, type Progress } from './progress';
 
-export interface SwitchedMachine extends CommandEffects {
-  id: string;
-  user_id: string;
-  agent_id: string;
-  serial: string;
-  abilities: Abilities;
-  mode: Mode | null;
-  seen_at: Date | null;
-}
+/** A command that no server has sent by then has no link to go through. */
+const HANDOVER_MS = 5 * SECOND;
 
-export const setsMode = (order: Order, mode: Mode): boolean =>
-  order.type === 'setMode' && order.payload.mode === mode;
+type OwnerNotice = 'faultHold' | 'heatHold' | 'wakeSkipped' | 'putBackToSleep' | 'keepsWaking';
 
 /**
- * The state machine: one machine's pending commands at one instant. It does no I/O. A `CommandTransaction`
- * loads it under the account's lock, and stores what changed.
+ * The state machine: one machine's pending commands at one instant. It does no I/O. A
+ * `CommandTransaction` loads it under the account's lock, and stores what changed.
  */
 export class CommandQueue {
-  readonly changed = new Set<CommandRow>();
-  hasNewTraces = false;
+  readonly added: QueuedCommand[] = [];
+  readonly changed = new Set<QueuedCommand>();
+  /** Those that raise scheduleMissed. */
+  readonly missed: QueuedCommand[] = [];
+  readonly notices: OwnerNotice[] = [];
 
   constructor(
     readonly machine: SwitchedMachine,
     /** Oldest first. */
-    private readonly commands: CommandRow[],
-    private readonly now: Date,
+    public pending: QueuedCommand[],
+    readonly now: Date,
     /** Whether this server holds the link to the machine's agent. */
     private readonly isLinked: boolean,
-    private readonly keys: Keys,
+    readonly keys: Keys,
   ) {
-    // By the clock and before anything else, so that no step can act on a lapsed command.
-    if (commands.some(({ due_at }) => due_at && after(due_at, GRACE_MS) < now)) this.expireStale();
+    // Before anything else, so that no step can act on a command whose time has run out.
+    if (pending.some((command) => this.isDue(command, GRACE_MS))) this.expireStale();
     for (const command of this.pending) this.expireIfDue(command);
+    for (const command of this.pending) {
+      if (command.agent_id !== machine.agent_id) this.changed.add(command);
+      command.agent_id = machine.agent_id;
+    }
   }
 
-  get pending(): CommandRow[] {
-    return this.commands.filter(({ state }) => isPendingState(state));
+  get modeChanges(): Extract<QueuedCommand, { type: 'setMode' }>[] {
+    return this.pending.filter((command) => command.type === 'setMode');
   }
 
-  find(id: string): CommandRow | undefined {
+  /** The mode that the machine will be in if its pending commands succeed. */
+  get headingFor(): Mode {
+    return this.modeChanges.at(-1)?.payload.mode ?? this.machine.mode;
+  }
+
+  find(id: string): QueuedCommand | undefined {
     return this.pending.find((command) => command.id === id);
   }
 
-  refusalOf(type: Order['type'], poolCount: number): Refusal | null {
-    const { abilities, mode } = this.machine;
-    return refusalOf({ ...abilities, mode: mode ?? 'running' }, type, poolCount);
+  /** Whether it was started by an agent that the machine has left since. */
+  isAbandoned({ progress }: QueuedCommand): boolean {
+    return progress.stage === 'acked' && progress.ack.agentId !== this.machine.agent_id;
   }
 
-  add(command: CommandRow): void {
-    this.commands.push(command);
+  add(command: QueuedCommand): void {
+    this.pending = [...this.pending, command];
+    this.added.push(command);
     this.changed.add(command);
   }
 
-  cancel(command: CommandRow): void {
-    if (command.state !== 'acked') this.end(command, 'failed', 'cancelled');
+  /** Says whether it was still in time. */
+  cancel(command: QueuedCommand): boolean {
+    if (command.progress.stage === 'acked') return false;
+    this.end(command, 'failed', 'cancelled');
+    return true;
   }
 
-  /** Whether the agent may proceed. */
-  ack(command: CommandRow, agentId: string): boolean {
-    if (command.state !== 'sent' || agentId !== this.machine.agent_id) return false;
-    const { now } = this;
-    this.move(command, {
-      state: 'acked',
-      due_at: after(now, commandTraits[command.type].resultDeadlineMs),
-      acked_at: now,
-      acked_by: agentId,
-      wave_at: command.wave_at && now,
-    });
-    this.trace(effectsOfStart(this.keys, command, now));
+  /** Says whether the agent may proceed. */
+  ack(command: QueuedCommand, agentId: string): boolean {
+    const { now, machine } = this;
+    if (command.progress.stage !== 'sent' || agentId !== machine.agent_id) return false;
+    const dueAt = after(now, commandTraits[command.type].resultDeadlineMs);
+    this.move(command, { stage: 'acked', ack: { at: now, agentId }, dueAt });
+    Object.assign(machine, effectsOfStart(this.keys, command, now));
+    if (setsMode(command, 'hibernating')) {
+      command.shed_w = sheddableWatts(machine);
+      machine.intent = intentAtHibernateStart(machine.intent, this.headingFor === 'running');
+    }
     return true;
   }
 
   /** An agent's result. Before `proceed` it can only decline what it was offered. */
-  conclude(command: CommandRow, agentId: string, error: string | null): void {
+  conclude(command: QueuedCommand, agentId: string, error: string | null): void {
+    const ack = ackOf(command.progress);
     const declines = error && command.sent_at && agentId === this.machine.agent_id;
-    if (command.state === 'acked' ? agentId === command.acked_by : declines) {
+    if (ack ? agentId === ack.agentId : declines)
       this.end(command, error ? 'failed' : 'done', error);
+  }
+
+  end(command: QueuedCommand, ending: Ending, error: CommandError | (string & {}) | null): void {
+    const { machine, now } = this;
+    this.move(command, { stage: 'ended', ending, error, ack: ackOf(command.progress) });
+    this.pending = this.pending.filter((other) => other !== command);
+    Object.assign(machine, effectsOfEnd(this.keys, machine, command, now));
+    if (setsMode(command, 'hibernating')) {
+      machine.intent = intentAtHibernateEnd(machine, command, error, now);
     }
+    command.sealed_pools = null;
+    if (error && error !== 'cancelled' && error !== 'held') this.missed.push(command);
   }
 
   failUnconfirmed(): void {
     for (const command of this.pending) {
-      if (command.state === 'acked' && this.isDue(command)) {
+      if (command.progress.stage === 'acked' && this.isDue(command)) {
         this.end(command, 'failed', 'unconfirmed');
       }
     }
   }
 
-  /** After a long server outage. Waiting has no limit of its own, and these would now run late. */
+  /** For a restored backup: even what seems to have expired may have run after it was taken. */
+  forgetPending(): void {
+    for (const command of new Set([...this.changed, ...this.pending])) {
+      this.end(command, 'failed', 'unconfirmed');
+    }
+    this.missed.length = 0;
+  }
+
+  /** After a long server outage. A turn or a wave is awaited with no limit, and these would run late. */
   expireStale(): void {
     for (const command of this.pending) {
-      if (!command.due_at && after(command.updated_at, GRACE_MS) < this.now) {
+      if (!('dueAt' in command.progress) && after(command.updated_at, GRACE_MS) < this.now) {
         this.end(command, 'expired', 'not_started');
       }
     }
@@ -117,110 +146,94 @@ export class CommandQueue {
 
   /** Moves every command as far as it can go without a place in a wave. */
   advance(): void {
-    for (const command of this.pending) if (command.type === 'locate') this.approach(command);
-    let head = this.head();
-    while (head && !this.approach(head)) head = this.head();
-    for (const command of this.writes()) if (command !== head) this.wait(command, 'turn');
+    for (const command of this.pending) {
+      if (!commandTraits[command.type].waitsItsTurn) this.takeTurn(command);
+      // A replaced agent may be dead, so nothing waits for its answer.
+      else if (this.isAbandoned(command) && this.writes().length > 1) {
+        this.end(command, 'failed', 'unconfirmed');
+      }
+    }
+    let first = this.firstWrite();
+    while (first && !this.takeTurn(first)) first = this.firstWrite();
+    for (const command of this.writes()) if (command !== first) this.wait(command, 'awaitingTurn');
   }
 
   /** Lets a command go. Only a server that holds the link marks it as sent. */
-  release(command: CommandRow): void {
-    const { now, isLinked } = this;
-    const patience_ms = this.patienceLeft(command);
-    const ackWindowMs = isPatient(command) ? ACK_WINDOW_MS : patience_ms;
-    const due_at = after(now, isLinked ? ackWindowMs : Math.min(HANDOVER_MS, patience_ms));
-    this.move(command, {
-      ...(isLinked && { state: 'sent', sent_at: now }),
-      waiting_for: null,
-      patience_ms,
-      due_at,
-      // The place is held until the ack, so a stalled link cannot gather several waves into one.
-      wave_at: goesInWaves(command) ? due_at : null,
-    });
+  release(command: QueuedCommand): void {
+    const { now } = this;
+    const patienceMs = this.patienceLeft(command);
+    if (!this.isLinked) {
+      const dueAt = after(now, Math.min(HANDOVER_MS, patienceMs));
+      return this.move(command, { stage: 'awaitingLink', patienceMs, dueAt });
+    }
+    const dueAt = after(now, isPatient(command, command) ? ACK_WINDOW_MS : patienceMs);
+    command.sent_at = now;
+    this.move(command, { stage: 'sent', patienceMs, dueAt });
   }
 
-  private writes(): CommandRow[] {
-    return this.pending.filter(({ type }) => type !== 'locate');
+  private writes(): QueuedCommand[] {
+    return this.pending.filter(({ type }) => commandTraits[type].waitsItsTurn);
   }
 
   /** The one write that may be under way. */
-  private head(): CommandRow | undefined {
+  private firstWrite(): QueuedCommand | undefined {
     const writes = this.writes();
-    const modeChange = writes.find(({ type }) => type === 'setMode');
+    const [modeChange] = this.modeChanges;
     const overtaking = modeChange && setsMode(modeChange, 'hibernating') ? modeChange : undefined;
-    return writes.find(({ state }) => state === 'acked') ?? overtaking ?? writes[0];
+    return writes.find(({ progress }) => progress.stage === 'acked') ?? overtaking ?? writes[0];
   }
 
-  /** For a command whose turn it is. False when the machine can no longer take it. */
-  private approach(command: CommandRow): boolean {
-    if (command.state !== 'queued') return true;
-    const { waiting_for: waitingFor } = command;
-    const { seen_at: seenAt } = this.machine;
-    if (!seenAt || after(seenAt, OFFLINE_AFTER_MS) <= this.now) {
-      this.wait(command, 'machine');
+  /** False when the machine can no longer take the command. */
+  private takeTurn(command: QueuedCommand): boolean {
+    const { stage } = command.progress;
+    if (stage === 'sent' || stage === 'acked') return true;
+    if (!isOnline(this.machine, this.now)) {
+      this.wait(command, 'awaitingMachine');
       return true;
     }
-    if (!this.isLinked && (waitingFor === 'machine' || waitingFor === null)) return true;
-    const refusal = this.refusalOf(command.type, command.pool_count);
+    if (!this.isLinked && (stage === 'awaitingMachine' || stage === 'awaitingLink')) return true;
+    const refusal = refusalBy(this.machine, command.type, command.pool_count);
     if (refusal) this.end(command, 'failed', refusal);
-    else if (goesInWaves(command) && waitingFor !== null) this.wait(command, 'wave');
+    else if (goesInWaves(command) && stage !== 'awaitingLink') this.wait(command, 'awaitingWave');
     else this.release(command);
     return !refusal;
   }
 
-  private wait(command: CommandRow, waitingFor: NonNullable<Progress['waiting_for']>): void {
-    if (command.waiting_for === waitingFor) return;
-    const patience_ms = this.patienceLeft(command);
-    this.move(command, {
-      state: 'queued',
-      waiting_for: waitingFor,
-      patience_ms,
-      due_at: waitingFor === 'machine' ? after(this.now, patience_ms) : null,
-      wave_at: command.wave_at && command.sent_at,
-    });
-  }
-
-  /** Only the waits that have a due time use it up. */
-  private patienceLeft({ state, due_at, updated_at, patience_ms }: CommandRow): number {
-    const spentMs = state === 'queued' && due_at ? +this.now - +updated_at : 0;
-    return Math.max(0, patience_ms - Math.max(0, spentMs));
-  }
-
-  private isDue({ due_at }: CommandRow): boolean {
-    return due_at !== null && due_at <= this.now;
-  }
-
-  private expireIfDue(command: CommandRow): void {
-    if (command.state === 'acked' || !this.isDue(command)) return;
-    if (command.state === 'sent') this.end(command, 'expired', 'no_ack');
-    else if (command.waiting_for === null && this.patienceLeft(command) > 0) {
-      this.wait(command, 'machine');
-    } else this.end(command, 'expired', 'machine_offline');
-  }
-
-  end(
-    command: CommandRow,
-    state: 'done' | 'failed' | 'expired',
-    error: CommandError | (string & {}) | null,
+  private wait(
+    command: QueuedCommand,
+    stage: 'awaitingTurn' | 'awaitingWave' | 'awaitingMachine',
   ): void {
-    if (command.acked_at)
-      this.trace(effectsOfEnd(this.keys, command, error, this.now, this.machine));
-    this.move(command, {
-      state,
-      error,
-      waiting_for: null,
-      due_at: null,
-      wave_at: command.wave_at && (command.acked_at ?? command.sent_at),
-      sealed_pools: null,
-    });
+    if (command.progress.stage === stage) return;
+    const patienceMs = this.patienceLeft(command);
+    const dueAt = after(this.now, patienceMs);
+    this.move(
+      command,
+      stage === 'awaitingMachine' ? { stage, patienceMs, dueAt } : { stage, patienceMs },
+    );
   }
 
-  private move(command: CommandRow, progress: Partial<Progress>): void {
-    this.changed.add(Object.assign(command, progress, { updated_at: this.now }));
+  /** Only waiting for the machine or its link uses it up. */
+  private patienceLeft({ progress, updated_at: since }: QueuedCommand): number {
+    if (!('patienceMs' in progress)) return 0;
+    const isSpending = progress.stage === 'awaitingMachine' || progress.stage === 'awaitingLink';
+    return Math.max(0, progress.patienceMs - (isSpending ? Math.max(0, +this.now - +since) : 0));
   }
 
-  private trace(traces: Partial<CommandEffects>): void {
-    Object.assign(this.machine, traces);
-    this.hasNewTraces ||= Object.keys(traces).length > 0;
+  private isDue({ progress }: QueuedCommand, forMs = 0): boolean {
+    return 'dueAt' in progress && +progress.dueAt + forMs <= +this.now;
+  }
+
+  private expireIfDue(command: QueuedCommand): void {
+    const { stage } = command.progress;
+    if (stage === 'acked' || !this.isDue(command)) return;
+    if (stage === 'awaitingLink' && this.patienceLeft(command) > 0)
+      this.wait(command, 'awaitingMachine');
+    else this.end(command, 'expired', stage === 'sent' ? 'no_ack' : 'machine_offline');
+  }
+
+  private move(command: QueuedCommand, progress: Progress): void {
+    command.progress = progress;
+    command.updated_at = this.now;
+    this.changed.add(command);
   }
 }

@@ -1,57 +1,68 @@
+import { pendingStates, type Order } from '@rigdeck/contract';
+import { expressionBuilder, sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { insertRows, updateRows } from '../../platform/db/bulk';
-import { anyOf, type Db } from '../../platform/db/database';
+import { anyOf, type Db, type Tables } from '../../platform/db/database';
 import { refuseTakenId } from '../../platform/http/api-error';
-import { effectColumns } from '../rules/effects';
-import type { SwitchedMachine } from '../rules/queue';
-import { isPending, type CommandRow, type Progress } from '../tables';
-import { selectCommands } from '../view';
+import { wavePlaceAt, type QueuedCommand } from '../rules/command';
+import { columnsOf, progressOf } from '../rules/progress';
 
-const progressColumns = [
+/** Of a list of commands or of batches. */
+export const PAGE_SIZE = 50;
+
+export type CommandRow = Omit<Selectable<Tables['commands']>, keyof Order | 'seq'> & Order;
+
+export const whereCommand = expressionBuilder<Tables, 'commands'>();
+// With literals, so that the planner can use the partial indexes.
+export const isPending = whereCommand(
+  'commands.state',
+  'in',
+  pendingStates.map((state) => sql.lit(state)),
+);
+export const isAwaitingWave = whereCommand('commands.waiting_for', '=', sql.lit('wave'));
+export const isCancellable = isPending.and('commands.state', '<>', 'acked');
+
+const changingColumns = [
   'state',
   'waiting_for',
   'error',
-  'updated_at',
   'due_at',
   'patience_ms',
-  'sent_at',
   'acked_at',
   'acked_by',
+  'updated_at',
+  'sent_at',
   'wave_at',
+  'agent_id',
+  'shed_w',
   'sealed_pools',
-] satisfies (keyof Progress)[];
+] as const;
 
-export function loadMachines(
-  db: Db,
-  userIds: string[],
-  machineIds: string[],
-): Promise<SwitchedMachine[]> {
-  return db
-    .selectFrom('machines')
-    .leftJoin('latest_reports', 'machine_id', 'id')
-    .select(['id', 'machines.user_id', 'machines.agent_id', 'machines.serial', 'abilities'])
-    .select(['mode', 'seen_at', ...effectColumns])
-    .where('id', '=', anyOf(machineIds))
-    .where('machines.user_id', '=', anyOf(userIds))
-    .execute();
+export const rowOf = (queued: QueuedCommand): CommandRow =>
+  Object.assign(columnsOf(queued.progress), queued, { wave_at: wavePlaceAt(queued) });
+
+export function selectCommands(db: Db): SelectQueryBuilder<Tables, 'commands', CommandRow> {
+  return db.selectFrom('commands').selectAll().$castTo<CommandRow>();
 }
 
-export function loadPending(db: Db, machineIds: string[]): Promise<CommandRow[]> {
-  return selectCommands(db)
+export function orderOf({ type, payload }: Pick<Tables['commands'], keyof Order>): Order {
+  return { type, payload } as Order;
+}
+
+export async function loadPending(db: Db, machineIds: string[]): Promise<QueuedCommand[]> {
+  const rows = await selectCommands(db)
     .where('machine_id', '=', anyOf(machineIds))
     .where(isPending)
     .orderBy('seq')
     .execute();
+  return rows.map((row) => Object.assign(row, { progress: progressOf(row) }));
 }
 
-export async function insertCommands(db: Db, commands: CommandRow[]): Promise<void> {
-  const [first] = commands;
-  if (!first) return;
-  const columns = Object.keys(first) as (keyof CommandRow)[];
-  await insertRows(db, 'commands', columns, commands).execute().catch(refuseTakenId);
+export async function insertCommands(db: Db, commands: QueuedCommand[]): Promise<void> {
+  const rows = commands.map(rowOf);
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]).filter((key) => key !== 'progress') as (keyof CommandRow)[];
+  await insertRows(db, 'commands', columns, rows).execute().catch(refuseTakenId);
 }
 
-export const updateCommands = (db: Db, commands: CommandRow[]): Promise<void> =>
-  updateRows(db, 'commands', 'id', progressColumns, commands);
-
-export const updateTraces = (db: Db, machines: SwitchedMachine[]): Promise<void> =>
-  updateRows(db, 'machines', 'id', effectColumns, machines);
+export const updateCommands = (db: Db, commands: QueuedCommand[]): Promise<void> =>
+  updateRows(db, 'commands', 'id', changingColumns, commands.map(rowOf));

@@ -1,31 +1,25 @@
 import type { ServerFrame } from '@rigdeck/contract';
-import { chunk } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
+import { tellOwners } from '../../alerts/notices/tell-owners';
 import { raiseAlerts } from '../../alerts/raise';
 import { lockFleets } from '../../machines/fleet-lock';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { publishEach, publishToOwners } from '../../platform/events';
 import { groupBy } from '../../platform/group-by';
-import { CommandQueue, type SwitchedMachine } from '../rules/queue';
-import {
-  insertCommands,
-  loadPending,
-  loadMachines,
-  updateCommands,
-  updateTraces,
-} from './commands';
-import type { CommandRow } from '../tables';
+import { keepAsleep } from '../rules/keep-asleep';
+import { CommandQueue } from '../rules/queue';
+import { insertCommands, loadPending, updateCommands } from './commands';
+import { loadMachines, saveMachines, type MachineRow } from './machines';
 import { fillOpenWaves } from './waves';
 
-/** How many machines or frames one transaction takes, so that requests get a turn between them. */
-export const MACHINES_PER_TRANSACTION = 500;
+/** Few enough that a tap never waits long for the account's lock, or for the embedded database. */
+export const MACHINES_PER_TRANSACTION = 250;
 
 export interface MachineRef {
   user_id: string;
   machine_id: string;
 }
-
-type Change = { queue: CommandQueue; command: CommandRow };
 
 /**
  * One transaction's work on the commands of some accounts. It holds their locks, which binding and
@@ -36,7 +30,7 @@ export class CommandTransaction {
   readonly queues = new Map<string, CommandQueue>();
   /** What agents are told once the transaction has committed, by agent id. */
   readonly frames: [string, ServerFrame][] = [];
-  private readonly added = new Set<CommandRow>();
+  private readonly stored = new Map<string, MachineRow>();
 
   private constructor(
     readonly ctx: Context,
@@ -46,7 +40,7 @@ export class CommandTransaction {
     private readonly canSend: boolean,
   ) {}
 
-  /** Without `canSend`, commands that become free to go are left for the next tx to send. */
+  /** Without `canSend`, commands that become free to go are left for a later transaction to send. */
   static async open(
     ctx: Context,
     trx: Db,
@@ -58,86 +52,82 @@ export class CommandTransaction {
     return new CommandTransaction(ctx, trx, accounts, ctx.clock.now(), canSend);
   }
 
-  /** The queues of those machines that belong to this tx's accounts. */
+  /** The queues of those machines that belong to this transaction's accounts. */
   async load(machineIds: string[]): Promise<CommandQueue[]> {
+    const { trx, now, ctx } = this;
     const wanted = [...new Set(machineIds)];
     const missing = wanted.filter((id) => !this.queues.has(id));
     if (missing.length > 0) {
-      const machines = await loadMachines(this.trx, this.userIds, missing);
-      const pending = groupBy(await loadPending(this.trx, missing), (row) => row.machine_id);
-      const byId = new Map(machines.map((machine) => [machine.id, machine]));
+      for (const row of await loadMachines(trx, this.userIds, missing))
+        this.stored.set(row.id, row);
+      const pending = groupBy(await loadPending(trx, missing), (row) => row.machine_id);
       // In the order asked for, which is the order in which they get places in a wave.
-      for (const machine of missing.flatMap((id) => byId.get(id) ?? [])) {
-        const commands = pending.get(machine.id) ?? [];
-        const queue = new CommandQueue(
-          machine,
-          commands,
-          this.now,
-          this.isLinked(machine),
-          this.ctx.keys,
+      for (const row of missing.flatMap((id) => this.stored.get(id) ?? [])) {
+        const commands = pending.get(row.id) ?? [];
+        this.queues.set(
+          row.id,
+          new CommandQueue({ ...row }, commands, now, this.isLinked(row), ctx.keys),
         );
-        this.queues.set(machine.id, queue);
       }
     }
     return wanted.flatMap((id) => this.queues.get(id) ?? []);
   }
 
-  add(queue: CommandQueue, command: CommandRow): void {
-    this.added.add(command);
-    queue.add(command);
-  }
-
   /** Moves every loaded queue on, and stores and announces what changed. */
-  async settle(): Promise<void> {
-    const queues = [...this.queues.values()];
-    for (const queue of queues) queue.advance();
-    await fillOpenWaves(this, queues);
-
+  async save(): Promise<void> {
     const { trx } = this;
-    const changes = queues.flatMap((queue) =>
-      [...queue.changed].map((command) => ({ queue, command })),
-    );
-    const commands = changes.map(({ command }) => command);
-    const machines = queues.filter((queue) => queue.hasNewTraces).map((queue) => queue.machine);
-    const stored = commands.filter((command) => !this.added.has(command));
-    await updateCommands(trx, stored);
-    await insertCommands(trx, [...this.added]);
-    await updateTraces(trx, machines);
-    await this.reportMissedRules(commands);
+    const queues = [...this.queues.values()];
+    for (const queue of queues) {
+      keepAsleep(queue);
+      queue.advance();
+    }
+    await fillOpenWaves(trx, this.now, queues);
+
+    const commands = queues.flatMap((queue) => [...queue.changed]);
+    const added = new Set(queues.flatMap((queue) => queue.added));
+    const [inserted, updated] = partition(commands, (command) => added.has(command));
+    await updateCommands(trx, updated);
+    await insertCommands(trx, inserted);
+    await saveMachines(trx, queues, this.stored);
     await publishToOwners(trx, 'commands', commands);
-    await publishToOwners(trx, 'machines', machines);
-    await this.offer(changes);
+    await this.warnOwners(queues);
+    await this.offer(queues);
     this.queues.clear();
-    this.added.clear();
+    this.stored.clear();
   }
 
-  private isLinked({ id, agent_id, serial }: SwitchedMachine): boolean {
+  private isLinked({ id, agent_id, serial }: MachineRow): boolean {
     return this.canSend && this.ctx.agents.byAgentId.get(agent_id)?.machineIds.get(serial) === id;
   }
 
-  private async reportMissedRules(commands: CommandRow[]): Promise<void> {
-    const missed = commands.flatMap(({ rule, error, user_id: userId, machine_id: machineId }) =>
-      rule && error && error !== 'cancelled'
-        ? [{ userId, machineId, cause: { type: 'scheduleMissed' as const, params: rule } }]
-        : [],
-    );
+  private async warnOwners(queues: CommandQueue[]): Promise<void> {
+    const missed = queues
+      .flatMap((queue) => queue.missed)
+      .flatMap(({ scheduled_as: params, user_id: userId, machine_id: machineId }) =>
+        params ? { userId, machineId, cause: { type: 'scheduleMissed' as const, params } } : [],
+      );
     if (missed.length > 0) await raiseAlerts(this.ctx, this.trx, missed);
+    const notices = queues.flatMap(({ machine, notices: types }) =>
+      types.map((type) => ({ userId: machine.user_id, machineId: machine.id, type })),
+    );
+    if (notices.length > 0) await tellOwners(this.trx, notices);
   }
 
-  private async offer(changes: Change[]): Promise<void> {
+  private async offer(queues: CommandQueue[]): Promise<void> {
     const elsewhere = new Map<string, string[]>();
-    for (const { queue, command } of changes) {
-      const { agent_id: agentId, serial } = queue.machine;
-      const { id, type: commandType, state, waiting_for: waitingFor } = command;
-      if (state === 'sent')
+    for (const { machine, changed } of queues) {
+      const { agent_id: agentId, serial } = machine;
+      for (const { id, type: commandType, progress } of changed) {
+        if (progress.stage === 'awaitingLink') elsewhere.set(agentId, []);
+        if (progress.stage !== 'sent') continue;
         this.frames.push([agentId, { type: 'command', id, serial, commandType }]);
-      if (state === 'queued' && !waitingFor) elsewhere.set(agentId, []);
+      }
     }
     await publishEach(this.trx, 'command_ready', elsewhere);
   }
 }
 
-/** Does `work` at a tx, commits, and only then tells the agents. */
+/** Does `work`, saves, commits, and only then tells the agents. */
 export async function inCommandTransaction<T>(
   ctx: Context,
   userIds: string[],
@@ -148,23 +138,24 @@ export async function inCommandTransaction<T>(
     await beforeLocking?.(trx);
     const tx = await CommandTransaction.open(ctx, trx, userIds, true);
     const result = await work(tx);
-    await tx.settle();
+    await tx.save();
     return { result, frames: tx.frames };
   });
   for (const [agentId, frame] of frames) ctx.agents.byAgentId.get(agentId)?.send(frame);
   return result;
 }
 
-/** Lets these machines' queues catch up with the clock, their reports and their links. */
+/** Does `work` on these machines' queues, in as many short transactions as that takes. */
 export async function updateQueues(
   ctx: Context,
   machines: MachineRef[],
-  step?: (queue: CommandQueue) => void,
+  work?: (queues: CommandQueue[], tx: CommandTransaction) => unknown,
 ): Promise<void> {
   for (const some of chunk(machines, MACHINES_PER_TRANSACTION)) {
     const userIds = some.map((each) => each.user_id);
     await inCommandTransaction(ctx, userIds, async (tx) => {
-      for (const queue of await tx.load(some.map((each) => each.machine_id))) step?.(queue);
+      const queues = await tx.load(some.map((each) => each.machine_id));
+      await work?.(queues, tx);
     });
   }
 }
