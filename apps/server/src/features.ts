@@ -11,8 +11,8 @@ import type { Context } from './platform/context';
 import type { Api } from './platform/http/api';
 import { installPools } from './pools/routes';
 import { installTelemetry } from './telemetry/install';
-import { installSchedules } from './schedules/routes';
 import { installWarranty } from './warranty/install';
+import { installSchedules } from './schedules/install';
 
 /** A feature's `install.ts` adds its routes, jobs and listeners. One with routes alone needs none. */
 export const features: ((api: Api, ctx: Context) => void)[] = [

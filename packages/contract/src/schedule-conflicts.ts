@@ -1,6 +1,11 @@
 // Not in the index: Metro bundles every re-export, and the app has no use for the polyfill.
 import { Temporal } from 'temporal-polyfill';
-import type { Schedule, ScheduleConflict, ScheduleRule } from './schedules';
+import {
+  modeAfterAction,
+  type Schedule,
+  type ScheduleConflict,
+  type ScheduleRule,
+} from './schedules';
 
 const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
@@ -44,7 +49,7 @@ export function scheduleConflictOf(
   const year = now.getUTCFullYear();
   const cyclesTooFast = (off: ScheduleRule, on: ScheduleRule): boolean =>
     off.action === 'powerOff' &&
-    on.action === 'powerOn' &&
+    modeAfterAction[on.action] === 'running' &&
     shortestGap(off, on, year) < POWER_CYCLE_MINUTES;
   for (const other of others) {
     if (!rule.enabled || !other.enabled) continue;

@@ -15,6 +15,7 @@ test.each([
   [rule('powerOff', 1, '22:00'), rule('hibernate', 2, '22:00'), undefined],
   [rule('powerOff', 6, '23:58'), rule('powerOn', 0, '00:01'), 'too_soon'],
   [rule('powerOff', 6, '23:58'), rule('powerOn', 0, '00:03'), undefined],
+  [rule('powerOff', 6, '23:58'), rule('wake', 6, '23:59'), 'too_soon'],
   [rule('powerOn', 6, '23:58'), rule('powerOff', 0, '00:01'), undefined],
   [rule('wake', 6, '22:00', 'America/Sao_Paulo'), rule('hibernate', 0, '01:00'), 'same_time'],
   [rule('wake', 1, '08:00', 'America/New_York'), rule('hibernate', 1, '12:00'), 'same_time'],

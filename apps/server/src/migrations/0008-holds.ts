@@ -56,5 +56,7 @@ alter table batches alter placed set not null;
 create index on batches (user_id, seq) where plan is not null;
 create index on batches (user_id) where is_stopping;
 
+create index on schedules (user_id, next_run_at);
+
 update waves set settings = settings || '{"perAgent": false}';
 `;

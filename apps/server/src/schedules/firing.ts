@@ -1,94 +1,106 @@
-import { GRACE_MS, type Mode, type ScheduleAction, type ScheduleRule } from '@rigdeck/contract';
-import { sql } from 'kysely';
-import {
-  inCommandTransaction,
-  MACHINES_PER_TRANSACTION,
-  type CommandTransaction,
-} from '../commands/store/transaction';
-import { enqueue } from '../commands/send';
-import { after } from '../platform/clock';
+import { createHash } from 'node:crypto';
+import { modeAfterAction, type ScheduleRule } from '@rigdeck/contract';
+import { chunk } from 'es-toolkit';
+import { placeBatches, storeBatch } from '../commands/batches/place';
+import { serverAsks } from '../commands/rules/command';
+import { modeOrder } from '../commands/rules/enqueue';
+import { inCommandTransaction, MACHINES_PER_TRANSACTION } from '../commands/store/transaction';
 import type { Context } from '../platform/context';
-import { anyOf, jsonb } from '../platform/db/database';
-import { groupBy } from '../platform/group-by';
+import { anyOf, type Db } from '../platform/db/database';
 import { runsAround, type Runs } from './runs';
 
-const modeAfter: Record<ScheduleAction, Mode> = {
-  powerOn: 'running',
-  wake: 'running',
-  powerOff: 'hibernating',
-  hibernate: 'hibernating',
-};
-
+/** One rule of an account that is due, with every machine that has it. */
 interface DueRule extends Runs {
-  id: string;
-  machine_id: string;
   rule: ScheduleRule;
+  rows: [scheduleId: string, machineId: string][];
 }
 
-/** Moves these machines' due rules on to their next runs. Under the lock, so only one server gets them. */
-async function takeDueRules(
-  { trx, now, userIds }: CommandTransaction,
-  machineIds: string[],
-): Promise<DueRule[]> {
-  const rows = await trx
+/** Earliest first. Times that daylight saving skips fall on one instant, in the clock's order. */
+async function readDueRules(db: Db, userId: string, now: Date): Promise<DueRule[]> {
+  const groups = await db
     .selectFrom('schedules')
-    .select(['id', 'machine_id', 'rule'])
-    .where('machine_id', '=', anyOf(machineIds))
-    .where('user_id', '=', anyOf(userIds))
+    .select(({ fn }) => [
+      'rule',
+      fn
+        .agg<DueRule['rows']>('json_agg', [fn('json_build_array', ['id', 'machine_id'])])
+        .as('rows'),
+    ])
+    .where('user_id', '=', userId)
     .where('next_run_at', '<=', now)
+    .groupBy('rule')
     .execute();
-  // A fleet's rules are mostly alike, and calendar arithmetic is slow.
-  const due = [...groupBy(rows, ({ rule }) => JSON.stringify(rule)).values()].flatMap((alike) => {
-    let runs: Runs | undefined;
-    return alike.map((row) => ({ ...row, ...(runs ??= runsAround(row.rule, now)) }));
-  });
-  await sql`update schedules set next_run_at = moved.next
-    from jsonb_to_recordset(${jsonb(due.map(({ id, next }) => ({ id, next })))})
-      as moved (id uuid, next timestamptz)
-    where schedules.id = moved.id`.execute(trx);
-  return due;
+  return groups
+    .map((group) => ({ ...group, ...runsAround(group.rule, now) }))
+    .sort((a, b) => +a.last - +b.last || a.rule.time.localeCompare(b.rule.time));
 }
 
-async function fire(tx: CommandTransaction, machineIds: string[]): Promise<void> {
-  const due = await takeDueRules(tx, machineIds);
-  // Times that daylight saving skips fall on one instant, and the later on the clock wins.
-  due.sort((a, b) => +a.last - +b.last || a.rule.time.localeCompare(b.rule.time));
-  const latest = new Map(due.map((each) => [each.machine_id, each]));
-  const queues = await tx.load([...latest.keys()]);
-  const byUser = groupBy(queues, (queue) => queue.machine.user_id);
-  for (const [machineId, { rule, last }] of latest) {
-    const queue = tx.queues.get(machineId);
-    if (!queue) continue;
-    const userId = queue.machine.user_id;
-    const command = enqueue(tx, queue, {
-      order: { type: 'setMode', payload: { mode: modeAfter[rule.action] } },
-      origin: {
-        user_id: userId,
-        session_id: null,
-        requested_by: null,
-        rule: { action: rule.action, time: rule.time },
-        batch_id: null,
-        group_size: byUser.get(userId)?.length ?? 1,
-      },
-    });
-    const refusal = queue.refusalOf('setMode', 0);
-    if (after(last, GRACE_MS) <= tx.now) queue.end(command, 'expired', 'not_started');
-    else if (refusal) queue.end(command, 'failed', refusal);
+/** A UUID that is the same on every server and after a crash, so that a rule fires once. */
+function batchIdOf(userId: string, { rule, last }: DueRule): string {
+  const hash = createHash('sha256')
+    .update(JSON.stringify([userId, rule, last]))
+    .digest('hex');
+  return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+async function fireAccountsRules(ctx: Context, userId: string, now: Date): Promise<void> {
+  const dueRules = await readDueRules(ctx.db, userId, now);
+  const latest = new Map(
+    dueRules.flatMap((due) => due.rows.map(([, machineId]) => [machineId, due])),
+  );
+  for (const due of dueRules) {
+    const rows = due.rows.filter(([, machineId]) => latest.get(machineId) === due);
+    if (rows.length === 0) continue;
+    const { action, time } = due.rule;
+    await inCommandTransaction(ctx, [userId], ({ trx }) =>
+      storeBatch(trx, {
+        id: batchIdOf(userId, due),
+        asker: serverAsks(userId, 'schedule'),
+        order: modeOrder(modeAfterAction[action]),
+        plan: { kind: 'rule', rule: { action, time }, scheduleIds: rows.map(([id]) => id) },
+        machineIds: rows.map(([, machineId]) => machineId),
+        dueAt: due.last,
+      }),
+    );
+  }
+  await placeBatches(ctx, userId);
+  // Last, and earliest first: after a crash, no rule that was outdated by a later one is left due alone.
+  for (const { rows, next } of dueRules) {
+    for (const some of chunk(rows, MACHINES_PER_TRANSACTION)) {
+      await inCommandTransaction(ctx, [userId], ({ trx }) =>
+        trx
+          .updateTable('schedules')
+          .set({ next_run_at: next })
+          .where('id', '=', anyOf(some.map(([id]) => id)))
+          .where('next_run_at', '<=', now)
+          .execute(),
+      );
+    }
   }
 }
 
-export async function fireDueRules(ctx: Context): Promise<void> {
-  for (let found = MACHINES_PER_TRANSACTION; found === MACHINES_PER_TRANSACTION;) {
-    const due = await ctx.db
-      .selectFrom('schedules')
-      .select(['user_id', 'machine_id'])
-      .where('next_run_at', '<=', ctx.clock.now())
-      .limit(MACHINES_PER_TRANSACTION)
+export async function fireDueRules(ctx: Context, now: Date): Promise<void> {
+  const owners = await ctx.db
+    .selectFrom('schedules')
+    .select('user_id')
+    .distinct()
+    .where('next_run_at', '<=', now)
+    .execute();
+  for (const { user_id } of owners) await fireAccountsRules(ctx, user_id, now);
+}
+
+/** For a restored backup: what fell due since it was taken may have run already. */
+export async function skipDueRules(db: Db, now: Date): Promise<void> {
+  const due = await db
+    .selectFrom('schedules')
+    .select('rule')
+    .distinct()
+    .where('next_run_at', '<=', now)
+    .execute();
+  for (const { rule } of due) {
+    await db
+      .updateTable('schedules')
+      .set({ next_run_at: runsAround(rule, now).next })
+      .where('rule', '=', rule)
       .execute();
-    found = due.length;
-    if (found === 0) return;
-    const machineIds = due.map((row) => row.machine_id);
-    const userIds = due.map((row) => row.user_id);
-    await inCommandTransaction(ctx, userIds, (tx) => fire(tx, machineIds));
   }
 }
