@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isPendingState, MINUTE, PROCEED_WINDOW_MS, START_WINDOW_MS } from '@rigdeck/contract';
-import type { CommandRow } from '../../apps/server/src/commands/tables';
+import type { CommandRow } from '../../apps/server/src/commands/store/commands';
 import { poolsOf } from './owner';
 import type { Rig } from './rig';
 import type { Write } from './world';

@@ -1,6 +1,5 @@
 import { MINUTE, SECOND } from '@rigdeck/contract';
-import { isPending } from '../../apps/server/src/commands/tables';
-import { selectCommands } from '../../apps/server/src/commands/view';
+import { isPending, selectCommands } from '../../apps/server/src/commands/store/commands';
 import { groupBy } from '../../apps/server/src/platform/group-by';
 import type { StandIn } from '../../apps/server/src/testing/stand-in';
 import { until } from '../../apps/server/src/testing/until';

@@ -5,6 +5,7 @@ import { AnswerInbox } from './agents/inbox';
 import { resendWhenReachable } from './agents/resend';
 import { placeInterruptedBatches } from './batches/place';
 import { finishInterruptedStops } from './batches/stop';
+import { mendCommandTimes } from './clock-set-back';
 import { endOverdueCommands } from './deadlines';
 import { guardAgainstHeat } from './holds/heat-guard';
 import { answerWakes, checkSleepers } from './holds/put-back';
@@ -16,6 +17,7 @@ export function installCommands(api: Api, ctx: Context): void {
   const { jobs } = ctx;
   serveCommands(api, ctx);
 
+  jobs.afterClockSetBack('command times', (setBackMs) => mendCommandTimes(ctx, setBackMs));
   const inbox = new AnswerInbox(ctx);
   // A result that waited out a database outage counts before its command's deadline does.
   jobs.every(
@@ -29,7 +31,7 @@ export function installCommands(api: Api, ctx: Context): void {
   });
   resendWhenReachable(ctx);
   jobs.every(SECOND / 4, 'waves', () => sendDueWaves(ctx));
-  jobs.every(HOUR, 'old commands', () => dropOldCommands(ctx));
+  jobs.retention(HOUR, 'old commands', () => dropOldCommands(ctx));
 
   jobs.every(SECOND, 'machines that woke', () => answerWakes(ctx));
   jobs.every(2 * SECOND, 'machines to put to sleep', () => checkSleepers(ctx));

@@ -55,6 +55,8 @@ declare module '../platform/db/database' {
         skipped: Record<string, string>;
         /** Its commands are still being cancelled. */
         is_stopping: Generated<boolean>;
+        /** Names a rule and its time, so that it fires once on any number of servers. */
+        firing: string | null;
         hold: HoldRequest | null;
         is_restorable: boolean;
         restores: string | null;

@@ -44,6 +44,7 @@ alter table batches
   add source text not null default 'user',
   add session_id uuid,
   add requested_by text,
+  add firing text unique,
   add hold jsonb,
   add restores uuid,
   add restored_by uuid,

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { modeAfterAction, type ScheduleRule } from '@rigdeck/contract';
 import { chunk } from 'es-toolkit';
 import { placeBatches, storeBatch } from '../commands/batches/place';
@@ -34,14 +34,6 @@ async function readDueRules(db: Db, userId: string, now: Date): Promise<DueRule[
     .sort((a, b) => +a.last - +b.last || a.rule.time.localeCompare(b.rule.time));
 }
 
-/** A UUID that is the same on every server and after a crash, so that a rule fires once. */
-function batchIdOf(userId: string, { rule, last }: DueRule): string {
-  const hash = createHash('sha256')
-    .update(JSON.stringify([userId, rule, last]))
-    .digest('hex');
-  return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-}
-
 async function fireAccountsRules(ctx: Context, userId: string, now: Date): Promise<void> {
   const dueRules = await readDueRules(ctx.db, userId, now);
   const latest = new Map(
@@ -53,7 +45,8 @@ async function fireAccountsRules(ctx: Context, userId: string, now: Date): Promi
     const { action, time } = due.rule;
     await inCommandTransaction(ctx, [userId], ({ trx }) =>
       storeBatch(trx, {
-        id: batchIdOf(userId, due),
+        id: randomUUID(),
+        firing: JSON.stringify([userId, due.rule, due.last]),
         asker: serverAsks(userId, 'schedule'),
         order: modeOrder(modeAfterAction[action]),
         plan: { kind: 'rule', rule: { action, time }, scheduleIds: rows.map(([id]) => id) },
@@ -88,19 +81,23 @@ export async function fireDueRules(ctx: Context, now: Date): Promise<void> {
   for (const { user_id } of owners) await fireAccountsRules(ctx, user_id, now);
 }
 
-/** For a restored backup: what fell due since it was taken may have run already. */
-export async function skipDueRules(db: Db, now: Date): Promise<void> {
-  const due = await db
+/** Sets every rule to its first run after `now`, whatever has or has not fired by another date. */
+export async function resumeRulesFrom(db: Db, now: Date): Promise<void> {
+  await db.updateTable('batches').set({ firing: null }).where('created_at', '>', now).execute();
+  const enabled = await db
     .selectFrom('schedules')
-    .select('rule')
+    .select(['user_id', 'rule'])
     .distinct()
-    .where('next_run_at', '<=', now)
+    .where('next_run_at', 'is not', null)
     .execute();
-  for (const { rule } of due) {
+  for (const { user_id, rule } of enabled) {
+    const { next } = runsAround(rule, now);
     await db
       .updateTable('schedules')
-      .set({ next_run_at: runsAround(rule, now).next })
+      .set({ next_run_at: next })
+      .where('user_id', '=', user_id)
       .where('rule', '=', rule)
+      .where('next_run_at', '<>', next)
       .execute();
   }
 }

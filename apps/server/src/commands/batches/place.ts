@@ -20,11 +20,12 @@ export interface NewBatch {
   dueAt: Date;
   hold?: HoldRequest | null;
   restores?: string;
+  firing?: string;
 }
 
-/** Says whether it was stored, which it is not when its id is taken. Follow it with `placeBatches`. */
+/** Says whether it was stored, which it is not when its id or firing is taken. Follow it with `placeBatches`. */
 export async function storeBatch(db: Db, batch: NewBatch): Promise<boolean> {
-  const { id, asker, order, plan, machineIds, dueAt, hold, restores } = batch;
+  const { id, asker, order, plan, machineIds, dueAt, hold, restores, firing } = batch;
   const stored = await db
     .insertInto('batches')
     .values({
@@ -34,6 +35,7 @@ export async function storeBatch(db: Db, batch: NewBatch): Promise<boolean> {
       plan,
       hold,
       restores,
+      firing,
       is_restorable: setsMode(order, 'hibernating'),
       created_at: dueAt,
       total: machineIds.length,
@@ -41,7 +43,7 @@ export async function storeBatch(db: Db, batch: NewBatch): Promise<boolean> {
       placed: 0,
       skipped: {},
     })
-    .onConflict((conflict) => conflict.column('id').doNothing())
+    .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
   return stored !== undefined;

@@ -1,13 +1,46 @@
-import { OFFLINE_AFTER_MS } from '@rigdeck/contract';
+import { OFFLINE_AFTER_MS, SECOND, type Report } from '@rigdeck/contract';
+import { unpackReport } from '../../machines/packed-report';
 import { after } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { insertRows } from '../../platform/db/bulk';
-import { anyOf, type Db, type Tables } from '../../platform/db/database';
+import { anyOf, type Db } from '../../platform/db/database';
 import { answerWake } from '../rules/keep-asleep';
 import { updateQueues } from '../store/transaction';
 
-/** For ingest: these machines were last seen asleep, and now report that they run. */
-export async function noteWakes(trx: Db, wakes: Tables['seen_wakes'][]): Promise<void> {
+interface RunningReport {
+  userId: string;
+  machineId: string;
+  atMs: number;
+  report: Report;
+}
+
+function showsReboot({ report: { uptimeS }, atMs }: RunningReport, before: Report): boolean {
+  if (uptimeS === null) return false;
+  const silentForMs = atMs - Date.parse(before.ts);
+  const startedWhileOffline = silentForMs >= OFFLINE_AFTER_MS && uptimeS * SECOND <= silentForMs;
+  return uptimeS < (before.uptimeS ?? 0) || startedWhileOffline;
+}
+
+/** Notes which of these machines were last seen asleep. Ingest calls it before it stores the reports. */
+export async function noteWakes(trx: Db, running: RunningReport[]): Promise<void> {
+  if (running.length === 0) return;
+  const byId = new Map(running.map((each) => [each.machineId, each]));
+  const sleepers = await trx
+    .selectFrom('latest_reports')
+    .select(['machine_id', 'report', 'seen_at'])
+    .where('machine_id', '=', anyOf([...byId.keys()]))
+    .where('mode', '=', 'hibernating')
+    .execute();
+  const wakes = sleepers.flatMap(({ machine_id, report, seen_at }) => {
+    const now = byId.get(machine_id);
+    if (!now || !report || !seen_at) return [];
+    const before = unpackReport(report, {
+      serial: now.report.serial,
+      mode: 'hibernating',
+      ts: seen_at.toISOString(),
+    });
+    return { machine_id, user_id: now.userId, after_reboot: showsReboot(now, before) };
+  });
   if (wakes.length === 0) return;
   await insertRows(trx, 'seen_wakes', ['machine_id', 'user_id', 'after_reboot'], wakes).execute();
 }

@@ -33,7 +33,7 @@ function putBack(queue: CommandQueue): void {
   const { machine, now } = queue;
   const { intent } = machine;
   const triesWithin = (spanMs: number): number[] =>
-    (intent.putBacks ?? []).filter((at) => at > +now - spanMs);
+    (intent.putBacks ?? []).filter((at) => at > +now - spanMs && at <= +now);
   if (triesWithin(HOUR).length >= TRIES_PER_HOUR) {
     queue.notices.push('keepsWaking');
     machine.intent = { ...intent, sleep: undefined, keepsWaking: isHeldAsleep(intent, now) };

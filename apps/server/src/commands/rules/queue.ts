@@ -135,6 +135,19 @@ export class CommandQueue {
     this.missed.length = 0;
   }
 
+  /** After a wrong date was put right. */
+  setBack(spanMs: number): void {
+    for (const command of this.pending.filter(({ updated_at }) => updated_at > this.now)) {
+      const { progress } = command;
+      this.move(
+        command,
+        'dueAt' in progress ? { ...progress, dueAt: after(progress.dueAt, -spanMs) } : progress,
+      );
+      this.expireIfDue(command);
+    }
+    this.machine.intent = { ...this.machine.intent, failedAt: undefined, putBacks: undefined };
+  }
+
   /** After a long server outage. A turn or a wave is awaited with no limit, and these would run late. */
   expireStale(): void {
     for (const command of this.pending) {

@@ -40,7 +40,7 @@ export function requireFutureEnd(
   throw new ApiError('bad_request', { fields: { [field]: wordProblem('hold_end_past', locale) } });
 }
 
-/** Locks the caller's session meanwhile, so that a revocation comes first or sees the commands. */
+/** Locks the caller's session or token meanwhile, so that a revocation comes first or sees the commands. */
 export function inCallersTransaction<T>(
   ctx: Context,
   caller: Caller,
@@ -48,7 +48,7 @@ export function inCallersTransaction<T>(
 ): Promise<T> {
   const lockSession = (trx: Db): Promise<unknown> =>
     trx
-      .selectFrom('sessions')
+      .selectFrom(caller.isScript ? 'api_tokens' : 'sessions')
       .select('id')
       .where('id', '=', caller.sessionId)
       .forKeyShare()
