@@ -90,7 +90,7 @@ test('a backup of the running server restores whole, pool passwords included', a
   const cutOff = join(folder, 'cut-off.backup');
   await writeFile(cutOff, (await readFile(file)).subarray(0, -6));
   expectRefusal(await target.run('restore', cutOff), /not a whole backup/);
-  expect(await target.run('restore', file)).toMatchObject({ code: 0 });
+  expect(await target.run('restore', file, '--move')).toMatchObject({ code: 0 });
   expectRefusal(await target.run('restore', file), /already holds data/);
   await target.serve();
 

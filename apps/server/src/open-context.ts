@@ -64,6 +64,16 @@ export async function createContext(
   time: TimeSource = systemTime,
 ): Promise<Context> {
   await migrate(db, migrations);
+  return contextOver(config, db, log, time);
+}
+
+/** For a database that is up to date. */
+export async function contextOver(
+  config: Config,
+  db: Db,
+  log: Logger,
+  time: TimeSource = systemTime,
+): Promise<Context> {
   const keys = await loadKeys(db, config.masterKeyFile);
   const clock = new Clock(time);
   const services = {

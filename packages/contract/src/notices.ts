@@ -22,6 +22,7 @@ const noticeTypeSchema = z.enum([
   ...alertTypeSchema.options,
   ...fleetEventSchema.options,
   'reminder',
+  'restored',
   'test',
 ]);
 
@@ -36,7 +37,7 @@ export type NoticeData = z.infer<typeof noticeDataSchema>;
 
 /** What a notice that is not about one machine opens. */
 export function tabOfNotice({ type }: Pick<NoticeData, 'type'>): 'Fleet' | 'Alerts' {
-  return fleetEventSchema.safeParse(type).success ? 'Fleet' : 'Alerts';
+  return type === 'restored' || fleetEventSchema.safeParse(type).success ? 'Fleet' : 'Alerts';
 }
 
 /** One notice, as the server grouped it, in the reader's language. */

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { RemedyError, writeSecretFile } from '@rigdeck/cli-kit';
+import { partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import { migrations } from '../migrations';
 import type { Config } from '../platform/config';
@@ -8,7 +9,7 @@ import type { Db } from '../platform/db/database';
 import { migrate } from '../platform/db/migrate';
 import { readCa, writeCa } from '../platform/tls';
 import { readEntries, type Header } from './format';
-import { advanceCounters, storedTables } from './schema';
+import { advanceCounters, applyMigrations, storedTables } from './schema';
 
 async function requireRoom(db: Db, config: Config, header: Header): Promise<void> {
   for (const { name } of await storedTables(db)) {
@@ -58,6 +59,7 @@ export async function restoreBackup(
   config: Config,
   backup: Header & { path: string },
   onProgress: (rows: number) => void,
+  beforeCommit?: (trx: Db) => Promise<void>,
 ): Promise<void> {
   if (backup.migrations.some((name) => !(name in migrations))) {
     throw new RemedyError(
@@ -67,13 +69,18 @@ export async function restoreBackup(
   }
   await requireRoom(db, config, backup);
   // The rows fit the schema of their day. Later migrations then carry them forward.
-  const ofItsDay = Object.entries(migrations).filter(([name]) => backup.migrations.includes(name));
+  const [ofItsDay, later] = partition(Object.entries(migrations), ([name]) =>
+    backup.migrations.includes(name),
+  );
   await migrate(db, Object.fromEntries(ofItsDay));
   if (!existsSync(config.masterKeyFile)) {
     await writeSecretFile(config.masterKeyFile, backup.masterKey);
   }
   if (backup.ca && !(await readCa(config))) await writeCa(config, backup.ca);
-  await db.transaction().execute((trx) => loadRows(trx, backup.path, onProgress));
-  await migrate(db, migrations);
+  await db.transaction().execute(async (trx) => {
+    await loadRows(trx, backup.path, onProgress);
+    await applyMigrations(trx, later);
+    await beforeCommit?.(trx);
+  });
   await sql`analyze`.execute(db);
 }

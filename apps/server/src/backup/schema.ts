@@ -34,6 +34,19 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
+/** As `migrate` does, which cannot run inside a transaction. */
+export async function applyMigrations(
+  trx: Db,
+  migrations: [name: string, text: string][],
+): Promise<void> {
+  for (const [name, text] of migrations) {
+    await sql.raw(text).execute(trx);
+    await sql`insert into kysely_migration values (${name}, ${new Date().toISOString()})`.execute(
+      trx,
+    );
+  }
+}
+
 /** Moves each identity column's counter past the rows that were loaded with their own values. */
 export async function advanceCounters(db: Db): Promise<void> {
   const { rows } = await sql<{ table_name: string; column_name: string }>`

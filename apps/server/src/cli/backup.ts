@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
 import { RemedyError, say } from '@rigdeck/cli-kit';
 import { SECOND } from '@rigdeck/contract';
+import { distrustRestoredData } from '../backup/after-restore';
 import { inspect } from '../backup/format';
 import { restoreBackup } from '../backup/restore';
 import { writeBackup } from '../backup/write';
-import { holdDatabase, reachDatabase } from '../open-context';
+import { contextOver, holdDatabase, reachDatabase } from '../open-context';
 import { readConfig } from '../platform/config';
 import { createLog } from './log';
 
@@ -38,11 +39,20 @@ export async function backUp(file: string): Promise<void> {
   );
 }
 
-export async function restore(path: string): Promise<void> {
+export async function restore(path: string, { move }: { move?: boolean }): Promise<void> {
   const config = readConfig(process.env);
   const backup = { path, ...(await inspect(path)) };
-  const database = await holdDatabase(config, createLog());
-  const progress = progressLines(backup.rowCount);
-  await restoreBackup(database.db, config, backup, progress).finally(database.close);
+  const log = createLog();
+  const database = await holdDatabase(config, log);
+  await restoreBackup(database.db, config, backup, progressLines(backup.rowCount), async (trx) => {
+    if (!move) await distrustRestoredData(await contextOver(config, trx, log), trx);
+  }).finally(database.close);
   console.log(say(`Restored ${backup.rowCount} rows.`, `${backup.rowCount} linhas restauradas.`));
+  if (move) return;
+  console.log(
+    say(
+      'Everybody is signed out, no pending command will run, and sleeping machines stay asleep until their owners run them.',
+      'Todos foram desconectados, nenhum comando pendente será executado e as máquinas em hibernação continuam assim até que seus donos as coloquem para minerar.',
+    ),
+  );
 }

@@ -88,6 +88,6 @@ program
       'mantém também sessões e comandos pendentes, para o backup de um servidor parado',
     ),
   )
-  .action(async (file) => (await import('./backup')).restore(file));
+  .action(async (file, options) => (await import('./backup')).restore(file, options));
 
 await runProgram(program);

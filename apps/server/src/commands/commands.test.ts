@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { commandApi, machineApi, MINUTE, SECOND } from '@rigdeck/contract';
+import { commandApi, HOUR, machineApi, MINUTE, SECOND } from '@rigdeck/contract';
 import { expect, test, vi } from 'vitest';
 import { DatabaseUnavailable } from '../platform/db/database';
 import { newAgent, onPostgres, startSecondServer, startTestServer, until } from '../testing';
-import { hibernate, locate, newSite, restart, wake } from './testing/site';
+import { hibernate, locate, newSite, restart, ruleIn, wake } from './testing/site';
 
 const server = await startTestServer();
 server.clock.freeze();
@@ -144,4 +144,62 @@ test('a result outlasts a database outage, even past the deadline', async () => 
   outage.mockRestore();
   await server.advance(0);
   expect((await site.read(command.id)).state).toBe('done');
+});
+
+test.each([restart, wake])(
+  'hibernate does not wait behind the $type of a dead, replaced agent',
+  async (order) => {
+    const site = await newSite(server, 3);
+    const [early, late] = site.machines;
+    site.agent.policy = 'hang';
+    for (const { id } of [early!, late!]) await site.reaches(await site.send(order, id), 'acked');
+    await site.dropLink();
+    const waiting = await site.sendToAll(hibernate, [early!.id]);
+    const { agent: successor } = await newAgent(server, [
+      { serial: early!.serial },
+      { serial: late!.serial },
+    ]);
+    await site.user.call(machineApi.moveToAgent, { body: { claimCode: successor.claimCode } });
+    await until(async () => (await site.tally(waiting)).done);
+    await site.reaches(await site.send(hibernate, late!.id), 'done');
+    expect((await site.history()).map(({ error }) => error)).toEqual([null, 'unconfirmed']);
+  },
+);
+
+test('a restart ends the countdown of a light, unless it was refused', async () => {
+  const site = await newSite(server);
+  const litUntil = async () =>
+    (await site.user.call(machineApi.read, { params: site.machine })).locateUntil;
+  await site.reaches(await site.send(locate), 'done');
+  site.agent.policy = 'fail';
+  await site.reaches(await site.send(restart), 'failed');
+  expect(await litUntil()).not.toBeNull();
+  site.agent.policy = 'obey';
+  await site.reaches(await site.send(restart), 'done');
+  expect(await litUntil()).toBeNull();
+});
+
+test('once a date three hours ahead is put right, no tap waits or runs late, and no rule is lost', async () => {
+  const site = await newSite(server, 2);
+  await site.user.call(commandApi.saveWaves, { body: { size: 1 } });
+  await site.addRule(ruleIn(server, 30, 'hibernate'));
+  async function setWrongBy(spanMs: number) {
+    server.clock.setWrongBy(spanMs);
+    await server.advance(0);
+    await site.pass(2 * MINUTE);
+  }
+  await setWrongBy(3 * HOUR);
+  await site.reaches(await site.send(restart), 'done');
+  server.clock.setWrongBy(0);
+  await server.advance(0);
+  await site.pass(30 * SECOND);
+  site.agent.policy = 'ignore';
+  const unanswered = await site.send(restart);
+  await setWrongBy(0);
+  expect((await site.read(unanswered.id)).state).toBe('expired');
+
+  site.agent.policy = 'obey';
+  await site.reaches(await site.send(restart), 'done');
+  await site.settle(30 * MINUTE);
+  expect(site.running()).toEqual([]);
 });

@@ -1,18 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { alertApi, MINUTE, scheduleApi, type ScheduleRule } from '@rigdeck/contract';
 import { expect, test } from 'vitest';
-import { hibernate, newSite } from '../commands/testing/site';
+import { hibernate, holdFor, newSite, ruleIn as ruleOnServerIn } from '../commands/testing/site';
 import { onPostgres, startSecondServer, startTestServer, until } from '../testing';
 
 const server = await startTestServer();
 server.clock.freeze();
 server.clock.jump(MINUTE - (+server.clock.now() % MINUTE));
 
-function ruleIn(minutes: number, action: ScheduleRule['action']): ScheduleRule {
-  const at = new Date(+server.clock.now() + minutes * MINUTE);
-  const time = at.toISOString().slice(11, 16);
-  return { action, days: [at.getUTCDay()], time, timezone: 'UTC', enabled: true };
-}
+const ruleIn = ruleOnServerIn.bind(null, server);
 
 async function scheduledSite(...rules: ScheduleRule[]) {
   const site = await newSite(server);
@@ -110,4 +106,89 @@ test('a rule waits behind a pending setMode without expiring, and then runs', as
     { mode: 'running' },
   ]);
   expect(await site.missed()).toEqual([]);
+});
+
+test('a wake that a later rule cuts short is missed', async () => {
+  const site = await scheduledSite(ruleIn(1, 'wake'), ruleIn(2, 'hibernate'));
+  await server.advance(MINUTE);
+  await server.advance(MINUTE);
+  expect(await site.missed()).toMatchObject([{ params: { action: 'wake' } }]);
+});
+
+test('a sleep and its wake are entered, moved and deleted as one pair, on all machines', async () => {
+  const site = await newSite(server, 30);
+  const { machineIds, user } = site;
+  const pairIn = (minutes: number) => [ruleIn(minutes, 'powerOff'), ruleIn(minutes + 60, 'wake')];
+  const replace = (from: ScheduleRule[], to: ScheduleRule[]) => {
+    const [sleep, pair] = [0, 1].map((at) => ({ from: from[at] ?? null, to: to[at] ?? null }));
+    return user.call(scheduleApi.replace, { body: { machineIds, ...sleep!, pair } });
+  };
+  const sizes = async () =>
+    new Set(
+      (await user.call(scheduleApi.listGroups)).items.map((group) => [
+        group.rule,
+        group.machineIds.length,
+      ]),
+    );
+  // The sleep moves to the very minute that its wake leaves.
+  const [early, late, clash] = [pairIn(60), pairIn(120), ruleIn(180, 'hibernate')];
+  expect(await replace([], early)).toEqual({ changed: 30, skipped: [] });
+  await user.call(scheduleApi.addToMany, { body: { machineIds: [site.machine.id], rule: clash } });
+
+  const moved = {
+    changed: 29,
+    skipped: [{ machineId: site.machine.id, error: 'schedule_conflict' }],
+  };
+  expect(await replace(early, late)).toMatchObject(moved);
+  expect(await replace(early, late)).toMatchObject(moved);
+  const untouched = [...early, clash].map((rule) => [rule, 1]);
+  expect(await sizes()).toEqual(new Set([...untouched, ...late.map((rule) => [rule, 29])]));
+  expect(await replace(late, [])).toMatchObject({
+    changed: 29,
+    skipped: [{ error: 'rule_changed' }],
+  });
+  expect(await sizes()).toEqual(new Set(untouched));
+});
+
+test.each(['deleted', 'disabled'])(
+  'a rule that is %s while its machine is offline never runs',
+  async (fate) => {
+    const site = await scheduledSite();
+    const params = {
+      id: site.machine.id,
+      scheduleId: (await site.save(ruleIn(2, 'hibernate'))).body.id,
+    };
+    await server.advance(2 * MINUTE);
+    if (fate === 'deleted') await site.user.call(scheduleApi.remove, { params });
+    else await site.user.call(scheduleApi.change, { params, body: { enabled: false } });
+    await site.settle();
+    expect(await site.history()).toMatchObject([{ error: 'cancelled' }]);
+    expect([site.running(), await site.missed()]).toEqual([[0], []]);
+  },
+);
+
+test('switching a rule off keeps the time that another phone gave it', async () => {
+  const site = await scheduledSite();
+  const params = { id: site.machine.id, scheduleId: (await site.save(ruleIn(60, 'wake'))).body.id };
+  await site.user.call(scheduleApi.change, { params, body: { time: '05:55' } });
+  const saved = await site.user.call(scheduleApi.change, { params, body: { enabled: false } });
+  expect(saved).toMatchObject({ time: '05:55', enabled: false });
+});
+
+test('what switches a machine next follows its mode, its rules and its hold', async () => {
+  const [wakeRule, sleepRule, lateWake] = [
+    ruleIn(30, 'wake'),
+    ruleIn(60, 'hibernate'),
+    ruleIn(120, 'powerOn'),
+  ];
+  const site = await scheduledSite(wakeRule, sleepRule, lateWake);
+  const next = async () =>
+    (await site.user.call(scheduleApi.nextSwitch, { params: site.machine })).next;
+  expect(await next()).toMatchObject({ mode: 'hibernating', rule: sleepRule });
+  const { hold } = await site.setHold(holdFor(server, 45));
+  expect(await next()).toEqual({ mode: 'running', at: hold!.until, rule: null });
+  await site.setHold(holdFor(server, 90));
+  expect(await next()).toMatchObject({ mode: 'running', rule: lateWake });
+  await site.setHold(holdFor(server, null));
+  expect(await next()).toBeNull();
 });

@@ -1,7 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { pino } from 'pino';
+import { distrustRestoredData } from '../backup/after-restore';
+import { inspect } from '../backup/format';
+import { restoreBackup } from '../backup/restore';
+import { writeBackup } from '../backup/write';
+import { contextOver, holdDatabase } from '../open-context';
 import { readConfig } from '../platform/config';
 import { openEmbedded } from '../platform/db/embedded';
 import { MailSpool } from '../platform/mail/spool';
@@ -92,6 +99,26 @@ export async function startStandIn({
       await running.close();
       clock.jump(downForMs);
       running = await start();
+    },
+    /** Backs up, and gives the way to lose the database and restore that backup without `--move`. */
+    async backUp() {
+      const path = join(dataDir, `${randomUUID()}.backup`);
+      await writeBackup(running.ctx.db, config, path, () => {});
+      return async (downForMs = 0) => {
+        await running.close();
+        clock.jump(downForMs);
+        const { db, close } = await holdDatabase(config, log, database);
+        await sql`drop schema public cascade; create schema public`.execute(db);
+        await restoreBackup(
+          db,
+          config,
+          { path, ...(await inspect(path)) },
+          () => {},
+          async (trx) =>
+            distrustRestoredData(await contextOver(config, trx, log, clock.ofServer), trx),
+        ).finally(close);
+        running = await start();
+      };
     },
     async stop() {
       await running.close();

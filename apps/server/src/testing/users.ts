@@ -20,10 +20,20 @@ export async function newUser(server: StandIn) {
   const { ctx } = server;
   const email = `${randomUUID()}@example.com`;
   const account = { email, passwordHash: await (passwordHash ??= hashPassword(PASSWORD)) };
+  return signIn(server, (await insertUser(ctx, ctx.db, { ...account, locale: 'en' }))!.id);
+}
+
+/** Another such session of an account. */
+export async function signIn(server: StandIn, userId: string) {
+  const { ctx } = server;
   const { user, sessionId, refreshToken, deviceKey } = await ctx.db
     .transaction()
     .execute(async (trx) => {
-      const made = (await insertUser(ctx, trx, { ...account, locale: 'en' }))!;
+      const made = await trx
+        .selectFrom('users')
+        .selectAll()
+        .where('id', '=', userId)
+        .executeTakeFirstOrThrow();
       const grant = await openSession(ctx, trx, made, {
         ...LOCAL_NETWORK,
         device: await addDevice(ctx, trx, made.id),
@@ -50,7 +60,7 @@ export async function newUser(server: StandIn) {
   return Object.assign(clientOf(server), {
     userId: user.id,
     sessionId,
-    email,
+    email: user.email,
     password: PASSWORD,
     refreshToken,
     deviceKey,

@@ -9,7 +9,7 @@ import { announceApplied } from '../../pools/notices';
 import { openProfile } from '../../pools/profiles';
 import { sealPools } from '../../pools/slots';
 import { modeOrder } from '../rules/enqueue';
-import { refusalBy } from '../rules/machine';
+import { poolRefusalBy } from '../rules/machine';
 import {
   askerOf,
   inCallersTransaction,
@@ -84,7 +84,7 @@ async function storePoolBatch(
   const profile = await openProfile(ctx, ctx.db, caller.userId, profileId);
   let count = 0;
   for await (const some of machinesOf(ctx.db, batch)) {
-    count += some.filter((machine) => !refusalBy(machine, 'setPools', profile.pools.length)).length;
+    count += some.filter((machine) => !poolRefusalBy(machine, profile.pools)).length;
   }
   const plan = {
     kind: 'request',

@@ -14,7 +14,11 @@ const UNCONFIRMED_POOLS_KEPT = 30;
 const poolsOf = (keys: Keys, command: QueuedCommand): ReportedPool[] =>
   unsealPools(keys, command).map(({ url, worker }) => ({ url, worker }));
 
-export function effectsOfStart(keys: Keys, command: QueuedCommand, now: Date): Partial<CommandEffects> {
+export function effectsOfStart(
+  keys: Keys,
+  command: QueuedCommand,
+  now: Date,
+): Partial<CommandEffects> {
   return {
     ...(goesInWaves(command) && { disturbed_at: now }),
     ...(command.type === 'setPools' && { applying_pools: poolsOf(keys, command) }),

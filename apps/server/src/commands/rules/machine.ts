@@ -2,8 +2,10 @@ import {
   OFFLINE_AFTER_MS,
   refusalOf,
   statusOf,
+  workerRefusalOf,
   type CommandType,
   type Mode,
+  type PoolSlot,
   type Refusal,
   type Report,
 } from '@rigdeck/contract';
@@ -64,3 +66,6 @@ export const refusalBy = (
   type: CommandType,
   poolCount = 0,
 ): Refusal | null => refusalOf({ ...abilities, mode }, type, poolCount);
+
+export const poolRefusalBy = (machine: SwitchedMachine, pools: PoolSlot[]): Refusal | null =>
+  refusalBy(machine, 'setPools', pools.length) ?? workerRefusalOf(pools, machine.serial);

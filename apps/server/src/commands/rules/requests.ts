@@ -18,7 +18,7 @@ import {
   withoutRequest,
   withPresentMode,
 } from './intent';
-import { refusalBy } from './machine';
+import { poolRefusalBy, refusalBy } from './machine';
 import type { CommandQueue } from './queue';
 
 type Rejection = Refusal | 'command_pending' | 'held';
@@ -38,8 +38,10 @@ interface Request {
 }
 
 function rejectionOf(queue: CommandQueue, request: Request): Rejection | null {
-  const { order, origin, includeHeld, endHold } = request;
-  const refusal = refusalBy(queue.machine, order.type, request.pools?.length);
+  const { order, origin, pools, includeHeld, endHold } = request;
+  const refusal = pools
+    ? poolRefusalBy(queue.machine, pools)
+    : refusalBy(queue.machine, order.type);
   if (refusal || order.type !== 'setMode') return refusal;
   const isSelection = origin.batch_id !== null;
   if (setsMode(order, 'running')) {
