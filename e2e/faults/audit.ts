@@ -1,16 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isPendingState, MINUTE, PROCEED_WINDOW_MS, START_WINDOW_MS } from '@rigdeck/contract';
 import type { CommandRow } from '../../apps/server/src/commands/store/commands';
-import { poolsOf } from './owner';
+import { groupBy } from '../../apps/server/src/platform/group-by';
+import { poolsOf, type Owner } from './owner';
 import type { Rig } from './rig';
-import type { Write } from './world';
+import type { World, Write } from './world';
 
 /** How a command ended on the server, beside what its machine went through. */
-export interface Case {
+interface Case {
   command: CommandRow;
   rig: Rig;
   writes: Write[];
   wasShownAsStopped: boolean;
+  /** When the server let it start. */
+  wasHeld: boolean;
 }
 
 function startedTwice({ writes }: Case) {
@@ -39,14 +42,22 @@ function ranUnseen({ command, writes, wasShownAsStopped }: Case) {
   return writes.length > 0 && (wasShownAsStopped || !mayHaveRun.includes(command.error));
 }
 
-function wronglyDone({ command, rig: { history } }: Case) {
+function wronglyDone({ command, rig: { history, powerCuts } }: Case) {
   if (command.state !== 'done') return false;
   const [from, to] = [+command.acked_at!, +command.updated_at];
   const stateAt = (at: number) => history.findLast(({ since }) => since <= at)!;
-  const { mode, isSleepPending, pools, bootedAt } = stateAt(to);
+  const { pools, bootedAt } = stateAt(to);
   switch (command.type) {
-    case 'setMode':
-      return mode !== command.payload.mode || isSleepPending;
+    case 'setMode': {
+      // A power cut may undo it while the result is on its way.
+      const lastMoments = [
+        to,
+        ...powerCuts.filter((at) => from <= at && at <= to).map((at) => at - 1),
+      ];
+      return !lastMoments
+        .map(stateAt)
+        .some(({ mode, isSleepPending }) => mode === command.payload.mode && !isSleepPending);
+    }
     case 'setPools':
       return !isDeepStrictEqual(pools, poolsOf(command.payload.profileId));
     case 'restart':
@@ -67,23 +78,57 @@ const rules = {
   'done without the machine in that state': wronglyDone,
   'written to another machine': ({ rig, writes }: Case) =>
     writes.some(({ serial }) => serial !== rig.serial),
+  'woke a held machine': ({ wasHeld, writes }: Case) =>
+    wasHeld && writes.some(({ wokeIt }) => wokeIt),
   'left pending': ({ command }: Case) => isPendingState(command.state),
 };
 
 /** For each promise, the commands that broke it. */
-export function breachesIn(cases: Case[]) {
+function breachesIn(cases: Case[]) {
   const found = Object.entries(rules).map(([name, isBroken]) => [name, cases.filter(isBroken)]);
   return Object.fromEntries(found) as Record<keyof typeof rules, Case[]>;
 }
 
-export function outcomesOf(cases: Case[]) {
+function outcomesOf(cases: Case[]) {
   const counts: Record<string, number> = {};
   for (const { command } of cases) {
-    const { state, error, type, batch_id: batchId } = command;
-    const outcome = error
-      ? `${state} ${error}`
-      : `${state} ${type} ${batchId ? 'in a batch' : 'alone'}`;
+    const { state, error, type, source, batch_id: batchId } = command;
+    const how = source === 'user' ? (batchId ? 'in a batch' : 'alone') : `for a ${source}`;
+    const outcome = error ? `${state} ${error}` : `${state} ${type} ${how}`;
     counts[outcome] = (counts[outcome] ?? 0) + 1;
   }
   return counts;
+}
+
+/** A command that was pending when its database was lost has no known end, and may run if it was acked. */
+const withUnknownEnd = (command: CommandRow, now: number): CommandRow =>
+  isPendingState(command.state)
+    ? { ...command, state: 'failed', error: 'unconfirmed', updated_at: new Date(now) }
+    : command;
+
+export function audit(world: World, owners: Owner[], kept: CommandRow[], lost: CommandRow[]) {
+  const { now } = world.timeline;
+  const rigs = new Map(owners.flatMap((owner) => [...owner.rigs]));
+  const writes = groupBy(world.writes, ({ start }) => start.commandId);
+  const stopped = new Set(owners.flatMap((owner) => [...owner.shownAsStopped]));
+  const givenIds = new Set(owners.flatMap((owner) => [...owner.givenIds]));
+  const isHeld = (id: string, at: number) =>
+    world.holds.holds(id, at, (since) => rigs.get(id)!.wasAsleepThroughout(since, at));
+  const cases = [...kept, ...lost.map((command) => withUnknownEnd(command, now))]
+    .filter(({ machine_id }) => rigs.has(machine_id))
+    .map((command): Case => ({
+      command,
+      rig: rigs.get(command.machine_id)!,
+      writes: writes.get(command.id) ?? [],
+      wasShownAsStopped: stopped.has(command.id),
+      wasHeld: !!command.acked_at && isHeld(command.machine_id, +command.acked_at),
+    }));
+  const held = [...rigs].filter(([id]) => isHeld(id, now));
+  return {
+    stored: cases.filter(({ command }) => givenIds.has(command.batch_id ?? command.id)).length,
+    outcomes: outcomesOf(cases),
+    breaches: breachesIn(cases),
+    heldAtEnd: held.length,
+    heldButRunning: held.filter(([, rig]) => rig.state.mode === 'running').map(([id]) => id),
+  };
 }

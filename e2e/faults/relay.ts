@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, SECOND, type AgentFrameOf, type Report } from '@rigdeck/contract';
 import type { Clock } from '../../apps/agent/src/platform/clock';
 import type { Reading } from '../../apps/agent/src/drivers/driver';
@@ -33,7 +34,8 @@ interface Life {
 /** The agent's real switching code, in a process that keeps crashing. */
 export class Relay {
   private life!: Life;
-  private disk = '';
+  private latestFrames: CommandFrame[] = [];
+  private isStopped = false;
   private skewMs = 0;
   private crashPoint?: string;
   private readonly readings = new Map<string, Reading>();
@@ -43,9 +45,24 @@ export class Relay {
     readonly link: Link,
     readonly rigs: Rig[],
     private readonly sabotage: Sabotage,
+    private disk = '',
   ) {
-    link.onFrame = (frame) => this.receive(frame);
+    link.onFrame = (frame) => {
+      this.latestFrames = [...this.latestFrames.slice(-5), frame];
+      this.receive(frame);
+    };
+    link.onHandover = () => this.life.runner!.distrustEarlierAcks();
     this.boot();
+  }
+
+  /** A second process, started from a copy of this one's folder. */
+  copy() {
+    return new Relay(this.world, this.link.copy(), this.rigs, this.sabotage, this.disk);
+  }
+
+  stop() {
+    this.isStopped = this.life.isOver = true;
+    this.link.cut(Infinity);
   }
 
   /** Rolls for the faults of the next stretch of time. */
@@ -71,6 +88,8 @@ export class Relay {
   }
 
   private boot() {
+    if (this.isStopped) return;
+    this.link.processId = randomUUID();
     const { timeline } = this.world;
     const life: Life = (this.life = { isOver: false });
     const bornAt = timeline.now;
@@ -95,6 +114,10 @@ export class Relay {
         throw new Error(message);
       },
     });
+    // The worst time for a duplicate: only the journal can know it now.
+    this.latestFrames.forEach((frame, at) =>
+      clock.after((at + 1) * SECOND, () => this.receive(frame)),
+    );
   }
 
   private target(life: Life, clock: Clock, rig: Rig): SwitchTarget {

@@ -20,6 +20,7 @@ interface RigState {
 export class Rig {
   readonly serial = randomSerial();
   readonly history: (RigState & { since: number })[];
+  readonly powerCuts: number[] = [];
   /** The machine that now answers where the relay expects this one. */
   atItsAddress: Rig = this;
   temper: 'sound' | 'deaf' | 'mute' | 'slow' = 'sound';
@@ -50,6 +51,13 @@ export class Rig {
     return this.now < this.state.litUntil;
   }
 
+  wasAsleepThroughout(from: number, to: number) {
+    const first = this.history.findLastIndex(({ since }) => since <= from);
+    return this.history
+      .slice(first)
+      .every(({ since, mode }) => since >= to || mode === 'hibernating');
+  }
+
   reading(): Reading {
     const { mode, bootedAt, pools } = this.state;
     return {
@@ -71,6 +79,7 @@ export class Rig {
     const { world } = this;
     const spanMs = world.between(20, 200) * SECOND;
     if (world.strikes('miner left the network', 0.15)) this.goDown(spanMs);
+    else if (world.chance(0.25)) this.losePower();
     else if (world.chance(0.8)) {
       this.temper = world.pick(['deaf', 'deaf', 'mute', 'slow'] as const);
       world.timeline.after(spanMs, () => (this.temper = 'sound'));
@@ -137,6 +146,14 @@ export class Rig {
     return this.world.timeline.now;
   }
 
+  private losePower() {
+    if (this.state.mode === 'hibernating') this.world.note('miner forgot its sleep in a power cut');
+    this.cancelSleep?.();
+    this.powerCuts.push(this.now);
+    this.goDown(this.world.between(3, 70) * SECOND);
+    this.change({ bootedAt: this.now, litUntil: 0, mode: 'running', isSleepPending: false });
+  }
+
   private goDown(spanMs: number) {
     this.downUntil = Math.max(this.downUntil, this.now + spanMs);
   }
@@ -149,9 +166,11 @@ export class Rig {
     const { world, serial, temper } = this;
     // The upkeep of a light belongs to no command.
     const start = world.currentStart.getStore();
-    if (start) world.writes.push({ start, kind, serial, at: this.now });
+    const wasAsleep = this.state.mode === 'hibernating';
     if (temper === 'deaf') world.note('miner answered OK and did nothing');
     else act();
+    const wokeIt = wasAsleep && this.state.mode === 'running';
+    if (start) world.writes.push({ start, kind, serial, at: this.now, wokeIt });
     if (temper !== 'mute') return 'accepted';
     world.note('miner acted and never answered');
     return 'silent';

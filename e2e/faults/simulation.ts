@@ -1,11 +1,14 @@
-import { MINUTE, SECOND } from '@rigdeck/contract';
-import { isPending, selectCommands } from '../../apps/server/src/commands/store/commands';
-import { groupBy } from '../../apps/server/src/platform/group-by';
+import { HOUR, MINUTE, SECOND } from '@rigdeck/contract';
+import {
+  isPending,
+  selectCommands,
+  type CommandRow,
+} from '../../apps/server/src/commands/store/commands';
 import type { StandIn } from '../../apps/server/src/testing/stand-in';
 import { until } from '../../apps/server/src/testing/until';
-import { breachesIn, outcomesOf, type Case } from './audit';
+import { audit } from './audit';
 import { Owner, poolsOf } from './owner';
-import { crashPoints, type Sabotage } from './relay';
+import { crashPoints } from './relay';
 import { Timeline } from './timeline';
 import { World } from './world';
 
@@ -14,118 +17,164 @@ const STEP_MS = { stormy: 3 * SECOND, calm: 8 * SECOND };
 const REPORT_EVERY_MS = 24 * SECOND;
 const ORDER_EVERY_MS = 30 * SECOND;
 const SERVER_RESTART_EVERY_MS = 75 * SECOND;
-/** Time for a line of commands that each wait out a deadline. */
+const COPY_EVERY_MS = 21 * SECOND;
+const BACKUP = { everyMs: 5 * MINUTE, takenAtMs: 90 * SECOND, restoredAtMs: 111 * SECOND };
+/** Time for a queue of commands that each wait out a deadline. */
 const LONGEST_CALM_MS = 60 * MINUTE;
 
-export interface Plan {
+type Safeguard = 'proceed' | 'journal' | 'holds';
+
+interface Plan {
   seed: number;
   /** At least. The storm also lasts until a relay has crashed at every step. */
   commands: number;
   accounts: number;
   relaysPerAccount: number;
   machinesPerRelay: number;
-  without?: 'proceed' | 'journal';
+  /** For each, one more small account goes without it, to show that the audit would notice. */
+  without?: Safeguard[];
 }
 
 /**
  * Gives orders through a storm of faults, lets the calm settle them, and audits each one. The seed
  * fixes the dice. The order in which the server's sockets and queries finish is still its own.
  */
-export async function simulate(server: StandIn, plan: Plan) {
+export async function simulate(server: StandIn, { without = [], ...plan }: Plan) {
   server.clock.freeze();
-  const world = new World(new Timeline(+server.clock.now()), plan.seed);
+  const beganAt = +server.clock.now();
+  const world = new World(new Timeline(beganAt), plan.seed);
   const { timeline } = world;
   const payloads = new Map<string, unknown>();
-  const sabotage: Sabotage = {
-    forgetsJournal: plan.without === 'journal',
-    payloadOf: (id) => payloads.get(id),
-  };
-  const fleetSize = plan.relaysPerAccount * plan.machinesPerRelay;
-  const owners = await Promise.all(
-    Array.from({ length: plan.accounts }, async () => {
-      const owner = await Owner.enrol(world, server, Math.ceil(fleetSize / 3));
-      while (owner.relays.length < plan.relaysPerAccount) {
-        await owner.addRelay(server, plan.machinesPerRelay, sabotage);
-      }
-      return owner;
-    }),
-  );
-  const relays = owners.flatMap((owner) => owner.relays);
-  const links = relays.map(({ link }) => link);
-  const rigs = new Map(owners.flatMap((owner) => [...owner.rigs]));
-  const commands = () =>
-    selectCommands(server.ctx.db).where(
-      'user_id',
-      'in',
-      owners.map(({ user }) => user.userId),
+
+  async function enrol(relayCount: number, lacking?: Safeguard) {
+    const owner = await Owner.enrol(
+      world,
+      server,
+      Math.ceil((relayCount * plan.machinesPerRelay) / 3),
     );
-  const pending = () => commands().where(isPending);
-  const due = { report: timeline.now, restart: timeline.now + SERVER_RESTART_EVERY_MS };
+    const sabotage = {
+      forgetsJournal: lacking === 'journal',
+      payloadOf: (id: string) => payloads.get(id),
+    };
+    while (owner.relays.length < relayCount)
+      await owner.addRelay(server, plan.machinesPerRelay, sabotage);
+    return owner;
+  }
+  const sound = await Promise.all(
+    Array.from({ length: plan.accounts }, () => enrol(plan.relaysPerAccount)),
+  );
+  const sabotaged = new Map<Safeguard, Owner>();
+  for (const safeguard of without) sabotaged.set(safeguard, await enrol(3, safeguard));
+  const owners = [...sound, ...sabotaged.values()];
+  const originals = owners.flatMap((owner) => owner.relays);
+  const relays = [...originals];
+  const pending = () => selectCommands(server.ctx.db).where(isPending);
+  const isTimeFor = (everyMs: number, atMs = 0) =>
+    world.isStormy && (timeline.now - beganAt) % everyMs === atMs;
+  let reportAt = timeline.now;
 
   /** With frames under way both ways, so that it meets commands at every step. */
   async function restartServer() {
-    due.restart += SERVER_RESTART_EVERY_MS;
     await server.restart();
     world.note('server restarted');
-    for (const link of links) link.cut(world.between(0, 6) * SECOND);
+    for (const { link } of relays) link.cut(world.between(0, 6) * SECOND);
     for (const { state } of await pending().execute()) {
       world.note(`server restarted under a command that was ${state}`);
     }
   }
 
-  async function step(spanMs: number) {
-    const reportsAll = timeline.now >= due.report;
-    if (reportsAll) due.report += REPORT_EVERY_MS;
-    for (const relay of relays) {
-      relay.tempt(spanMs);
-      relay.report(reportsAll);
+  /** By id, each command as it stood when its database was lost. */
+  const lost = new Map<string, CommandRow>();
+  let restore: () => Promise<void>;
+  async function restoreBackup() {
+    // No command moves once the jobs have stopped.
+    await server.ctx.jobs.stop();
+    for (const command of await selectCommands(server.ctx.db).execute()) {
+      if (!lost.has(command.id)) lost.set(command.id, command);
     }
+    await restore();
+    world.note('backup restored');
+    for (const { link } of relays) link.cut(world.between(0, 6) * SECOND);
+    for (const owner of owners) await owner.returnAfterRestore(server);
+  }
+
+  function copyRelay() {
+    const copy = world.pick(originals).copy();
+    world.note('relay copied');
+    relays.push(copy);
+    timeline.after(world.between(10, 60) * SECOND, () => copy.stop());
+  }
+
+  async function takeSafeguardsAway() {
+    const idOf = (safeguard: Safeguard) => sabotaged.get(safeguard)?.user.userId ?? null;
+    for (const { id, type, payload } of await pending()
+      .where('user_id', '=', idOf('proceed'))
+      .execute()) {
+      payloads.set(id, type === 'setPools' ? { pools: poolsOf(payload.profileId) } : payload);
+    }
+    await server.ctx.db
+      .updateTable('machines')
+      .set({ intent: null })
+      .where('user_id', '=', idOf('holds'))
+      .where('hold_reason', 'is not', null)
+      .execute();
+  }
+
+  async function step(spanMs: number) {
+    const reportsAll = timeline.now >= reportAt;
+    if (reportsAll) reportAt = timeline.now + REPORT_EVERY_MS;
+    for (const relay of originals) relay.tempt(spanMs);
+    for (const relay of relays) relay.report(reportsAll);
     await timeline.advance(spanMs);
     server.clock.jump(spanMs);
-    const orders = world.isStormy ? Math.ceil((fleetSize * spanMs) / ORDER_EVERY_MS) : 0;
+    const links = relays.map(({ link }) => link);
     await Promise.all([
-      ...owners.map((owner) => owner.act(orders)),
+      ...owners.map((owner) =>
+        owner.act(world.isStormy ? Math.ceil((owner.rigs.size * spanMs) / ORDER_EVERY_MS) : 0),
+      ),
       ...links.map((link) => link.flush().then(() => link.roundTrip())),
     ]);
-    if (world.isStormy && timeline.now >= due.restart) return restartServer();
+    if (isTimeFor(COPY_EVERY_MS)) copyRelay();
+    if (isTimeFor(BACKUP.everyMs, BACKUP.takenAtMs)) restore = await server.backUp();
+    if (isTimeFor(BACKUP.everyMs, BACKUP.restoredAtMs)) return restoreBackup();
+    if (isTimeFor(SERVER_RESTART_EVERY_MS)) return restartServer();
     if (reportsAll) await until(() => !links.some((link) => link.awaitsServer));
     await server.advance(0);
     await Promise.all(links.map((link) => link.roundTrip()));
-    for (const { id, type, payload } of plan.without === 'proceed'
-      ? await pending().execute()
-      : []) {
-      payloads.set(id, type === 'setPools' ? { pools: poolsOf(payload.profileId) } : payload);
-    }
+    if (world.isStormy && sabotaged.size > 0) await takeSafeguardsAway();
   }
 
-  const given = () => owners.reduce((sum, owner) => sum + owner.given, 0);
+  async function calmDown() {
+    const giveUpAt = timeline.now + LONGEST_CALM_MS;
+    const userIds = sound.map(({ user }) => user.userId);
+    do await step(STEP_MS.calm);
+    while (
+      timeline.now < giveUpAt &&
+      (await pending().where('user_id', 'in', userIds).limit(1).executeTakeFirst())
+    );
+  }
+
+  const given = () => sound.reduce((sum, owner) => sum + owner.given, 0);
   const hasCrashedEverywhere = () =>
     crashPoints.every((point) => `relay crashed ${point}` in world.faults);
   while (given() < plan.commands || !hasCrashedEverywhere()) await step(STEP_MS.stormy);
   world.isStormy = false;
-  const giveUpAt = timeline.now + LONGEST_CALM_MS;
-  while (timeline.now < giveUpAt && (await pending().limit(1).executeTakeFirst())) {
-    await step(STEP_MS.calm);
-  }
-  // Whatever is still on its way gets its chance to run late.
-  await timeline.advance(10 * MINUTE);
-  for (const link of links) link.cut(Infinity);
+  await calmDown();
+  // Whatever is still on its way gets its chance to run late, and held machines their hourly try.
+  await timeline.advance(HOUR);
+  server.clock.jump(HOUR);
+  await Promise.all(relays.map(({ link }) => link.flush()));
+  for (let count = 0; count < 4; count += 1) await step(STEP_MS.calm);
+  await calmDown();
+  for (const relay of relays) relay.stop();
   world.currentStart.disable();
 
-  const writes = groupBy(world.writes, ({ start }) => start.commandId);
-  const stopped = new Set(owners.flatMap((owner) => [...owner.shownAsStopped]));
-  const cases = (await commands().execute()).map((command): Case => ({
-    command,
-    rig: rigs.get(command.machine_id)!,
-    writes: writes.get(command.id) ?? [],
-    wasShownAsStopped: stopped.has(command.id),
-  }));
+  const kept = (await selectCommands(server.ctx.db).execute()).filter(({ id }) => !lost.has(id));
+  const auditOf = (some: Owner[]) => audit(world, some, kept, [...lost.values()]);
   return {
     accepted: given(),
-    stored: cases.length,
-    writes: world.writes.length,
     faults: world.faults,
-    outcomes: outcomesOf(cases),
-    breaches: breachesIn(cases),
+    ...auditOf(sound),
+    without: new Map([...sabotaged].map(([safeguard, owner]) => [safeguard, auditOf([owner])])),
   };
 }

@@ -1,5 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { createHash } from 'node:crypto';
+import { HoldLedger } from './hold-ledger';
 import type { Timeline } from './timeline';
 
 /** One delivery of a `proceed`. Every write that follows from it is booked under it. */
@@ -13,6 +14,7 @@ export interface Write {
   kind: 'mode' | 'light' | 'toggle' | 'pools' | 'reboot';
   serial: string;
   at: number;
+  wokeIt: boolean;
 }
 
 /** What the parts of one run share: time, chance, and the record of what really happened. */
@@ -21,6 +23,7 @@ export class World {
   isStormy = true;
   readonly currentStart = new AsyncLocalStorage<Start>();
   readonly writes: Write[] = [];
+  readonly holds = new HoldLedger();
   readonly faults: Record<string, number> = {};
   private readonly turns = new Map<readonly unknown[], number>();
   private rolls = 0;

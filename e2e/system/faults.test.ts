@@ -1,22 +1,27 @@
 import { commandTypeSchema } from '@rigdeck/contract';
-import { describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { onPostgres, startTestServer } from '../../apps/server/src/testing';
 import { crashPoints } from '../faults/relay';
-import { simulate, type Plan } from '../faults/simulation';
-
-vi.setConfig({ testTimeout: 300_000 });
+import { simulate } from '../faults/simulation';
 
 const server = await startTestServer();
-const slice: Plan = {
-  seed: 1,
-  commands: 1200,
-  accounts: 2,
-  relaysPerAccount: 12,
-  machinesPerRelay: 8,
-};
+let run: Awaited<ReturnType<typeof simulate>>;
 
-test('commands keep their promises through every fault', async () => {
-  const { accepted, stored, breaches, outcomes, faults } = await simulate(server, slice);
+beforeAll(async () => {
+  run = await simulate(server, {
+    seed: 1,
+    commands: 1200,
+    accounts: 2,
+    relaysPerAccount: 10,
+    machinesPerRelay: 10,
+    without: onPostgres ? ['proceed', 'journal', 'holds'] : [],
+  });
+}, 600_000);
+
+test('commands and holds keep their promises through every fault', () => {
+  const { accepted, stored, breaches, outcomes, faults } = run;
+  expect(run.heldAtEnd).toBeGreaterThan(0);
+  expect(run.heldButRunning).toEqual([]);
   for (const [promise, cases] of Object.entries(breaches)) {
     expect(
       cases.map(({ command, writes }) => ({ command, writes })),
@@ -30,6 +35,8 @@ test('commands keep their promises through every fault', async () => {
         `done ${type} alone`,
         `done ${type} in a batch`,
       ]),
+      ...['schedule', 'hold'].map((source) => `done setMode for a ${source}`),
+      'failed held',
       'expired no_ack',
       'expired machine_offline',
       'failed cancelled',
@@ -48,6 +55,10 @@ test('commands keep their promises through every fault', async () => {
       ),
       ...['dropped', 'delayed', 'duplicated'].map((fate) => `frame ${fate}`),
       'link stalled',
+      'relay copied',
+      'batch restored',
+      'backup restored',
+      'miner forgot its sleep in a power cut',
       'clock skewed',
       'miners swapped addresses',
       'miner answered OK and did nothing',
@@ -58,14 +69,12 @@ test('commands keep their promises through every fault', async () => {
 
 // These try the simulation itself, for which one database is enough.
 describe.runIf(onPostgres)('it notices that', () => {
-  test('without the proceed step, commands run late and after being shown as stopped', async () => {
-    const { breaches } = await simulate(server, { ...slice, without: 'proceed' });
-    expect(breaches['ran late'].length).toBeGreaterThan(0);
-    expect(breaches['ran though shown as never started'].length).toBeGreaterThan(0);
-  });
-
-  test('without the journal, commands that ran are shown as never started', async () => {
-    const { breaches } = await simulate(server, { ...slice, without: 'journal' });
-    expect(breaches['ran though shown as never started'].length).toBeGreaterThan(0);
+  test.each([
+    ['proceed', 'ran late'],
+    ['proceed', 'ran though shown as never started'],
+    ['journal', 'started twice'],
+    ['holds', 'woke a held machine'],
+  ] as const)('without %s, a command %s', (safeguard, breach) => {
+    expect(run.without.get(safeguard)!.breaches[breach].length).toBeGreaterThan(0);
   });
 });
