@@ -61,6 +61,9 @@ export function wantedMode(intent: Intent, at: number): Mode | null {
   return isHeld(intent, at) ? 'hibernating' : (intent.asked?.mode ?? null);
 }
 
+export const isHeldAsleep = (intent: Intent, at: number): boolean =>
+  isHeld(intent, at) && wantedMode(intent, at) === 'hibernating';
+
 export function withoutHolds(intent: Intent, ends: (hold: HoldEntry) => boolean): Intent {
   return { ...intent, holds: intent.holds?.filter((hold) => !ends(hold)) };
 }

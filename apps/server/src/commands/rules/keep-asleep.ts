@@ -2,7 +2,7 @@
 import { HOUR, SECOND, type CommandSource } from '@rigdeck/contract';
 import { loneOrigin, serverAsks } from './command';
 import { admit, append, modeOrder } from './enqueue';
-import { hasHold, isHeld, wantedMode, withHold, withPresentMode, type Intent } from './intent';
+import { hasHold, isHeld, isHeldAsleep, withHold, withPresentMode, type Intent } from './intent';
 import { isOnline, refusalBy } from './machine';
 import type { CommandQueue } from './queue';
 
@@ -17,14 +17,11 @@ function hibernate(queue: CommandQueue, source: CommandSource): void {
   admit(queue, append(queue, modeOrder('hibernating'), origin));
 }
 
-const isHeldAsleep = (intent: Intent, now: Date): boolean =>
-  isHeld(intent, +now) && wantedMode(intent, +now) === 'hibernating';
-
 /** From when `keepAsleep` has something to do, once the machine is online. Null while it has not. */
 export function sleepCheckAt({ machine, modeChanges, now }: CommandQueue): number | null {
   const { intent } = machine;
   if (intent.isUnverified) return 0;
-  const isAwakeInHold = machine.mode === 'running' && isHeldAsleep(intent, now);
+  const isAwakeInHold = machine.mode === 'running' && isHeldAsleep(intent, +now);
   if (modeChanges.length > 0 || !(isAwakeInHold || intent.sleep === 'owed')) return null;
   return intent.keepsWaking ? (intent.putBacks?.at(-1) ?? 0) + HOUR : retryAt(intent);
 }
@@ -36,7 +33,7 @@ function putBack(queue: CommandQueue): void {
     (intent.putBacks ?? []).filter((at) => at > +now - spanMs && at <= +now);
   if (triesWithin(HOUR).length >= TRIES_PER_HOUR) {
     queue.notices.push('keepsWaking');
-    machine.intent = { ...intent, sleep: undefined, keepsWaking: isHeldAsleep(intent, now) };
+    machine.intent = { ...intent, sleep: undefined, keepsWaking: isHeldAsleep(intent, +now) };
     return;
   }
   // One that slept through an hour in which it could have been tried gets its three tries back.

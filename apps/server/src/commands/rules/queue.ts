@@ -17,6 +17,7 @@ import {
   intentAtHibernateEnd,
   intentAtHibernateStart,
 } from './effects';
+import { isHeldAsleep } from './intent';
 import { isOnline, refusalBy, sheddableWatts, type SwitchedMachine } from './machine';
 import { ackOf, type Ending, type Progress } from './progress';
 
@@ -205,7 +206,8 @@ export class CommandQueue {
       return true;
     }
     if (!this.isLinked && (stage === 'awaitingMachine' || stage === 'awaitingLink')) return true;
-    const refusal = refusalBy(this.machine, command.type, command.pool_count);
+    const isHeld = setsMode(command, 'running') && isHeldAsleep(this.machine.intent, +this.now);
+    const refusal = isHeld ? 'held' : refusalBy(this.machine, command.type, command.pool_count);
     if (refusal) this.end(command, 'failed', refusal);
     else if (goesInWaves(command) && stage !== 'awaitingLink') this.wait(command, 'awaitingWave');
     else this.release(command);
