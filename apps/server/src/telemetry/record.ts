@@ -1,5 +1,6 @@
 import { OFFLINE_AFTER_MS, statusOf, type MachineReading } from '@rigdeck/contract';
 import { AlertBatch } from '../alerts/alert-batch';
+import { noteWakes } from '../commands/holds/put-back';
 import type { Context } from '../platform/context';
 import { idsByScope, publishEach } from '../platform/events';
 import { groupBy } from '../platform/group-by';
@@ -30,6 +31,7 @@ export async function recordReports(
   const raw: RawReading[] = [];
   const latest = new Map<string, Latest>();
   const cameOnline: Latest[] = [];
+  const newlyRunning: Latest[] = [];
 
   for (const delivery of deliveries) {
     const { machineId, agentId, report, atMs, agentMs } = delivery;
@@ -46,15 +48,18 @@ export async function recordReports(
     alerts.check(machineId, machine, { report, now, silentForMs, rules });
     machine.agentMs = agentMs;
     machine.seenMs = now;
+    const wasKnownToRun = machine.mode === 'running';
     noteSetup(machine, report);
     const { maxTempC } = rules;
     const row = { id: machineId, userId, machineId, agentId, atMs: now, agentMs, report, maxTempC };
     latest.set(machineId, row);
+    if (report.mode === 'running' && !wasKnownToRun) newlyRunning.push(row);
     if (silentForMs >= OFFLINE_AFTER_MS) cameOnline.push(row);
   }
 
   const rows = [...latest.values()];
   await ctx.db.transaction().execute(async (trx) => {
+    await noteWakes(trx, newlyRunning);
     await updateLatest(trx, rows);
     await insertRaw(trx, raw);
     await alerts.save(ctx, trx);
