@@ -38,7 +38,7 @@ const changingColumns = [
 ] as const;
 
 export const rowOf = (queued: QueuedCommand): CommandRow =>
-  Object.assign(columnsOf(queued.progress), queued, { wave_at: wavePlaceAt(queued) });
+  Object.assign({}, queued, columnsOf(queued.progress), { wave_at: wavePlaceAt(queued) });
 
 export function selectCommands(db: Db): SelectQueryBuilder<Tables, 'commands', CommandRow> {
   return db.selectFrom('commands').selectAll().$castTo<CommandRow>();
