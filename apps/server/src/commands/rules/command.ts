@@ -102,5 +102,7 @@ export function wavePlaceAt(command: QueuedCommand): Date | null {
   const { progress } = command;
   if (!goesInWaves(command)) return null;
   if (progress.stage === 'awaitingLink' || progress.stage === 'sent') return progress.dueAt;
-  return ackOf(progress)?.at ?? command.sent_at;
+  const startedAt = ackOf(progress)?.at ?? command.sent_at;
+  // A wrong date may have put it in the future.
+  return startedAt && startedAt > command.updated_at ? command.updated_at : startedAt;
 }
