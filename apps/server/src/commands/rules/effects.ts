@@ -62,7 +62,13 @@ export function effectsOfEnd(
         return { ...ended, unconfirmed_pools, active_pool_profile_id: null };
       }
       const active_pool_profile_id = command.payload.profileId;
-      return { ...ended, applied_pools: pools, unconfirmed_pools: null, active_pool_profile_id };
+      return {
+        ...ended,
+        applied_pools: pools,
+        applied_at: now,
+        unconfirmed_pools: null,
+        active_pool_profile_id,
+      };
     }
   }
 }

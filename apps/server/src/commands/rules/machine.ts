@@ -20,6 +20,7 @@ export const effectColumns = [
   'commanded_mode_at',
   'disturbed_at',
   'applied_pools',
+  'applied_at',
   'applying_pools',
   'unconfirmed_pools',
   'active_pool_profile_id',
