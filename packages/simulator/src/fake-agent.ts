@@ -124,6 +124,10 @@ export class FakeAgent {
     this.readings.set(serial, { ...this.readings.get(serial), ...reading });
   }
 
+  modeOf(serial: string): Report['mode'] {
+    return this.readings.get(serial)?.mode ?? healthy.mode;
+  }
+
   readingOf(serial: string): Report {
     const reading = { ...healthy, ...this.readings.get(serial) };
     const asleep = reading.mode === 'hibernating' && { hashrateThs: 0, powerW: 20 };
