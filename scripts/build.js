@@ -1,5 +1,5 @@
 // Installs and builds whatever is missing or out of date. The result is dist/.
-import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { root, run, unlessCurrent } from './steps.js';
@@ -14,6 +14,10 @@ function install() {
 function buildPrograms() {
   run('npx tsdown --log-level warn');
   run('npm run build -w apps/agent -- --log-level warn');
+  // The server hands this out. An outer `npm pack --dry-run` must not stop it being written.
+  run('npm pack -w apps/agent --silent --ignore-scripts --dry-run=false --pack-destination dist');
+  const { name, version } = JSON.parse(readFileSync(join(root, 'apps/agent/package.json'), 'utf8'));
+  renameSync(join(root, `dist/${name}-${version}.tgz`), join(root, `dist/${name}.tgz`));
   cpSync(join(root, 'apps/agent/dist'), join(root, 'dist'), { recursive: true });
 }
 

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cp, mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { AGENT_PACKAGE_FILE } from '@rigdeck/contract';
 import { afterAll, expect, test } from 'vitest';
 import { doMainJob } from '../system/main-job';
 import { cleanUp, newHost, register, scratchFolder } from '../system/programs';
@@ -65,7 +66,12 @@ test.each([
   await hibernateThrough({ rigdeck: bin('rigdeck'), agent: bin('rigdeck-agent') });
 });
 
-test("the agent's own package does the main job", async () => {
-  const bin = await install(await pack('--workspace', 'apps/agent'));
-  await hibernateThrough({ agent: bin('rigdeck-agent') });
+test('the package that the server hands out does the main job', async () => {
+  const host = await newHost();
+  await host.serve();
+  const client = await host.client();
+  const file = join(await scratchFolder(), AGENT_PACKAGE_FILE);
+  await writeFile(file, (await client.fetch(`/${AGENT_PACKAGE_FILE}`)).body);
+  const bin = await install(file);
+  await doMainJob(await register(host, client), host, { program: bin('rigdeck-agent') });
 });

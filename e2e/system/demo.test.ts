@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { authApi, historyApi, machineApi, warrantyApi } from '@rigdeck/contract';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { onPostgres, until } from '../../apps/server/src/testing';
 import { ApiClient } from '../../apps/server/src/testing/client';
 import { freePort } from '../../apps/server/src/testing/free-port';
@@ -11,15 +12,17 @@ import { builtPrograms, cleanUp, launch, runToEnd } from './programs';
 afterAll(cleanUp);
 
 test.skipIf(onPostgres)(
-  'the demo serves a lively fleet, and leaves nothing behind',
+  'the demo serves a lively fleet beside a server that has its port, and leaves nothing behind',
   async () => {
     const port = String(await freePort());
+    const other = createServer().listen(Number(port), '127.0.0.1');
+    onTestFinished(() => void other.close());
     const demo = launch(builtPrograms.rigdeck, ['demo'], { RIGDECK_PORT: port });
-    const [, email, password, dataDir] = await demo.printed(
-      /Email: (\S+)\s+Password: (\S+)[^]*DATA_DIR=(\S+)/,
+    const [, url, email, password, dataDir] = await demo.printed(
+      /Open (https:\/\/127.0.0.1:\d+)[^]*Email: (\S+)\s+Password: (\S+)[^]*DATA_DIR=(\S+)/,
     );
     const ca = await readFile(join(dataDir, 'tls', 'ca.pem'), 'utf8');
-    const anonymous = new ApiClient(`https://localhost:${port}`, ca);
+    const anonymous = new ApiClient(url, ca);
     const { challengeId } = await anonymous.call(authApi.login, {
       body: { email, password, deviceLabel: 'Test' },
     });

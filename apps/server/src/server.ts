@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { authenticate } from './auth/authenticate';
 import { features } from './features';
+import { serveAgentPackage } from './machines/agent-package';
 import { createContext, holdDatabase } from './open-context';
 import type { TimeSource } from './platform/clock';
 import type { Database } from './platform/db/database';
@@ -17,6 +18,7 @@ import { serveWebApp } from './platform/http/web-app';
 import { keepLastCertainTime } from './platform/last-certain-time';
 import { deliverMail } from './platform/mail/delivery';
 import { dropLapsedThrottles } from './platform/throttle';
+import { readCa } from './platform/tls';
 import { version } from './version';
 
 export interface RunningServer {
@@ -32,6 +34,8 @@ export interface ServerOptions {
   database?: Database;
   /** The folder with the app's web build. */
   webRoot?: string;
+  /** The file with the agent's npm package. */
+  agentPackage?: string;
 }
 
 function describeServer(api: Api, { config, db }: Context): void {
@@ -45,6 +49,7 @@ function describeServer(api: Api, { config, db }: Context): void {
     push: config.pushWebhookUrl ? ('webhook' as const) : ('local' as const),
     registration: config.registration,
     privateCa: !config.ownCertificate,
+    caCertificate: config.ownCertificate ? undefined : (await readCa(config))?.cert,
     crashReportDsn: config.crashReportDsn?.href,
   }));
 }
@@ -80,6 +85,7 @@ export async function startServer(config: Config, options: ServerOptions): Promi
     describeServer(api, ctx);
     for (const install of features) install(api, ctx);
     if (options.webRoot) await serveWebApp(app, options.webRoot);
+    if (options.agentPackage) serveAgentPackage(app, options.agentPackage);
 
     deliverMail(ctx);
     ctx.jobs.every(10 * MINUTE, 'throttles', () => dropLapsedThrottles(ctx));

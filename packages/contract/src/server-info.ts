@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint';
 
+/** The server hands out the agent's npm package under this name, at its root. */
+export const AGENT_PACKAGE_FILE = 'rigdeck-agent.tgz';
+
 export const serverInfoSchema = z.object({
   publicUrl: z.string(),
   /** `spool`: no mail leaves the server, and its host reads the codes. */
@@ -10,6 +13,8 @@ export const serverInfoSchema = z.object({
   registration: z.enum(['open', 'closed']),
   /** True while the certificate comes from the server's own CA, which an agent must be given. */
   privateCa: z.boolean(),
+  /** That CA's certificate, as PEM. */
+  caCertificate: z.string().optional(),
   /** Where the web app sends crash reports. A DSN is public by design. */
   crashReportDsn: z.string().optional(),
 });

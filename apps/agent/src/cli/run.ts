@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { RemedyError, say, shutdownSignal } from '@rigdeck/cli-kit';
 import { openAgent } from '../agent';
 import { startSystemClock } from '../platform/clock';
@@ -33,7 +34,8 @@ export async function run(options: RunOptions): Promise<void> {
     ? await readMinersFile(minersPath, named)
     : new AddressList().add(named);
 
-  const stopRequested = shutdownSignal();
+  // `disconnect`: the server that started this agent has stopped, or died.
+  const stopRequested = Promise.race([shutdownSignal(), once(process, 'disconnect')]);
   const folder = await DataFolder.open(options.dataDir);
   const announce = announcer();
   const agent = await openAgent({

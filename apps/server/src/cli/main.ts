@@ -16,7 +16,22 @@ program
   .description(
     say('serve the API, the sockets and the web app', 'serve a API, os sockets e o app web'),
   )
-  .action(async () => (await import('./serve')).serve());
+  .option(
+    '--miner <HOST>',
+    say(
+      'also run a relay for this address, name or range; may be repeated',
+      'executa também um relay para este endereço, nome ou faixa; pode ser repetido',
+    ),
+    (host, earlier: string[] = []) => [...earlier, host],
+  )
+  .option(
+    '--miners <FILE>',
+    say(
+      'also run a relay for the miners in this CSV file',
+      'executa também um relay para as máquinas deste arquivo CSV',
+    ),
+  )
+  .action(async (options) => (await import('./serve')).serve(options));
 
 program
   .command('demo')
