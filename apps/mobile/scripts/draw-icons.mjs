@@ -1,4 +1,4 @@
-// Renders the PNGs in assets/ from the mark that BrandMark.tsx draws.
+// Renders the PNGs in assets/ and public/ from the mark that BrandMark.tsx draws.
 import { fileURLToPath, URL } from 'node:url';
 import { chromium } from '@playwright/test';
 import { findChromium } from '../../../scripts/programs.js';
@@ -17,6 +17,8 @@ const tile = (corner) =>
 
 const pictures = {
   icon: { size: 1024, art: tile(0) },
+  'icon-192': { size: 192, art: tile(0), folder: 'public' },
+  'icon-512': { size: 512, art: tile(0), folder: 'public' },
   splash: { size: 512, art: tile(22) },
   favicon: { size: 96, art: tile(22) },
   // Launchers crop to the middle two thirds.
@@ -26,10 +28,12 @@ const pictures = {
 
 const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage();
-for (const [name, { size, art, box = '0 0 72 72' }] of Object.entries(pictures)) {
+for (const [name, { size, art, box = '0 0 72 72', folder = 'assets' }] of Object.entries(
+  pictures,
+)) {
   await page.setViewportSize({ width: size, height: size });
   await page.setContent(`<svg viewBox="${box}" style="position:fixed;inset:0">${art}</svg>`);
-  const path = fileURLToPath(new URL(`../assets/${name}.png`, import.meta.url));
+  const path = fileURLToPath(new URL(`../${folder}/${name}.png`, import.meta.url));
   await page.screenshot({ path, omitBackground: true });
 }
 await browser.close();
