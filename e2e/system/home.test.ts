@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { machineApi } from '@rigdeck/contract';
@@ -11,6 +10,9 @@ import { startAntminer } from './real-site';
 
 afterAll(cleanUp);
 
+const PRINT_CHILD_PID =
+  "--import=data:text/javascript,process.send&&console.error('child',process.pid)";
+
 test.skipIf(onPostgres)(
   'serve with miners runs an agent, which lives as long as the server',
   async () => {
@@ -18,7 +20,10 @@ test.skipIf(onPostgres)(
     const miner = await startAntminer();
     const file = join(await scratchFolder(), 'miners.csv');
     await writeFile(file, minersCsv([miner]));
-    const server = launch(builtPrograms.rigdeck, ['serve', '--miners', file], host.env);
+    const server = launch(builtPrograms.rigdeck, ['serve', '--miners', file], {
+      ...host.env,
+      NODE_OPTIONS: PRINT_CHILD_PID,
+    });
     const [, claimCode, serial] = await server.printed(
       /Open https[^]*Claim code: (\S+)\n +(\w+)[^]*█/,
     );
@@ -26,7 +31,7 @@ test.skipIf(onPostgres)(
     const machine = await owner.call(machineApi.bind, { body: { serial, claimCode } });
     await until(async () => (await owner.call(machineApi.read, { params: machine })).latest);
 
-    process.kill(Number(execFileSync('pgrep', ['-P', `${server.pid}`])), 'SIGKILL');
+    process.kill(Number((await server.printed(/child (\d+)/))[1]), 'SIGKILL');
     await server.printed(/relay has stopped[^]*belongs to an account/);
     const hibernate = { type: 'setMode', payload: { mode: 'hibernating' } };
     expect((await carryOut(owner, machine.id, hibernate)).state).toBe('done');
