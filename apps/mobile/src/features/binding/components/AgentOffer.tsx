@@ -1,14 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { foldText, type Agent } from '@rigdeck/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
-import { showErrorToast, showToast } from '@/lib/toast';
 import { AppText, Button, GroupRow, RoundButton, TextField } from '@/shared/components';
 import { useOnline } from '@/stores/connectivity';
-import { useOpenBound } from '../hooks/use-open-bound';
-import { bindAllOffered, requestBinding } from '../services/bind';
+import { useBindOffered } from '../hooks/use-bind-offered';
 import { bindingStrings } from '../strings';
 import { TaskCard } from './TaskCard';
 
@@ -18,27 +14,9 @@ const ROWS_SHOWN = 4;
 /** The machines that one of the user's agents lists and nobody has bound. */
 export function AgentOffer({ agent }: { agent: Agent }): ReactElement | null {
   const { t } = useStrings(bindingStrings);
-  const navigation = useNavigation();
-  const openBound = useOpenBound();
+  const { addOne, addAll } = useBindOffered(agent.id);
   const online = useOnline();
   const [search, setSearch] = useState('');
-
-  const addOne = useMutation({
-    mutationFn: (serial: string) => requestBinding({ serial }),
-    onSuccess: (machine) =>
-      machine.bindState === 'bound'
-        ? openBound(machine)
-        : showToast(t('notListedTitle'), { failed: true }),
-    onError: showErrorToast,
-  });
-  const addAll = useMutation({
-    mutationFn: () => bindAllOffered(agent.id),
-    onSuccess: (count) => {
-      showToast(t('added', { count }));
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Fleet' }));
-    },
-    onError: showErrorToast,
-  });
 
   const count = agent.offered.length;
   if (count === 0) return null;

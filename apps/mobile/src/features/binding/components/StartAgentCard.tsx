@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { AppText, Banner, CopyButton, QueryView } from '@/shared/components';
 import { useServerInfoQuery } from '@/shared/hooks/use-server-info';
-import { agentCommand, INSTALL_COMMAND, servesOnlyItself } from '../services/agent-command';
+import { agentCommand, INSTALL_COMMAND, servesOnlyItself } from '../rules/agent-command';
 import { agentStrings } from '../agent-strings';
 import { ShellCommand } from './ShellCommand';
 import { TaskCard } from './TaskCard';

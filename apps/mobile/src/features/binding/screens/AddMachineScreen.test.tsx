@@ -5,7 +5,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { Linking } from 'react-native';
 import { answer, signInAsOwner } from '@/testing/fake-server';
 import { renderScreen } from '@/testing/render';
-import { agentCommand, servesOnlyItself } from '../services/agent-command';
+import { agentCommand, servesOnlyItself } from '../rules/agent-command';
 import { awaitBinding } from '../services/bind';
 import { AddMachineScreen } from './AddMachineScreen';
 

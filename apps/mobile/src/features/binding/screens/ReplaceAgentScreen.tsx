@@ -1,8 +1,5 @@
-import { groupInFours, machineApi, type ClaimLabel } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import type { RouteProps } from '@/lib/routes';
-import { showToast } from '@/lib/toast';
 import {
   AppText,
   Button,
@@ -12,32 +9,18 @@ import {
   ScrollPage,
   TopBar,
 } from '@/shared/components';
-import { useForm } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
 import { ClaimCodeField } from '../components/ClaimCodeField';
 import { ScanButton } from '../components/ScanButton';
 import { StartAgentCard } from '../components/StartAgentCard';
 import { TaskCard } from '../components/TaskCard';
-import { moveToAgent } from '../services/bind';
+import { useReplaceAgent } from '../hooks/use-replace-agent';
 import { upkeepStrings } from '../upkeep-strings';
 
-export function ReplaceAgentScreen({ navigation }: RouteProps<'ReplaceAgent'>): ReactElement {
+export function ReplaceAgentScreen(): ReactElement {
   const { t } = useStrings(upkeepStrings);
   const online = useOnline();
-  const form = useForm({
-    schema: machineApi.moveToAgent.body,
-    initial: { claimCode: '' },
-    fieldOfError: { claim_code_unknown: 'claimCode' },
-    onSubmit: async ({ claimCode }) => {
-      showToast(t('moved', { count: await moveToAgent(claimCode) }));
-      navigation.popTo('Tabs', { screen: 'Fleet' });
-    },
-  });
-  const takeLabel = ({ claimCode }: ClaimLabel): void =>
-    claimCode
-      ? form.set('claimCode', groupInFours(claimCode))
-      : showToast(t('noCodeInLabel'), { failed: true });
-
+  const { form, takeLabel } = useReplaceAgent();
   return (
     <ScrollPage header={<TopBar title={t('replaceTitle')} />}>
       <OfflineNotice />
