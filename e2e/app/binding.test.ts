@@ -16,7 +16,11 @@ async function enterCode(page: Page, code: string) {
   await button(page, 'Bind machine').click();
 }
 
-test('acceptance 2: Binding', async ({ page, server, owner }) => {
+test('a machine whose relay checks in is bound, and shows as online', async ({
+  page,
+  server,
+  owner,
+}) => {
   const serial = 'SMTTD4X2024A0017';
   const machines = [{ serial, name: 'Garage 1' }];
   const agent = new FakeAgent({ url: server.url, ca: server.ca, machines });
@@ -44,7 +48,7 @@ test('acceptance 2: Binding', async ({ page, server, owner }) => {
   await expect(page.getByRole('button', { name: /Garage 1/ })).toContainText('Online');
 });
 
-test('acceptance 3: Already bound', async ({ page, server, owner }) => {
+test('a machine of another account is already bound', async ({ page, server, owner }) => {
   const { machine } = await newFleet(server, await newUser(server));
   await page.goto('/app/add-machine');
   await enterSerial(page, machine.serial);
@@ -80,6 +84,24 @@ test('a timeout offers a retry, with the form still filled', async ({ page, serv
   await button(page, 'Try again').click();
   await expect(heading(page, serial)).toBeVisible();
   expect((await owner.call(machineApi.list)).items).toMatchObject([{ serial }]);
+});
+
+test('the site and an unnamed machine can be named while adding it', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { agent, serials } = await newAgent(server);
+  await page.goto('/app/add-machine');
+  await enterSerial(page, serials[0]);
+  await page.getByLabel('Site name').fill('Barn');
+  await enterCode(page, agent.claimCode);
+  await button(page, 'Name it').click();
+  await page.getByLabel('Name', { exact: true }).fill('Top shelf');
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Top shelf')).toBeVisible();
+  await expect(button(page, 'Name it')).toBeHidden();
+  expect((await owner.call(machineApi.listAgents)).items).toMatchObject([{ name: 'Barn' }]);
 });
 
 test('a relay offers its machines singly, then all at once', async ({ page, server, owner }) => {

@@ -41,6 +41,10 @@ export const bindingStrings = defineStrings({
       'The relay prints the code and the address of its local page, where each machine has a QR code.',
     claimCode: 'Claim code',
     claimOptional: 'Leave it empty if the relay is already yours.',
+    agentName: 'Site name (optional)',
+    agentNameExample: 'Garage',
+    unnamed: 'This machine has no name yet.',
+    giveName: 'Name it',
     bind: 'Bind machine',
 
     waitTitle: 'Waiting for the relay',
@@ -113,6 +117,10 @@ export const bindingStrings = defineStrings({
       'O relay mostra o código e o endereço da página local dele, onde cada máquina tem um QR code.',
     claimCode: 'Código de vínculo',
     claimOptional: 'Deixe em branco se o relay já for seu.',
+    agentName: 'Nome do local (opcional)',
+    agentNameExample: 'Garagem',
+    unnamed: 'Esta máquina ainda não tem nome.',
+    giveName: 'Dar nome',
     bind: 'Vincular máquina',
 
     waitTitle: 'Aguardando o relay',

@@ -41,6 +41,15 @@ export function ConnectStep({ flow, lead, ownsAgent }: ConnectStepProps): ReactE
           onSubmitEditing={form.submit}
           {...form.field('claimCode')}
         />
+        {(!ownsAgent || form.values.claimCode !== '') && (
+          <TextField
+            label={t('agentName')}
+            placeholder={t('agentNameExample')}
+            returnKeyType="go"
+            onSubmitEditing={form.submit}
+            {...form.field('agentName')}
+          />
+        )}
         <FormFailure form={form} />
         <Button label={t('bind')} busy={form.busy} disabled={!online} onPress={form.submit} />
         {!scanned && <ScanButton onLabel={flow.takeLabel} />}

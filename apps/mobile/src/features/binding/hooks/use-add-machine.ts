@@ -2,7 +2,7 @@ import { groupInFours, machineApi, type ClaimLabel, type Machine } from '@rigdec
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type Form } from '@/shared/hooks/use-form';
 import { refreshAgents } from '../services/agents';
-import { awaitBinding, requestBinding } from '../services/bind';
+import { awaitBinding, requestBinding, type BindRequest } from '../services/bind';
 import { useOpenBound } from './use-open-bound';
 
 /** What step 2 opens with: setting an agent up, typing its code, or checking a scanned one. */
@@ -12,7 +12,7 @@ type BindStage = { step: 1 } | { step: 2; lead: ConnectLead } | { step: 3; claim
 
 export interface AddMachineFlow {
   stage: BindStage;
-  form: Form<Required<ClaimLabel>>;
+  form: Form<Required<ClaimLabel> & { agentName: string }>;
   takeLabel: (label: ClaimLabel) => void;
   connect: (lead: ConnectLead) => void;
   /** Undefined on the first step. */
@@ -41,17 +41,19 @@ export function useAddMachine(ownsAgent: boolean): AddMachineFlow {
     connect('code');
   };
 
-  const claim = (label: ClaimLabel): Promise<void> =>
-    requestBinding(label).then(follow, (error: unknown) => {
+  const claim = (request: BindRequest): Promise<void> =>
+    requestBinding(request).then(follow, (error: unknown) => {
       if (stage.step === 3) connect('code');
       throw error;
     });
 
   const form = useForm({
     schema: machineApi.bind.body,
-    initial: { serial: '', claimCode: '' },
-    toInput: ({ serial, claimCode }) =>
-      stage.step === 1 || (ownsAgent && !claimCode.trim()) ? { serial } : { serial, claimCode },
+    initial: { serial: '', claimCode: '', agentName: '' },
+    toInput: ({ serial, claimCode, agentName }) =>
+      stage.step === 1 || (ownsAgent && !claimCode.trim())
+        ? { serial }
+        : { serial, claimCode, agentName: agentName.trim() || undefined },
     fieldOfError: { already_bound: 'serial' },
     onSubmit: stage.step === 1 ? trySerial : claim,
   });

@@ -10,8 +10,10 @@ import { refreshAgents } from './agents';
 
 const ASK_EVERY_MS = 1.5 * SECOND;
 
-export function requestBinding(label: ClaimLabel): Promise<Machine> {
-  return callApi(machineApi.bind, { body: label });
+export type BindRequest = ClaimLabel & { agentName?: string };
+
+export function requestBinding(body: BindRequest): Promise<Machine> {
+  return callApi(machineApi.bind, { body });
 }
 
 /** Asks until the server has decided. A lost reply ends the wait only once its time is up. */

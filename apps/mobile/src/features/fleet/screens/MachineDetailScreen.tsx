@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMaxTempC } from '@/features/alerts/hooks/use-alert-rules';
-import { MoreMachinesBanner } from '@/features/binding/components/MoreMachinesBanner';
+import { JustBoundOffers } from '@/features/binding/components/JustBoundOffers';
 import { CommandStatus } from '@/features/commands/components/CommandStatus';
 import { HoldBanner } from '@/features/commands/components/HoldBanner';
 import { HoldCard } from '@/features/commands/components/HoldCard';
@@ -67,7 +67,7 @@ export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): Rea
       {machine ? (
         <>
           <ForeignPoolCard machine={machine} />
-          <MoreMachinesBanner machine={machine} />
+          <JustBoundOffers machine={machine} />
           <HoldBanner machine={machine} />
           <MachineHero machine={machine} />
           <CommandStatus machine={machine} />

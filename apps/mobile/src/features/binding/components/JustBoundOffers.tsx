@@ -1,11 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Machine } from '@rigdeck/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { Banner } from '@/shared/components';
 import { useJustBound } from '../hooks/use-open-bound';
 import { useAgents } from '../hooks/use-agents';
 import { bindingStrings } from '../strings';
+import { RenameSheet } from './RenameSheet';
 
 function OfferCount({ agentId }: { agentId: string | null }): ReactElement | null {
   const { t } = useStrings(bindingStrings);
@@ -22,8 +23,30 @@ function OfferCount({ agentId }: { agentId: string | null }): ReactElement | nul
   );
 }
 
-/** On the screen of the machine that was just bound: the way to its agent's other machines. */
-export function MoreMachinesBanner({ machine }: { machine: Machine }): ReactElement | null {
+function NameOffer({ machine }: { machine: Machine }): ReactElement {
+  const { t } = useStrings(bindingStrings);
+  const [naming, setNaming] = useState(false);
+  return (
+    <>
+      <Banner
+        tone="info"
+        icon="pencil"
+        message={machine.name === machine.serial ? t('unnamed') : null}
+        action={{ label: t('giveName'), onPress: () => setNaming(true) }}
+      />
+      {naming && <RenameSheet machine={machine} onClose={() => setNaming(false)} />}
+    </>
+  );
+}
+
+/** For the machine that was just bound: a name, and the way to its agent's other machines. */
+export function JustBoundOffers({ machine }: { machine: Machine }): ReactElement | null {
   const justBound = useJustBound(({ machineId }) => machineId === machine.id);
-  return justBound ? <OfferCount agentId={machine.agentId} /> : null;
+  if (!justBound) return null;
+  return (
+    <>
+      <NameOffer machine={machine} />
+      <OfferCount agentId={machine.agentId} />
+    </>
+  );
 }
