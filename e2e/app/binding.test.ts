@@ -123,6 +123,18 @@ test('a relay offers its machines singly, then all at once', async ({ page, serv
   expect((await owner.call(machineApi.listAgents)).items).toMatchObject([{ offered: [] }]);
 });
 
+test("Fleet names a relay's trouble for as long as it lasts", async ({ page, server, owner }) => {
+  const { agent } = await newFleet(server, owner);
+  await page.goto('/app/');
+  for (const trouble of ['folder_unwritable', undefined]) {
+    agent.options.hello = { trouble };
+    agent.sayHello();
+    await expect(page.getByText('Relay 1 cannot switch machines')).toBeVisible({
+      visible: !!trouble,
+    });
+  }
+});
+
 test('a new relay takes over the machines of a dead one', async ({ page, server, owner }) => {
   const old = await newFleet(server, owner, 2);
   await old.agent.disconnect();

@@ -2,6 +2,13 @@ import { defineStrings } from '@/lib/i18n';
 
 export const agentStrings = defineStrings({
   en: {
+    copied:
+      '%{name} has two relays running from copies of one data folder. Only the older one is used. Stop one of them.',
+    folder_unwritable:
+      '%{name} cannot switch machines, since the relay cannot write to its data folder. Check that its disk is neither full nor read-only.',
+    journal_damaged:
+      '%{name} lost part of its command journal, perhaps in a power cut. Check any machine whose command is unconfirmed.',
+
     title: 'Start the relay',
     localOnly: 'This server’s address works only on its own computer, so run the relay there.',
     install:
@@ -13,6 +20,13 @@ export const agentStrings = defineStrings({
     copy: 'Copy command',
   },
   'pt-BR': {
+    copied:
+      '%{name} tem dois relays em execução, com cópias da mesma pasta de dados. Só o mais antigo é usado. Pare um deles.',
+    folder_unwritable:
+      '%{name} não pode comandar as máquinas, pois o relay não consegue gravar na pasta de dados. Confira se o disco não está cheio nem somente para leitura.',
+    journal_damaged:
+      '%{name} perdeu parte do registro de comandos, talvez em uma queda de energia. Confira as máquinas com comando sem confirmação.',
+
     title: 'Inicie o relay',
     localOnly:
       'O endereço deste servidor só funciona no próprio computador dele, então execute o relay lá.',

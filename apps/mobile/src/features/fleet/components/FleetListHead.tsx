@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { AgentTroubleBanners } from '@/features/binding/components/AgentTroubleBanners';
 import { ActiveBatches } from '@/features/commands/components/ActiveBatches';
 import { FleetAdvice } from '@/features/alerts/components/FleetAdvice';
 import { useStrings } from '@/lib/i18n';
@@ -48,6 +49,7 @@ export function FleetListHead({ list }: { list: FleetListState }): ReactElement 
           <SiteBanner key={silent.id} site={silent} />
         ))}
         {!searching && <FleetAdvice />}
+        <AgentTroubleBanners />
         <ActiveBatches />
         <FleetTotals list={list} compact={isCompact || searching} />
         <View style={styles.line}>

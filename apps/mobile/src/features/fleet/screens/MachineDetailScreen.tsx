@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMaxTempC } from '@/features/alerts/hooks/use-alert-rules';
+import { AgentTroubleBanners } from '@/features/binding/components/AgentTroubleBanners';
 import { JustBoundOffers } from '@/features/binding/components/JustBoundOffers';
 import { CommandStatus } from '@/features/commands/components/CommandStatus';
 import { HoldBanner } from '@/features/commands/components/HoldBanner';
@@ -67,6 +68,7 @@ export function MachineDetailScreen({ route }: RouteProps<'MachineDetail'>): Rea
       {machine ? (
         <>
           <ForeignPoolCard machine={machine} />
+          <AgentTroubleBanners agentId={machine.agentId} />
           <JustBoundOffers machine={machine} />
           <HoldBanner machine={machine} />
           <MachineHero machine={machine} />
