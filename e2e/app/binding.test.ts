@@ -37,6 +37,12 @@ test('a machine whose relay checks in is bound, and shows as online', async ({
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     `rigdeck-agent run --server ${server.url} --ca ca.pem --page-host 0.0.0.0 --miner MINER_ADDRESS`,
   );
+  await button(page, 'Copy install command').click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain(
+      `${server.ca.trim()}\nEND\ncurl -fO --cacert ca.pem ${server.url}/rigdeck-agent.tgz &&`,
+    );
   await enterCode(page, agent.claimCode.toLowerCase());
   await expect(heading(page, 'Waiting for the relay')).toBeVisible();
 

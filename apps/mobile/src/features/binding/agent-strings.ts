@@ -10,11 +10,13 @@ export const agentStrings = defineStrings({
       '%{name} lost part of its command journal, perhaps in a power cut. Check any machine whose command is unconfirmed.',
 
     title: 'Start the relay',
-    localOnly: 'This server’s address works only on its own computer, so run the relay there.',
+    localOnly:
+      'This server works only on its own computer. Start it with --miner %{placeholder}, and it runs the relay for you.',
     install:
-      'Use a computer with Node.js that stays on in the machine’s network. Get the relay’s package from whoever runs the server (“npm pack -w apps/agent” makes it), and install it:',
+      'Use a computer with Node.js that stays on in the machine’s network. Install the relay from this server, with sudo before npm if it asks for permission:',
+    copyInstall: 'Copy install command',
     copyCa:
-      'Copy ca.pem to the same folder. It is tls/ca.pem in the server’s data folder, usually ~/.rigdeck.',
+      'The copied command also writes ca.pem, this server’s certificate. If you type it instead, first copy tls/ca.pem from the server’s data folder.',
     run: 'Then run this, with the machine’s address in place of %{placeholder}:',
     addressPlaceholder: 'MINER_ADDRESS',
     copy: 'Copy command',
@@ -29,11 +31,12 @@ export const agentStrings = defineStrings({
 
     title: 'Inicie o relay',
     localOnly:
-      'O endereço deste servidor só funciona no próprio computador dele, então execute o relay lá.',
+      'Este servidor só funciona no próprio computador. Inicie-o com --miner %{placeholder} e ele executa o relay para você.',
     install:
-      'Use um computador com Node.js que fique ligado na rede da máquina. Peça o pacote do relay a quem administra o servidor (ele é gerado com “npm pack -w apps/agent”) e instale-o:',
+      'Use um computador com Node.js que fique ligado na rede da máquina. Instale o relay a partir deste servidor, com sudo antes do npm se faltar permissão:',
+    copyInstall: 'Copiar comando de instalação',
     copyCa:
-      'Copie o ca.pem para a mesma pasta. Ele fica em tls/ca.pem, na pasta de dados do servidor, em geral ~/.rigdeck.',
+      'O comando copiado também grava o ca.pem, o certificado deste servidor. Se preferir digitá-lo, copie antes o tls/ca.pem da pasta de dados do servidor.',
     run: 'Depois execute isto, com o endereço da máquina no lugar de %{placeholder}:',
     addressPlaceholder: 'IP_DA_MAQUINA',
     copy: 'Copiar comando',

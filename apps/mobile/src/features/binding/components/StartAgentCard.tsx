@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { AppText, Banner, CopyButton, QueryView } from '@/shared/components';
 import { useServerInfoQuery } from '@/shared/hooks/use-server-info';
-import { agentCommand, INSTALL_COMMAND, servesOnlyItself } from '../rules/agent-command';
+import {
+  agentCommand,
+  installCommand,
+  saveCaCommand,
+  servesOnlyItself,
+} from '../rules/agent-command';
 import { agentStrings } from '../agent-strings';
 import { ShellCommand } from './ShellCommand';
 import { TaskCard } from './TaskCard';
@@ -11,16 +16,24 @@ import { TaskCard } from './TaskCard';
 function Instructions({ server }: { server: ServerInfo }): ReactElement {
   const { t } = useStrings(agentStrings);
   const placeholder = t('addressPlaceholder');
-  const command = agentCommand(server, placeholder);
+  const install = installCommand(server);
+  const run = agentCommand(server, placeholder);
   return (
     <>
-      {servesOnlyItself(server) && <Banner tone="accent" message={t('localOnly')} />}
+      {servesOnlyItself(server) && (
+        <Banner tone="accent" message={t('localOnly', { placeholder })} />
+      )}
       <AppText muted>{t('install')}</AppText>
-      <ShellCommand parts={INSTALL_COMMAND} />
-      {server.privateCa && <AppText muted>{t('copyCa')}</AppText>}
+      <ShellCommand parts={install} />
+      <CopyButton label={t('copyInstall')} text={saveCaCommand(server) + install.join(' ')} />
+      {server.privateCa && (
+        <AppText variant="caption" muted>
+          {t('copyCa')}
+        </AppText>
+      )}
       <AppText muted>{t('run', { placeholder })}</AppText>
-      <ShellCommand parts={command} />
-      <CopyButton label={t('copy')} text={command.join(' ')} />
+      <ShellCommand parts={run} />
+      <CopyButton label={t('copy')} text={run.join(' ')} />
     </>
   );
 }
