@@ -13,7 +13,7 @@ h3{font-size:16px;font-weight:700}
 .card{background:#fff;border-radius:24px;padding:16px;box-shadow:0 8px 28px #8A6D1F1A}
 .figure{background:linear-gradient(135deg,#FFF2B2,#FFFDF8);padding:20px}
 .code,.serial{font-family:ui-monospace,Menlo,Consolas,monospace}
-.code{font-size:min(8.5vw,56px);font-weight:800;line-height:1.6;white-space:nowrap;user-select:all}
+.code{font-size:min(8.5vw,56px);font-weight:800;line-height:1.4;user-select:all}
 .pill{display:inline-flex;align-items:center;gap:6px;padding:4px 10px;border-radius:99px;font-size:12px;font-weight:700;color:#58575C;background:#F0EFEC}
 .pill::before{content:"";flex:none;width:7px;height:7px;border-radius:50%;background:currentColor}
 .running{color:#17692F;background:#E3F6E8}

@@ -12,6 +12,8 @@ export function ClaimCodeField(
       label={t('claimCode')}
       kind="capitals"
       placeholder="XXXX-XXXX-XXXX"
+      // At any larger size, the 14 characters would not fit a narrow phone.
+      maxFontSizeMultiplier={1.3}
       returnKeyType="go"
       {...props}
     />
