@@ -88,7 +88,7 @@ test('a timeout offers a retry, with the form still filled', async ({ page, serv
 
   await agent.connect();
   await button(page, 'Try again').click();
-  await expect(heading(page, serial)).toBeVisible();
+  await expect(heading(page, 'Antminer S19 0017')).toBeVisible();
   expect((await owner.call(machineApi.list)).items).toMatchObject([{ serial }]);
 });
 
