@@ -20,7 +20,7 @@ export const upkeepStrings = defineStrings({
     replaceTask: 'Claim the new relay',
     noCodeInLabel: 'That label holds no claim code. Scan one on the new relay’s page.',
     replaceWait:
-      'Give it the addresses of all the old relay’s machines. Wait until its page lists them, since only those are moved.',
+      'Give it the addresses of all the old relay’s machines. A machine that is off now follows when the relay finds it.',
     move: 'Move my machines',
     moved: {
       one: '%{count} machine moved to the new relay.',
@@ -46,7 +46,7 @@ export const upkeepStrings = defineStrings({
     replaceTask: 'Vincule o novo relay',
     noCodeInLabel: 'Essa etiqueta não tem código de vínculo. Leia uma na página do novo relay.',
     replaceWait:
-      'Informe a ele os endereços de todas as máquinas do relay antigo. Espere a página dele listá-las, pois só essas são transferidas.',
+      'Informe a ele os endereços de todas as máquinas do relay antigo. Uma máquina desligada agora é transferida quando o relay a encontrar.',
     move: 'Transferir minhas máquinas',
     moved: {
       one: '%{count} máquina transferida para o novo relay.',
