@@ -66,7 +66,11 @@ const config: ExpoConfig = {
       { image: './assets/splash.png', imageWidth: 96, backgroundColor: '#FDFBF5' },
     ],
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    // Built with the iOS 27 SDK, an app with no scene manifest stops at launch.
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } },
+    ],
     ['./plugins/with-private-ca', { caFile: process.env.RIGDECK_APP_CA }],
   ],
   // Only the web export sets it: Expo would put it in a phone's asset paths too.

@@ -43,6 +43,13 @@ test('cleartext and backup are off, and only the needed permissions are asked fo
   }
 });
 
+test('an iOS build has the scene manifest that iOS 27 needs', () => {
+  const { UISceneConfigurations } = introspect().plist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
 test('an Android build is given a private CA, and never the key beside it', async () => {
   const root = mkdtempSync(join(tmpdir(), 'rigdeck-ca-'));
   const caFile = join(root, 'ca.pem');
