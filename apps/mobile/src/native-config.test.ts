@@ -69,3 +69,8 @@ test('an Android build is given a private CA, and never the key beside it', asyn
   expect(written('xml/private_ca.xml')).toMatch(/Permitted="false".*"system".*"@raw\/private_ca"/s);
   rmSync(root, { recursive: true });
 });
+
+test("a host's push configuration file reaches the Android build", () => {
+  const { config } = introspect({ RIGDECK_APP_PUSH_CONFIG: './google-services.json' });
+  expect(config.android.googleServicesFile).toBe('./google-services.json');
+});

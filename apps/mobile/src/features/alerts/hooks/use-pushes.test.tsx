@@ -15,6 +15,7 @@ import { forgetSession } from '@/lib/session';
 import { useToast } from '@/lib/toast';
 import { useFleet } from '@/stores/fleet';
 import { answer, signInAsOwner } from '@/testing/fake-server';
+import { DeliveryWays } from '../components/DeliveryWays';
 import { usePushes } from './use-pushes';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -25,7 +26,7 @@ const Stack = createNativeStackNavigator();
 const Blank = () => null;
 function Pushes() {
   usePushes();
-  return null;
+  return <DeliveryWays />;
 }
 
 async function startApp() {
@@ -44,7 +45,8 @@ async function startApp() {
   return app;
 }
 
-const aPush = (data = {}) => ({
+const aPush = (data = {}, severity = 'critical') => ({
+  severity,
   id: randomUUID(),
   title: 'Too hot',
   body: 'A board reached 90 °C.',
@@ -69,7 +71,7 @@ test('with no device token, the socket and the background check show each push o
       minimumInterval: 15,
     }),
   );
-  const [live, missed] = [aPush(), aPush({ type: 'offline' })];
+  const [live, missed] = [aPush(), aPush({ type: 'offline' }, 'warning')];
   const checks = answer(noticeApi.listPushes, { items: [missed, live], next: null });
   liveResync.emit();
   liveChanges.emit({ pushes: [live] });
@@ -89,6 +91,14 @@ test('with no device token, the socket and the background check show each push o
   );
   expect(Date.parse(checks[0].query.since)).not.toBeNaN();
   expect(useToast.getState().toast).toBeNull();
+});
+
+test('Alert settings says that there is no push token, and whether the background check has run', async () => {
+  const app = await startApp();
+  expect(await app.findByText(/has no push token/)).toBeOnTheScreen();
+  expect(app.getByText(/It has not run yet/)).toBeOnTheScreen();
+  await act(runBackgroundCheck);
+  expect(await app.findByText(/It last ran/)).toBeOnTheScreen();
 });
 
 test('a push from a gap in the socket is fetched, but none when the app opens', async () => {

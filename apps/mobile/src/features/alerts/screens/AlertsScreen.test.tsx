@@ -10,8 +10,14 @@ import { liveChanges } from '@/lib/live-changes';
 import { useFleet } from '@/stores/fleet';
 import { answer, refuse, signInAsOwner } from '@/testing/fake-server';
 import { renderScreen } from '@/testing/render';
+import { useFollowAlerts } from '../hooks/use-alert-feed';
 import { alertsOf, withChanges } from '../rules/feed';
 import { AlertsScreen } from './AlertsScreen';
+
+function LiveAlerts(props) {
+  useFollowAlerts();
+  return <AlertsScreen {...props} />;
+}
 
 const anAlert = (minute: number, rest = {}) => ({
   id: `alert-${minute}`,
@@ -47,7 +53,7 @@ test('an alert raised while the list loads is not lost, and follows the language
     liveChanges.emit({ alerts: [anAlert(1)] });
     return { items: [], next: null };
   });
-  renderScreen(AlertsScreen);
+  renderScreen(LiveAlerts);
   expect(await screen.findByText('A board reached 90.5 °C. The limit is 85 °C.')).toBeTruthy();
   await act(() => chooseLocale('pt-BR'));
   expect(screen.getByText('Uma placa chegou a 90,5 °C. O limite é 85 °C.')).toBeTruthy();
@@ -56,8 +62,8 @@ test('an alert raised while the list loads is not lost, and follows the language
 test('an acknowledgement that fails says so, and the alert stays active', async () => {
   await signInAsOwner();
   answer(alertApi.list, { items: [anAlert(1)], next: null });
-  answer(alertApi.acknowledge, refuse('internal'));
-  renderScreen(AlertsScreen);
+  answer(alertApi.acknowledgeAll, refuse('internal'));
+  renderScreen(LiveAlerts);
   fireEvent.press(await screen.findByRole('button', { name: 'Acknowledge: Too hot, Rig 1' }));
   expect(await screen.findByText('Something went wrong on the server.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Acknowledge: Too hot, Rig 1' })).toBeEnabled();
@@ -66,8 +72,8 @@ test('an acknowledgement that fails says so, and the alert stays active', async 
 test('a swipe acknowledges the alert that it began on, and no other', async () => {
   await signInAsOwner();
   answer(alertApi.list, { items: [anAlert(1)], next: null });
-  const sent = answer(alertApi.acknowledge);
-  renderScreen(AlertsScreen);
+  const sent = answer(alertApi.acknowledgeAll);
+  renderScreen(LiveAlerts);
   await screen.findByText('Rig 1');
   const row = () => screen.UNSAFE_getByType(Swipeable).props;
 
@@ -81,24 +87,24 @@ test('a swipe acknowledges the alert that it began on, and no other', async () =
   act(() => row().onSwipeableOpenStartDrag());
   act(() => row().onSwipeableWillOpen());
   await screen.findByText('Acknowledged');
-  expect(sent).toMatchObject([{ params: { id: 'alert-2' } }]);
+  expect(sent).toMatchObject([{ body: { ids: ['alert-2'] } }]);
   expect(row().enabled).toBe(false);
 });
 
-test('the critical view asks for its own alerts, takes in no warning, and goes on when it empties', async () => {
+test('the critical view has every page of active alerts, and takes in no warning', async () => {
   await signInAsOwner();
   useFleet.setState({ totals: { activeAlertCount: 3 } });
   const pages = answer(alertApi.list, ({ query: { after } }) =>
     after ? { items: [anAlert(5)], next: null } : { items: [anAlert(6)], next: 'alert-6' },
   );
-  renderScreen(AlertsScreen, { show: 'critical' });
-  await screen.findByText('Rig 6');
+  renderScreen(LiveAlerts, { show: 'critical' });
+  await screen.findByText('Rig 6, Rig 5');
   const changes = [anAlert(7, { severity: 'warning' }), anAlert(6, { acknowledged: true })];
   act(() => liveChanges.emit({ alerts: changes }));
   await screen.findByText('Rig 5');
   await settle();
   expect(screen.getAllByText(/^Rig/)).toHaveLength(1);
-  expect(pages.map(({ query }) => query.show)).toEqual(['critical', 'critical']);
+  expect(pages.map(({ query }) => query.show)).toEqual(['active', 'active']);
   expect(screen.queryByRole('button', { name: 'Acknowledge all' })).toBeNull();
 });
 
@@ -106,7 +112,7 @@ test('with notifications off a banner asks, and then opens the settings', async 
   await signInAsOwner();
   answer(alertApi.list, { items: [anAlert(1)], next: null });
   getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-  renderScreen(AlertsScreen);
+  renderScreen(LiveAlerts);
   const turnOn = await screen.findByRole('button', { name: 'Turn on' });
   expect(await screen.findByText('Rig 1')).toBeOnTheScreen();
 
