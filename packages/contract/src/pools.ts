@@ -4,6 +4,7 @@ import { limits } from './limits';
 import { machineNameSchema } from './machines';
 import { idParams, idSchema, lineSchema, listOf, noContent } from './primitives';
 import { problem } from './problems';
+import type { ReportedPool } from './reports';
 import { keepsBraces } from './workers';
 
 const HOST_LABEL = '[a-zA-Z0-9](?:[a-zA-Z0-9-]{0,61}[a-zA-Z0-9])?';
@@ -34,6 +35,14 @@ export function isSamePoolUrl(first: string, second: string): boolean {
   if (first === second) return true;
   const [a, b] = [splitReportedUrl(first), splitReportedUrl(second)];
   return a.hostAndPort === b.hostAndPort && (!a.scheme || !b.scheme || a.scheme === b.scheme);
+}
+
+/** Some firmware adds a suffix to the worker. That is harmless only after the account's dot. */
+export function isReportOfPool(reported: ReportedPool, { url, worker }: ReportedPool): boolean {
+  const isSameWorker =
+    reported.worker === worker ||
+    reported.worker.startsWith(worker.includes('.') ? worker : `${worker}.`);
+  return isSameWorker && isSamePoolUrl(url, reported.url);
 }
 
 export const poolUrlSchema = z

@@ -1,9 +1,9 @@
-import type { LearnedAccount, ListPage } from '@rigdeck/contract';
+import { accountOfWorker, type LearnedAccount, type ListPage } from '@rigdeck/contract';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { insertRows } from '../../platform/db/bulk';
 import { anyOf, type Db } from '../../platform/db/database';
 import { publishToOwners } from '../../platform/events';
-import { accountOf, learnedPoolsOf, type SeenPools } from '../rules/pools';
+import { learnedPoolsOf, type SeenPools } from '../rules/pools';
 
 /** The next ones are listed once these have been seen. */
 const ACCOUNTS_LISTED = 100;
@@ -16,7 +16,11 @@ export interface SeenPoolsRow {
 
 async function addLearnedAccounts(trx: Db, machines: SeenPoolsRow[]): Promise<void> {
   const accounts = machines.flatMap(({ user_id, seen }) =>
-    learnedPoolsOf(seen).map((pool) => ({ user_id, url: pool.url, account: accountOf(pool) })),
+    learnedPoolsOf(seen).map((pool) => ({
+      user_id,
+      url: pool.url,
+      account: accountOfWorker(pool.worker),
+    })),
   );
   if (accounts.length === 0) return;
   const columns = ['user_id', 'url', 'account'] as const;

@@ -1,4 +1,4 @@
-import type { PoolsToTrust } from '@rigdeck/contract';
+import { accountOfWorker, type PoolsToTrust } from '@rigdeck/contract';
 import { chunk, uniqBy } from 'es-toolkit';
 import { lockFleets } from '../../machines/fleet-lock';
 import type { Context } from '../../platform/context';
@@ -9,7 +9,7 @@ import type { Caller } from '../../platform/http/api';
 import { notFound } from '../../platform/http/api-error';
 import { ALERTS_PER_TRANSACTION } from '../conditions';
 import { clearAlerts } from '../raise';
-import { accountOf, isAmong } from '../rules/pools';
+import { isAmong } from '../rules/pools';
 import { announceTrusted } from './mails';
 
 async function trustSome(
@@ -70,7 +70,7 @@ export async function trustPools(
   // One worker of each account, so that a long list cannot push an account out of the mail.
   const pools = uniqBy(
     machines.flatMap(({ pools }) => pools),
-    (pool) => `${pool.url} ${accountOf(pool)}`,
+    (pool) => `${pool.url} ${accountOfWorker(pool.worker)}`,
   );
   await ctx.db
     .transaction()

@@ -1,5 +1,5 @@
 // Which of a machine's pools are trusted, and which are foreign.
-import { isSamePoolUrl, type Report, type ReportedPool } from '@rigdeck/contract';
+import { isReportOfPool, type Report, type ReportedPool } from '@rigdeck/contract';
 import { isEqual, uniqWith } from 'es-toolkit';
 import type { Tables } from '../../platform/db/database';
 
@@ -23,18 +23,8 @@ export interface SeenPools {
 
 export const noPoolsSeen: SeenPools = { slots: [], foreign: [] };
 
-/** What comes before a worker's first dot decides who is paid. */
-export const accountOf = ({ worker }: ReportedPool): string => worker.replace(/\..*/s, '');
-
-/** Some firmware adds a suffix to the worker. That is harmless only after the account's dot. */
-export function isAmong(pools: readonly ReportedPool[], pool: ReportedPool): boolean {
-  return pools.some(
-    ({ url, worker }) =>
-      isSamePoolUrl(url, pool.url) &&
-      (pool.worker === worker ||
-        pool.worker.startsWith(worker.includes('.') ? worker : `${worker}.`)),
-  );
-}
+export const isAmong = (pools: readonly ReportedPool[], pool: ReportedPool): boolean =>
+  pools.some((known) => isReportOfPool(pool, known));
 
 export const learnedPoolsOf = ({
   learnedInUse = [],

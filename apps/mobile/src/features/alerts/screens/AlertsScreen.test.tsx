@@ -1,5 +1,5 @@
-import { expect, test } from '@jest/globals';
-import { alertApi } from '@rigdeck/contract';
+import { beforeEach, expect, test } from '@jest/globals';
+import { alertApi, defaultAlertRules, machineApi } from '@rigdeck/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
@@ -18,6 +18,11 @@ function LiveAlerts(props) {
   useFollowAlerts();
   return <AlertsScreen {...props} />;
 }
+
+beforeEach(() => {
+  answer(alertApi.readRules, defaultAlertRules);
+  answer(machineApi.listAgents, { items: [], next: null });
+});
 
 const anAlert = (minute: number, rest = {}) => ({
   id: `alert-${minute}`,

@@ -1,6 +1,7 @@
 import {
   accountOfWorker,
   fillWorker,
+  isReportOfPool,
   isSamePoolUrl,
   type Machine,
   type PoolProfile,
@@ -26,10 +27,13 @@ function hasProfile(machine: Machine, profile: PoolProfile): boolean | undefined
   const wanted = withoutRepeats(
     profile.pools.map(({ url, worker }) => ({ url, worker: fillWorker(worker, machine.serial) })),
   );
-  const places = present.map((pool) => wanted.findIndex((other) => isSamePool(pool, other)));
   // An older agent reports only the pool in use.
-  if (!machine.pools) return !places.includes(-1);
-  return places.length === wanted.length && places.every((place, index) => place === index);
+  if (!machine.pools)
+    return present.every((pool) => wanted.some((any) => isReportOfPool(pool, any)));
+  return (
+    present.length === wanted.length &&
+    present.every((pool, slot) => wanted[slot] && isReportOfPool(pool, wanted[slot]))
+  );
 }
 
 export interface ProfileUse {
