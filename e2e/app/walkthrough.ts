@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { authApi, commandApi, machineApi, MINUTE, poolApi, scheduleApi } from '@rigdeck/contract';
 import { inventHistory, inventWarranties } from '../../apps/server/src/cli/demo/past';
+import { addIdleDestination } from '../../apps/server/src/delivery/testing/notices';
 import { expect, mailedCode, newFleet, PASSWORD, until } from './harness';
 
 export type Stop = (name: string) => Promise<unknown>;
@@ -15,7 +16,7 @@ export async function furnish(server, owner) {
     model: 'Antminer S21',
   }));
   const { agent, machines } = await newFleet(server, owner, listed);
-  const [healthy, hot, asleep, , silent] = machines;
+  const [healthy, hot, asleep, stolen, silent] = machines;
   const pool = { url: 'stratum+tcp://pool.example.com:3333', worker: 'owner.rig' };
   for (const [index, { serial }] of machines.entries()) {
     const figures = { hashrateThs: 201.4 - index * 1.7, expectedHashrateThs: 200, powerW: 3510 };
@@ -31,6 +32,7 @@ export async function furnish(server, owner) {
     items.filter(({ id }) => id !== silent.id),
   );
   await inventWarranties(server.ctx, [items.find(({ id }) => id === healthy.id)]);
+  await addIdleDestination(server, owner);
   await owner.call(poolApi.save, {
     params: { id: randomUUID() },
     body: { label: 'P1', pools: [pool] },
@@ -66,9 +68,10 @@ export async function furnish(server, owner) {
 
   agent.bound.delete(silent.serial);
   agent.set(hot.serial, { tempsC: [71, 89, 74] });
+  agent.set(stolen.serial, { tempsC: [70, 87, 72], pool: { ...pool, worker: 'x9.rig' } });
   server.clock.jump(2 * MINUTE);
   await agent.report();
-  return { healthy, hot, asleep, silent, batch, email: owner.email };
+  return { healthy, hot, asleep, stolen, silent, batch, email: owner.email };
 }
 
 const press = (page: Page, name: RegExp) => page.getByRole('button', { name }).last().click();
@@ -109,9 +112,10 @@ function visitor(page: Page, stop: Stop) {
 }
 
 export async function walkSignedIn(page: Page, account, stop: Stop) {
-  const { healthy, hot, asleep, silent, batch } = account;
+  const { healthy, hot, asleep, stolen, silent, batch } = account;
   const { screen, sheet } = visitor(page, stop);
   await screen('fleet', '');
+  await sheet('learned accounts', /^(Check|Conferir)$/);
   await press(page, /24 h/);
   await expect(page.getByText(/^Energ/)).toBeVisible();
   await stop('fleet history');
@@ -129,6 +133,9 @@ export async function walkSignedIn(page: Page, account, stop: Stop) {
   });
 
   await screen('hot machine', `machines/${hot.id}`);
+  await screen('foreign pool', `machines/${stolen.id}`);
+  await sheet('put back', /^(Put it back|Restaurar)$/);
+  await sheet('accept pools', /^(This was me|Fui eu)$/);
   await screen('offline machine', `machines/${silent.id}`);
   await screen('sleeping machine', `machines/${asleep.id}`);
   await sheet('end hold', /^(Stop keeping|Deixar de manter)/);
@@ -162,6 +169,8 @@ export async function walkSignedIn(page: Page, account, stop: Stop) {
 
   await screen('alerts', 'alerts');
   await screen('alert settings', 'alerts/settings');
+  await sheet('new destination', /(Add a destination|Adicionar destino)/);
+  await sheet('destination', /localhost/);
   await screen('pools', 'pools');
   await sheet('pool form', /^(Add profile|Adicionar perfil)$/);
   await sheet('edit profile', /^Edit(ar)? P1$/, async () => {
