@@ -24,8 +24,9 @@ beforeEach(() => {
   answer(machineApi.listAgents, { items: [], next: null });
 });
 
+const idOf = (minute: number) => `00000000-0000-4000-8000-${String(minute).padStart(12, '0')}`;
 const anAlert = (minute: number, rest = {}) => ({
-  id: `alert-${minute}`,
+  id: idOf(minute),
   machineId: `machine-${minute}`,
   machineName: `Rig ${minute}`,
   type: 'overTemp',
@@ -38,7 +39,7 @@ const anAlert = (minute: number, rest = {}) => ({
 });
 
 test('live changes keep the list in order, whole and free of repeats', () => {
-  const first = { items: [anAlert(30), anAlert(20), anAlert(10)], next: 'alert-10' };
+  const first = { items: [anAlert(30), anAlert(20), anAlert(10)], next: idOf(10) };
   const tied = anAlert(10, { id: 'tied' });
   const pages = withChanges([first], {
     alerts: [anAlert(40), anAlert(50), anAlert(20, { acknowledged: true }), anAlert(5), tied],
@@ -92,7 +93,7 @@ test('a swipe acknowledges the alert that it began on, and no other', async () =
   act(() => row().onSwipeableOpenStartDrag());
   act(() => row().onSwipeableWillOpen());
   await screen.findByText('Acknowledged');
-  expect(sent).toMatchObject([{ body: { ids: ['alert-2'] } }]);
+  expect(sent).toMatchObject([{ body: { ids: [idOf(2)] } }]);
   expect(row().enabled).toBe(false);
 });
 
@@ -100,7 +101,7 @@ test('the critical view has every page of active alerts, and takes in no warning
   await signInAsOwner();
   useFleet.setState({ totals: { activeAlertCount: 3 } });
   const pages = answer(alertApi.list, ({ query: { after } }) =>
-    after ? { items: [anAlert(5)], next: null } : { items: [anAlert(6)], next: 'alert-6' },
+    after ? { items: [anAlert(5)], next: null } : { items: [anAlert(6)], next: idOf(6) },
   );
   renderScreen(LiveAlerts, { show: 'critical' });
   await screen.findByText('Rig 6, Rig 5');

@@ -1,13 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { alertViewSchema, type AlertView } from '@rigdeck/contract';
+import { alertViewSchema } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import type { TabRoutes } from '@/lib/routes';
 import { commonStrings } from '@/lib/strings';
 import { space } from '@/lib/theme';
-import { showErrorToast } from '@/lib/toast';
 import {
   Button,
   Chip,

@@ -1,4 +1,4 @@
-import { MINUTE, severityOf } from '@rigdeck/contract';
+import { MINUTE } from '@rigdeck/contract';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { currentLocale } from '@/lib/i18n';

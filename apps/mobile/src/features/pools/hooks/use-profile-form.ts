@@ -13,7 +13,7 @@ export interface ProfileFormOptions {
   onSaved: (profile: PoolProfile) => void;
 }
 
-interface ProfileForm extends Form<{ label: string; pools: PoolDraft[] }> {
+interface PoolProfileForm extends Form<{ label: string; pools: PoolDraft[] }> {
   remove: () => Promise<void>;
 }
 
@@ -21,7 +21,7 @@ export function useProfileForm({
   profile,
   startFrom = [],
   onSaved,
-}: ProfileFormOptions): ProfileForm {
+}: ProfileFormOptions): PoolProfileForm {
   const [id] = useState(profile?.id ?? randomUUID);
   const drafts = profile?.pools.map(draftOf) ?? startFrom.map(draftOfReported);
   const savedPools = profile && JSON.stringify(drafts.map(inputOf));
