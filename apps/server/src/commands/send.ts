@@ -3,6 +3,8 @@ import { setsMode, type Command, type CommandRequest } from '@rigdeck/contract';
 import type { Context } from '../platform/context';
 import type { Caller } from '../platform/http/api';
 import { ApiError, notFound } from '../platform/http/api-error';
+import { announceApplied } from '../pools/notices';
+import { openProfile } from '../pools/profiles';
 import { loneOrigin } from './rules/command';
 import { placeRequest } from './rules/requests';
 import { askerOf, inCallersTransaction, requirePermission, stopsOnlyFaulty } from './store/callers';
@@ -28,7 +30,23 @@ export async function sendCommand(
     const isForFault =
       setsMode(order, 'hibernating') &&
       (await stopsOnlyFaulty(tx.trx, caller, [queue.machine], tx.now));
-    return placeRequest(queue, { id, order, origin, askedAt: tx.now, endHold, isForFault });
+    const profile =
+      order.type === 'setPools'
+        ? await openProfile(ctx, tx.trx, caller.userId, order.payload.profileId)
+        : undefined;
+    const pools = profile?.pools;
+    const placed = placeRequest(queue, {
+      id,
+      order,
+      origin,
+      askedAt: tx.now,
+      pools,
+      endHold,
+      isForFault,
+    });
+    if (profile && typeof placed !== 'string')
+      await announceApplied(ctx, tx.trx, caller, profile, 1);
+    return placed;
   });
   if (typeof outcome === 'string') throw new ApiError(outcome);
   return commandOf('progress' in outcome ? rowOf(outcome) : outcome);
