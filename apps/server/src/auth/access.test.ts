@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import {
+  type Access,
   accountApi,
   commandApi,
+  liveCloseCodes,
   machineApi,
   MINUTE,
   scheduleApi,
-  type Access,
+  tokenApi,
 } from '@rigdeck/contract';
 import { describe, expect, test } from 'vitest';
 import { newUser, startTestServer, until } from '../testing';
 import type { ApiClient } from '../testing/client';
-import { BEHIND_PROXY, BERLIN, callsTo, outcome, RIO } from './testing/accounts';
+import { BEHIND_PROXY, BERLIN, callsTo, newScript, outcome, RIO } from './testing/accounts';
 import { furnishedAccount, LOCATE, NIGHTLY, order, PROFILE } from './testing/furnished-account';
 import { openPhone } from '../testing/phone';
 
@@ -29,7 +31,7 @@ type Route = (typeof routes)[number];
 type Ids = Record<string, string>;
 
 const withAccess = (...kinds: Access[]) => routes.filter(({ access }) => kinds.includes(access));
-const guarded = withAccess('anySession', 'session', 'stepUp');
+const guarded = routes.filter(({ access }) => access !== 'public');
 
 // A route on a new kind of object fails here until the furnished account has one.
 const idByCollection: Ids = {
@@ -44,7 +46,7 @@ const idByCollection: Ids = {
 };
 
 /** Answers with the refusal's code, or with the reply's text. One body suits every route. */
-async function send(client: ApiClient, { method, path }: Route, ids: Ids = {}) {
+async function send(client: ApiClient, { method, path }: Route, ids: Ids = {}, more = {}) {
   const values: Ids = { ...ids, id: ids[idByCollection[path.split('/')[1]!]!]! };
   const url = path.replace(/\{(\w+)\}/g, (_, name) => values[name] ?? randomUUID());
   const body = {
@@ -58,7 +60,7 @@ async function send(client: ApiClient, { method, path }: Route, ids: Ids = {}) {
   const response = await client.fetch(url, {
     method,
     headers: { 'content-type': 'application/json' },
-    body: method === 'GET' ? undefined : JSON.stringify(body),
+    body: method === 'GET' ? undefined : JSON.stringify({ ...body, ...more }),
   });
   const text = await response.text();
   return { status: response.status, text, code: response.ok ? null : JSON.parse(text).error.code };
@@ -86,7 +88,11 @@ test('every other route refuses no token, a refresh token and an agent token', a
 
 test('a token carried to a new country gets nothing from any route', async () => {
   const carried = callsTo(server, BERLIN).as(await callsTo(server, RIO).signUp());
-  await expectAllRefused(carried, withAccess('session', 'stepUp'), 'verification_required');
+  await expectAllRefused(
+    carried,
+    guarded.filter(({ access }) => access !== 'anySession'),
+    'verification_required',
+  );
 });
 
 test('pools, bindings and other sessions need a fresh password, and nothing else does', async () => {
@@ -112,6 +118,54 @@ test('pools, bindings and other sessions need a fresh password, and nothing else
   const user = await newUser(server);
   server.clock.jump(11 * MINUTE);
   await expectAllRefused(user, withAccess('stepUp'), 'step_up_required');
+});
+
+describe("a script's token", () => {
+  const reading = [
+    'GET /agents',
+    'GET /alerts',
+    'GET /batches',
+    'GET /batches/{id}',
+    'GET /fleet/history',
+    'GET /machines',
+    'GET /machines/{id}',
+    'GET /machines/{id}/commands',
+    'GET /machines/{id}/commands/{commandId}',
+    'GET /machines/{id}/history',
+    'GET /metrics',
+  ];
+  const switching = [
+    'DELETE /machines/{id}/hold',
+    'POST /batches',
+    'POST /batches/{id}/restore',
+    'POST /machines/{id}/commands',
+    'PUT /machines/{id}/hold',
+  ];
+
+  test.each([
+    ['watch', reading],
+    ['switch', [...reading, ...switching]],
+  ] as const)('of scope %s opens its own routes and no other', async (scope, open) => {
+    const { user, ids } = await furnishedAccount(server);
+    const script = await newScript(user, scope);
+    const stranger = await newScript(await newUser(server), scope);
+    const asked = { ...HIBERNATE, machineIds: [ids.machineId] };
+    for (const route of guarded) {
+      const { code } = await send(script, route, ids, asked);
+      if (!open.includes(route.name)) {
+        expect(code, route.name).toBe('token_not_allowed');
+        continue;
+      }
+      // The machine has a hibernate pending already.
+      expect([null, 'command_pending'], route.name).toContain(code);
+      if (route.path.includes('{'))
+        expect((await send(stranger, route, ids, asked)).code, route.name).toBe('not_found');
+    }
+    expect(await (await openPhone(server, script.token)).closed).toBe(liveCloseCodes.unauthorized);
+    await expectAllRefused(script.with({ 'x-forwarded-for': BERLIN }), guarded, 'token_blocked');
+    await user.call(tokenApi.revoke, { params: { id: script.id } });
+    await expectAllRefused(script, guarded, 'invalid_token');
+  });
 });
 
 describe("another account's object", () => {
