@@ -28,7 +28,7 @@ interface Guess extends Omit<Actor, 'userId'> {
   throttles: Throttle[];
 }
 
-/** The user, if the password is theirs. Only a wrong one stays counted. */
+/** Returns the user if the password is right. Only wrong passwords count toward the throttles. */
 export async function checkPassword(ctx: Context, guess: Guess): Promise<UserRow | undefined> {
   const { user, password, throttles, ...from } = guess;
   for (const throttle of throttles) await spendAttempt(ctx, throttle);

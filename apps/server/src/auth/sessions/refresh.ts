@@ -21,7 +21,7 @@ import { locateCaller } from '../location/caller-location';
 const RACE_GRACE_MS = 10 * SECOND;
 const REMEMBERED_ATTEMPTS = 20;
 
-/** The session's last rotation once this attempt is part of it, or null if the attempt is a reuse. */
+/** Returns the rotation to store for this attempt, or null if it reuses a spent token. */
 function rotationWith(
   { refresh_hash, last_rotation: last }: SessionRow,
   spentHash: string,

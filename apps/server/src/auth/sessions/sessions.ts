@@ -93,7 +93,7 @@ export async function openSession(
   return { user, sessionId, refreshToken, deviceKey: device.key };
 }
 
-/** Notes a use in a place that the account may be in. It renews both the session and the region. */
+/** Records a use in an allowed region, which renews both the session and that region. */
 export async function touchSession(
   ctx: Context,
   trx: Db,

@@ -33,7 +33,7 @@ async function distrust(
   return openChallenge(ctx, trx, { ...wanted, email: user.email });
 }
 
-/** Notes where a session turned up. Gives the challenge if it needs a code. Needs `lockUser`. */
+/** Records where a session is used. Returns a challenge if it needs a code there. Needs `lockUser`. */
 export async function reviewTrust(
   ctx: Context,
   trx: Db,

@@ -1,4 +1,4 @@
-import { localeSchema, type Locale, type Localized } from '@rigdeck/contract';
+import { localeSchema, type Localized } from '@rigdeck/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
