@@ -1,6 +1,7 @@
-import { accountApi, alertApi, machineApi, MINUTE, SECOND } from '@rigdeck/contract';
+import { accountApi, alertApi, MINUTE, SECOND } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { publish } from '../platform/events';
 import { newFleet, onPostgres, startSecondServer, startTestServer, until } from '../testing';
 import { tellOwners } from './notices/tell-owners';
 import { raiseAlerts } from './raise';
@@ -119,9 +120,13 @@ test('rules keep what a change leaves out, and take effect at the next report', 
 test('a machine in repair gets only the alerts for heat and a changed pool', async () => {
   const { user, machine, reports, read } = await fleet();
   const pool = { url: 'pool.example:3333', worker: 'owner' };
+  const hold = (hold_reason) =>
+    inTransaction(async (trx) => {
+      await trx.updateTable('machines').set({ hold_reason }).where('id', '=', machine.id).execute();
+      await publish(trx, 'machines', user.userId, [machine.id]);
+    });
   await reports({ pool, errorCodes: ['fans'] });
-  await user.call(machineApi.setHold, { params: machine, body: { reason: 'repair', until: null } });
-  await until(async () => (await read()).mode === 'hibernating');
+  await hold('repair');
   await reports({
     mode: 'running',
     tempsC: [90],
@@ -130,7 +135,7 @@ test('a machine in repair gets only the alerts for heat and a changed pool', asy
   });
   await server.advance(20 * MINUTE);
   expect((await read()).openAlerts.sort()).toEqual(['overTemp', 'poolChanged']);
-  await user.call(machineApi.endHold, { params: machine });
+  await hold(null);
   await until(async () => (await reports(), (await read()).openAlerts.includes('hardwareFault')));
 });
 
