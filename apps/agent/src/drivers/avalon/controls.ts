@@ -130,8 +130,8 @@ export function nanoControls(api: AvalonApi): Controls {
       // The strip is also a lamp, so the owner's colour is put back.
       async write(on, context) {
         const strip = await readStrip();
-        const bapiing = strip === STRIP_BLINKING;
-        if (on === bapiing) return 'accepted';
+        const isBlinking = strip === STRIP_BLINKING;
+        if (on === isBlinking) return 'accepted';
         if (on && /^\d+(-\d+){5}$/.test(strip)) await context.notes.set(STRIP_NOTE, strip);
         const wanted = on ? STRIP_BLINKING : (context.notes.get(STRIP_NOTE) ?? STRIP_OFF);
         return set(api, `ledset,${wanted}`, context);
