@@ -10,6 +10,7 @@ import { Link } from './link/link';
 import { loadSecret } from './link/secret';
 import { openJournalFile } from './switching/journal-file';
 import { CommandRunner } from './switching/command-runner';
+import { noteEarlierSleeps } from './upgrade';
 
 const FIRST_LOOK_MS = 3 * SECOND;
 const DRAIN_COMMANDS_MS = 10 * SECOND;
@@ -49,6 +50,7 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
   const { clock, folder, log } = options;
   const secret = await loadSecret(folder);
   const roster = await Roster.open(folder);
+  await noteEarlierSleeps(folder, roster);
   const journal = await openJournalFile(folder);
 
   const health = new FolderHealth({

@@ -25,7 +25,7 @@ export interface JournalStorage {
   replace(text: string): Promise<void>;
 }
 
-function parseLine(line: string): JournalEntry | undefined {
+export function parseJournalLine(line: string): JournalEntry | undefined {
   try {
     return entrySchema.parse(JSON.parse(line));
   } catch {
@@ -56,7 +56,7 @@ export class Journal {
     const lines = storedText.split('\n');
     this.storedLines = lines.length;
     for (const line of lines) {
-      const entry = parseLine(line);
+      const entry = parseJournalLine(line);
       if (entry) this.remember(entry);
       else if (line) this.wasDamaged = true;
     }

@@ -15,11 +15,12 @@ interface ModelLine {
   chipLimitC?: number;
 }
 
+export const A_SERIES_MODELS = /^1\d/;
 const NANO_CHIP_LIMIT_C = 105;
 const noControls = (): Controls => ({});
 
 const modelLines: ModelLine[] = [
-  { models: /^1\d/, firmware: 'avalon-a', controls: aSeriesControls },
+  { models: A_SERIES_MODELS, firmware: 'avalon-a', controls: aSeriesControls },
   { models: /^Q$/i, firmware: 'avalon-q', controls: qControls },
   {
     models: /^nano ?3s/i,

@@ -4,6 +4,7 @@ import type { AvalonReport } from './report';
 
 /** Its uptime when it was last asked to sleep. */
 const SLEEP_NOTE = 'avalon.sleptAtUptime';
+const UPTIME_UNKNOWN = 'unknown';
 /** The `SoftOFF` reasons that only a requested sleep gives. 6 also shows after power-on. */
 const REQUESTED = ['4', '5'];
 const OBEYED_WITHIN_S = 300;
@@ -11,15 +12,22 @@ const OBEYED_WITHIN_S = 300;
 type ModeControl = NonNullable<Controls['mode']>;
 
 const isIdle = ({ SYSTEMSTATU = '' }: AvalonReport): boolean => /In Idle/i.test(SYSTEMSTATU);
+const uptimeIn = ({ Elapsed = '0' }: AvalonReport): string => Elapsed;
+
+/** For a machine that was asked to sleep by release 0.1.0, which kept no note of it. */
+export const unnotedSleep = { [SLEEP_NOTE]: UPTIME_UNKNOWN };
 
 /** A request ends with a reboot, or when the machine has gone on working for too long. */
 async function hasSleepRequest(report: AvalonReport, notes?: MachineNotes): Promise<boolean> {
+  // A disk that cannot be written must not stop the watching.
+  const note = async (uptime: string): Promise<void> =>
+    notes?.set(SLEEP_NOTE, uptime).catch(() => {});
+  if (notes?.get(SLEEP_NOTE) === UPTIME_UNKNOWN) await note(isIdle(report) ? uptimeIn(report) : '');
   const askedAtS = numberOf(notes?.get(SLEEP_NOTE));
   if (askedAtS === null) return false;
   const sinceS = (numberOf(report.Elapsed) ?? askedAtS) - askedAtS;
   if (sinceS >= 0 && (isIdle(report) || sinceS < OBEYED_WITHIN_S)) return true;
-  // A disk that cannot be written must not stop the watching.
-  await notes?.set(SLEEP_NOTE, '').catch(() => {});
+  await note('');
   return false;
 }
 
@@ -38,8 +46,7 @@ export function notingSleep(
     ...control,
     async write(mode, context) {
       const outcome = await control.write(mode, context);
-      if (mode === 'hibernating')
-        await context.notes.set(SLEEP_NOTE, reports.latest().Elapsed ?? '0');
+      if (mode === 'hibernating') await context.notes.set(SLEEP_NOTE, uptimeIn(reports.latest()));
       return outcome;
     },
     isSleepPending: async () => isIdle(await reports.read()),
