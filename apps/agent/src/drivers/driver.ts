@@ -71,8 +71,11 @@ export type WriteOutcome = 'accepted' | 'silent';
 export interface Controls {
   mode?: {
     write(mode: Mode, context: WriteContext): Promise<WriteOutcome>;
-    /** Whether one that reads as running must still be woken: it accepted sleep, or never started. */
-    isSleepPending?(): Promise<boolean>;
+    /**
+     * Whether one that reads as running must still be woken: it accepted sleep, or never started.
+     * Undefined while it boots, when it may yet come up idle.
+     */
+    isSleepPending?(): Promise<boolean | undefined>;
     /** Waking is a reboot, and so is never repeated. */
     wakesByReboot: boolean;
   };

@@ -37,3 +37,30 @@ test.each(['avalon-a', 'braiins'] as const)(
     expect(rig.machine.state.notStarted).toBe(false);
   },
 );
+
+describe('Run on an Avalon', () => {
+  test('wakes one that sleeps with no note of it', async () => {
+    const rig = await switchingRig({ family: 'avalon-a', state: { mode: 'hibernating' } });
+    expect(await rig.command('setMode', run)).toBe('done');
+    expect([rig.machine.state.mode, rig.writes()]).toEqual(['running', ['reboot']]);
+  });
+
+  test('is not done when it boots and is then idle again', async () => {
+    const rig = await switchingRig({ family: 'avalon-a', state: { notStarted: true } });
+    const id = await rig.begin('setMode', run);
+    rig.machine.faults.booting = true;
+    await rig.clock.advance(5000);
+    rig.machine.faults.booting = false;
+    rig.machine.state.notStarted = true;
+    expect([await rig.outcomeOf(id), rig.writes()]).toEqual(['not_applied', ['reboot']]);
+  });
+
+  test('waits for one that is booting, and does not reboot it', async () => {
+    const rig = await switchingRig({ family: 'avalon-a', faults: { booting: true } });
+    const id = await rig.begin('setMode', run);
+    await rig.clock.advance(5000);
+    expect(rig.resultsOf(id)).toEqual([]);
+    rig.machine.faults.booting = false;
+    expect([await rig.outcomeOf(id), rig.writes()]).toEqual(['done', []]);
+  });
+});

@@ -16,8 +16,12 @@ const UPTIME_SLACK_MS = 2 * SECOND;
 
 const showsMode =
   (mode: Mode): Check =>
-  async ({ reading }, controls) =>
-    reading.mode === mode && !(mode === 'running' && (await controls.mode?.isSleepPending?.()));
+  async ({ reading }, controls) => {
+    if (reading.mode !== mode) return false;
+    if (mode === 'hibernating' || !controls.mode?.isSleepPending) return true;
+    const isPending = await controls.mode.isSleepPending();
+    return isPending === undefined ? undefined : !isPending;
+  };
 
 export async function setMode(operation: Operation, mode: Mode): Promise<void> {
   const { wakesByReboot } = required(operation.controls.mode);
@@ -25,6 +29,7 @@ export async function setMode(operation: Operation, mode: Mode): Promise<void> {
   if (mode === 'running') {
     const before = await operation.look(showsMode(mode));
     if (before.verdict) return operation.report(before);
+    if (before.verdict === undefined) return readModeBack(operation, mode);
   }
   const write: Write = (controls, context) => required(controls.mode).write(mode, context);
   await operation.write(write);
@@ -32,7 +37,7 @@ export async function setMode(operation: Operation, mode: Mode): Promise<void> {
   await operation.confirm(showsMode(mode), ROUND_MS, isReboot ? undefined : write);
 }
 
-/** Settles a setMode that a crash interrupted, and writes nothing. */
+/** Settles a setMode without a write: after a crash, or on a machine that is still booting. */
 export function readModeBack(operation: Operation, mode: Mode): Promise<void> {
   return operation.confirm(showsMode(mode), ROUND_MS);
 }

@@ -24,7 +24,8 @@ function faultBits({ state }: Machine, name: string): number {
   return Number(state.errorCodes.find((code) => code.startsWith(`${name}:`))?.split(':')[1] ?? 0);
 }
 
-function workStatusOf({ asleep, state }: Machine): string {
+function workStatusOf({ asleep, state, faults }: Machine): string {
+  if (faults.booting) return 'Init';
   if (state.errorCodes.includes('in_fault')) return 'Fault';
   return asleep || state.notStarted ? 'Idle' : 'Work';
 }

@@ -52,7 +52,7 @@ export interface MinerFaults {
   silentWrites?: boolean;
   /** Goes on hashing with sleep in its configuration. */
   hashesAsleep?: boolean;
-  /** Its configuration reads back without pools. */
+  /** It lists no pools, and an Avalon says that it is starting. */
   booting?: boolean;
   /** Repeats one hashrate and gets no share accepted. */
   frozen?: boolean;

@@ -43,6 +43,9 @@ export function reportReader(ask: Ask): () => Promise<AvalonReport> {
 /** `Ver[1246-83-21072802_…]` is the model, then a date. */
 export const modelOf = ({ Ver = '' }: AvalonReport): string => Ver.split(/-\d{8}/, 1)[0] ?? '';
 
+export const isStarting = ({ SYSTEMSTATU = '' }: AvalonReport): boolean =>
+  /In Init/i.test(SYSTEMSTATU);
+
 const listOf = (value = ''): string[] => value.trim().split(/\s+/);
 
 function faultsOf({ ECMM, ECHU, FanErr, PS }: AvalonReport): string[] {
@@ -76,7 +79,7 @@ function boardsOf(report: AvalonReport): RawBoard[] {
 export function figuresOf(report: AvalonReport): Omit<RawReading, 'asleep'> {
   const { SYSTEMSTATU = '' } = report;
   return {
-    starting: /In Init/i.test(SYSTEMSTATU),
+    starting: isStarting(report),
     hashrateThs: terahashes(report.GHSspd),
     expectedHashrateThs: terahashes(report.GHSmm),
     boards: boardsOf(report),

@@ -1,6 +1,6 @@
 import type { Controls, MachineNotes } from '../driver';
 import { numberOf } from '../parsing/values';
-import type { AvalonReport } from './report';
+import { isStarting, type AvalonReport } from './report';
 
 /** Its uptime when it was last asked to sleep. */
 const SLEEP_NOTE = 'avalon.sleptAtUptime';
@@ -49,6 +49,9 @@ export function notingSleep(
       if (mode === 'hibernating') await context.notes.set(SLEEP_NOTE, uptimeIn(reports.latest()));
       return outcome;
     },
-    isSleepPending: async () => isIdle(await reports.read()),
+    async isSleepPending() {
+      const report = await reports.read();
+      return !report.SYSTEMSTATU || isStarting(report) ? undefined : isIdle(report);
+    },
   };
 }
