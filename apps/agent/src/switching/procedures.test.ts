@@ -76,6 +76,19 @@ describe('firmware that acts and never answers', () => {
   });
 });
 
+test.each(['vnish', 'whatsminer-v2', 'whatsminer-v3', 'avalon-a'])(
+  '%s that is slow to start with its new pools is waited for, and not disturbed again',
+  async (family) => {
+    const rig = await switchingRig({ family });
+    const id = await rig.begin('setPools', { pools: [pool('a')] });
+    const writes = rig.writes();
+    rig.machine.faults.booting = true;
+    await rig.clock.advance(140_000);
+    rig.machine.faults.booting = false;
+    expect([await rig.outcomeOf(id), rig.writes()]).toEqual(['done', writes]);
+  },
+);
+
 test('a machine that could not be woken is not put to sleep', async () => {
   const rig = await switchingRig({ family: 'avalon-nano' });
   expect(await rig.command('setMode', hibernate)).toBe('unsupported');

@@ -2,7 +2,7 @@ import type { PoolSlot } from '@rigdeck/contract';
 import { MinerError } from '../driver';
 import type { Controls, MinerAddress, WriteContext, WriteOutcome } from '../driver';
 import { statusLineOf } from '../parsing/cgminer-reply';
-import { cgminerSlots, poolsIn } from '../parsing/pools';
+import { cgminerSlots, poolsOnceStarted } from '../parsing/pools';
 import { flagOf, numberOf, textOf, type Fields } from '../parsing/values';
 import { fillSlots, followUp, inEitherSpelling, outcomeOf, rejectFields } from '../transport/write';
 import { modelOf, type Ask, type AvalonReport } from './report';
@@ -68,7 +68,7 @@ function poolsControl(
       }
       return outcomes.includes('silent') ? 'silent' : 'accepted';
     },
-    read: async () => poolsIn(cgminerSlots(await ask('pools'))),
+    read: async () => poolsOnceStarted(cgminerSlots(await ask('pools'))),
     needsReboot: true,
     keepsSleep: false,
   };

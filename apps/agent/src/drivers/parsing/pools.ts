@@ -1,4 +1,5 @@
 import type { ReportedPool } from '@rigdeck/contract';
+import { MinerError } from '../driver';
 import { flagOf, numberOf, rowsOf, sumOf, textOf, type Fields } from './values';
 
 /** Firmware that is built on Antminer's and takes a fee lists its own pools after the owner's. */
@@ -32,6 +33,12 @@ function poolOf({ url, worker }: RawSlot): ReportedPool {
 /** The slots that are not empty. */
 export const poolsIn = (slots: RawSlot[]): ReportedPool[] =>
   slots.map(poolOf).filter(({ url }) => url);
+
+/** For reading back from a mining process, which lists no slots while it restarts. */
+export function poolsOnceStarted(slots: RawSlot[]): ReportedPool[] {
+  if (slots.length === 0) throw new MinerError('not_ready');
+  return poolsIn(slots);
+}
 
 /** `slots` are in priority order. */
 export function poolReading(slots: RawSlot[]): PoolReading {

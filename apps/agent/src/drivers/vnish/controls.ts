@@ -1,7 +1,7 @@
 import { parsePoolUrl, type PoolSlot } from '@rigdeck/contract';
 import { MinerError, type Controls, type WriteContext, type WriteOutcome } from '../driver';
 import { parseLeniently } from '../parsing/lenient-json';
-import { poolsIn } from '../parsing/pools';
+import { poolsOnceStarted } from '../parsing/pools';
 import { fieldsOf, flagOf, isVersionAtLeast, type Fields } from '../parsing/values';
 import { getJson, judgeStatus, type HttpClient, type HttpReply } from '../transport/http';
 import { fillSlots, followUp, outcomeOf } from '../transport/write';
@@ -64,7 +64,7 @@ export function vnishControls(web: HttpClient, version: unknown): Controls {
       slots: SLOTS,
       write: writePools,
       // Those that it mines with, since its settings show new pools before they take effect.
-      read: async () => poolsIn(slotsIn(await readSummary(web))),
+      read: async () => poolsOnceStarted(slotsIn(await readSummary(web))),
       needsReboot: false,
       keepsSleep: false,
     },

@@ -1,7 +1,7 @@
 import { MinerError } from '../driver';
 import type { Identity, Miner, MinerAddress, Reading, WriteContext, WriteOutcome } from '../driver';
 import { statusLineOf } from '../parsing/cgminer-reply';
-import { cgminerSlots, poolReading, poolsIn } from '../parsing/pools';
+import { cgminerSlots, poolReading, poolsOnceStarted } from '../parsing/pools';
 import { toIdentity, toReading, type RawReading } from '../parsing/reading';
 import {
   divided,
@@ -170,7 +170,7 @@ export async function whatsminerV2(address: MinerAddress): Promise<Miner> {
           ]);
           return write({ cmd: 'update_pools', ...Object.fromEntries(fields) }, context);
         },
-        read: async () => poolsIn(cgminerSlots(await ask('pools'))),
+        read: async () => poolsOnceStarted(cgminerSlots(await ask('pools'))),
         // Its manual asks for none, but MicroBT's own client reboots.
         needsReboot: true,
         keepsSleep: false,

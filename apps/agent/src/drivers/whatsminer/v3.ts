@@ -1,7 +1,7 @@
 import { MinerError } from '../driver';
 import type { Miner, MinerAddress, Reading, WriteContext, WriteOutcome } from '../driver';
 import type { RawBoard } from '../parsing/hardware';
-import { poolReading, poolsIn, type RawSlot } from '../parsing/pools';
+import { poolReading, poolsOnceStarted, type RawSlot } from '../parsing/pools';
 import { toIdentity, toReading, type RawReading } from '../parsing/reading';
 import {
   dig,
@@ -180,7 +180,7 @@ export function whatsminerV3(address: MinerAddress): Miner {
           }));
           return write(SET_POOLS, slots, context);
         },
-        read: async () => poolsIn(await readSlots()),
+        read: async () => poolsOnceStarted(await readSlots()),
         needsReboot: false,
         keepsSleep: false,
       },
