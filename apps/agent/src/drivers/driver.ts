@@ -102,6 +102,8 @@ export interface Controls {
   };
 }
 
+export type ModeControl = NonNullable<Controls['mode']>;
+
 /** A recognised miner at one address. Every call asks the machine, and ends in bounded time. */
 export interface Miner {
   /** The family, such as `antminer` or `whatsminer-v3`. */

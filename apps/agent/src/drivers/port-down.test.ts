@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { recognise } from './recognise';
-import { simulated } from './testing/miners';
+import { simulated, writeContext } from './testing/miners';
 
 describe.each(['antminer', 'antminer-17', 'braiins', 'vnish'] as const)(
   'a %s whose web server is down',
@@ -52,6 +52,19 @@ it('offers no sleep through the older API of a WhatsMiner whose port 4433 is dow
   machine.faults.downPort = undefined;
   await expect(miner.read()).rejects.toThrow('unknown_firmware');
   expect((await recognise(address)).firmware).toBe('whatsminer-v3');
+});
+
+it('still wakes a sleeping WhatsMiner whose port 4433 is down', async () => {
+  const { machine, miner } = await simulated({
+    family: 'whatsminer-v3',
+    state: { mode: 'hibernating' },
+    faults: { downPort: 'whatsminer' },
+  });
+  await miner.controls.mode!.write('running', writeContext());
+  await expect(miner.controls.mode!.write('hibernating', writeContext())).rejects.toThrow(
+    'refused',
+  );
+  expect([machine.state.mode, machine.writes.length]).toEqual(['running', 1]);
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import type { Controls, MachineNotes } from '../driver';
+import type { MachineNotes, ModeControl } from '../driver';
 import { numberOf } from '../parsing/values';
 import { isStarting, type AvalonReport } from './report';
 
@@ -8,8 +8,6 @@ const UPTIME_UNKNOWN = 'unknown';
 /** The `SoftOFF` reasons that only a requested sleep gives. 6 also shows after power-on. */
 const REQUESTED = ['4', '5'];
 const OBEYED_WITHIN_S = 300;
-
-type ModeControl = NonNullable<Controls['mode']>;
 
 const isIdle = ({ SYSTEMSTATU = '' }: AvalonReport): boolean => /In Idle/i.test(SYSTEMSTATU);
 const uptimeIn = ({ Elapsed = '0' }: AvalonReport): string => Elapsed;

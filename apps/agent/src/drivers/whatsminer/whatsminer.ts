@@ -1,6 +1,6 @@
-import type { Miner } from '../driver';
+import { MinerError, type Miner, type ModeControl } from '../driver';
 import type { Firmware, Probe } from '../firmware';
-import { dig } from '../parsing/values';
+import { dig, flagOf } from '../parsing/values';
 import { askPort, untilPortIsBack } from '../port-down';
 import { orNothing, unlessForeign } from '../transport/connection';
 import { firmwareVersionIn, offFlagIn, summaryIn, whatsminerV2 } from './v2';
@@ -9,6 +9,15 @@ import { askV3 } from './v3-client';
 
 /** Firmware of this year and later may start mining again by itself after API v2's `power_off`. */
 const SLEEP_NEEDS_V3_FROM = 2025;
+
+/** One that already sleeps must still be woken. */
+const wakeOnly = (control: ModeControl): ModeControl => ({
+  ...control,
+  async write(mode, context) {
+    if (mode === 'hibernating') throw new MinerError('refused');
+    return control.write(mode, context);
+  },
+});
 
 async function recogniseV3({ address }: Probe): Promise<Miner | undefined> {
   const reply = await askV3(address, { cmd: 'get.device.info' }).catch(unlessForeign);
@@ -31,7 +40,9 @@ export const whatsminerFirmware: Firmware = {
     const v2 = await whatsminerV2(address);
     const year = Number(/\d{4}/.exec(firmwareVersionIn(status))?.[0] ?? 0);
     if (year < SLEEP_NEEDS_V3_FROM) return v2;
-    delete v2.controls.mode;
+    const { mode } = v2.controls;
+    if (mode && flagOf(offFlagIn(status))) v2.controls.mode = wakeOnly(mode);
+    else delete v2.controls.mode;
     return untilPortIsBack(
       v2,
       'api_port_down',
