@@ -142,6 +142,17 @@ test('an edited profile is not active until the change is applied to its miners'
   await Promise.all(miners.map((miner) => miner.stop()));
 });
 
+test("a new name does not undo another phone's change of pool", async ({ page, owner }) => {
+  const params = { id: randomUUID() };
+  await owner.call(poolApi.save, { params, body: { label: 'Main', pools: [main] } });
+  await page.goto('/app/pools');
+  await button(page, 'Edit Main').click();
+  await page.getByLabel('Profile name').fill('Renamed');
+  await owner.call(poolApi.save, { params, body: { pools: [backup] } });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('group', { name: 'Renamed' })).toContainText('backup.example.com');
+});
+
 test('a pool that pays to an address says so, and warns of a worker with none', async ({
   page,
   server,
@@ -205,12 +216,13 @@ test("the accounts that machines came with are shown once, and a selection's new
   await button(page, 'Check').click();
   await expect(sheet).toContainText('main.example.com:3333');
   await button(sheet, 'These are mine').click();
-  await expect(page.getByText('Check whom')).toHaveCount(0);
+  await expect(page.getByText('Do your machines pay you?')).toHaveCount(0);
 
   const marks = page.getByText('Pool changed to stranger.1');
   await expect(marks).toHaveCount(2);
   await selectMachines(page, ['Left', 'Right']);
-  await button(page, 'This was me').click();
+  await button(page, 'Pool changed on 2 machines').click();
+  await button(sheet, 'This was me').click();
   await expect(sheet).toContainText('stranger.1');
   await button(sheet, 'These are mine').click();
   await expect(marks).toHaveCount(0);

@@ -5,10 +5,7 @@ export const guardStrings = defineStrings({
     foreignTitle: 'A pool that you did not apply',
     foreignMessage: 'This machine’s earnings may be going to someone else.',
     foreignMark: 'Pool changed to %{worker}',
-    foreignSelected: {
-      one: '1 has a pool that you did not apply.',
-      other: '%{count} have a pool that you did not apply.',
-    },
+    foreignCount: { one: 'Pool changed on 1 machine', other: 'Pool changed on %{count} machines' },
     putBack: { one: 'Put it back', other: 'Put them back' },
     severalGroups: 'These machines had different pools. Put back each group.',
     putBackGroup: { one: 'Put back 1 machine', other: 'Put back %{count} machines' },
@@ -22,7 +19,7 @@ export const guardStrings = defineStrings({
       other: 'The %{count} machines keep them, and you are alerted if they change again.',
     },
     mine: 'These are mine',
-    learnedBanner: 'Check whom your machines mine for.',
+    learnedBanner: 'Do your machines pay you?',
     review: 'Check',
     learnedTitle: 'Are these accounts yours?',
     learnedMessage:
@@ -33,10 +30,7 @@ export const guardStrings = defineStrings({
     foreignTitle: 'Uma pool que você não aplicou',
     foreignMessage: 'Os ganhos desta máquina podem estar indo para outra pessoa.',
     foreignMark: 'Pool alterada para %{worker}',
-    foreignSelected: {
-      one: '1 tem uma pool que você não aplicou.',
-      other: '%{count} têm uma pool que você não aplicou.',
-    },
+    foreignCount: '%{count} com pool alterada',
     putBack: { one: 'Restaurar', other: 'Restaurar' },
     severalGroups: 'Estas máquinas tinham pools diferentes. Restaure cada grupo.',
     putBackGroup: { one: 'Restaurar 1 máquina', other: 'Restaurar %{count} máquinas' },

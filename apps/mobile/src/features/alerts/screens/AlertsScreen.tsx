@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   cue: { position: 'absolute', top: space.sm, alignSelf: 'center' },
   tools: { flexDirection: 'row', flexWrap: 'wrap' },
-  acknowledge: { marginLeft: 'auto' },
+  acknowledge: { marginLeft: 'auto', maxWidth: '100%' },
   views: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.xs },
 });

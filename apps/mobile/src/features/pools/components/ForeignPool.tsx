@@ -1,12 +1,13 @@
 // How a pool that is not trusted shows on a machine's page, on its row, and for a selection.
 import type { Machine } from '@rigdeck/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PoolLines } from '@/features/commands/components/PoolLines';
 import { useStrings } from '@/lib/i18n';
 import { colors, space } from '@/lib/theme';
-import { AppText, Card, IconTile } from '@/shared/components';
+import { AppText, Button, Card, IconTile, Sheet } from '@/shared/components';
 import { guardStrings } from '../guard-strings';
+import { payeesOf } from '../rules/foreign-pools';
 import { ForeignPoolActions } from './ForeignPoolActions';
 
 export function ForeignPoolCard({ machine }: { machine: Machine }): ReactElement | null {
@@ -39,34 +40,42 @@ export function ForeignPoolMark({ machine }: { machine: Machine }): ReactElement
   );
 }
 
+function SelectionButton({ machines }: { machines: Machine[] }): ReactElement {
+  const { t } = useStrings(guardStrings);
+  const [isOpen, setOpen] = useState(false);
+  const count = machines.length;
+  return (
+    <>
+      <Button
+        compact
+        variant="danger"
+        icon="swap-horizontal-outline"
+        label={t('foreignCount', { count })}
+        onPress={() => setOpen(true)}
+        style={styles.selection}
+      />
+      {isOpen && (
+        <Sheet title={t('foreignCount', { count })} onClose={() => setOpen(false)}>
+          <PoolLines pools={payeesOf(machines)} ranked={false} />
+          <ForeignPoolActions machines={machines} onClose={() => setOpen(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
 export function ForeignPoolSelection({
   selected,
 }: {
   selected: readonly Machine[];
 }): ReactElement | null {
-  const { t } = useStrings(guardStrings);
   const machines = selected.filter(({ foreignPool }) => foreignPool);
-  if (machines.length === 0) return null;
-  return (
-    <View style={styles.selection}>
-      <AppText variant="label" color={colors.danger} style={styles.inset}>
-        {t('foreignSelected', { count: machines.length })}
-      </AppText>
-      <ForeignPoolActions machines={machines} />
-    </View>
-  );
+  return machines.length > 0 ? <SelectionButton machines={machines} /> : null;
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.md, borderColor: colors.danger },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  selection: {
-    gap: space.sm,
-    marginBottom: space.md,
-    paddingBottom: space.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
-  },
-  inset: { paddingHorizontal: space.sm },
+  selection: { marginBottom: space.sm },
 });

@@ -11,14 +11,23 @@ import { useTrustPools } from '../hooks/use-trusted-pools';
 import { payeesOf } from '../rules/foreign-pools';
 import { PutBackSheet } from './PutBackSheet';
 
+interface ForeignPoolActionsProps {
+  machines: Machine[];
+  /** Called when either answer's sheet closes. */
+  onClose?: () => void;
+}
+
 /** The two answers to a foreign pool, for machines that have one. */
-export function ForeignPoolActions({ machines }: { machines: Machine[] }): ReactElement {
+export function ForeignPoolActions({ machines, onClose }: ForeignPoolActionsProps): ReactElement {
   const { t } = useStrings(guardStrings);
   const canSwitch = useCanSwitch();
   const trust = useTrustPools();
   // The machines as they were at the tap, so that only pools that were shown can be accepted.
   const [open, setOpen] = useState<{ answer: 'putBack' | 'wasMe'; machines: Machine[] }>();
-  const close = (): void => setOpen(undefined);
+  const close = (): void => {
+    setOpen(undefined);
+    onClose?.();
+  };
   return (
     <View style={styles.answers}>
       {(['putBack', 'wasMe'] as const).map((answer) => (

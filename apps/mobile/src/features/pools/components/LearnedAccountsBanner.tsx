@@ -3,6 +3,7 @@ import type { LearnedAccount } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { PoolLines } from '@/features/commands/components/PoolLines';
 import { useStrings } from '@/lib/i18n';
+import { showErrorToast } from '@/lib/toast';
 import { Banner, Button, ConfirmSheet } from '@/shared/components';
 import { guardStrings } from '../guard-strings';
 import { useLearnedAccounts } from '../hooks/use-trusted-pools';
@@ -39,6 +40,7 @@ export function LearnedAccountsBanner(): ReactElement {
             label={t('openPools')}
             onPress={() => {
               close();
+              markSeen(shown).catch(showErrorToast);
               navigation.navigate('Tabs', { screen: 'Pools' });
             }}
           />
