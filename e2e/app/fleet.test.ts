@@ -59,6 +59,18 @@ test('a tap on its tab brings a long list back to the top', async ({ page, serve
   await expect(page.getByText('Total hashrate')).toBeInViewport();
 });
 
+test('a long list under another screen still draws only a few rows', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await newFleet(server, owner, 300);
+  await page.goto('/app/');
+  await page.getByText('No report yet').first().click();
+  await expect(page.getByText('No readings in this time')).toBeVisible();
+  expect(await page.getByText('No report yet').count()).toBeLessThan(60);
+});
+
 test('follows reports, and drops the figures of a machine that fell silent', async ({
   page,
   server,

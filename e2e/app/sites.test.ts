@@ -16,6 +16,7 @@ test('of three real relays, a killed one is named, and the hottest machine of a 
 }) => {
   async function startSite(agentName) {
     const miners = await Promise.all([1, 2].map(() => startSimulatedMiner({ family: 'antminer' })));
+    miners[1].state.boardTempC = 80;
     const agent = await launchAgent({ url: server.url, caFile: caFileOf(server.config) }, miners);
     const body = { serial: agent.serial, claimCode: agent.claimCode, agentName };
     const params = await owner.call(machineApi.bind, { body });
@@ -31,7 +32,6 @@ test('of three real relays, a killed one is named, and the hottest machine of a 
   }
   const sites = await Promise.all(['North', 'South', 'Lake'].map(startSite));
   const [north, south] = sites;
-  north.miners[1].state.tempC = 72;
 
   await page.goto('/app/');
   await expect(radio(page, 'Online 6')).toBeVisible();
@@ -46,7 +46,7 @@ test('of three real relays, a killed one is named, and the hottest machine of a 
   await expect(rows).toHaveCount(2);
   await (await topmost(rows)).click();
   await expect(
-    page.getByText(north.miners[1].serial).filter({ visible: true }).first(),
+    page.getByText(north.miners[1].state.serial).filter({ visible: true }).first(),
   ).toBeVisible();
   await expect(page.getByText('Site: North')).toBeVisible();
   await Promise.all(sites.flatMap(({ miners }) => miners.map((miner) => miner.stop())));

@@ -3,11 +3,17 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { limits, machineApi, poolApi, scheduleApi } from '@rigdeck/contract';
 import { FakeAgent, randomSerial } from '@rigdeck/simulator';
+import { sql } from 'kysely';
+import { pino } from 'pino';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { reachDatabase } from '../../apps/server/src/open-context';
+import { readConfig } from '../../apps/server/src/platform/config';
 import { databaseEnv, until } from '../../apps/server/src/testing';
+import { openPhone } from '../../apps/server/src/testing/phone';
 import { cleanUp, newHost, register, scratchFolder } from './programs';
 
 let host, server, owner;
+const agents = [];
 
 beforeAll(async () => {
   host = await newHost({ ...(await databaseEnv()), NODE_OPTIONS: '--max-old-space-size=320' });
@@ -94,7 +100,6 @@ test('an import over a million rows is refused', async () => {
 }, 180_000);
 
 test('an account holds 25,000 machines and no more, and SIGTERM loses no acknowledged report', async () => {
-  const agents = [];
   while (agents.length * limits.machinesPerAgent < limits.machinesPerAccount) {
     agents.push(await connect(listOf(limits.machinesPerAgent)));
     const { body } = await bindFirst(agents.at(-1));
@@ -125,4 +130,35 @@ test('an account holds 25,000 machines and no more, and SIGTERM loses no acknowl
     after = page.next;
   }
   expect(ids.size).toBe(limits.machinesPerAccount);
+}, 180_000);
+
+test('with their reports at the size limit, three lists and a live feed at once fit the memory', async () => {
+  const full = (make) => Array.from({ length: limits.readingsPerList }, (_, index) => make(index));
+  const figures = full((index) => 1 / 3 + index);
+  const largest = {
+    tempsC: figures,
+    chipTempsC: figures,
+    fanRpm: figures,
+    errorCodes: full((index) => String(index).padEnd(120, 'x')),
+    boards: full((number) => ({ number, hashrateThs: 1 / 3, tempC: 1 / 3, chipTempC: 1 / 3 })),
+  };
+  const [agent] = agents;
+  await agent.connect();
+  await agent.sendReports([{ ...agent.readingOf(agent.options.machines[0].serial), ...largest }]);
+  // One real report is copied to the rest, since sending 400 MB would take minutes.
+  const { db, close } = await reachDatabase(readConfig(host.env), pino({ level: 'silent' }));
+  await sql`update latest_reports set (seen_at, mode, report, key_figures) = (
+    select seen_at + '10 min', mode, report, key_figures from latest_reports
+    order by length(report) desc nulls last limit 1)`.execute(db);
+  await close();
+
+  const [phone, ...pages] = await Promise.all([
+    openPhone(owner, owner.tokens.accessToken),
+    ...[1, 2, 3].map(() => owner.call(machineApi.list)),
+  ]);
+  expect(phone.frames[0].type).toBe('resync');
+  for (const { items, next, totals } of pages) {
+    expect([totals.faulty, next]).toEqual([limits.machinesPerAccount, items.at(-1).id]);
+    expect(items[0].latest).toMatchObject(largest);
+  }
 }, 180_000);
