@@ -18,6 +18,11 @@ function statusOf({ asleep, state }: Machine): object {
   return { miner_state: asleep ? 'stopped' : 'mining' };
 }
 
+const awaitedBySettings = ({ savedPools }: Machine): object => ({
+  restart_required: savedPools !== undefined,
+  reboot_required: false,
+});
+
 function summaryOf(machine: Machine): object {
   const pools = machine.poolStatuses.map(({ url, worker, active, ...shares }) => ({
     url: url.replace(SCHEME, ''),
@@ -63,7 +68,9 @@ export function vnish(machine: Machine): Protocols {
         system: { network_status: { mac: state.mac } },
       },
     }),
-    'GET /status': () => ({ body: { ...statusOf(machine), find_miner: state.light } }),
+    'GET /status': () => ({
+      body: { ...statusOf(machine), ...awaitedBySettings(machine), find_miner: state.light },
+    }),
     'POST /unlock'(body) {
       wrongLoginsAt = wrongLoginsAt.filter((at) => at > Date.now() - THROTTLE_MS);
       if (wrongLoginsAt.length >= WRONG_LOGINS_ALLOWED) return { status: 429 };
@@ -100,7 +107,7 @@ export function vnish(machine: Machine): Protocols {
           password: pass,
         })),
       );
-      return { restart_required: true, reboot_required: false };
+      return awaitedBySettings(machine);
     },
   };
 

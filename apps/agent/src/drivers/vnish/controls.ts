@@ -1,9 +1,8 @@
 import { parsePoolUrl, type PoolSlot } from '@rigdeck/contract';
 import { MinerError, type Controls, type WriteContext, type WriteOutcome } from '../driver';
-import { parseLeniently } from '../parsing/lenient-json';
 import { poolsOnceStarted } from '../parsing/pools';
 import { fieldsOf, flagOf, isVersionAtLeast, type Fields } from '../parsing/values';
-import { getJson, judgeStatus, type HttpClient, type HttpReply } from '../transport/http';
+import { getJson, judgeStatus, type HttpClient } from '../transport/http';
 import { fillSlots, followUp, outcomeOf } from '../transport/write';
 import { readSummary, slotsIn } from './summary';
 
@@ -17,10 +16,8 @@ function settingOf({ url, worker, password }: PoolSlot): Fields {
 }
 
 export function vnishControls(web: HttpClient, version: unknown): Controls {
-  const send = (path: string, startBy?: AbortSignal, json?: unknown): Promise<HttpReply> =>
-    web({ method: 'POST', path: `/api/v1${path}`, json, startBy });
   const post = (path: string, startBy?: AbortSignal, json?: unknown): Promise<WriteOutcome> =>
-    outcomeOf(send(path, startBy, json), judgeStatus);
+    outcomeOf(web({ method: 'POST', path: `/api/v1${path}`, json, startBy }), judgeStatus);
   const readStatus = async (): Promise<Fields> => fieldsOf(await getJson(web, '/api/v1/status'));
   const readLight = async (): Promise<boolean> => flagOf((await readStatus()).find_miner);
 
@@ -36,19 +33,22 @@ export function vnishControls(web: HttpClient, version: unknown): Controls {
       : post('/find-miner', startBy);
   }
 
+  /** The status says what saved settings wait for, also when the reply to saving them was lost. */
+  async function bringIntoUse(saved: WriteOutcome, attempt: number): Promise<WriteOutcome> {
+    const status = await readStatus();
+    // A save may be repeated, but a reboot never is.
+    if (flagOf(status.reboot_required) && attempt === 0) await post('/system/reboot');
+    else if (flagOf(status.restart_required)) await post('/mining/restart');
+    return saved;
+  }
+
   async function writePools(
     wanted: PoolSlot[],
     { attempt, startBy }: WriteContext,
   ): Promise<WriteOutcome> {
     const pools = fillSlots(wanted, SLOTS).map(settingOf);
-    let saved: Fields = {};
-    const outcome = await outcomeOf(send('/settings', startBy, { miner: { pools } }), (reply) => {
-      saved = fieldsOf(parseLeniently(reply.body));
-      return judgeStatus(reply);
-    });
-    // A save may be repeated, but a reboot never is.
-    if (flagOf(saved.reboot_required) && attempt === 0) return followUp(post('/system/reboot'));
-    return flagOf(saved.restart_required) ? followUp(post('/mining/restart')) : outcome;
+    const saved = await post('/settings', startBy, { miner: { pools } });
+    return followUp(bringIntoUse(saved, attempt));
   }
 
   return {

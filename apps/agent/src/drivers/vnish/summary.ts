@@ -23,6 +23,12 @@ export async function readSummary(web: HttpClient): Promise<Fields> {
   return summary;
 }
 
+/** An immersed machine needs no fans, so a lost one is no fault. */
+function fansOf(summary: Fields): Fields[] {
+  const isImmersed = dig(summary, 'cooling', 'settings', 'mode', 'name') === 'immersion';
+  return isImmersed ? [] : rowsOf(dig(summary, 'cooling', 'fans'));
+}
+
 function faultsOf(summary: Fields): string[] {
   const { miner_state, failure_code } = fieldsOf(summary.miner_status);
   return [
@@ -30,7 +36,7 @@ function faultsOf(summary: Fields): string[] {
     ...rowsOf(summary.chains)
       .filter((chain) => /^(failure|disconnected)$/.test(chainStateOf(chain)))
       .map((chain) => `chain${textOf(chain.id)}:${chainStateOf(chain)}`),
-    ...rowsOf(dig(summary, 'cooling', 'fans'))
+    ...fansOf(summary)
       .filter((fan) => fan.status === 'lost')
       .map((fan) => `fan${textOf(fan.id)}:lost`),
   ];
@@ -67,7 +73,7 @@ export function figuresOf(summary: Fields, unit: unknown): RawReading {
         chipTempC: dig(chain, 'chip_temp', 'max'),
       })),
     chipLimitC: ANTMINER_CHIP_LIMIT_C,
-    fanRpm: rowsOf(dig(summary, 'cooling', 'fans')).map((fan) => fan.rpm),
+    fanRpm: fansOf(summary).map((fan) => fan.rpm),
     powerW: summary.power_consumption,
     errorCodes: faultsOf(summary),
   };

@@ -28,3 +28,22 @@ it('uses the newer page for its light from 1.3.3', async () => {
     'accepted',
   );
 });
+
+it('brings new pools into use when the reply to their save is lost', async () => {
+  const { machine, miner } = await simulated({ family: 'vnish', faults: { silentWrites: true } });
+  const pool = { url: 'stratum+tcp://new.example.com:4444', worker: 'owner', password: 'x' };
+  await miner.controls.pools!.write([pool], writeContext());
+  expect(machine.state.pools).toEqual([pool, pool, pool]);
+});
+
+it.each([
+  ['auto', ['fan0:lost']],
+  ['immersion', []],
+])('with %s cooling, a lost fan gives the faults %j', async (name, faults) => {
+  const cooling = { settings: { mode: { name } }, fans: [{ id: 0, rpm: 0, status: 'lost' }] };
+  const served = await answering({
+    'GET /api/v1/info': { fw_name: 'Vnish' },
+    'GET /api/v1/summary': { miner: { miner_status: { miner_state: 'mining' }, cooling } },
+  });
+  expect((await (await recognise(served)).read()).errorCodes).toEqual(faults);
+});
