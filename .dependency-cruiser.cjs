@@ -88,6 +88,12 @@ module.exports = {
       to: { path: '^apps/server/src/', pathNot: '^apps/server/src/platform/' },
     },
     {
+      name: 'screens-go-through-hooks',
+      severity: 'error',
+      from: { path: '^apps/mobile/src/.*/(screens|components)/', pathNot: testCode },
+      to: { path: '^apps/mobile/src/(.*/services/|lib/api\\.ts)' },
+    },
+    {
       name: 'contract-does-no-io',
       severity: 'error',
       from: { path: '^packages/contract/', pathNot: testCode },
