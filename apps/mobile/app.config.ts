@@ -29,7 +29,7 @@ const config: ExpoConfig = {
   name: 'Rigdeck',
   slug: 'rigdeck',
   scheme: 'rigdeck',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
