@@ -27,7 +27,12 @@ const sameInBoth = new RegExp(
   'g',
 );
 
-test('acceptance 12: Language', async ({ page, browser, server, owner }) => {
+test('every screen and sheet changes to Portuguese with the language', async ({
+  page,
+  browser,
+  server,
+  owner,
+}) => {
   const account = await furnish(server, owner);
   const stranger = await browser.newPage();
   async function wordsOfEveryScreen() {
