@@ -7,7 +7,7 @@ interface Layout<T> {
   unpack(cells: unknown[]): T;
 }
 
-/** Gives each field its position. A released position never changes, since stored rows have it. */
+/** Gives each field its position. */
 function layout<T>(positions: Record<keyof T, number>, whenMissing?: null): Layout<T> {
   const fields = Object.entries(positions) as [keyof T, number][];
   return {
@@ -23,6 +23,22 @@ function layout<T>(positions: Record<keyof T, number>, whenMissing?: null): Layo
   };
 }
 
+/** Users' stored rows have these positions, so the compiler holds the layouts below to them. */
+interface ReleasedPositions extends Record<string, number> {
+  hashrateThs: 0;
+  expectedHashrateThs: 1;
+  tempsC: 2;
+  fanRpm: 3;
+  powerW: 4;
+  uptimeS: 5;
+  errorCodes: 6;
+  chipTempsC: 7;
+  chipLimitC: 8;
+  url: 9;
+  worker: 10;
+  starting: 11;
+}
+
 type OwnColumn = 'serial' | 'ts' | 'mode' | 'pools';
 type Optional = 'chipTempsC' | 'chipLimitC' | 'starting' | 'sharesAccepted' | 'sharesRejected';
 
@@ -35,7 +51,7 @@ const requiredFields = layout<Omit<Report, OwnColumn | Optional | 'pool' | 'boar
     powerW: 4,
     uptimeS: 5,
     errorCodes: 6,
-  },
+  } satisfies Partial<ReleasedPositions>,
   null,
 );
 const optionalFields = layout<Pick<Report, Optional>>({
@@ -44,8 +60,11 @@ const optionalFields = layout<Pick<Report, Optional>>({
   starting: 11,
   sharesAccepted: 12,
   sharesRejected: 13,
-});
-const poolFields = layout<ReportedPool>({ url: 9, worker: 10 });
+} satisfies Partial<ReleasedPositions>);
+const poolFields = layout<ReportedPool>({
+  url: 9,
+  worker: 10,
+} satisfies Partial<ReleasedPositions>);
 const BOARDS_POSITION = 14;
 const boardFields = layout<Board>({ number: 0, hashrateThs: 1, tempC: 2, chipTempC: 3 }, null);
 
