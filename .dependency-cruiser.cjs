@@ -35,6 +35,7 @@ const folderOrders = {
     'sign-in',
     'recovery',
   ],
+  'apps/server/src/commands': ['rules', 'store', 'agents', 'batches', 'holds'],
   'apps/mobile/src': ['stores', 'lib', 'shared', 'features', 'navigation'],
   'apps/mobile/src/features': [
     'ads',
