@@ -1,6 +1,8 @@
 import { accountApi, authApi, DAY, HOUR, MINUTE, type Tokens } from '@rigdeck/contract';
 import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../../testing';
+import { lockChallenge } from '../challenges/challenges';
+import { replacePassword } from '../recovery/replace-password';
 import {
   BEHIND_PROXY,
   BERLIN,
@@ -13,6 +15,7 @@ import {
   tally,
   times,
 } from '../testing/accounts';
+import { findSession } from './sessions';
 
 const server = await startTestServer({ env: BEHIND_PROXY });
 const [home, rio, berlin] = [callsTo(server), callsTo(server, RIO), callsTo(server, BERLIN)];
@@ -63,6 +66,19 @@ describe('in a new country', () => {
     const { challenge } = replies[0]!.error!;
     await berlin.resend(challenge!);
     expect(await outcome(berlin.verify(challenge!, await berlin.codeFor(owner.email)))).toBe(200);
+  });
+
+  test('a session that got there during its own password change is given a new code', async () => {
+    const owner = await traveller();
+    // The end of a change that was let in while the session was still trusted.
+    await server.ctx.db.transaction().execute(async (trx) => {
+      const { challenge, user } = await lockChallenge(trx, owner.challenge.challengeId);
+      const session = await findSession(server.ctx, trx, challenge!.session_id!);
+      await replacePassword(server.ctx, trx, user!.id, user!.password_hash, session);
+    });
+    const { error } = await rio.read(owner);
+    expect(error).toMatchObject({ challenge: { location: { country: 'DE' } } });
+    expect(await outcome(rio.verify(error!.challenge!, await rio.codeFor(owner.email)))).toBe(200);
   });
 
   test('a session can still sign out, or say "Not me"', async () => {

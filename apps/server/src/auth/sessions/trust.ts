@@ -42,12 +42,14 @@ export async function reviewTrust(
   location: Location,
 ): Promise<Challenge | undefined> {
   if (!session.trusted) {
-    const waiting = trx
+    const waiting = await trx
       .selectFrom('challenges')
       .selectAll()
       .where('session_id', '=', session.id)
-      .where('ended', '=', false);
-    return viewChallenge(ctx, await waiting.executeTakeFirstOrThrow());
+      .where('ended', '=', false)
+      .executeTakeFirst();
+    // A password change that the session had under way keeps it, but ends its challenge.
+    return waiting ? viewChallenge(ctx, waiting) : distrust(ctx, trx, user, session, session);
   }
   if (!(await knowsRegion(ctx, trx, user.id, location.region))) {
     const adopts = location.place.kind === 'located' && (await isKnownOnlyLocally(trx, user.id));
