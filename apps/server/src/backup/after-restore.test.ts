@@ -1,5 +1,6 @@
 import { commandApi, machineApi, MINUTE } from '@rigdeck/contract';
 import { expect, test } from 'vitest';
+import { callsTo, outcome } from '../auth/testing/accounts';
 import { hibernate, holdFor, newSite, ruleIn, wake } from '../commands/testing/site';
 import { startTestServer, until } from '../testing';
 import { signIn } from '../testing/users';
@@ -43,4 +44,16 @@ test('a restored backup runs no cancelled wake, fires no rule again, and revives
 
   await site.settle(4 * MINUTE);
   expect([site.proceeded().length, site.running()]).toEqual([started.length + 1, [0]]);
+});
+
+test('a reset code that was used after the backup does not work again', async () => {
+  const home = callsTo(server);
+  const { email } = await home.signUp();
+  await home.forgot(email);
+  const code = await home.codeFor(email);
+  const restore = await server.backUp();
+  expect(await outcome(home.reset(email, code))).toBe(204);
+
+  await restore();
+  expect(await outcome(callsTo(server).reset(email, code))).toBe('wrong_code');
 });

@@ -23,6 +23,7 @@ const words: Localized<NoticeWords> = {
 export async function distrustRestoredData(ctx: Context, trx: Db): Promise<void> {
   await distrustRestoredCommands(ctx, trx);
   await resumeRulesFrom(trx, ctx.clock.now());
+  await trx.deleteFrom('reset_codes').execute();
   const owners = await trx
     .selectFrom('users')
     .select('id')
