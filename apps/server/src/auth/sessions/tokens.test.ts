@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { authApi, DAY, MINUTE, SECOND, type Tokens } from '@rigdeck/contract';
+import { authApi, DAY, MINUTE, SECOND, type Tokens, WEB_CLIENT_HEADER } from '@rigdeck/contract';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
 import { newFleet, newUser, startTestServer } from '../../testing';
+import { openPhone } from '../../testing/phone';
 import { callsTo, newEmail, outcome, subjectsTo, tally, times } from '../testing/accounts';
 
 const server = await startTestServer();
@@ -154,15 +155,17 @@ describe('a browser', () => {
     }
   });
 
-  test('cannot refresh from another origin, and its cookies count for nothing without one', async () => {
+  test('cannot refresh from another origin, and with none its cookies count only beside its header', async () => {
     const browser = newBrowser();
     const { email } = await browser.signUp();
     const cookie = browser.cookie();
-    const foreign = callsTo(server, undefined, { cookie, origin: 'https://other.example' });
+    const webApp = { cookie, [WEB_CLIENT_HEADER.name]: WEB_CLIENT_HEADER.value };
+    const foreign = callsTo(server, undefined, { ...webApp, origin: 'https://other.example' });
     expect(await outcome(foreign.refresh({}))).toBe('foreign_origin');
     const bare = callsTo(server, undefined, { cookie });
     expect(await outcome(bare.refresh({}))).toBe('invalid_token');
     expect(await outcome(bare.login(email))).toBe(202);
+    expect(await outcome(callsTo(server, undefined, webApp).refresh({}))).toBe(200);
   });
 
   test('stays a known device after signing out, for each of two accounts', async () => {
@@ -172,4 +175,14 @@ describe('a browser', () => {
     expect(cookie()).not.toContain('refresh');
     for (const { email } of accounts) expect(await outcome(calls().login(email))).toBe(200);
   });
+});
+
+test('the live socket opens under a second name only if the proxy passes Host on', async () => {
+  const { accessToken } = await home.signUp();
+  const host = 'localhost:444';
+  const origin = `https://${host}`;
+  await expect(openPhone(server, accessToken, { origin })).rejects.toThrow('403');
+  const { frames, socket } = await openPhone(server, accessToken, { origin, host });
+  socket.close();
+  expect(frames[0]).toMatchObject({ type: 'resync' });
 });
