@@ -25,41 +25,41 @@ export const protectionTexts = {
   authenticatorRemoved: {
     en: [
       'Your Rigdeck authenticator app was removed',
-      'Its codes and the recovery codes no longer work. Until you set one up again under Account & security, whoever reads this mailbox can reset your password.',
+      'Its codes and the recovery codes no longer work. Until you set one up again under Account > Authenticator app, whoever reads this mailbox can reset your password.',
     ],
     'pt-BR': [
       'Seu app autenticador do Rigdeck foi removido',
-      'Os códigos dele e os de recuperação não valem mais. Até você configurar outro em Conta e segurança, quem lê esta caixa de e-mail pode redefinir a sua senha.',
+      'Os códigos dele e os de recuperação não valem mais. Até você configurar outro em Conta > App autenticador, quem lê esta caixa de e-mail pode redefinir a sua senha.',
     ],
   },
   watchTokenCreated: {
     en: [
       'A Rigdeck script token was created',
-      'Whoever holds it can watch your fleet. You can revoke it under Account & security.',
+      'Whoever holds it can watch your fleet. You can revoke it under Account > Tokens for scripts.',
     ],
     'pt-BR': [
       'Um token de script do Rigdeck foi criado',
-      'Quem o tiver pode acompanhar a sua frota. Você pode revogá-lo em Conta e segurança.',
+      'Quem o tiver pode acompanhar a sua frota. Você pode revogá-lo em Conta > Tokens para scripts.',
     ],
   },
   switchTokenCreated: {
     en: [
       'A Rigdeck script token was created',
-      'Whoever holds it can watch your fleet, and run and hibernate its machines. You can revoke it under Account & security.',
+      'Whoever holds it can watch your fleet, and run and hibernate its machines. You can revoke it under Account > Tokens for scripts.',
     ],
     'pt-BR': [
       'Um token de script do Rigdeck foi criado',
-      'Quem o tiver pode acompanhar a sua frota e colocar as máquinas para minerar ou hibernar. Você pode revogá-lo em Conta e segurança.',
+      'Quem o tiver pode acompanhar a sua frota e colocar as máquinas para minerar ou hibernar. Você pode revogá-lo em Conta > Tokens para scripts.',
     ],
   },
   tokenBlocked: {
     en: [
       'A Rigdeck script token was refused in a new location',
-      'One of your script tokens was used from a place that your account does not know. If your script runs there, approve the place under Account & security. If it does not, revoke the token there.',
+      'One of your script tokens was used from a place that your account does not know. If your script runs there, approve the place under Account > Tokens for scripts. If it does not, revoke the token there.',
     ],
     'pt-BR': [
       'Um token de script do Rigdeck foi recusado em um local novo',
-      'Um dos seus tokens de script foi usado em um local que a sua conta não conhece. Se o seu script roda lá, aprove o local em Conta e segurança. Se não, revogue o token.',
+      'Um dos seus tokens de script foi usado em um local que a sua conta não conhece. Se o seu script roda lá, aprove o local em Conta > Tokens para scripts. Se não, revogue o token.',
     ],
   },
 } satisfies Record<string, MailText>;
