@@ -57,6 +57,21 @@ it('keeps a dead board and a stopped fan in their places', async () => {
   expect(lastingFaults(reading)).toEqual(['board_dead:1', 'fan_stopped:2']);
 });
 
+it.each([
+  ['Antminer S9', [0, 0, 0, 0, 0, 4080, 0, 0], [0, 4080]],
+  ['Antminer S9', [0, 0, 4080, 0, 0, 0, 0, 0], [4080, 0]],
+  ['Antminer S9', [0, 0, 0, 0, 4080, 0, 0, 0], [4080, 0]],
+  ['Antminer T17+', [0, 0, 5040, 4920, 0, 0, 0, 0], [0, 0, 5040, 4920]],
+  ['Antminer T17+', [6000, 0, 5040, 0, 0, 0, 0, 0], [6000, 0, 5040, 0]],
+])(
+  'an %s that counts only its turning fans, on the headers %j, has the fans %j',
+  async (model, headers, fanRpm) => {
+    const fans = Object.fromEntries(headers.map((rpm, index) => [`fan${index + 1}`, rpm]));
+    const figures = { 'GHS 5s': 13000, fan_num: headers.filter(Boolean).length, ...fans };
+    expect((await read(model, figures)).fanRpm).toEqual(fanRpm);
+  },
+);
+
 it('sees no dead board when its three sit on other connectors', async () => {
   const chains = { chain_acn1: 0, chain_acn2: 48, chain_acn3: 48, chain_acn4: 48 };
   const { boards } = await read('Antminer S17', { 'GHS 5s': 53000, ...chains });

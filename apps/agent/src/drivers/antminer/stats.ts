@@ -10,7 +10,7 @@ import {
   textOf,
   type Fields,
 } from '../parsing/values';
-import { hashrateUnitOf, isHydro, leastBoardsOf, modelIn } from './models';
+import { hashrateUnitOf, isHydro, leastBoardsOf, leastFansOf, modelIn } from './models';
 
 export const ANTMINER_CHIP_LIMIT_C = 95;
 const FIRST_S9_CONNECTOR = 6;
@@ -34,6 +34,9 @@ function temperaturesOf(model: string, sensors: (key: string) => unknown[]): Tem
 const rateOf = (value: unknown, fields: Fields, model: string): number | null =>
   terahashes(value, fields.rate_unit || hashrateUnitOf(model));
 
+const fanCountOf = (fields: Fields, model: string): number =>
+  Math.max(leastFansOf(model), numberOf(fields.fan_num) ?? 0);
+
 function nestedLayout(fields: Fields, model: string): Stats['reading'] {
   const found = rowsOf(fields.chain).map((chain, position) => ({
     // Its own page counts from 1.
@@ -50,7 +53,7 @@ function nestedLayout(fields: Fields, model: string): Stats['reading'] {
     hashrateThs: rateOf(fields.rate_5s, fields, model),
     expectedHashrateThs: rateOf(fields.rate_ideal, fields, model),
     boards: withDeadBoards(found, boardNumbers(1, count)),
-    fanRpm: fittedFans(itemsOf(fields.fan), numberOf(fields.fan_num) ?? 0),
+    fanRpm: fittedFans(itemsOf(fields.fan), fanCountOf(fields, model)),
     powerW: fields.watt ?? fields.power,
     uptimeS: fields.elapsed,
   };
@@ -78,7 +81,7 @@ function flatLayout(fields: Fields, model: string): Stats['reading'] {
     hashrateThs: rateOf(fields['GHS 5s'], fields, model),
     expectedHashrateThs: rateOf(fields.total_rateideal, fields, model),
     boards: withDeadBoards(found, usual),
-    fanRpm: fittedFans(numbered(fields, 'fan'), numberOf(fields.fan_num) ?? 0),
+    fanRpm: fittedFans(numbered(fields, 'fan'), fanCountOf(fields, model)),
     powerW: fields.chain_power ?? fields.power,
     uptimeS: fields.Elapsed,
   };

@@ -35,7 +35,12 @@ export function fittedFans(headers: unknown[], fitted = 0): unknown[] {
   if (turning.length === 0) return [];
   // Their fans come in pairs.
   const count = Math.max(fitted, turning.length + (turning.length % 2));
-  const usesLaterHeaders = headers.slice(count).some((rpm) => numberOf(rpm));
-  const stopped = headers.filter((rpm) => !numberOf(rpm));
-  return (usesLaterHeaders ? [...turning, ...stopped] : headers).slice(0, count);
+  const turns = (header: number): boolean => !!numberOf(headers[header]);
+  const partnerTurns = (header: number): number =>
+    Number(turns(header % 2 ? header - 1 : header + 1));
+  const stopped = [...headers.keys()]
+    .filter((header) => !turns(header))
+    .sort((a, b) => partnerTurns(b) - partnerTurns(a))
+    .slice(0, count - turning.length);
+  return headers.filter((_, header) => turns(header) || stopped.includes(header));
 }
