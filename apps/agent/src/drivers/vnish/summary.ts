@@ -36,9 +36,10 @@ function faultsOf(summary: Fields): string[] {
     ...rowsOf(summary.chains)
       .filter((chain) => /^(failure|disconnected)$/.test(chainStateOf(chain)))
       .map((chain) => `chain${textOf(chain.id)}:${chainStateOf(chain)}`),
-    ...fansOf(summary)
-      .filter((fan) => fan.status === 'lost')
-      .map((fan) => `fan${textOf(fan.id)}:lost`),
+    // Its ids count from 0, and the app's fans from 1.
+    ...fansOf(summary).flatMap(({ status }, index) =>
+      status === 'lost' ? `fan${index + 1}:lost` : [],
+    ),
   ];
 }
 

@@ -37,7 +37,7 @@ it('brings new pools into use when the reply to their save is lost', async () =>
 });
 
 it.each([
-  ['auto', ['fan0:lost']],
+  ['auto', ['fan1:lost']],
   ['immersion', []],
 ])('with %s cooling, a lost fan gives the faults %j', async (name, faults) => {
   const cooling = { settings: { mode: { name } }, fans: [{ id: 0, rpm: 0, status: 'lost' }] };
