@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { switchingRig } from '../testing/switching-rig';
 
 async function lit(family = 'antminer') {
-  const rig = await switchingRig({ family });
+  const rig = await switchingRig({ family, rebootMs: 0 });
   expect(await rig.command('locate', { on: true })).toBe('done');
   const advanceTo = (seconds) => rig.clock.advance(seconds * SECOND - rig.clock.monotonicMs());
   return { rig, advanceTo, state: rig.machine.state };
@@ -60,6 +60,30 @@ test('off does not wait for an on that is still being read back', async () => {
   expect(await rig.command('locate', { on: false })).toBe('done');
   expect(rig.resultsOf(on)).toEqual(['unconfirmed']);
   expect(rig.writes()).toHaveLength(2);
+});
+
+test("a restart ends a Bitaxe's greeting for good, as it ends the app's countdown", async () => {
+  const { rig, state } = await lit('bitaxe');
+  expect(await rig.command('restart')).toBe('done');
+  await rig.clock.advance(60 * SECOND);
+  expect(state.light).toBe(false);
+});
+
+test('a restart that is refused leaves the light on', async () => {
+  const { rig, state } = await lit();
+  state.mode = 'hibernating';
+  expect(await rig.command('restart')).toBe('machine_hibernating');
+  await rig.clock.advance(60 * SECOND);
+  expect(state.light).toBe(true);
+});
+
+test('a light that is switched on during a restart stays on', async () => {
+  const { rig, state } = await lit();
+  const restart = await rig.begin('restart');
+  await rig.begin('locate', { on: true });
+  expect(await rig.outcomeOf(restart)).toBe('done');
+  await rig.clock.advance(60 * SECOND);
+  expect(state.light).toBe(true);
 });
 
 test("a Bitaxe's greeting is renewed after each lapse, and ended at 300 s", async () => {

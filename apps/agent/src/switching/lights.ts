@@ -60,8 +60,28 @@ export class Lights {
   /** Nobody can switch off the light of a machine that was unbound. */
   putOutAllBut(bound: ReadonlySet<string>): void {
     for (const serial of [...this.timers.keys()]) {
-      if (!bound.has(serial)) this.schedule(serial, this.ports.clock.monotonicMs(), 0);
+      if (!bound.has(serial)) this.putOut(serial);
     }
+  }
+
+  /** The server counts a light from before a restart as off, so it must not stay on or be renewed. */
+  async putOutAfter(
+    operation: Operation,
+    restart: (operation: Operation) => Promise<void>,
+  ): Promise<void> {
+    const { serial } = operation;
+    const { journal } = this.ports;
+    const before = journal.get(journalKey(serial));
+    try {
+      await restart(operation);
+    } finally {
+      const isSameLight = this.timers.has(serial) && journal.get(journalKey(serial)) === before;
+      if (isSameLight && operation.hasWritten) this.putOut(serial);
+    }
+  }
+
+  private putOut(serial: string): void {
+    this.schedule(serial, this.ports.clock.monotonicMs(), 0);
   }
 
   /** The newest wish wins: whatever still repeats or reads back for this light gives way. */

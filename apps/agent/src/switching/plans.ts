@@ -34,7 +34,7 @@ export function planOf(type: CommandType, payload: unknown, lights: Lights): Pla
       return data && { perform: (operation) => setPools(operation, data.pools) };
     }
     case 'restart':
-      return { perform: restart };
+      return { perform: (operation) => lights.putOutAfter(operation, restart) };
   }
 }
 
