@@ -20,13 +20,13 @@ async function guarded(machines = 1) {
     trust: (...pools) =>
       user.call(trustedPoolApi.trust, { body: { machines: [{ id: machine.id, pools }] } }),
     /** Resolves once the apply is under way, with the way to end it. */
-    async startApply(pool) {
+    async startApply(...pools) {
       const [id, profileId] = [randomUUID(), randomUUID()];
       agent.policy = 'hang';
       await user.stepUp();
       await user.call(poolApi.save, {
         params: { id: profileId },
-        body: { label: 'Mine', pools: [pool] },
+        body: { label: 'Mine', pools },
       });
       await user.call(commandApi.send, {
         params: machine,
@@ -95,6 +95,20 @@ test.each([own, thief])(
     expect(await read()).not.toHaveProperty('openAlerts');
   },
 );
+
+test.each([
+  ['drops a pool', [next]],
+  ['swaps two pools', [next, own]],
+])('an apply that %s raises nothing behind a relay that reports no slots', async (_, pools) => {
+  const { reports, read, alerts, startApply } = await guarded();
+  for (const applied of [[own, next], pools]) {
+    const end = await startApply(...applied);
+    await end();
+    await reports({ pool: applied[0], pools: undefined }, 6 * MINUTE);
+  }
+  expect(await alerts()).toEqual([]);
+  expect((await read()).pools).toEqual(pools);
+});
 
 test.each([
   ['refused', [next, thief]],

@@ -62,11 +62,9 @@ function learn(chosen: ChosenPools, seen: SeenPools, inUse: ReportedPool[]): See
   };
 }
 
-/** A done apply read every slot back. Some firmware then lists none, while it sleeps or starts. */
+/** A done apply read every slot back. Reports may list none after it, as in sleep or a start. */
 export function afterApply(seen: SeenPools, applied: ReportedPool[], appliedAt: number): SeenPools {
-  if (seen.appliedAt === appliedAt) return seen;
-  const showTheApply = applied.every((pool) => seen.slots.some((slot) => isAmong([pool], slot)));
-  return { ...seen, appliedAt, slots: showTheApply ? seen.slots : applied, foreign: [] };
+  return seen.appliedAt === appliedAt ? seen : { ...seen, appliedAt, slots: applied, foreign: [] };
 }
 
 export function seePools(
