@@ -18,9 +18,10 @@ function machine() {
   const tracked = { memory: {}, foreignPools: [], uptimeS: null };
   const rules = { ...defaultAlertRules };
   let [now, last] = [0, -Infinity];
-  const events = [];
+  const [events, returns] = [[], []];
   return {
     events,
+    returns,
     rules,
     order: (change) => Object.assign(tracked, change(now)),
     silence: (spanMs) => (now += spanMs),
@@ -34,7 +35,8 @@ function machine() {
         const changes = checkReport(tracked, { report, now, silentForMs: now - last, rules });
         // As it is stored.
         tracked.memory = JSON.parse(JSON.stringify(tracked.memory));
-        for (const { type, params } of changes) {
+        for (const { type, params, hasReturned } of changes) {
+          if (hasReturned) returns.push(type);
           if (!params || !before[type]) events.push(`${params ? '+' : '-'}${type} ${now / SECOND}`);
         }
       }
@@ -82,6 +84,23 @@ describe('overTemp', () => {
       .reports({ tempsC: [90, 60] })
       .reports({ tempsC: [60] }, 10 * MINUTE);
     expect(events).toEqual(['+overTemp 0']);
+  });
+
+  test('has returned when another board overheats after the hot one dropped out', () => {
+    const { returns } = machine()
+      .reports({ tempsC: [100, 60] })
+      .reports({ tempsC: [60] }, 10 * MINUTE)
+      .reports({ tempsC: [95] }, MINUTE);
+    expect(returns).toEqual(['overTemp']);
+  });
+
+  test.each([
+    [{ tempsC: [90, 60] }, ['+overTemp 0', '-overTemp 15']],
+    [{ chipTempsC: [74], chipLimitC: 72 }, ['+overTemp 0']],
+  ])('with the hot sensor of %j gone, a higher limit gives %j', (reading, events) => {
+    const one = machine().reports(reading);
+    one.rules.maxTempC = 91;
+    expect(one.reports({ tempsC: [60] }).events).toEqual(events);
   });
 
   test('is raised once by a machine that hovers', () => {

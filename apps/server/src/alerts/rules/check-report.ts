@@ -50,7 +50,8 @@ function changeOf<Type extends AlertKind>(
 
   // Time with no reports does not count toward a recovery.
   const earlier = silentForMs < OFFLINE_AFTER_MS ? recovery.fineSince : undefined;
-  const fineSince = finding === 'fine' ? startOf(earlier, now) : undefined;
+  const isRecovering = finding === 'fine' || (finding === 'partlyFine' && !wasGone);
+  const fineSince = isRecovering ? startOf(earlier, now) : undefined;
   const fineForMs = now - (fineSince ?? now);
   if (finding === 'over' || fineForMs >= CLEARED_AFTER_MS) {
     setRecovery(machine, type, {});

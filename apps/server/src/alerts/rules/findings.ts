@@ -17,8 +17,12 @@ const LASTING_MS = 5 * MINUTE;
 const REBOOT_WINDOW_MS = 30 * MINUTE;
 const REBOOTS_IN_WINDOW = 3;
 
-/** The trouble, or: `fine` (it clears if that lasts), `over` (it clears now), `unknown` (it stays). */
-export type Finding<Type extends AlertKind> = AlertParams[Type] | 'fine' | 'over' | 'unknown';
+/**
+ * The trouble, or: `fine` (it clears if that lasts), `over` (it clears now), `unknown` (it stays),
+ * `partlyFine` (a reading is missing, so it stays, but what shows after that has lasted is new).
+ */
+export type Finding<Type extends AlertKind> =
+  AlertParams[Type] | 'fine' | 'partlyFine' | 'over' | 'unknown';
 type Rule<Type extends AlertKind> = (machine: TrackedMachine, evidence: Evidence) => Finding<Type>;
 
 const overTemp: Rule<'overTemp'> = (machine, { report, rules, now, silentForMs }) => {
@@ -32,12 +36,15 @@ const overTemp: Rule<'overTemp'> = (machine, { report, rules, now, silentForMs }
   }
   remember(machine, 'hotSince', undefined);
   const highest = machine.troubles?.overTemp;
-  if (!highest || !heat || sensors < (machine.memory.hotSensors ?? 0)) return 'unknown';
+  if (!highest || !heat) return 'unknown';
+  const hasAllSensors = sensors >= (machine.memory.hotSensors ?? 0);
   const limitC = (highest.sensor === 'chip' ? report.chipLimitC : null) ?? rules.maxTempC;
-  if (limitC > highest.tempC) return 'over';
+  // The chips' own limit may be missing along with their readings.
+  if (limitC > highest.tempC && (hasAllSensors || highest.sensor === 'board')) return 'over';
   // A machine that heat has stopped cools down too, and has not recovered.
   const isWorking = report.mode === 'hibernating' || (report.hashrateThs ?? 0) > 0;
-  return isWorking && heat.tempC <= heat.limitC - COOL_MARGIN_C ? 'fine' : 'unknown';
+  if (!isWorking || heat.tempC > heat.limitC - COOL_MARGIN_C) return 'unknown';
+  return hasAllSensors ? 'fine' : 'partlyFine';
 };
 
 const hardwareFault: Rule<'hardwareFault'> = (_, { report: { errorCodes } }) =>
