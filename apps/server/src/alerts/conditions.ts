@@ -2,7 +2,7 @@
 import { alertTypesOf, SECOND, type AlertKind } from '@rigdeck/contract';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { after } from '../platform/clock';
-import type { Tables } from '../platform/db/database';
+import type { Db, Tables } from '../platform/db/database';
 
 /** Few enough that a tap gets its turn on the embedded database between two transactions. */
 export const ALERTS_PER_TRANSACTION = 500;
@@ -26,6 +26,19 @@ export function isWanted(type: Expression<AlertKind>): Expression<SqlBool> {
       eb(type, 'in', TYPES_IN_REPAIR),
     ]),
   ]);
+}
+
+/** Open alerts that fail `isWanted`. It starts from the few causes, since judging each alert is slow. */
+export function findSomeUnwanted(db: Db): Promise<{ machine_id: string; type: AlertKind }[]> {
+  const open = db.selectFrom('alerts').select(['machine_id', 'type']).where(isOpen);
+  const inRepair = db.selectFrom('machines').select('id').where('hold_reason', '=', 'repair');
+  const isSwitchedOff = sql<SqlBool>`(user_id, type) in (
+    select user_id, key from alert_rules, jsonb_each(rules -> 'enabled') where value = 'false')`;
+  return open
+    .where(isSwitchedOff)
+    .unionAll(open.where('machine_id', 'in', inRepair).where('type', 'not in', TYPES_IN_REPAIR))
+    .limit(ALERTS_PER_TRANSACTION)
+    .execute();
 }
 
 /** True also for no time, and for one in the future, which a wrong clock left behind. */

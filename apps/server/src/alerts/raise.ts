@@ -5,7 +5,7 @@ import { isEqual, uniq } from 'es-toolkit';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { publish } from '../platform/events';
-import { ALERTS_PER_TRANSACTION, isOpen, isWanted } from './conditions';
+import { findSomeUnwanted } from './conditions';
 import type { TroubleChange } from './rules/check-report';
 import { detailsSeen, nextStep, paramsToShow } from './rules/worsening';
 import { findWanted, lockOpenAlerts, saveAlerts, type AlertKey, type AlertRow } from './store';
@@ -93,16 +93,8 @@ export function clearAlerts(ctx: Context, trx: Db, alerts: AlertKey[]): Promise<
 
 /** Ends the alerts of a type that was switched off, and those of machines now in repair. */
 export async function clearUnwantedAlerts(ctx: Context): Promise<void> {
-  const unwanted = ctx.db
-    .selectFrom('alerts')
-    .innerJoin('machines', 'machines.id', 'machine_id')
-    .leftJoin('alert_rules', 'alert_rules.user_id', 'alerts.user_id')
-    .select(['machine_id', 'type'])
-    .where(isOpen)
-    .where((eb) => eb.not(isWanted(eb.ref('type'))))
-    .limit(ALERTS_PER_TRANSACTION);
   for (;;) {
-    const some = await unwanted.execute();
+    const some = await findSomeUnwanted(ctx.db);
     if (some.length === 0) return;
     await ctx.db.transaction().execute((trx) => clearAlerts(ctx, trx, some));
   }
