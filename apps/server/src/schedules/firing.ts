@@ -7,6 +7,8 @@ import { modeOrder } from '../commands/rules/enqueue';
 import { inCommandTransaction, MACHINES_PER_TRANSACTION } from '../commands/store/transaction';
 import type { Context } from '../platform/context';
 import { anyOf, type Db } from '../platform/db/database';
+import { inChunks } from '../platform/db/in-chunks';
+import { groupBy } from '../platform/group-by';
 import { runsAround, type Runs } from './runs';
 
 /** One rule of an account that is due, with every machine that has it. */
@@ -84,20 +86,24 @@ export async function fireDueRules(ctx: Context, now: Date): Promise<void> {
 /** Sets every rule to its first run after `now`, whatever has or has not fired by another date. */
 export async function resumeRulesFrom(db: Db, now: Date): Promise<void> {
   await db.updateTable('batches').set({ firing: null }).where('created_at', '>', now).execute();
-  const enabled = await db
+  const enabled = db
     .selectFrom('schedules')
-    .select(['user_id', 'rule'])
-    .distinct()
+    .select(['id', 'rule'])
     .where('next_run_at', 'is not', null)
-    .execute();
-  for (const { user_id, rule } of enabled) {
-    const { next } = runsAround(rule, now);
-    await db
-      .updateTable('schedules')
-      .set({ next_run_at: next })
-      .where('user_id', '=', user_id)
-      .where('rule', '=', rule)
-      .where('next_run_at', '<>', next)
-      .execute();
+    .orderBy('id');
+  for await (const some of inChunks(MACHINES_PER_TRANSACTION, (after, limit) =>
+    enabled.where('id', '>', after).limit(limit).execute(),
+  )) {
+    for (const alike of groupBy(some, ({ rule }) => JSON.stringify(rule)).values()) {
+      const { rule } = alike[0] as { rule: ScheduleRule };
+      const { next } = runsAround(rule, now);
+      await db
+        .updateTable('schedules')
+        .set({ next_run_at: next })
+        .where('id', '=', anyOf(alike.map(({ id }) => id)))
+        .where('rule', '=', rule)
+        .where('next_run_at', '<>', next)
+        .execute();
+    }
   }
 }
