@@ -117,6 +117,15 @@ test('rules keep what a change leaves out, and take effect at the next report', 
   await until(async () => (await openAfterReport()) === 'hardwareFault');
 });
 
+test("switching a type off ends that account's alerts of it, and no others", async () => {
+  const [mine, theirs] = [await fleet(), await fleet()];
+  for (const { reports } of [mine, theirs]) await reports({ tempsC: [90], errorCodes: ['fans'] });
+  await mine.user.call(alertApi.saveRules, { body: { enabled: { hardwareFault: false } } });
+  await server.advance(15 * SECOND);
+  expect((await mine.read()).openAlerts).toEqual(['overTemp']);
+  expect((await theirs.read()).openAlerts).toHaveLength(2);
+});
+
 test('a machine in repair gets only the alerts for heat and a changed pool', async () => {
   const { user, machine, reports, read } = await fleet();
   const pool = { url: 'pool.example:3333', worker: 'owner' };

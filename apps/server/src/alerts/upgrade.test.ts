@@ -115,7 +115,13 @@ test.runIf(onPostgres)(
     fleet.agent.options.now = server.clock.now;
     const alerts = async () => (await listAlerts(server.ctx.db, fleet.userId, 'en', {})).items;
 
-    for (let round = 0; round < 8; round++) await step(50 * SECOND, [fleet]);
+    // The relay is upgraded after the server, and reports no slots until then.
+    for (const reportsSlots of [false, true]) {
+      for (const [serial, { report }] of Object.entries(oldMachines)) {
+        fleet.agent.set(serial, { pools: reportsSlots ? report.pools : undefined });
+      }
+      for (let round = 0; round < 8; round++) await step(50 * SECOND, [fleet]);
+    }
     expect(await alerts()).toMatchObject(Array(5).fill({ acknowledged: true, clearedAt: null }));
     expect(await server.ctx.db.selectFrom('pushes').select('id').execute()).toEqual([]);
     fleet.agent.set('WITHPROFILE', { pool: thief });
