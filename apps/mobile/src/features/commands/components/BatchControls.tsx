@@ -41,14 +41,14 @@ interface RestoreSheetProps {
 function RestoreSheet({ hibernateBatchId, onStarted, onClose }: RestoreSheetProps): ReactElement {
   const { t, locale } = useStrings(progressStrings);
   const canSwitch = useCanSwitch();
-  const { id, restore } = useNewBatch();
+  const { restore } = useNewBatch();
   return (
     <ConfirmSheet
       title={t('restoreTitle')}
       message={t('restoreMessage')}
       confirmLabel={commandStrings[locale]('restore')}
       disabled={!canSwitch}
-      onConfirm={() => restore(hibernateBatchId).then(() => onStarted(id))}
+      onConfirm={() => restore(hibernateBatchId).then(onStarted)}
       onClose={onClose}
     />
   );

@@ -45,7 +45,7 @@ export function BatchSheet({
 }: BatchSheetProps): ReactElement {
   const { t, locale } = useStrings(batchStrings);
   const canSwitch = useCanSwitch();
-  const { id, start } = useNewBatch();
+  const { start } = useNewBatch();
   const [machineIds] = useState(givenIds);
   const machines = useMachines(machineIds);
 
@@ -66,11 +66,12 @@ export function BatchSheet({
         profile ? t('applyProfile', { label: profile.label }) : commandStrings[locale](name)
       }
       disabled={!canSwitch || reachedCount === 0 || hold === undefined}
-      onConfirm={() =>
-        start({ id, machineIds, ...orderSchema.parse(order), hold, ...consents }).then(() =>
-          onStarted(id),
-        )
-      }
+      onConfirm={() => {
+        span.pinEnd();
+        return start({ machineIds, ...orderSchema.parse(order), hold, ...consents }).then(
+          onStarted,
+        );
+      }}
       onClose={onClose}
     >
       {profile && <PoolLines pools={profile.pools} />}

@@ -41,6 +41,8 @@ const tap = (name) => {
   fireEvent.press(button(name));
   return settle();
 };
+const confirm = (name) =>
+  act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 const hear = (...commands) => {
   liveChanges.emit({ commands });
   return settle();
@@ -125,20 +127,43 @@ test('a batch whose reply was lost is confirmed again under the same id', async 
   const { navigations } = renderScreen(SelectionBar);
   await tap('Run');
   await screen.findByText(/The draw of 1 machine is not known/);
-  const confirm = () =>
-    act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Run' }).at(-1)));
 
   const lost = answer(commandApi.sendBatch, NO_REPLY);
-  await confirm();
+  await confirm('Run');
   await screen.findByText(/Cannot reach the server/);
   await reconnect();
   answer(commandApi.sendBatch, ({ body }) => ({ ...body, results: [] }));
-  await confirm();
+  await confirm('Run');
   await waitFor(() =>
     expect(navigations).toMatchObject([
       { name: 'BatchProgress', params: { batchId: lost[0].body.id } },
     ]),
   );
+});
+
+test('after a lost reply a timed hibernate is sent as it was, and another time is another batch', async () => {
+  const machine = aRig();
+  upsertMachines([machine]);
+  selectOnly([machine.id]);
+  const everySecond = jest.spyOn(global, 'setInterval');
+  renderScreen(SelectionBar);
+  await tap('Hibernate');
+  const lost = answer(commandApi.sendBatch, NO_REPLY);
+  const tryFor = async (span) => {
+    fireEvent.press(screen.getByRole('radio', { name: span }));
+    await confirm('Hibernate');
+    await screen.findByText(/Cannot reach the server/);
+    await reconnect();
+    return lost.at(-1).body;
+  };
+
+  const first = await tryFor('1 h');
+  act(() => {
+    useFleet.setState({ clockOffsetMs: 40_000 });
+    for (const [tick, ms] of everySecond.mock.calls) if (ms === 1000) tick();
+  });
+  expect(await tryFor('1 h')).toEqual(first);
+  expect((await tryFor('2 h')).id).not.toBe(first.id);
 });
 
 test('the question names every machine, and says how long an offline one is waited for', async () => {

@@ -1,4 +1,4 @@
-import type { Batch, BatchRequest, BatchSummary, ListPage } from '@rigdeck/contract';
+import type { Batch, BatchRequest, BatchSummary, ListPage, Order } from '@rigdeck/contract';
 import {
   useInfiniteQuery,
   useMutation,
@@ -9,7 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { queryKeys } from '@/lib/query-keys';
 import { showErrorToast } from '@/lib/toast';
 import { fetchBatch, fetchBatches, restoreBatch, startBatch, stopBatch } from '../services/batches';
@@ -45,19 +45,24 @@ export function useBatchList(): UseInfiniteQueryResult<BatchSummary[]> {
   });
 }
 
+/** Each gives the new batch's id. */
 interface NewBatch {
-  /** Fixed while the caller is mounted, so that confirming again after a lost reply is the same batch. */
-  id: string;
-  start: (request: BatchRequest) => Promise<void>;
-  restore: (hibernateBatchId: string) => Promise<void>;
+  start: (request: Order & Omit<BatchRequest, 'id' | keyof Order>) => Promise<string>;
+  restore: (hibernateBatchId: string) => Promise<string>;
 }
 
+/** After a lost reply, the same request is the same batch, and a changed one is another. */
 export function useNewBatch(): NewBatch {
-  const [id] = useState(randomUUID);
+  const last = useRef<{ asked: string; id: string }>(null);
+  const send = (request: unknown, call: (id: string) => Promise<void>): Promise<string> => {
+    const asked = JSON.stringify(request);
+    const id = last.current?.asked === asked ? last.current.id : randomUUID();
+    last.current = { asked, id };
+    return call(id).then(() => id);
+  };
   return {
-    id,
-    start: startBatch,
-    restore: (hibernateBatchId) => restoreBatch(hibernateBatchId, id),
+    start: (request) => send(request, (id) => startBatch({ ...request, id })),
+    restore: (batchId) => send(batchId, (id) => restoreBatch(batchId, id)),
   };
 }
 

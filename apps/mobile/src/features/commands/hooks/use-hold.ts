@@ -16,6 +16,8 @@ export interface SleepSpan {
   minutesField: { value: string; error?: string; onChangeText: (text: string) => void };
   /** Null when no hold is wanted, and undefined while the minutes are missing or wrong. */
   hold: HoldRequest | null | undefined;
+  /** Stops the end from moving with the clock, so that a request sent again is the same one. */
+  pinEnd: () => void;
 }
 
 /** The answer to "for how long". */
@@ -29,14 +31,21 @@ export function useSleepSpan(): SleepSpan {
     typeof choice === 'number' ||
     (/^\d+$/.test(typed.trim()) && minutes >= 1 && minutes <= MOST_MINUTES);
   const error = typed && !valid ? t('minutesRange', { max: MOST_MINUTES }) : undefined;
+  const [pinned, setPinned] = useState<{ minutes: number; endMs: number }>();
+  const endMs =
+    pinned?.minutes === minutes && pinned.endMs > now ? pinned.endMs : now + minutes * MINUTE;
   const holdOf = (): SleepSpan['hold'] => {
     if (choice === 'untilRule') return null;
     if (choice === 'untilWoken') return { reason: 'manual', until: null };
-    return valid
-      ? { reason: 'manual', until: new Date(now + minutes * MINUTE).toISOString() }
-      : undefined;
+    return valid ? { reason: 'manual', until: new Date(endMs).toISOString() } : undefined;
   };
-  return { choice, choose, minutesField: { value: typed, error, onChangeText }, hold: holdOf() };
+  return {
+    choice,
+    choose,
+    minutesField: { value: typed, error, onChangeText },
+    hold: holdOf(),
+    pinEnd: () => setPinned({ minutes, endMs }),
+  };
 }
 
 export function useSaveHold(machineId: string): (hold: HoldRequest | null) => Promise<void> {
