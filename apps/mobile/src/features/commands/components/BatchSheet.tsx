@@ -8,11 +8,12 @@ import {
 } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
-import { ConfirmSheet, OnOffRow } from '@/shared/components';
+import { ConfirmSheet, OnOffRow, RequestFailure } from '@/shared/components';
 import { useCanSwitch, useMachines } from '@/stores/fleet';
 import { batchStrings } from '../batch-strings';
 import { useNewBatch } from '../hooks/use-batches';
 import { useSleepSpan } from '../hooks/use-hold';
+import { useProfileToApply } from '../hooks/use-profile-to-apply';
 import { useWakeConsents } from '../hooks/use-wake-consents';
 import { forecastOf } from '../rules/forecast';
 import { nameOfOrder } from '../rules/orders';
@@ -38,7 +39,7 @@ interface BatchSheetProps {
 export function BatchSheet({
   order,
   machineIds: givenIds,
-  profile,
+  profile: knownProfile,
   earlierHold,
   onStarted,
   onClose,
@@ -48,6 +49,7 @@ export function BatchSheet({
   const { start } = useNewBatch();
   const [machineIds] = useState(givenIds);
   const machines = useMachines(machineIds);
+  const { profile, unconfirmed, error } = useProfileToApply(knownProfile);
 
   const span = useSleepSpan();
   const asksHowLong = setsMode(order, 'hibernating') && earlierHold === undefined;
@@ -65,7 +67,7 @@ export function BatchSheet({
       confirmLabel={
         profile ? t('applyProfile', { label: profile.label }) : commandStrings[locale](name)
       }
-      disabled={!canSwitch || reachedCount === 0 || hold === undefined}
+      disabled={!canSwitch || unconfirmed || reachedCount === 0 || hold === undefined}
       onConfirm={() => {
         span.pinEnd();
         return start({ machineIds, ...orderSchema.parse(order), hold, ...consents }).then(
@@ -74,6 +76,7 @@ export function BatchSheet({
       }}
       onClose={onClose}
     >
+      <RequestFailure error={error} />
       {profile && <PoolLines pools={profile.pools} />}
       <ForecastCard order={order} forecast={forecast} selectedCount={machineIds.length} />
       {asksHowLong && <SleepSpanField optional span={span} />}

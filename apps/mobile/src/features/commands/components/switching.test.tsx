@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { commandApi } from '@rigdeck/contract';
+import { commandApi, poolApi } from '@rigdeck/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
@@ -11,7 +11,7 @@ import { liveChanges } from '@/lib/live-changes';
 import { queryCache } from '@/lib/query-cache';
 import { useConnectivity } from '@/stores/connectivity';
 import { upsertMachines, useFleet } from '@/stores/fleet';
-import { selectOnly, useSelection } from '@/stores/selection';
+import { selectForProfile, selectOnly, useSelection } from '@/stores/selection';
 import { answer, NO_REPLY, signInAsOwner } from '@/testing/fake-server';
 import { pressAndroidBack } from '@/testing/phone';
 import { renderScreen } from '@/testing/render';
@@ -164,6 +164,25 @@ test('after a lost reply a timed hibernate is sent as it was, and another time i
   });
   expect(await tryFor('1 h')).toEqual(first);
   expect((await tryFor('2 h')).id).not.toBe(first.id);
+});
+
+test('the question shows the wallet that another phone has just given the profile', async () => {
+  const machine = aRig({ serial: 'RACK0001' });
+  const paying = (worker) => [{ url: 'stratum+tcp://pool.example:3333', worker }];
+  const profile = { id: randomUUID(), label: 'Main', pools: paying('old.rig') };
+  upsertMachines([machine]);
+  selectOnly([machine.id]);
+  selectForProfile(profile);
+  let reply;
+  const asked = answer(poolApi.list, () => new Promise((resolve) => (reply = resolve)));
+  renderScreen(SelectionBar);
+  fireEvent.press(button(/Main/));
+  await waitFor(() => expect(asked).toHaveLength(1));
+  const apply = () => screen.getAllByRole('button', { name: /Main/ }).at(-1);
+  expect(apply()).toBeDisabled();
+  reply({ items: [{ ...profile, pools: paying('new.rig') }] });
+  await screen.findByText('new.rig');
+  expect(apply()).toBeEnabled();
 });
 
 test('the question names every machine, and says how long an offline one is waited for', async () => {
