@@ -1,4 +1,4 @@
-import type { Machine, PoolProfile } from '@rigdeck/contract';
+import { displayNameOf, type Machine, type PoolProfile } from '@rigdeck/contract';
 import { useState, type ReactElement } from 'react';
 import { BatchSheet } from '@/features/commands/components/BatchSheet';
 import { CommandStatus } from '@/features/commands/components/CommandStatus';
@@ -23,7 +23,7 @@ function ForOneMachine({ machine }: { machine: Machine }): ReactElement {
       header={<TopBar title={t('title')} />}
       footer={<CommandStatus machine={machine} only="setPools" />}
     >
-      <AppText muted>{t('forMachine', { name: machine.name })}</AppText>
+      <AppText muted>{t('forMachine', { name: displayNameOf(machine) })}</AppText>
       <PoolProfileList
         machineIds={[machine.id]}
         standingOf={({ pools }) => {
