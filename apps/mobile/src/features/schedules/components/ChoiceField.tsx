@@ -1,10 +1,8 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
-import { useStrings } from '@/lib/i18n';
 import { colors, space } from '@/lib/theme';
-import { AppText, Icon } from '@/shared/components';
-import { scheduleStrings } from '../strings';
+import { AppText, GroupRow, Icon, Sheet, Tappable } from '@/shared/components';
 import { fieldBox, fieldText } from './field-look';
 
 interface ChoiceFieldProps<Value extends string> {
@@ -15,16 +13,72 @@ interface ChoiceFieldProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** The platform's own picker (a wheel, a dialog, a select) behind a face of ours. */
-export function ChoiceField<Value extends string>({
+type TargetProps<Value extends string> = ChoiceFieldProps<Value> & { named: AccessibilityProps };
+
+/** The platform's own dialog or select. */
+function PickerTarget<Value extends string>({
   label,
   value,
   choices,
   onChange,
-}: ChoiceFieldProps<Value>): ReactElement {
-  const { t } = useStrings(scheduleStrings);
-  const chosen = choices.find((choice) => choice.value === value)?.label;
-  const named = { accessibilityLabel: label, accessibilityValue: { text: chosen } };
+  named,
+}: TargetProps<Value>): ReactElement {
+  return (
+    <PickerSelect
+      items={choices}
+      value={value}
+      placeholder={{}}
+      // It also calls this when `value` or `items` change, and Android does on mounting.
+      onValueChange={(picked: Value) => picked !== value && onChange(picked)}
+      fixAndroidTouchableBug
+      touchableWrapperProps={named}
+      pickerProps={{ accessibilityLabel: label, prompt: label }}
+      style={pickerLook}
+    >
+      <View style={styles.target} />
+    </PickerSelect>
+  );
+}
+
+/** For iOS, where the picker would open a native Modal of its own above the sheet host's. */
+function SheetTarget<Value extends string>({
+  label,
+  value,
+  choices,
+  onChange,
+  named,
+}: TargetProps<Value>): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  const choose = (picked: Value): void => {
+    onChange(picked);
+    setChoosing(false);
+  };
+  return (
+    <>
+      <Tappable {...named} onPress={() => setChoosing(true)} style={styles.target} />
+      {choosing && (
+        <Sheet title={label} onClose={() => setChoosing(false)}>
+          <View>
+            {choices.map((choice) => (
+              <GroupRow
+                key={choice.value}
+                title={choice.label}
+                trailing={choice.value === value && <Icon name="checkmark" />}
+                onPress={() => choose(choice.value)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** A face of ours, under an unseen target that offers the choices. */
+export function ChoiceField<Value extends string>(field: ChoiceFieldProps<Value>): ReactElement {
+  const chosen = field.choices.find(({ value }) => value === field.value)?.label;
+  const named = { accessibilityLabel: field.label, accessibilityValue: { text: chosen } };
+  const Target = Platform.OS === 'ios' ? SheetTarget : PickerTarget;
   return (
     <View>
       <View aria-hidden style={styles.face}>
@@ -34,24 +88,7 @@ export function ChoiceField<Value extends string>({
         <Icon name="chevron-down" size={18} color={colors.muted} />
       </View>
       <View style={StyleSheet.absoluteFill}>
-        <PickerSelect
-          items={choices}
-          value={value}
-          placeholder={{}}
-          // It also calls this when `value` or `items` change, and Android does on mounting.
-          onValueChange={(picked: Value) => picked !== value && onChange(picked)}
-          doneText={t('pickerDone')}
-          fixAndroidTouchableBug
-          touchableWrapperProps={named}
-          pickerProps={{
-            accessibilityLabel: label,
-            prompt: label,
-            itemStyle: { color: colors.ink },
-          }}
-          style={pickerLook}
-        >
-          <View style={styles.target} />
-        </PickerSelect>
+        <Target {...field} named={named} />
       </View>
     </View>
   );
@@ -65,7 +102,4 @@ const styles = StyleSheet.create({
 
 const pickerLook = {
   inputWeb: { ...fieldText, height: fieldBox.minHeight, opacity: 0 },
-  chevronContainer: { opacity: 0 },
-  done: { color: colors.ink },
-  modalViewBottom: { backgroundColor: colors.field },
 } as const;

@@ -4,7 +4,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Picker } from '@react-native-picker/picker';
 import { scheduleApi } from '@rigdeck/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform, Switch } from 'react-native';
+import { Modal, Platform, Switch } from 'react-native';
 import { chooseLocale } from '@/lib/i18n';
 import { answer, signInAsOwner } from '@/testing/fake-server';
 import { renderScreen } from '@/testing/render';
@@ -21,13 +21,16 @@ const machineId = randomUUID();
 const onIos = Platform.OS === 'ios';
 
 function pick(label, choice) {
-  if (onIos) fireEvent.press(screen.getByLabelText(label));
+  if (onIos) {
+    fireEvent.press(screen.getByLabelText(label));
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+    return fireEvent.press(screen.getByRole('button', { name: choice }));
+  }
   const { props } = screen
     .UNSAFE_getAllByType(Picker)
     .find((picker) => picker.props.prompt === label);
   const index = props.children.findIndex((item) => item.props.label === choice);
   act(() => props.onValueChange(props.children[index].props.value, index));
-  if (onIos) fireEvent.press(screen.getByText('Done'));
 }
 
 function pickTime(hours, minutes) {
