@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  NavigationContext,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
@@ -31,8 +36,11 @@ export function LeaveGuard({ dirty, onStepBack }: LeaveGuardProps): ReactElement
     navigation.dispatch(held);
   };
   return (
-    <Sheet title={t('discardTitle')} onClose={stay}>
-      <DiscardAnswers onKeep={stay} onDiscard={leave} />
-    </Sheet>
+    // It belongs to no screen, since it must also ask while its own is under another.
+    <NavigationContext value={undefined}>
+      <Sheet title={t('discardTitle')} onClose={stay}>
+        <DiscardAnswers onKeep={stay} onDiscard={leave} />
+      </Sheet>
+    </NavigationContext>
   );
 }

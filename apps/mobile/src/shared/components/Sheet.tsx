@@ -4,8 +4,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { space } from '@/lib/theme';
+import { useInFront } from '../hooks/use-in-front';
 import { Button } from './Button';
-import { useHostedSheet } from './SheetHost';
+import { HostedSheet } from './SheetHost';
 import type { SheetContent } from './SheetPanel';
 
 interface SheetProps extends SheetContent {
@@ -26,8 +27,14 @@ export function DiscardAnswers({
   );
 }
 
-/** Open for as long as it is mounted. One that opens later takes its place until it closes. */
-export function Sheet({ title, onClose, dirty, firstInput, children }: SheetProps): null {
+/** Shown while it is mounted and its screen is in front. A later one takes its place until it closes. */
+export function Sheet({
+  title,
+  onClose,
+  dirty,
+  firstInput,
+  children,
+}: SheetProps): ReactElement | null {
   const { t } = useStrings(commonStrings);
   const [asking, setAsking] = useState(false);
   const requestClose = (): void => {
@@ -38,20 +45,22 @@ export function Sheet({ title, onClose, dirty, firstInput, children }: SheetProp
   // The host is outside the screen, so the content takes the screen's navigation along.
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
-  useHostedSheet({
-    title: asking ? t('discardTitle') : title,
-    onClose: requestClose,
-    firstInput,
-    children: (
+  // A tapped notification can put another machine's page on top, which this sheet is not about.
+  if (!useInFront()) return null;
+  return (
+    <HostedSheet
+      title={asking ? t('discardTitle') : title}
+      onClose={requestClose}
+      firstInput={firstInput}
+    >
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <View style={asking ? styles.hidden : styles.content}>{children}</View>
           {asking && <DiscardAnswers onKeep={() => setAsking(false)} onDiscard={onClose} />}
         </NavigationRouteContext>
       </NavigationContext>
-    ),
-  });
-  return null;
+    </HostedSheet>
+  );
 }
 
 const styles = StyleSheet.create({

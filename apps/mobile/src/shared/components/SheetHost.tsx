@@ -12,8 +12,8 @@ type OpenSheets = ReadonlyMap<string, SheetContent>;
 /** In the order in which they were opened. */
 const useOpenSheets = create<{ sheets: OpenSheets }>(() => ({ sheets: new Map() }));
 
-/** Has the host show this sheet for as long as the caller is mounted. */
-export function useHostedSheet(content: SheetContent): void {
+/** Has the host show this sheet for as long as it is mounted. */
+export function HostedSheet(content: SheetContent): null {
   const id = useId();
   useLayoutEffect(() => {
     useOpenSheets.setState(({ sheets }) => ({ sheets: new Map(sheets).set(id, content) }));
@@ -25,6 +25,7 @@ export function useHostedSheet(content: SheetContent): void {
       })),
     [id],
   );
+  return null;
 }
 
 function SheetWindow({ sheets, top }: { sheets: OpenSheets; top: SheetContent }): ReactElement {

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 import {
   AccessibilityInfo,
   Modal,
@@ -9,6 +10,7 @@ import {
   TextInput,
 } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { renderScreen } from '@/testing/render';
 import { AppText, Page, Sheet, TextField } from '.';
 import { SheetHost } from './SheetHost';
 
@@ -78,6 +80,28 @@ test('sheets that are nested, or that replace each other, share one native windo
   screen.rerender(<Sheet key="next" title="Next" />);
   expect(screen.getByText('Next')).toBeOnTheScreen();
   expect(screen.UNSAFE_getByType(Modal).instance === window).toBe(true);
+});
+
+test('a sheet waits, with what was typed, while another screen is in front of its own', () => {
+  const draw = jest.fn();
+  function Machine({ route, navigation }) {
+    const [name, setName] = useState('');
+    draw(navigation);
+    return (
+      route.params.renaming && (
+        <Sheet title="Rename">
+          <TextField label="Name" value={name} onChangeText={setName} />
+        </Sheet>
+      )
+    );
+  }
+  renderScreen(Machine, { renaming: true });
+  const [[navigation]] = draw.mock.calls;
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Rack 7');
+  act(() => navigation.push('UnderTest', { renaming: false }));
+  expect(screen.queryByText('Rename')).toBeNull();
+  act(() => navigation.popToTop());
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rack 7');
 });
 
 test("VoiceOver is told a field's error once", () => {
