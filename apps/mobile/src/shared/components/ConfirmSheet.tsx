@@ -44,7 +44,8 @@ export function ConfirmSheet({
     },
   });
   return (
-    <Sheet title={title} onClose={onClose}>
+    // It stays while it is busy, or a failure would have nowhere to show.
+    <Sheet title={title} onClose={() => form.busy || onClose()}>
       {message ? <AppText muted>{message}</AppText> : null}
       {children}
       <FormFailure form={form} />

@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { renderScreen } from '@/testing/render';
-import { AppText, Page, Sheet, TextField } from '.';
+import { AppText, ConfirmSheet, Page, Sheet, TextField } from '.';
 import { SheetHost } from './SheetHost';
 
 const notched = ({ children }) => (
@@ -102,6 +102,28 @@ test('a sheet waits, with what was typed, while another screen is in front of it
   expect(screen.queryByText('Rename')).toBeNull();
   act(() => navigation.popToTop());
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rack 7');
+});
+
+test('Back does not close a confirmation that is under way, so its failure is seen', async () => {
+  const [onClose, waiting] = [jest.fn(), jest.fn()];
+  render(
+    <ConfirmSheet
+      title="Sure?"
+      confirmLabel="Hibernate"
+      onConfirm={() => new Promise(waiting)}
+      onClose={onClose}
+    />,
+    { wrapper: notched },
+  );
+  const goBack = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  fireEvent.press(screen.getByRole('button', { name: 'Hibernate' }));
+  goBack();
+  expect(onClose).not.toHaveBeenCalled();
+  const [[, fail]] = waiting.mock.calls;
+  await act(async () => fail(new Error('Refused')));
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+  goBack();
+  expect(onClose).toHaveBeenCalled();
 });
 
 test("VoiceOver is told a field's error once", () => {
