@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { failedWith } from '@/lib/api-error';
 import { queryKeys } from '@/lib/query-keys';
 import { useServerInfo } from '@/shared/hooks/use-server-info';
 import { writeDeviceNote } from '../services/device-notes';
@@ -30,9 +31,10 @@ export function useClosedAppReach(): ClosedAppReach | undefined {
 
   if (permission === 'browser') return 'notInBrowser';
   if (!enabled) return permission && 'notAllowed';
-  if (registered.isPending) return undefined;
+  const unanswered = registered.data === undefined && failedWith(registered.error, 'network');
+  if (registered.isPending || unanswered) return undefined;
   if (!registered.data) return 'noPushToken';
-  return server?.push === 'webhook' ? 'asNotification' : 'noGateway';
+  return server && (server.push === 'webhook' ? 'asNotification' : 'noGateway');
 }
 
 /** Due once: while neither a push nor a destination can reach a closed app, until it is seen. */

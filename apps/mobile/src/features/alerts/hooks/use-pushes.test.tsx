@@ -8,13 +8,14 @@ import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { AppProviders } from '@/AppProviders';
+import { settle } from '@/features/fleet/testing/settle';
 import { liveChanges, liveResync } from '@/lib/live-changes';
 import { navigationRef } from '@/lib/navigation-ref';
 import { queryCache } from '@/lib/query-cache';
 import { forgetSession } from '@/lib/session';
 import { useToast } from '@/lib/toast';
 import { useFleet } from '@/stores/fleet';
-import { answer, signInAsOwner } from '@/testing/fake-server';
+import { answer, NO_REPLY, signInAsOwner } from '@/testing/fake-server';
 import { DeliveryWays } from '../components/DeliveryWays';
 import { usePushes } from './use-pushes';
 
@@ -99,6 +100,16 @@ test('Alert settings says that there is no push token, and whether the backgroun
   expect(app.getByText(/It has not run yet/)).toBeOnTheScreen();
   await act(runBackgroundCheck);
   expect(await app.findByText(/It last ran/)).toBeOnTheScreen();
+});
+
+test('a server that is out of reach is not taken for a missing push token', async () => {
+  Notifications.getDevicePushTokenAsync.mockResolvedValue({ data: 'device-token' });
+  const lost = answer(noticeApi.savePushToken, NO_REPLY);
+  const app = await startApp();
+  await waitFor(() => expect(lost).toHaveLength(1));
+  await settle();
+  expect(app.queryByText(/has no push token/)).toBeNull();
+  expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();
 });
 
 test('a push from a gap in the socket is fetched, but none when the app opens', async () => {
