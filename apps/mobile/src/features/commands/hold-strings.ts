@@ -17,7 +17,12 @@ export const holdStrings = defineStrings({
     keepAsleep: 'Keep asleep',
     keepAsleepHint: 'For a time, or until you wake it',
     keepAsleepTitle: 'Keep %{name} asleep?',
-    changeSpan: 'Change how long it sleeps',
+    extend: 'Extend its sleep',
+    heldLonger: {
+      one: '1 machine is already kept asleep for longer, and this does not shorten that.',
+      other:
+        '%{count} machines are already kept asleep for longer, and this does not shorten that.',
+    },
     sleepsOnReturn: {
       one: 'It is offline now, and is put to sleep when it returns.',
       other: 'They are offline now, and are put to sleep when they return.',
@@ -59,7 +64,12 @@ export const holdStrings = defineStrings({
     keepAsleep: 'Manter hibernando',
     keepAsleepHint: 'Por um tempo, ou até você despertá-la',
     keepAsleepTitle: 'Manter %{name} hibernando?',
-    changeSpan: 'Mudar o tempo de hibernação',
+    extend: 'Prolongar a hibernação',
+    heldLonger: {
+      one: '1 máquina já é mantida hibernando por mais tempo, e isto não encurta esse prazo.',
+      other:
+        '%{count} máquinas já são mantidas hibernando por mais tempo, e isto não encurta esse prazo.',
+    },
     sleepsOnReturn: {
       one: 'Está sem conexão agora e será hibernada quando voltar.',
       other: 'Estão sem conexão agora e serão hibernadas quando voltarem.',

@@ -51,7 +51,7 @@ export function BatchSheet({
   const machines = useMachines(machineIds);
   const { profile, unconfirmed, error } = useProfileToApply(knownProfile);
 
-  const span = useSleepSpan();
+  const span = useSleepSpan(machines);
   const asksHowLong = setsMode(order, 'hibernating') && earlierHold === undefined;
   const hold = asksHowLong ? span.hold : (earlierHold ?? null);
   const heldGroups = useWakeConsents(setsMode(order, 'running') ? machines : []);

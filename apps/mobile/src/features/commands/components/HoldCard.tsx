@@ -25,10 +25,10 @@ export function HoldCard({
     <>
       <RowGroup>
         {switchable && children}
-        {switchable && (!reason || reason === 'manual') && (
+        {switchable && (!reason || Boolean(machine.hold?.until)) && (
           <GroupRow
             icon="lock-closed-outline"
-            title={t(reason ? 'changeSpan' : 'keepAsleep')}
+            title={t(reason ? 'extend' : 'keepAsleep')}
             subtitle={t('keepAsleepHint')}
             disabled={disabled}
             onPress={() => setOpen('keepAsleep')}

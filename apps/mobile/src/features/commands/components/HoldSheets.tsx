@@ -23,12 +23,12 @@ export function KeepAsleepSheet({ machine, onClose }: HoldSheetProps): ReactElem
   const { t } = useStrings(holdStrings);
   const canSwitch = useCanSwitch();
   const saveHold = useSaveHold(machine.id);
-  const span = useSleepSpan();
+  const span = useSleepSpan([machine]);
   return (
     <ConfirmSheet
       title={t('keepAsleepTitle', { name: displayNameOf(machine) })}
       confirmLabel={t('keepAsleep')}
-      disabled={!canSwitch || !span.hold}
+      disabled={!canSwitch || !span.hold || span.heldLongerCount > 0}
       onConfirm={() => span.hold && saveHold(span.hold)}
       onClose={onClose}
     >

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { AppText, Chip, TextField } from '@/shared/components';
+import { AppText, Banner, Chip, TextField } from '@/shared/components';
 import { holdStrings } from '../hold-strings';
 import type { SleepSpan, SpanChoice } from '../hooks/use-hold';
 
@@ -17,7 +17,7 @@ interface SleepSpanFieldProps {
 
 export function SleepSpanField({ span, optional }: SleepSpanFieldProps): ReactElement {
   const { t, format } = useStrings(holdStrings);
-  const { choice, hold } = span;
+  const { choice, hold, heldLongerCount: count } = span;
   const choices = optional ? HOLD_CHOICES.concat('untilRule') : HOLD_CHOICES;
   return (
     <View style={styles.field}>
@@ -44,6 +44,7 @@ export function SleepSpanField({ span, optional }: SleepSpanFieldProps): ReactEl
             : t(hold ? 'untilWokenHint' : 'untilRuleHint')}
         </AppText>
       )}
+      {count > 0 && <Banner tone="warning" message={t('heldLonger', { count })} />}
     </View>
   );
 }

@@ -19,6 +19,7 @@ import { useFollowCommands } from '../hooks/use-follow-commands';
 import { BatchProgressScreen } from '../screens/BatchProgressScreen';
 import { aCommand, aRig } from '../testing/samples';
 import { CommandStatus } from './CommandStatus';
+import { HoldCard } from './HoldCard';
 import { MachineActions } from './MachineActions';
 import { PowerButton } from './PowerButton';
 
@@ -183,6 +184,22 @@ test('the question shows the wallet that another phone has just given the profil
   reply({ items: [{ ...profile, pools: paying('new.rig') }] });
   await screen.findByText('new.rig');
   expect(apply()).toBeEnabled();
+});
+
+test('a hold is offered only to be extended, since the server would ignore an earlier end', async () => {
+  const showHeldUntil = (until) =>
+    renderScreen(() => <HoldCard machine={aRig({ hold: { reason: 'manual', until } })} />);
+  const endless = showHeldUntil(null);
+  expect(screen.queryByText('Extend its sleep')).toBeNull();
+  endless.unmount();
+
+  showHeldUntil(new Date(Date.now() + 90 * 60_000).toISOString());
+  await tap(/Extend its sleep/);
+  fireEvent.press(screen.getByRole('radio', { name: '1 h' }));
+  expect(screen.getByText(/already kept asleep for longer/)).toBeOnTheScreen();
+  expect(button('Keep asleep')).toBeDisabled();
+  fireEvent.press(screen.getByRole('radio', { name: '2 h' }));
+  expect(button('Keep asleep')).toBeEnabled();
 });
 
 test('the question names every machine, and says how long an offline one is waited for', async () => {

@@ -1,8 +1,9 @@
-import { DAY, MINUTE, type HoldRequest } from '@rigdeck/contract';
+import { DAY, MINUTE, type HoldRequest, type Machine } from '@rigdeck/contract';
 import { useState } from 'react';
 import { useStrings } from '@/lib/i18n';
 import { useServerNow } from '@/shared/hooks/use-server-now';
 import { holdStrings } from '../hold-strings';
+import { isHeldPast } from '../rules/holds';
 import { saveHold } from '../services/holds';
 
 const MOST_MINUTES = (30 * DAY) / MINUTE;
@@ -16,12 +17,14 @@ export interface SleepSpan {
   minutesField: { value: string; error?: string; onChangeText: (text: string) => void };
   /** Null when no hold is wanted, and undefined while the minutes are missing or wrong. */
   hold: HoldRequest | null | undefined;
+  /** How many of the machines are kept asleep past the chosen end. */
+  heldLongerCount: number;
   /** Stops the end from moving with the clock, so that a request sent again is the same one. */
   pinEnd: () => void;
 }
 
 /** The answer to "for how long". */
-export function useSleepSpan(): SleepSpan {
+export function useSleepSpan(machines: readonly Machine[]): SleepSpan {
   const { t } = useStrings(holdStrings);
   const now = useServerNow();
   const [choice, choose] = useState<SpanChoice>('untilWoken');
@@ -39,11 +42,13 @@ export function useSleepSpan(): SleepSpan {
     if (choice === 'untilWoken') return { reason: 'manual', until: null };
     return valid ? { reason: 'manual', until: new Date(endMs).toISOString() } : undefined;
   };
+  const hold = holdOf();
   return {
     choice,
     choose,
     minutesField: { value: typed, error, onChangeText },
-    hold: holdOf(),
+    hold,
+    heldLongerCount: machines.filter((each) => hold?.until && isHeldPast(each, hold.until)).length,
     pinEnd: () => setPinned({ minutes, endMs }),
   };
 }

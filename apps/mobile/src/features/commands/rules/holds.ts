@@ -19,6 +19,10 @@ export function wordHold({ reason, until }: Hold, locale: Locale): string {
   return until ? t('manualUntil', { when: formats[locale].dateTime(until) }) : t(reason);
 }
 
+/** No hold shortens another, so this machine would not wake at that time. */
+export const isHeldPast = ({ hold }: Machine, time: string): boolean =>
+  !!hold && hold.reason !== 'repair' && (!hold.until || Date.parse(hold.until) > Date.parse(time));
+
 /** Ends only a hold that the phone is showing. One that it has not heard of refuses the Run. */
 export function orderToRun({ hold }: Machine): OrderRequest {
   const needsEnding = hold && !mayWakeHeld(hold.reason, { isSelection: false });
