@@ -92,6 +92,21 @@ test('enabling a rule that conflicts names the other rule and leaves it off', as
   expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
 });
 
+test("a rule's switch that is saved late leaves a form open that was begun meanwhile", async () => {
+  const rule = { action: 'wake', days: [0], time: '06:00', timezone: 'UTC', enabled: true };
+  answer(scheduleApi.list, { items: [rule], next: null });
+  const replies = [];
+  answer(scheduleApi.replace, () => new Promise((reply) => replies.push(reply)));
+  renderScreen(SchedulesScreen, { machineId });
+  fireEvent(await screen.findByLabelText(/^Enabled/), 'valueChange', false);
+  fireEvent.press(screen.getByRole('button', { name: 'Add a rule' }));
+  const row = () => screen.getByRole('button', { name: /06:00/ });
+  await waitFor(() => expect(row()).toBeDisabled());
+  await waitFor(() => replies[0]({ changed: 1, skipped: [] }));
+  await waitFor(() => expect(row()).toBeEnabled());
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
 test("the time picker speaks the app's language, not the phone's", async () => {
   await chooseLocale('pt-BR');
   renderScreen(() => <TimeField label="Horário" value="18:00" />);

@@ -45,8 +45,11 @@ export function SchedulesScreen({
   const obstacle = machine && obstacleTo(machine, 'setMode');
 
   const onChanged = (outcome: RulesOutcome): void => {
-    setEditing(null);
     if (outcome.skipped.length > 0) setPartlyChanged(outcome);
+  };
+  const onEdited = (outcome: RulesOutcome): void => {
+    setEditing(null);
+    onChanged(outcome);
   };
   const add = (): void => {
     if (machineId) return setEditing({ machineIds: [machineId], saved: null });
@@ -103,7 +106,7 @@ export function SchedulesScreen({
           />
         </RowGroup>
       )}
-      {editing && <RuleSheet {...editing} onChanged={onChanged} onClose={() => setEditing(null)} />}
+      {editing && <RuleSheet {...editing} onChanged={onEdited} onClose={() => setEditing(null)} />}
       {partlyChanged && (
         <OutcomeSheet
           outcome={partlyChanged}
