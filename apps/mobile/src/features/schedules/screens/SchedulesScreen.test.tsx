@@ -34,7 +34,7 @@ function pick(label, choice) {
 }
 
 function pickTime(hours, minutes) {
-  if (!onIos) fireEvent.press(screen.getByRole('button', { name: /^Time/ }));
+  if (!onIos) fireEvent.press(screen.getByRole('button', { name: /^Time \d/ }));
   const picker = onIos
     ? screen.UNSAFE_getByType(DateTimePicker).props
     : DateTimePickerAndroid.open.mock.lastCall[0];
