@@ -8,8 +8,8 @@ import { warranty } from './0006-warranty';
 import { sites } from './0007-sites';
 import { holds } from './0008-holds';
 import { delivery } from './0009-delivery';
-import { history } from './0011-history';
 import { alerts } from './0010-alerts';
+import { history } from './0011-history';
 import { protection } from './0012-protection';
 
 export const migrations: Migrations = {
@@ -22,7 +22,7 @@ export const migrations: Migrations = {
   '0007-sites': sites,
   '0008-holds': holds,
   '0009-delivery': delivery,
-  '0011-history': history,
   '0010-alerts': alerts,
+  '0011-history': history,
   '0012-protection': protection,
 };

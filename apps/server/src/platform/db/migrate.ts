@@ -25,7 +25,9 @@ export async function migrate(db: Db, migrations: Migrations): Promise<void> {
     { up: async (trx) => void (await sql.raw(text).execute(trx)) },
   ]);
   const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  // Otherwise it checks their order by the dates at which they ran, and a date can be wrong.
+  const migrator = new Migrator({ db, provider, allowUnorderedMigrations: true });
+  const { error } = await migrator.migrateToLatest();
   if (!error) return;
   if (/previously executed migration .* is missing/.test(String(error))) {
     throw new RemedyError(
