@@ -118,7 +118,7 @@ export function installLive({ app }: Api, ctx: Context): void {
   const heartbeat = ctx.jobs.every(LIVE_HEARTBEAT_MS * 0.8, 'live heartbeat', async () => {
     // With the database down there is no heartbeat, so phones stop taking their figures for live.
     await dropEndedSessions(everyone());
-    for (const { phones } of everyone()) send(phones, 'heartbeat');
+    for (const { feed, phones } of everyone()) if (feed.isReady) send(phones, 'heartbeat');
   });
   ctx.jobs.afterClockSetBack('live figures', async () =>
     everyone().forEach(({ feed }) => feed.reload()),
