@@ -41,4 +41,5 @@ test('two machines that share a serial are told apart by their MACs', () => {
   const bound = [machine('CLONED0001', 'CLONED0001', MAC_A), machine(MAC_B, 'CLONED0001', MAC_B)];
   const found = [machine('CLONED0001', 'CLONED0001', MAC_B), machine(MAC_A, 'CLONED0001', MAC_A)];
   expect([...pairMachines(bound, found).values()]).toEqual([found[1], found[0]]);
+  expect(pairMachines([bound[0]], [found[0]]).size).toBe(0);
 });

@@ -36,7 +36,7 @@ const hasNoMarks = ({ marks }: Described): boolean => !marks || !hasMarks(marks)
 /** Ways to tell that a found machine is a bound one, the surest first. */
 const proofs: ((bound: Described, found: Described) => boolean)[] = [
   (bound, found) => !!bound.marks && !!found.marks && marksMatch(bound.marks, found.marks),
-  (bound, found) => bound.serial === found.serial,
+  (bound, found) => bound.serial === found.serial && (hasNoMarks(bound) || hasNoMarks(found)),
   (bound, { marks }) => hasNoMarks(bound) && [marks?.serial, marks?.mac].includes(bound.serial),
   // It never showed a mark. One that only hid them, behind a password, may show them now.
   (bound, found) =>
