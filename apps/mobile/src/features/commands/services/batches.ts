@@ -15,9 +15,11 @@ import { advanceBatch } from '../rules/progress';
 import { noticeEnds } from './own-commands';
 import { sendSafely } from './send-safely';
 
+/** Live frames may have brought newer results than the reply's. All else comes only in replies. */
 function withWhatIsKnown(reply: Batch): Batch {
   const known = queryCache.getQueryData<Batch>(queryKeys.batch(reply.id));
-  return known ? advanceBatch(known, reply.results) : reply;
+  const { results, pending } = known ? advanceBatch(known, reply.results) : reply;
+  return { ...reply, results, pending };
 }
 
 function refreshList(): void {
