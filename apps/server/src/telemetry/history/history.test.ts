@@ -147,3 +147,22 @@ test('raw readings go after their hour, and rollups show in each range until the
   await server.advance(2 * DAY);
   expect([await countOf('machine_rollups'), await countOf('fleet_rollups')]).toEqual([0, 0]);
 });
+
+test.each([22 * SECOND, 59 * MINUTE])(
+  'a date that is 40 days ahead for %i ms deletes nothing',
+  async (spanMs) => {
+    const { reportFor, ofMachine, ofFleet } = await fleet();
+    await reportFor(5 * MINUTE);
+    await server.advance(2 * MINUTE);
+    for (const [wrongByMs, forMs] of [
+      [40 * DAY, spanMs],
+      [0, 2 * MINUTE],
+    ]) {
+      server.clock.setWrongBy(wrongByMs);
+      for (const stepMs of [0, forMs / 2, forMs / 2]) await server.advance(stepMs);
+    }
+    expect([(await ofMachine()).meanHashrateThs, (await ofFleet()).meanHashrateThs]).toEqual([
+      100, 100,
+    ]);
+  },
+);
