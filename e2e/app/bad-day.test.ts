@@ -70,7 +70,7 @@ test('2,000 machines: a dead uplink, and a hot aisle that is put to sleep and wo
   await pass(6 * MINUTE);
   await page.getByRole('link', { name: '2 active alerts', exact: true }).click();
   await expect(chip('Active')).toBeChecked();
-  await expect(alerts).toHaveText([/Hardware fault/, /Hardware fault/]);
+  await expect(alerts).toHaveText([/Hardware fault2 machines/]);
 
   await page.goto('/app/');
   await chip('Hibernating 80').click();

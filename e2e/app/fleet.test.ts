@@ -87,7 +87,7 @@ test('follows reports, and drops the figures of a machine that fell silent', asy
 
   agent.set(second!, { tempsC: [90], hashrateThs: 0.6 });
   await agent.report();
-  const shed = page.getByRole('button', { name: /Galpão/ });
+  const shed = rows.filter({ hasText: 'Galpão' });
   await expect(shed).toContainText('Too hot: a board at 90 °C, limit 85 °C');
   await expect(shed).toContainText('0.6 TH/s');
 

@@ -53,7 +53,7 @@ test("a relay's QR code fills the serial and the code", async ({ page, server, o
   await expect(page.getByLabel('Claim code')).toHaveValue(groupInFours(label.claimCode));
   await expect(page.getByLabel('Serial number')).toHaveValue(label.serial);
   await page.getByRole('button', { name: 'Bind machine' }).click();
-  await expect(page.getByRole('heading', { name: label.serial })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Antminer S19 0017' })).toBeVisible();
 
   expect((await owner.call(machineApi.list)).items).toMatchObject([{ serial: label.serial }]);
   expect(fetched.filter((url) => !url.startsWith(server.url))).toEqual([]);

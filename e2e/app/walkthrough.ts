@@ -217,4 +217,5 @@ export async function walkSignedOut(page: Page, { email }, stop: Stop) {
   await expect(page.getByText('rigdeck mail')).toBeVisible();
   await stop('verify');
   await sheet('not me', /^(Not me|Não fui eu)$/);
+  await press(page, /^(Back|Voltar)$/);
 }

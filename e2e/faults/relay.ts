@@ -69,6 +69,8 @@ export class Relay {
   tempt(spanMs: number) {
     const { world, link, rigs } = this;
     const onceIn = (seconds: number) => spanMs / (seconds * SECOND);
+    // Only a crash soon after a write can show that the journal is missing.
+    if (this.sabotage.forgetsJournal && world.isStormy) this.crashPoint = 'after write';
     if (world.chance(onceIn(150))) this.crashPoint ??= world.next(crashPoints);
     if (world.strikes('link stalled', onceIn(400))) link.stall();
     if (world.strikes('link cut', onceIn(400))) link.cut(world.between(0, 100) * SECOND);

@@ -79,11 +79,17 @@ describe.each([
     expect(await (await owner.fetch(path)).json()).toMatchObject(lastingPartsOf(reply));
   });
 
-  test.each(charts)('draws %s with the same rollups and last reading', async (path, before) => {
+  test.each(charts)('draws %s with the same rollups', async (path, before) => {
     const { points } = await (await owner.fetch(path)).json();
     const rollups = before.points.filter(({ ts }) => ts < '2027-01-06T23:05');
     expect(rollups).toHaveLength(6);
     expect(points.slice(0, 6)).toMatchObject(lastingPartsOf(rollups));
+  });
+
+  // The fleet's last point is left out, since it is now weighted by time.
+  const machineCharts = charts.filter(([path]) => path.startsWith('/machines'));
+  test.each(machineCharts)('ends %s with the same reading', async (path, before) => {
+    const { points } = await (await owner.fetch(path)).json();
     const { hashrateThs, powerW } = before.points.at(-1);
     expect(points.at(-1)).toMatchObject({ hashrateThs: expect.closeTo(hashrateThs, -1), powerW });
   });

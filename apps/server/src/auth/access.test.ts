@@ -13,7 +13,14 @@ import { describe, expect, test } from 'vitest';
 import { newUser, startTestServer, until } from '../testing';
 import type { ApiClient } from '../testing/client';
 import { BEHIND_PROXY, BERLIN, callsTo, newScript, outcome, RIO } from './testing/accounts';
-import { furnishedAccount, LOCATE, NIGHTLY, order, PROFILE } from './testing/furnished-account';
+import {
+  furnishedAccount,
+  HIBERNATE,
+  LOCATE,
+  NIGHTLY,
+  order,
+  PROFILE,
+} from './testing/furnished-account';
 import { openPhone } from '../testing/phone';
 
 const server = await startTestServer({ env: BEHIND_PROXY });
@@ -53,6 +60,7 @@ async function send(client: ApiClient, { method, path }: Route, ids: Ids = {}, m
     id: randomUUID(),
     name: 'Renamed',
     region: 'DE',
+    reason: 'manual',
     ...LOCATE,
     ...NIGHTLY,
     ...PROFILE,
@@ -147,6 +155,8 @@ describe("a script's token", () => {
     ['switch', [...reading, ...switching]],
   ] as const)('of scope %s opens its own routes and no other', async (scope, open) => {
     const { user, ids } = await furnishedAccount(server);
+    // Its machine is too hot, and a script could not end the hold that this brings.
+    await user.call(machineApi.endHold, { params: { id: ids.machineId } });
     const script = await newScript(user, scope);
     const stranger = await newScript(await newUser(server), scope);
     const asked = { ...HIBERNATE, machineIds: [ids.machineId] };

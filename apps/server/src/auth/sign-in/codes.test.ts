@@ -120,6 +120,8 @@ describe('the lock', () => {
     const owner = await home.signUp();
     for (let round = 0; round < 4; round++) {
       await home.guessWrong(owner.email, 5);
+      // Mail that is still unsent after a day is given up.
+      await server.advance(0);
       server.clock.jump(gapMs);
     }
     return owner;
