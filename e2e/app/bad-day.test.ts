@@ -31,11 +31,11 @@ test('2,000 machines: a dead uplink, and a hot aisle that is put to sleep and wo
       await reportAll();
     }
   }
-  async function orderAllThatMatch(order: string) {
+  async function orderAllThatMatch(order: string, group: string) {
     await button(page, 'Select').click();
     await button(page, 'Select all 80 that match').click();
     await button(page, order).click();
-    await expect(sheet).toContainText('80 are readyHall A Aisle 1 Slot 1,');
+    await expect(sheet).toContainText(`80 are ${group}Hall A Aisle 1 Slot 1,`);
   }
 
   // Hall A Aisle 11 and Hall B Aisle 1 each have a fault of another kind.
@@ -57,7 +57,7 @@ test('2,000 machines: a dead uplink, and a hot aisle that is put to sleep and wo
   await chip('Faulty 82').click();
   await page.getByLabel('Search by name or serial').fill('hall a aisle 1');
   await expect(chip('Faulty 80')).toBeChecked();
-  await orderAllThatMatch('Hibernate');
+  await orderAllThatMatch('Hibernate', 'ready');
   await button(sheet, 'Hibernate').click();
   await expect(page.getByText('80 of 80 done')).toBeVisible();
   expect(serialsOf(near.agent.framesOf('command'))).toEqual(serialsOf(hot));
@@ -74,7 +74,8 @@ test('2,000 machines: a dead uplink, and a hot aisle that is put to sleep and wo
 
   await page.goto('/app/');
   await chip('Hibernating 80').click();
-  await orderAllThatMatch('Run');
+  await orderAllThatMatch('Run', 'kept asleep for a fault or heat');
+  await sheet.getByRole('switch', { name: 'I have checked these' }).click();
   await expect(sheet).toContainText('+258.4 kW');
   await button(sheet, 'Run').click();
   await expect(page.getByText(/^[2-8]0 of 80 done/)).toBeVisible();

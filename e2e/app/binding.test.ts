@@ -33,7 +33,7 @@ test('a machine whose relay checks in is bound, and shows as online', async ({
   await expect(page.getByText(/2.4 GHz/)).toBeVisible();
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await button(page, 'Copy command').click();
-  await expect(page.getByText('Copied')).toBeVisible();
+  await expect(page.getByText('Copied', { exact: true })).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     `rigdeck-agent run --server ${server.url} --ca ca.pem --page-host 0.0.0.0 --miner MINER_ADDRESS`,
   );

@@ -60,18 +60,18 @@ export async function furnish(server, owner) {
   const { challengeId } = await server.anonymous.call(authApi.login, { body: login });
   const code = await mailedCode(server, owner.email);
   await server.anonymous.call(authApi.verifyCode, { body: { challengeId, code } });
-  // So that unbinding asks for the password.
-  await server.ctx.db
-    .updateTable('sessions')
-    .set({ password_given_at: new Date(0) })
-    .execute();
+  const requireStepUp = () =>
+    server.ctx.db
+      .updateTable('sessions')
+      .set({ password_given_at: new Date(0) })
+      .execute();
 
   agent.bound.delete(silent.serial);
   agent.set(hot.serial, { tempsC: [71, 89, 74] });
   agent.set(stolen.serial, { tempsC: [70, 87, 72], pool: { ...pool, worker: 'x9.rig' } });
   server.clock.jump(2 * MINUTE);
   await agent.report();
-  return { healthy, hot, asleep, stolen, silent, batch, email: owner.email };
+  return { healthy, hot, asleep, stolen, silent, batch, email: owner.email, requireStepUp };
 }
 
 const press = (page: Page, name: RegExp) => page.getByRole('button', { name }).last().click();
@@ -144,6 +144,7 @@ export async function walkSignedIn(page: Page, account, stop: Stop) {
   await sheet('keep asleep', /^(Keep asleep|Manter hibernando)/);
   await sheet('repair', /^(In repair|Em reparo)/);
   await sheet('rename', /^(Rename|Renomear)/);
+  await account.requireStepUp();
   const unbind = /^(Unbind|Desvincular)/;
   await sheet('unbind', unbind, () => sheet('step-up', unbind));
   await press(page, /^Pools/);
