@@ -1,3 +1,4 @@
+import { forgetUnsentLanguage } from '@/features/account/services/language';
 import { setBackgroundCheck } from '@/features/alerts/services/background-check';
 import { forgetDeviceNotes } from '@/features/alerts/services/device-notes';
 import { forgetPushes } from '@/features/alerts/services/pushes';
@@ -24,4 +25,5 @@ export const signOutWipes: readonly SignOutHook[] = [
   forgetPushes,
   forgetDeviceNotes,
   forgetWarranties,
+  forgetUnsentLanguage,
 ];
