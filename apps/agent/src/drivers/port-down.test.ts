@@ -57,7 +57,8 @@ it('offers no sleep through the older API of a WhatsMiner whose port 4433 is dow
 it('still wakes a sleeping WhatsMiner whose port 4433 is down', async () => {
   const { machine, miner } = await simulated({
     family: 'whatsminer-v3',
-    state: { mode: 'hibernating' },
+    // API v2 signs in as another account than v3 does.
+    state: { mode: 'hibernating', password: 'admin' },
     faults: { downPort: 'whatsminer' },
   });
   await miner.controls.mode!.write('running', writeContext());

@@ -6,7 +6,7 @@ import {
   type Severity,
 } from '@rigdeck/contract';
 
-export interface OutgoingNotice extends PushNotice {
+interface OutgoingNotice extends PushNotice {
   /** Opens what it is about in the web app. */
   link: string;
 }

@@ -1,7 +1,7 @@
 import { alertApi, historyApi, HOUR, machineApi, MINUTE, SECOND } from '@rigdeck/contract';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { newAgent, newFleet, newUser, startTestServer, until } from '../testing';
+import { newFleet, newUser, startTestServer, until } from '../testing';
 
 const server = await startTestServer();
 server.clock.freeze();

@@ -60,11 +60,9 @@ test.each(
       await home.reset(email, await home.codeFor(email));
     },
     'a password change': (owner) =>
-      home
-        .as(owner)
-        .call(authApi.changePassword, {
-          body: { currentPassword: PASSWORD, password: NEW_PASSWORD },
-        }),
+      home.as(owner).call(authApi.changePassword, {
+        body: { currentPassword: PASSWORD, password: NEW_PASSWORD },
+      }),
     'signing out everywhere': (owner) => home.as(owner).call(authApi.logoutAll),
     "the host's revoke-sessions": ({ email }) => revokeSessionsOf(server.ctx, email),
   }),

@@ -19,8 +19,6 @@ export type Progress =
   | { stage: 'acked'; ack: Ack; dueAt: Date }
   | { stage: 'ended'; ending: Ending; error: string | null; ack: Ack | null };
 
-export type Stage = Progress['stage'];
-
 /** A `Progress` as it is stored. */
 export interface ProgressColumns {
   state: CommandState;
