@@ -21,7 +21,11 @@ function startedTwice({ writes }: Case) {
   return once.length > 1 || new Set(writes.map(({ start }) => start)).size > 1;
 }
 
-function ranLate({ command, writes }: Case) {
+/** A copy of a relay knows nothing of a command that the original is still carrying out. */
+const wasEndedByCopy = ({ error, updated_at: endedAt }: CommandRow, { copiedSpans }: Rig) =>
+  error === 'unconfirmed' && copiedSpans.some(({ from, to }) => from <= +endedAt && +endedAt <= to);
+
+function ranLate({ command, rig, writes }: Case) {
   if (writes.length === 0) return false;
   const { acked_at: ackedAt, sent_at: sentAt, created_at: createdAt, type } = command;
   if (!ackedAt || !sentAt) return true;
@@ -31,7 +35,7 @@ function ranLate({ command, writes }: Case) {
     +ackedAt - +minuteBeganAt > MINUTE ||
     writes[0]!.start.at > +ackedAt + PROCEED_WINDOW_MS ||
     writes[0]!.at > writes[0]!.start.at + START_WINDOW_MS ||
-    writes.at(-1)!.at > +command.updated_at
+    (writes.at(-1)!.at > +command.updated_at && !wasEndedByCopy(command, rig))
   );
 }
 

@@ -51,7 +51,7 @@ export class Relay {
       this.latestFrames = [...this.latestFrames.slice(-5), frame];
       this.receive(frame);
     };
-    link.onHandover = () => this.life.runner!.distrustEarlierAcks();
+    link.onHandover = () => this.life.runner!.noteHandover();
     this.boot();
   }
 

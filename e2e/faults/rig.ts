@@ -21,6 +21,8 @@ export class Rig {
   readonly serial = randomSerial();
   readonly history: (RigState & { since: number })[];
   readonly powerCuts: number[] = [];
+  /** When a copy of its relay could answer for it. */
+  readonly copiedSpans: { from: number; to: number }[] = [];
   /** The machine that now answers where the relay expects this one. */
   atItsAddress: Rig = this;
   temper: 'sound' | 'deaf' | 'mute' | 'slow' = 'sound';

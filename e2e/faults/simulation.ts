@@ -102,7 +102,10 @@ export async function simulate(server: StandIn, { without = [], ...plan }: Plan)
     const copy = world.pick(originals).copy();
     world.note('relay copied');
     relays.push(copy);
-    timeline.after(world.between(10, 60) * SECOND, () => copy.stop());
+    const lifeMs = world.between(10, 60) * SECOND;
+    const span = { from: timeline.now, to: timeline.now + lifeMs + STEP_MS.calm };
+    for (const rig of copy.rigs) rig.copiedSpans.push(span);
+    timeline.after(lifeMs, () => copy.stop());
   }
 
   async function takeSafeguardsAway() {

@@ -88,7 +88,7 @@ export async function openAgent(options: AgentOptions): Promise<Agent> {
       }
     },
     trouble: () => health.trouble,
-    onHandover: () => runner.distrustEarlierAcks(),
+    onHandover: () => runner.noteHandover(),
     onCommand: (frame) => runner.receive(frame),
     onChange: options.onChange,
   });

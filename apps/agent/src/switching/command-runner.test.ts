@@ -141,12 +141,22 @@ test('a journal cut at any byte never says that a restart which ran did not star
 test('an ack proves nothing once a copy of the agent has had the link', async () => {
   const rig = await antminer();
   const before = await rig.offer('restart');
-  rig.runner.distrustEarlierAcks();
+  rig.runner.noteHandover();
   const after = await rig.offer('restart');
   expect([await rig.outcomeOf(before), await rig.outcomeOf(after)]).toEqual([
     'unconfirmed',
     'not_started',
   ]);
+});
+
+test('a write is not repeated once a copy of the agent has had the link', async () => {
+  const rig = await antminer({ ignoresWrites: true });
+  const id = await rig.begin('setMode', hibernate);
+  await rig.clock.advance(10 * SECOND);
+  await expect.poll(() => rig.writes()).toEqual(['sleep']);
+  rig.runner.noteHandover();
+  expect(await rig.outcomeOf(id)).toBe('not_applied');
+  expect(rig.writes()).toEqual(['sleep']);
 });
 
 test('runs the writes to one machine in order, and lets locate pass', async () => {

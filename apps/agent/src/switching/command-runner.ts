@@ -48,6 +48,7 @@ export class CommandRunner {
    */
   private trustedAcks = new WeakSet<JournalEntry>();
   private readonly running = new Set<Promise<void>>();
+  private readonly operations = new Set<Operation>();
   private readonly queue = new KeyedQueue();
   readonly lights: Lights;
   private draining = false;
@@ -66,8 +67,10 @@ export class CommandRunner {
   }
 
   /** Another process with this agent's secret has had the link, and may have taken its commands. */
-  distrustEarlierAcks(): void {
+  noteHandover(): void {
     this.trustedAcks = new WeakSet();
+    // A write now could undo a later command that the other process carried out.
+    for (const operation of this.operations) operation.stopWriting();
   }
 
   /** Starts nothing new, and resolves when the commands under way have ended. */
@@ -130,13 +133,14 @@ export class CommandRunner {
       lastWriteBy: firstAckAt + deadlineMs / 2,
       giveUpAt: firstAckAt + deadlineMs - RESULT_MARGIN_MS,
     });
-    try {
-      await journal.record({ stage: 'started', id, serial, mode: plan.mode });
-    } catch {
-      return this.end(id, 'not_started');
-    }
     const perform = (): Promise<CommandError | undefined> => carryOut(plan, operation, clock);
-    await this.end(id, await (type === 'locate' ? perform() : this.queue.run(serial, perform)));
+    this.operations.add(operation);
+    const error = await journal.record({ stage: 'started', id, serial, mode: plan.mode }).then(
+      () => (type === 'locate' ? perform() : this.queue.run(serial, perform)),
+      () => 'not_started' as const,
+    );
+    this.operations.delete(operation);
+    await this.end(id, error);
   }
 
   /** A crash came after the start. Only a mode proves by itself that the command took effect. */

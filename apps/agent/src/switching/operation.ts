@@ -77,6 +77,10 @@ export class Operation {
     return this.target().miner.controls;
   }
 
+  stopWriting(): void {
+    this.limits.startBy = this.limits.lastWriteBy = -Infinity;
+  }
+
   /** Makes no further write, and stops reading back. */
   abandon(): void {
     this.limits.lastWriteBy = this.limits.giveUpAt = -Infinity;
