@@ -6,6 +6,7 @@ import {
   historyApi,
   HOUR,
   machineApi,
+  scheduleApi,
 } from '@rigdeck/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -36,6 +37,7 @@ async function show(Screen, machines, confirmed = true, agents = []) {
   for (const list of [commandApi.list, commandApi.listBatches]) {
     answer(list, { items: [], next: null });
   }
+  answer(scheduleApi.nextSwitch, { next: { mode: 'running', at: SEEN_AT, rule: null } });
   answer(machineApi.listAgents, { items: agents, next: null });
   for (const history of [historyApi.fleet, historyApi.machine]) answer(history, day);
   useFleet.setState({ ...aPicture(machines), confirmed });
@@ -81,6 +83,11 @@ test('switches nothing from a saved picture, until the server confirms it', asyn
   for (const control of controls()) expect(control).toBeDisabled();
   act(() => useFleet.setState({ confirmed: true }));
   for (const control of controls()) expect(control).toBeEnabled();
+});
+
+test('says what will next wake a machine', async () => {
+  await show(MachineDetailScreen, [aMiner('ASLEEP01', {}, { mode: 'hibernating' })]);
+  expect(await screen.findByText(/^Wakes .*Mar 1/)).toBeOnTheScreen();
 });
 
 test('points at the relay only while all of its machines are offline', async () => {
