@@ -39,7 +39,10 @@ function lastingPartsOf(reply) {
 }
 
 async function restoreTheBackup(host) {
-  expect(await host.run('restore', backupFile, '--move')).toMatchObject({ code: 0, stderr: '' });
+  expect(await host.run('restore', backupFile, '--move')).toMatchObject({
+    code: 0,
+    stdout: 'Restored 966 rows.\n',
+  });
 }
 
 async function leaveAtTheOldSchema(host) {

@@ -16,7 +16,7 @@ const kindOfColumn = {
   float8: 'number',
   bool: 'boolean',
   timestamptz: 'Date',
-  date: 'Date',
+  date: 'string',
 };
 
 function kindOfType(checker, type) {
