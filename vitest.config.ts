@@ -5,18 +5,23 @@ const shared = {
   hookTimeout: 120_000,
   execArgv: ['--import', new URL('scripts/register-tsx.js', import.meta.url).href],
 };
-const serverTests = ['apps/server/src/**/*.test.ts', 'e2e/{system,upgrade}/**/*.test.ts'];
+const server = {
+  ...shared,
+  include: ['apps/server/src/**/*.test.ts', 'e2e/{system,upgrade}/**/*.test.ts'],
+  // Loading the server anew for each file would take longer than most files' tests.
+  isolate: false,
+  setupFiles: 'apps/server/src/testing/each-file.ts',
+};
 
 export default defineConfig({
   test: {
     projects: [
       { test: { ...shared, name: 'unit', include: ['{packages/*,apps/agent}/src/**/*.test.ts'] } },
-      { test: { ...shared, name: 'embedded', include: serverTests } },
+      { test: { ...server, name: 'embedded' } },
       {
         test: {
-          ...shared,
+          ...server,
           name: 'postgres',
-          include: serverTests,
           globalSetup: 'apps/server/src/testing/postgres-setup.ts',
         },
       },

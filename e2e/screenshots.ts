@@ -30,3 +30,5 @@ await capture('machine', `machines/${healthy.id}`);
 await capture('alerts', 'alerts');
 await browser.close();
 await server.stop();
+// The database's thread would keep the process alive.
+process.exit();

@@ -1,4 +1,4 @@
-import { afterAll, inject } from 'vitest';
+import { inject } from 'vitest';
 import { startStandIn, type StandIn, type StandInOptions } from './stand-in';
 import { createDatabase } from './throwaway-postgres';
 
@@ -10,7 +10,8 @@ export { newUser } from './users';
 export const onPostgres = inject('postgresUrl') !== undefined;
 
 const started: StandIn[] = [];
-afterAll(() => Promise.all(started.map((server) => server.stop())));
+
+export const stopTestServers = () => Promise.all(started.splice(0).map((server) => server.stop()));
 
 /** The setting for a new, empty database of this project's kind. */
 export async function databaseEnv(): Promise<Record<string, string>> {

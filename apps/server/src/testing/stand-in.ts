@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { sql } from 'kysely';
 import { pino } from 'pino';
 import { distrustRestoredData } from '../backup/after-restore';
 import { inspect } from '../backup/format';
@@ -10,13 +9,12 @@ import { restoreBackup } from '../backup/restore';
 import { writeBackup } from '../backup/write';
 import { contextOver, holdDatabase } from '../open-context';
 import { readConfig } from '../platform/config';
-import { openEmbedded } from '../platform/db/embedded';
 import { MailSpool } from '../platform/mail/spool';
 import { caFileOf } from '../platform/tls';
 import { startServer } from '../server';
 import { ApiClient } from './client';
 import { freePort } from './free-port';
-import { migratedImage } from './migrated-image';
+import { borrowMemoryDatabase, emptyDatabase, returnMemoryDatabase } from './memory-databases';
 
 /** Real time plus an offset or, once frozen, only what `jump` adds. */
 export function movableClock() {
@@ -66,8 +64,7 @@ export async function startStandIn({
       },
     },
   );
-  const database =
-    config.databaseUrl || onDisk ? undefined : openEmbedded({ image: await migratedImage() }, log);
+  let database = config.databaseUrl || onDisk ? undefined : await borrowMemoryDatabase(log);
   const start = () => startServer(config, { log, time: clock.ofServer, database, webRoot });
 
   let running = await start();
@@ -108,7 +105,7 @@ export async function startStandIn({
         await running.close();
         clock.jump(downForMs);
         const { db, close } = await holdDatabase(config, log, database);
-        await sql`drop schema public cascade; create schema public`.execute(db);
+        await emptyDatabase({ db });
         await restoreBackup(
           db,
           config,
@@ -122,7 +119,8 @@ export async function startStandIn({
     },
     async stop() {
       await running.close();
-      await database?.close();
+      if (database) await returnMemoryDatabase(database);
+      database = undefined;
       await rm(dataDir, { recursive: true, force: true });
     },
   };
