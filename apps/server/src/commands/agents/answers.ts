@@ -1,8 +1,9 @@
-import { SECOND, type AgentFrameOf } from '@rigdeck/contract';
+import { SECOND, type AgentFrameOf, type ServerFrame } from '@rigdeck/contract';
+import type { AgentLink } from '../../platform/agent-links';
 import type { Context } from '../../platform/context';
 import { anyOf } from '../../platform/db/database';
 import { unsealPools } from '../../pools/slots';
-import { inCommandTransaction, type CommandTransaction } from '../store/transaction';
+import { inCommandTransaction } from '../store/transaction';
 import type { CommandQueue } from '../rules/queue';
 import type { QueuedCommand } from '../rules/command';
 
@@ -10,6 +11,7 @@ import type { QueuedCommand } from '../rules/command';
 const REPORT_LAG_MS = 3 * SECOND;
 
 export interface Answer {
+  link: AgentLink;
   agentId: string;
   userId: string;
   frame: AgentFrameOf<'ack' | 'result'>;
@@ -17,14 +19,10 @@ export interface Answer {
   receivedAt: number;
 }
 
-function proceed(
-  { ctx, frames }: CommandTransaction,
-  agentId: string,
-  command: QueuedCommand,
-): void {
+function proceedFrame({ keys }: Context, command: QueuedCommand): ServerFrame {
   const payload =
-    command.type === 'setPools' ? { pools: unsealPools(ctx.keys, command) } : command.payload;
-  frames.push([agentId, { type: 'proceed', id: command.id, payload }]);
+    command.type === 'setPools' ? { pools: unsealPools(keys, command) } : command.payload;
+  return { type: 'proceed', id: command.id, payload };
 }
 
 /** The phone, and the next command's checks, should see the mode no later than `done`. */
@@ -42,9 +40,11 @@ function isAheadOfItsReport(
 }
 
 /** Applies acks and results in their order, and returns those that should be tried again shortly. */
-export function applyAnswers(ctx: Context, answers: Answer[]): Promise<Answer[]> {
+export async function applyAnswers(ctx: Context, answers: Answer[]): Promise<Answer[]> {
   const userIds = answers.map(({ userId }) => userId);
-  return inCommandTransaction(ctx, userIds, async (tx) => {
+  const early: Answer[] = [];
+  const replies: [AgentLink, ServerFrame][] = [];
+  await inCommandTransaction(ctx, userIds, async (tx) => {
     const rows = await tx.trx
       .selectFrom('commands')
       .select(['id', 'machine_id', 'acked_by'])
@@ -53,9 +53,8 @@ export function applyAnswers(ctx: Context, answers: Answer[]): Promise<Answer[]>
     const known = new Map(rows.map((row) => [row.id, row]));
     await tx.load(rows.map((row) => row.machine_id));
 
-    const early: Answer[] = [];
     for (const answer of answers) {
-      const { agentId, frame, receivedAt } = answer;
+      const { link, agentId, frame, receivedAt } = answer;
       const row = known.get(frame.id);
       const queue = row && tx.queues.get(row.machine_id);
       const command = queue?.find(frame.id);
@@ -63,13 +62,17 @@ export function applyAnswers(ctx: Context, answers: Answer[]): Promise<Answer[]>
         if (!queue || !command) continue;
         if (frame.ok && isAheadOfItsReport(queue, command, receivedAt)) early.push(answer);
         else queue.conclude(command, agentId, frame.ok ? null : frame.error || 'unconfirmed');
+      } else if (ctx.agents.byAgentId.get(agentId) !== link) {
+        // The next link may be a copy's, which must ack for itself when the offer is repeated.
+        continue;
       } else if (command && queue?.machine.agent_id === agentId) {
         // A repeated ack gets nothing, nor does one for a command that a hibernate overtook.
-        if (queue.ack(command, agentId)) proceed(tx, agentId, command);
+        if (queue.ack(command, agentId)) replies.push([link, proceedFrame(ctx, command)]);
       } else if (row?.acked_by !== agentId) {
-        tx.frames.push([agentId, { type: 'drop', id: frame.id }]);
+        replies.push([link, { type: 'drop', id: frame.id }]);
       }
     }
-    return early;
   });
+  for (const [link, reply] of replies) link.send(reply);
+  return early;
 }

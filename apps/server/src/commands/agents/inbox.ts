@@ -39,7 +39,7 @@ export class AnswerInbox {
       this.acks.length + this.results.length >= MAX_WAITING;
     // Nothing is lost: after reconnecting it is asked about its commands.
     if (isFull) return link.close();
-    this.keep([{ agentId, userId, frame, receivedAt: performance.now() }]);
+    this.keep([{ link, agentId, userId, frame, receivedAt: performance.now() }]);
   }
 
   private keep(answers: Answer[]): void {

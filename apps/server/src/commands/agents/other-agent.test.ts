@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { commandApi } from '@rigdeck/contract';
 import { expect, test } from 'vitest';
 import { newFleet, newUser, startTestServer, until } from '../../testing';
+import { locate, newSite } from '../testing/site';
 
 const server = await startTestServer();
 
@@ -30,4 +31,17 @@ test("the account's other agent can neither start a command nor say how it ended
   await until(async () => (await state()) === 'acked');
   await intrude({ type: 'result', id, ok: true });
   expect(await state()).toBe('acked');
+});
+
+test('an ack on a link that was replaced lets no copy of the agent proceed', async () => {
+  const site = await newSite(server);
+  const { agent, agentId } = site;
+  agent.policy = 'ignore';
+  const command = await site.send(locate);
+  const oldLink = server.ctx.agents.byAgentId.get(agentId);
+  await site.dropLink();
+  await agent.connect();
+  server.ctx.agents.emit('ack', oldLink, { type: 'ack', id: command.id });
+  await server.advance(0);
+  expect([(await site.read(command.id)).state, site.proceeded()]).toEqual(['sent', []]);
 });

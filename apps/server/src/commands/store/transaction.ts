@@ -28,8 +28,8 @@ export interface MachineRef {
 export class CommandTransaction {
   /** By machine id. */
   readonly queues = new Map<string, CommandQueue>();
-  /** What agents are told once the transaction has committed, by agent id. */
-  readonly frames: [string, ServerFrame][] = [];
+  /** What agents are offered once the transaction has committed, by agent id. */
+  readonly offers: [string, ServerFrame][] = [];
   private readonly stored = new Map<string, MachineRow>();
 
   private constructor(
@@ -120,7 +120,7 @@ export class CommandTransaction {
       for (const { id, type: commandType, progress } of changed) {
         if (progress.stage === 'awaitingLink') elsewhere.set(agentId, []);
         if (progress.stage !== 'sent') continue;
-        this.frames.push([agentId, { type: 'command', id, serial, commandType }]);
+        this.offers.push([agentId, { type: 'command', id, serial, commandType }]);
       }
     }
     await publishEach(this.trx, 'command_ready', elsewhere);
@@ -134,14 +134,14 @@ export async function inCommandTransaction<T>(
   work: (tx: CommandTransaction) => Promise<T>,
   beforeLocking?: (trx: Db) => Promise<unknown>,
 ): Promise<T> {
-  const { result, frames } = await ctx.db.transaction().execute(async (trx) => {
+  const { result, offers } = await ctx.db.transaction().execute(async (trx) => {
     await beforeLocking?.(trx);
     const tx = await CommandTransaction.open(ctx, trx, userIds, true);
     const result = await work(tx);
     await tx.save();
-    return { result, frames: tx.frames };
+    return { result, offers: tx.offers };
   });
-  for (const [agentId, frame] of frames) ctx.agents.byAgentId.get(agentId)?.send(frame);
+  for (const [agentId, frame] of offers) ctx.agents.byAgentId.get(agentId)?.send(frame);
   return result;
 }
 
