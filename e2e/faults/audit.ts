@@ -87,10 +87,12 @@ const rules = {
   'left pending': ({ command }: Case) => isPendingState(command.state),
 };
 
+export type Breach = keyof typeof rules;
+
 /** For each promise, the commands that broke it. */
 function breachesIn(cases: Case[]) {
   const found = Object.entries(rules).map(([name, isBroken]) => [name, cases.filter(isBroken)]);
-  return Object.fromEntries(found) as Record<keyof typeof rules, Case[]>;
+  return Object.fromEntries(found) as Record<Breach, Case[]>;
 }
 
 function outcomesOf(cases: Case[]) {

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@rigdeck/contract';
+import { HOUR, isPendingState, MINUTE, SECOND } from '@rigdeck/contract';
 import {
   isPending,
   selectCommands,
@@ -6,7 +6,7 @@ import {
 } from '../../apps/server/src/commands/store/commands';
 import type { StandIn } from '../../apps/server/src/testing/stand-in';
 import { until } from '../../apps/server/src/testing/until';
-import { audit } from './audit';
+import { audit, type Breach } from './audit';
 import { Owner, poolsOf } from './owner';
 import { crashPoints } from './relay';
 import { Timeline } from './timeline';
@@ -21,6 +21,7 @@ const COPY_EVERY_MS = 21 * SECOND;
 const BACKUP = { everyMs: 5 * MINUTE, takenAtMs: 90 * SECOND, restoredAtMs: 111 * SECOND };
 /** Time for a queue of commands that each wait out a deadline. */
 const LONGEST_CALM_MS = 60 * MINUTE;
+const LONGEST_WAIT_FOR_BREACHES_MS = 30 * MINUTE;
 
 type Safeguard = 'proceed' | 'journal' | 'holds';
 
@@ -31,8 +32,8 @@ interface Plan {
   accounts: number;
   relaysPerAccount: number;
   machinesPerRelay: number;
-  /** For each, one more small account goes without it, to show that the audit would notice. */
-  without?: Safeguard[];
+  /** One more small account goes without each safeguard, and the storm waits for that breach. */
+  without?: readonly (readonly [Safeguard, Breach])[];
 }
 
 /**
@@ -64,7 +65,8 @@ export async function simulate(server: StandIn, { without = [], ...plan }: Plan)
     Array.from({ length: plan.accounts }, () => enrol(plan.relaysPerAccount)),
   );
   const sabotaged = new Map<Safeguard, Owner>();
-  for (const safeguard of without) sabotaged.set(safeguard, await enrol(3, safeguard));
+  for (const safeguard of new Set(without.map(([each]) => each)))
+    sabotaged.set(safeguard, await enrol(3, safeguard));
   const owners = [...sound, ...sabotaged.values()];
   const originals = owners.flatMap((owner) => owner.relays);
   const relays = [...originals];
@@ -157,10 +159,33 @@ export async function simulate(server: StandIn, { without = [], ...plan }: Plan)
     );
   }
 
+  async function auditsNow() {
+    const kept = (await selectCommands(server.ctx.db).execute()).filter(({ id }) => !lost.has(id));
+    // During the storm, only the commands that have ended can be judged.
+    const judged = kept.filter(({ state }) => !world.isStormy || !isPendingState(state));
+    const auditOf = (some: Owner[]) => audit(world, some, judged, [...lost.values()]);
+    return {
+      ...auditOf(sound),
+      without: new Map([...sabotaged].map(([safeguard, owner]) => [safeguard, auditOf([owner])])),
+    };
+  }
+
+  async function stormUntilSabotageShows() {
+    for (const giveUpAt = timeline.now + LONGEST_WAIT_FOR_BREACHES_MS; timeline.now < giveUpAt;) {
+      const audits = (await auditsNow()).without;
+      if (
+        without.every(([safeguard, breach]) => audits.get(safeguard)!.breaches[breach].length > 0)
+      )
+        return;
+      for (let count = 0; count < 5; count += 1) await step(STEP_MS.stormy);
+    }
+  }
+
   const given = () => sound.reduce((sum, owner) => sum + owner.given, 0);
   const hasCrashedEverywhere = () =>
     crashPoints.every((point) => `relay crashed ${point}` in world.faults);
   while (given() < plan.commands || !hasCrashedEverywhere()) await step(STEP_MS.stormy);
+  await stormUntilSabotageShows();
   world.isStormy = false;
   await calmDown();
   // Whatever is still on its way gets its chance to run late, and held machines their hourly try.
@@ -172,12 +197,5 @@ export async function simulate(server: StandIn, { without = [], ...plan }: Plan)
   for (const relay of relays) relay.stop();
   world.currentStart.disable();
 
-  const kept = (await selectCommands(server.ctx.db).execute()).filter(({ id }) => !lost.has(id));
-  const auditOf = (some: Owner[]) => audit(world, some, kept, [...lost.values()]);
-  return {
-    accepted: given(),
-    faults: world.faults,
-    ...auditOf(sound),
-    without: new Map([...sabotaged].map(([safeguard, owner]) => [safeguard, auditOf([owner])])),
-  };
+  return { accepted: given(), faults: world.faults, ...(await auditsNow()) };
 }

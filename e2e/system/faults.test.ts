@@ -4,6 +4,13 @@ import { onPostgres, startTestServer } from '../../apps/server/src/testing';
 import { crashPoints } from '../faults/relay';
 import { simulate } from '../faults/simulation';
 
+const sabotages = [
+  ['proceed', 'ran late'],
+  ['proceed', 'ran though shown as never started'],
+  ['journal', 'started twice'],
+  ['holds', 'woke a held machine'],
+] as const;
+
 const server = await startTestServer();
 let run: Awaited<ReturnType<typeof simulate>>;
 
@@ -14,7 +21,7 @@ beforeAll(async () => {
     accounts: 2,
     relaysPerAccount: 10,
     machinesPerRelay: 10,
-    without: onPostgres ? ['proceed', 'journal', 'holds'] : [],
+    without: onPostgres ? sabotages : [],
   });
 }, 600_000);
 
@@ -69,12 +76,7 @@ test('commands and holds keep their promises through every fault', () => {
 
 // These try the simulation itself, for which one database is enough.
 describe.runIf(onPostgres)('it notices that', () => {
-  test.each([
-    ['proceed', 'ran late'],
-    ['proceed', 'ran though shown as never started'],
-    ['journal', 'started twice'],
-    ['holds', 'woke a held machine'],
-  ] as const)('without %s, a command %s', (safeguard, breach) => {
+  test.each(sabotages)('without %s, a command %s', (safeguard, breach) => {
     expect(run.without.get(safeguard)!.breaches[breach].length).toBeGreaterThan(0);
   });
 });
