@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { limits, type AgentFrameOf } from '@rigdeck/contract';
 import { uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -18,6 +17,8 @@ const QUEUED_BATCHES = 20;
 const QUEUED_PER_AGENT = limits.machinesPerAgent;
 /** Small frames from many agents share a commit. */
 const GATHER_MS = 100;
+/** This many do not wait. Reports that are kept for long reach the old heap, which is costly to collect. */
+const GATHERED_REPORTS = 500;
 
 interface QueuedFrame {
   link: AgentLink;
@@ -34,6 +35,7 @@ export class Ingest {
   private readonly queue: QueuedFrame[] = [];
   private queuedWeight = 0;
   private draining?: Promise<void>;
+  private endGathering?: () => void;
   private isFinishing = false;
   /** Also at the start, which ends the server's own outage. */
   private hasRefusedReports = true;
@@ -66,6 +68,7 @@ export class Ingest {
     if (deliveries.length === 0) return link.send({ type: 'stored', seq: frame.seq });
     this.queue.push({ link, seq: frame.seq, deliveries });
     this.count(link, deliveries.length);
+    if (this.queuedWeight >= GATHERED_REPORTS) this.endGathering?.();
     this.draining ??= this.drain();
   }
 
@@ -108,9 +111,18 @@ export class Ingest {
         this.count(link, -own.length);
         link.send({ type: stored ? 'stored' : 'busy', seq });
       }
-      if (end < 0) await sleep(Math.max(0, began + GATHER_MS - performance.now()));
+      if (this.queuedWeight < GATHERED_REPORTS) await this.gatherUntil(began + GATHER_MS);
     }
     this.draining = undefined;
+  }
+
+  private async gatherUntil(deadline: number): Promise<void> {
+    const timer = setTimeout(
+      () => this.endGathering?.(),
+      Math.max(0, deadline - performance.now()),
+    );
+    await new Promise<void>((resolve) => (this.endGathering = resolve));
+    clearTimeout(timer);
   }
 
   /** False when the database takes nothing, so that the agents send these again. */
