@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@rigdeck/contract';
 import { checkSilence, redateFutureReports } from '../alerts/offline';
 import type { Context } from '../platform/context';
+import { unhurried } from '../platform/db/unhurried';
 import type { Api } from '../platform/http/api';
 import { Ingest } from './ingest';
 import { Partitions } from './partitions';
@@ -25,7 +26,9 @@ export function installTelemetry(api: Api, ctx: Context): void {
     await ingest.accountForOutage();
     await checkSilence(ctx);
   });
-  ctx.jobs.every(ROLL_UP_EVERY_MS, 'rollups', () => rollUp(ctx, tables.rollups));
+  ctx.jobs.every(ROLL_UP_EVERY_MS, 'rollups', () =>
+    rollUp({ ...ctx, db: unhurried(ctx.db) }, tables.rollups),
+  );
   ctx.jobs.retention(MINUTE, 'old history', () => dropOldHistory(ctx, tables));
   ctx.jobs.retention(HOUR, 'old fleet rollups', () => dropOldFleetRollups(ctx));
   ctx.jobs.every(MINUTE, 'unbound history', () => eraseUnbound(ctx));
