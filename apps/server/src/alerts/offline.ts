@@ -1,8 +1,9 @@
 import { defaultAlertRules, MINUTE, OFFLINE_AFTER_MS } from '@rigdeck/contract';
 import { chunk } from 'es-toolkit';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { anyOf, type Db } from '../platform/db/database';
+import { anyOf, type Db, type Tables } from '../platform/db/database';
 import { ALERTS_PER_TRANSACTION, isOpen, isWanted } from './conditions';
 import { sendOfflineNotices } from './notices/send-notices';
 import { raiseAlerts } from './raise';
@@ -49,6 +50,32 @@ export async function redateFutureReports(db: Db, now: Date): Promise<void> {
   while ((await redateSome.execute()).length >= ALERTS_PER_TRANSACTION);
 }
 
+/** One pass over every machine, since an index on a time would slow each report. */
+function surveyReports(
+  db: Db,
+  now: Date,
+): Promise<{ silentIds: string[] | null; latestAt: Date | null }> {
+  const hasAlert = (eb: ExpressionBuilder<Tables, 'latest_reports'>): Expression<SqlBool> =>
+    eb.exists(
+      eb
+        .selectFrom('alerts')
+        .whereRef('alerts.machine_id', '=', 'latest_reports.machine_id')
+        .where('type', '=', 'offline')
+        .where(isOpen),
+    );
+  return db
+    .selectFrom('latest_reports')
+    .select((eb) => [
+      eb.fn
+        .agg<string[] | null>('json_agg', ['machine_id'])
+        .filterWhere(eb('seen_at', 'is', null).or('seen_at', '<=', after(now, -OFFLINE_AFTER_MS)))
+        .filterWhere(eb.not(hasAlert(eb)))
+        .as('silentIds'),
+      eb.fn.max('seen_at').as('latestAt'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
 async function raiseWhereDue(
   ctx: Context,
   machineIds: string[],
@@ -82,22 +109,13 @@ export async function checkSilence(ctx: Context): Promise<void> {
   const { db } = ctx;
   const now = ctx.clock.now();
   const outageEnd = await readOutageEnd(db, now);
-  await redateFutureReports(db, now);
-  const silent = await db
-    .selectFrom('latest_reports')
-    .select('machine_id')
-    .where((eb) => eb('seen_at', 'is', null).or('seen_at', '<=', after(now, -OFFLINE_AFTER_MS)))
-    .except(
-      db.selectFrom('alerts').select('machine_id').where('type', '=', 'offline').where(isOpen),
-    )
-    .execute();
-  for (const some of chunk(silent, ALERTS_PER_TRANSACTION)) {
-    await raiseWhereDue(
-      ctx,
-      some.map((row) => row.machine_id),
-      now.getTime(),
-      outageEnd,
-    );
+  const { silentIds, latestAt } = await surveyReports(db, now);
+  if (latestAt && latestAt > after(now, OFFLINE_AFTER_MS)) await redateFutureReports(db, now);
+  // Just after an outage every machine is silent, and none can be due.
+  if (now.getTime() - outageEnd >= OFFLINE_AFTER_MS) {
+    for (const some of chunk(silentIds ?? [], ALERTS_PER_TRANSACTION)) {
+      await raiseWhereDue(ctx, some, now.getTime(), outageEnd);
+    }
   }
   await checkSites(ctx, outageEnd);
   await sendOfflineNotices(ctx);
