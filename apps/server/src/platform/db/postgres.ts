@@ -23,8 +23,13 @@ export function securedUrl(databaseUrl: URL): string {
   return url.href;
 }
 
-// No query here is large enough to gain from either, and both take cores away from taps.
-const SESSION_SETTINGS = 'set jit = off; set max_parallel_workers_per_gather = 0';
+const SESSION_SETTINGS = [
+  // No query here is large enough to gain from these two, and both take cores away from taps.
+  'set jit = off',
+  'set max_parallel_workers_per_gather = 0',
+  // The default is for spinning disks. With it, a join for a few thousand machines reads them all.
+  'set random_page_cost = 1.1',
+].join(';');
 
 // A broken connection also fails its query, which is where it is handled.
 const ignore = (): void => undefined;
