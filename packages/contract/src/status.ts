@@ -13,8 +13,13 @@ export interface Heat {
   limitC: number;
 }
 
-export const highest = (values: number[] | undefined): number | null =>
-  values?.length ? Math.max(...values) : null;
+/** It runs several times for each report, and a spread would copy the list each time. */
+export function highest(values: number[] | undefined): number | null {
+  if (!values?.length) return null;
+  let most = -Infinity;
+  for (let at = 0; at < values.length; at++) most = Math.max(most, values[at] as number);
+  return most;
+}
 
 /** Of a board's and a chip's reading, the one that is closer to its own limit, or further past it. */
 export function worseHeat(

@@ -12,7 +12,11 @@ function layout<T>(positions: Record<keyof T, number>, whenMissing?: null): Layo
   const fields = Object.entries(positions) as [keyof T, number][];
   return {
     pack(value, cells = []) {
-      for (const [name, position] of fields) cells[position] = value[name];
+      for (const [name, position] of fields) {
+        // An array that ever had a hole is much slower to stringify.
+        while (cells.length < position) cells.push(null);
+        cells[position] = value[name] ?? null;
+      }
       return cells;
     },
     unpack(cells) {

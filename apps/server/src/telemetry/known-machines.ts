@@ -18,8 +18,8 @@ export interface KnownMachine extends CheckedMachine {
   rules: AlertRules;
   agentMs: number;
   seenMs: number;
+  mode: Report['mode'] | null;
   /** As it last reported them since it was loaded. A digest of the slots is much smaller than they are. */
-  mode: Report['mode'] | undefined;
   pool: Report['pool'];
   slotsDigest: string | undefined;
 }
@@ -94,7 +94,7 @@ export class KnownMachines {
       .selectFrom('machines')
       .leftJoin('latest_reports', 'machine_id', 'id')
       .leftJoin('alert_rules', 'alert_rules.user_id', 'machines.user_id')
-      .select(['id', 'machines.user_id', 'agent_id', 'rules', 'agent_ms', 'seen_at'])
+      .select(['id', 'machines.user_id', 'agent_id', 'rules', 'agent_ms', 'seen_at', 'mode'])
       .where('id', '=', anyOf(ids))
       .execute();
     const trackedById = await alerts.load(db, ids, earlier);
@@ -112,7 +112,7 @@ export class KnownMachines {
         isOutdated: false,
         agentMs: row.agent_ms ?? -Infinity,
         seenMs: row.seen_at?.getTime() ?? -Infinity,
-        mode: undefined,
+        mode: row.mode,
         pool: undefined,
         slotsDigest: undefined,
       });

@@ -15,7 +15,9 @@ type Latest = RawReading & { id: string; maxTempC: number };
 
 function readingOf({ id, report, atMs, maxTempC }: Latest): MachineReading {
   const ts = new Date(atMs).toISOString();
-  const latest = { ...report, ts, pools: undefined };
+  const latest = { ...report };
+  latest.ts = ts;
+  if (latest.pools) latest.pools = undefined;
   return { id, status: statusOf(report, 0, maxTempC), mode: report.mode, lastSeenAt: ts, latest };
 }
 
@@ -48,12 +50,12 @@ export async function recordReports(
     alerts.check(machineId, machine, { report, now, silentForMs, rules });
     machine.agentMs = agentMs;
     machine.seenMs = now;
-    const wasKnownToRun = machine.mode === 'running';
+    const wasAsleep = machine.mode === 'hibernating';
     noteSetup(machine, report);
     const { maxTempC } = rules;
     const row = { id: machineId, userId, machineId, agentId, atMs: now, agentMs, report, maxTempC };
     latest.set(machineId, row);
-    if (report.mode === 'running' && !wasKnownToRun) newlyRunning.push(row);
+    if (report.mode === 'running' && wasAsleep) newlyRunning.push(row);
     if (silentForMs >= OFFLINE_AFTER_MS) cameOnline.push(row);
   }
 
