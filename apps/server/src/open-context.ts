@@ -81,5 +81,14 @@ export async function contextOver(
     jobs: new Jobs(log, clock),
     agents: new AgentLinks(),
   };
-  return { config, db, clock, log, keys, geo: new Geo(config.geoFolder, log), ...services };
+  return {
+    config,
+    db,
+    urgentDb: db,
+    clock,
+    log,
+    keys,
+    geo: new Geo(config.geoFolder, log),
+    ...services,
+  };
 }

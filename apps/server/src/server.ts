@@ -72,6 +72,7 @@ export async function startServer(config: Config, options: ServerOptions): Promi
   };
   try {
     const ctx = await createContext(config, database.db, options.log, options.time);
+    ctx.urgentDb = database.urgentDb;
     await keepLastCertainTime(ctx);
     closers.unshift(await database.listen(ctx.events));
     const app = await createApp(ctx);

@@ -20,7 +20,7 @@ const STEP_UP_MS = 10 * MINUTE;
 async function requireTrust(ctx: Context, seen: SessionRow, location: Location): Promise<void> {
   if (seen.trusted && seen.region === location.region && isRecentUse(ctx, seen.last_seen_at))
     return;
-  const challenge = await ctx.db.transaction().execute(async (trx) => {
+  const challenge = await ctx.urgentDb.transaction().execute(async (trx) => {
     const { user, session } = await lockSession(ctx, trx, {
       userId: seen.user_id,
       sessionId: seen.id,
@@ -42,7 +42,7 @@ export async function authenticate(
   const location = await locateCaller(ctx, request);
   if (token.startsWith(API_TOKEN_PREFIX)) return authenticateScript(ctx, token, access, location);
   const subject = await readAccessToken(ctx, token);
-  const session = subject && (await findSession(ctx, ctx.db, subject.sessionId));
+  const session = subject && (await findSession(ctx, ctx.urgentDb, subject.sessionId));
   if (!session) throw new ApiError('invalid_token');
   if (access !== 'anySession') await requireTrust(ctx, session, location);
   if (access === 'stepUp' && after(session.password_given_at, STEP_UP_MS) < ctx.clock.now()) {

@@ -12,6 +12,8 @@ import type { Keys } from './keys';
 export interface Context {
   config: Config;
   db: Db;
+  /** See `Database`. */
+  urgentDb: Db;
   clock: Clock;
   log: Logger;
   keys: Keys;

@@ -72,7 +72,7 @@ async function requireAllowedRegion(
   { user_id, token_hash }: ApiTokenRow,
   location: Location,
 ): Promise<void> {
-  const isAllowed = await ctx.db.transaction().execute(async (trx) => {
+  const isAllowed = await ctx.urgentDb.transaction().execute(async (trx) => {
     const user = await lockUser(trx, user_id);
     if (!user) throw new ApiError('invalid_token');
     const token = await findToken(trx, token_hash);

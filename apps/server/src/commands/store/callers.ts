@@ -53,7 +53,7 @@ export function inCallersTransaction<T>(
       .where('id', '=', caller.sessionId)
       .forKeyShare()
       .executeTakeFirstOrThrow(() => new ApiError('invalid_token'));
-  return inCommandTransaction(ctx, [caller.userId], work, lockSession);
+  return inCommandTransaction({ ...ctx, db: ctx.urgentDb }, [caller.userId], work, lockSession);
 }
 
 /** Whether hibernating these machines is a person's answer to their faults, which holds them. */

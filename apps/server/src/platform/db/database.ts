@@ -17,6 +17,8 @@ export interface Listener {
 
 export interface Database {
   db: Db;
+  /** For the few short statements of a tap. They do not queue behind those of `db`. */
+  urgentDb: Db;
   /** What `db` runs on. */
   connect(): Promise<Connection>;
   /** Listens on EVENT_CHANNEL, and resolves with the way to stop. */

@@ -9,6 +9,7 @@ const STALL_LIMIT_MS = 5 * SECOND;
 const UPKEEP_INTERVAL_MS = MINUTE;
 
 interface Waiter {
+  isUrgent: boolean;
   resolve(): void;
   reject(error: Error): void;
 }
@@ -48,8 +49,15 @@ export function openEmbedded(storage: Storage, log: Logger): Database {
     for (const waiter of waiters.splice(0)) waiter.reject(stalled);
   }
 
-  async function connect(): Promise<Connection> {
-    if (taken) await new Promise<void>((resolve, reject) => waiters.push({ resolve, reject }));
+  function waitForTurn(isUrgent: boolean): Promise<void> {
+    const place = isUrgent ? waiters.findLastIndex((each) => each.isUrgent) + 1 : waiters.length;
+    return new Promise((resolve, reject) =>
+      waiters.splice(place, 0, { isUrgent, resolve, reject }),
+    );
+  }
+
+  async function connect(isUrgent = false): Promise<Connection> {
+    if (taken) await waitForTurn(isUrgent);
     taken = true;
     if (engine.hasStopped && !closed) {
       engine = startEngine();
@@ -80,6 +88,7 @@ export function openEmbedded(storage: Storage, log: Logger): Database {
 
   return {
     db,
+    urgentDb: kyselyOver(() => connect(true)),
     connect,
     listen(listener) {
       listeners.add(listener);

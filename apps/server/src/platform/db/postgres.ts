@@ -75,6 +75,17 @@ async function keepListening(
   };
 }
 
+function openPool(options: pg.ClientConfig, max: number): pg.Pool {
+  return new pg.Pool({
+    ...options,
+    max,
+    // A tap that has to open a connection waits for a new process with cold caches.
+    idleTimeoutMillis: 0,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it
+    onConnect: (client) => client.on('error', ignore).query(SESSION_SETTINGS),
+  }).on('error', ignore);
+}
+
 export function openPostgres(databaseUrl: URL): Database {
   const options = {
     connectionString: securedUrl(databaseUrl),
@@ -84,20 +95,13 @@ export function openPostgres(databaseUrl: URL): Database {
     types: columnParsers,
     application_name: 'rigdeck',
   };
-  const pool = new pg.Pool({
-    ...options,
-    max: 12,
-    // A tap that has to open a connection waits for a new process with cold caches.
-    idleTimeoutMillis: 0,
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it
-    onConnect: (client) => client.on('error', ignore).query(SESSION_SETTINGS),
-  });
-  pool.on('error', ignore);
+  const [pool, urgentPool] = [openPool(options, 10), openPool(options, 6)];
   const connect = (): Promise<Connection> => pool.connect();
   return {
     db: kyselyOver(connect),
+    urgentDb: kyselyOver(() => urgentPool.connect()),
     connect,
     listen: (listener) => keepListening(options, listener),
-    close: () => pool.end(),
+    close: async () => void (await Promise.all([pool.end(), urgentPool.end()])),
   };
 }
