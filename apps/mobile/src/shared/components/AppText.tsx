@@ -1,4 +1,4 @@
-import { Children, type ReactElement } from 'react';
+import { Children, createContext, use, type ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { colors, typography } from '@/lib/theme';
 import { Announcement } from './Announcement';
@@ -19,6 +19,9 @@ const growthLimits: Partial<Record<keyof typeof typography, number>> = {
   section: 1.6,
 };
 
+/** How many times its size a text may grow with the phone's setting. */
+export const TextGrowthLimit = createContext(2);
+
 export function AppText({
   variant = 'body',
   muted,
@@ -28,6 +31,7 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
+  const growthLimit = Math.min(use(TextGrowthLimit), growthLimits[variant] ?? Infinity);
   const look: TextStyle = {
     color,
     textAlign: centered ? 'center' : undefined,
@@ -38,7 +42,7 @@ export function AppText({
     <>
       <Text
         role={variant === 'title' || variant === 'section' ? 'heading' : undefined}
-        maxFontSizeMultiplier={growthLimits[variant] ?? 2}
+        maxFontSizeMultiplier={growthLimit}
         style={[typography[variant], look, style]}
         {...props}
       />

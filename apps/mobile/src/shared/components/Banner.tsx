@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tones, type Tone } from '@/lib/theme';
+import { useLargeText } from '../hooks/use-large-text';
 import { AppText } from './AppText';
 import { Button, RoundButton } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -31,20 +32,25 @@ export function Banner({
   action,
   dismissal,
 }: BannerProps): ReactElement | null {
+  const isLarge = useLargeText();
   if (!message) return null;
   const { text, fill } = tones[tone];
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
       <Icon name={icon} color={text} />
-      <AppText
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
-        color={text}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-      {action && <Button variant="plain" style={styles.action} {...action} />}
+      <View style={isLarge ? styles.stacked : styles.beside}>
+        <AppText
+          role={tone === 'danger' ? 'alert' : 'status'}
+          aria-live="polite"
+          color={text}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Button variant="plain" style={isLarge ? styles.below : styles.action} {...action} />
+        )}
+      </View>
       {dismissal && (
         <View style={styles.dismissal}>
           <RoundButton variant="plain" icon="close" {...dismissal} />
@@ -62,7 +68,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.cell,
   },
-  message: { flex: 1, paddingVertical: space.md },
+  beside: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { flex: 1 },
+  below: { alignSelf: 'flex-end', marginBottom: space.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md },
   dismissal: { marginLeft: -space.md, marginRight: -space.sm },
   action: { maxWidth: '40%' },
 });

@@ -15,7 +15,7 @@ interface FigureProps {
 /** A heavy number with a small unit. A `Quantity` can be spread on it. */
 export function Figure({ value, unit, label, hero, color }: FigureProps): ReactElement {
   return (
-    <View accessible>
+    <View accessible style={styles.figure}>
       <View style={styles.line}>
         <AppText variant={hero ? 'hero' : 'figure'} color={color}>
           {value}
@@ -32,5 +32,6 @@ export function Figure({ value, unit, label, hero, color }: FigureProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  figure: { maxWidth: '100%' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs / 2 },
 });

@@ -6,6 +6,10 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, columnLook, gradients, sizes, space } from '@/lib/theme';
 import { usePull } from '../hooks/use-pull';
+import { TextGrowthLimit } from './AppText';
+
+/** The header and the footer do not scroll, and larger ones would leave the page no room. */
+const BAR_GROWTH_LIMIT = 1.4;
 
 interface PageProps {
   /** Stays at the top while the content scrolls. */
@@ -34,9 +38,11 @@ export function Page({ header, footer, plain, children }: PageProps): ReactEleme
           { paddingTop: insets.top, paddingBottom: aboveTabBar ? 0 : insets.bottom },
         ]}
       >
-        {header}
+        <TextGrowthLimit value={BAR_GROWTH_LIMIT}>{header}</TextGrowthLimit>
         <View style={styles.body}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <TextGrowthLimit value={BAR_GROWTH_LIMIT}>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </TextGrowthLimit>
       </View>
     </View>
   );

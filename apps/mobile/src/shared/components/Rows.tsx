@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/lib/theme';
+import { useLargeText } from '../hooks/use-large-text';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -55,9 +56,10 @@ export function GroupRow({
   onPress,
   disabled,
 }: GroupRowProps): ReactElement {
+  const isLarge = useLargeText();
   const content = (
     <>
-      {icon && <IconTile name={icon} size={38} tone={danger ? 'danger' : 'accent'} />}
+      {icon && !isLarge && <IconTile name={icon} size={38} tone={danger ? 'danger' : 'accent'} />}
       <View style={styles.line}>
         <View style={styles.text}>
           <AppText variant="strong" color={danger ? colors.danger : colors.ink}>

@@ -27,12 +27,12 @@ export function TopBar({ title, subject, onBack }: TopBarProps): ReactElement {
       <RoundButton icon="chevron-back" label={t('back')} onPress={onBack ?? goBack} />
       <View style={styles.centered}>
         {title ? (
-          <AppText variant="section" centered numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText variant="section" centered numberOfLines={2}>
             {title}
           </AppText>
         ) : null}
         {subject ? (
-          <AppText variant="caption" centered numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" centered numberOfLines={1}>
             {subject}
           </AppText>
         ) : null}

@@ -13,6 +13,7 @@ import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
 import { space } from '@/lib/theme';
 import { Banner, Button, DeleteButton, OnOffRow, Sheet } from '@/shared/components';
+import { useLargeText } from '@/shared/hooks/use-large-text';
 import type { Form } from '@/shared/hooks/use-form';
 import { useOnline } from '@/stores/connectivity';
 import { useMachines } from '@/stores/fleet';
@@ -34,6 +35,7 @@ function ActionFields({ form }: { form: Form<RuleValues> }): ReactElement {
     value,
     label: scheduleActionNames[value][locale],
   }));
+  const isLarge = useLargeText();
   const timeField = (name: 'time' | 'wakeTime'): ReactElement => (
     <View style={styles.time}>
       <Labelled label={t(name)} error={form.errors[name]}>
@@ -48,7 +50,7 @@ function ActionFields({ form }: { form: Form<RuleValues> }): ReactElement {
   return (
     <>
       <View style={styles.pair}>
-        <View style={styles.wide}>
+        <View style={isLarge ? styles.whole : styles.wide}>
           <Labelled label={t('action')}>
             <ChoiceField
               label={t('action')}
@@ -158,6 +160,7 @@ export function RuleSheet({ machineIds, saved, onChanged, onClose }: RuleSheetPr
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   wide: { flexGrow: 1, flexBasis: 165 },
+  whole: { width: '100%' },
   time: { flexGrow: 1, flexBasis: 130 },
   low: { justifyContent: 'flex-end' },
 });
