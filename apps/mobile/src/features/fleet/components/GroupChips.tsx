@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '@/lib/i18n';
 import { commonStrings } from '@/lib/strings';
-import { colors, radius, space, tones, type Tone } from '@/lib/theme';
+import { colors, radius, sizes, space, tones, type Tone } from '@/lib/theme';
 import { AppText, standingTones, Tappable } from '@/shared/components';
 import { useFleet } from '@/stores/fleet';
 import type { FleetListState } from '../hooks/use-fleet-list';
@@ -69,11 +69,13 @@ export function GroupChips({ list }: { list: FleetListState }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs - 1 },
   chip: {
     flexGrow: 1,
+    minWidth: sizes.target,
     alignItems: 'center',
-    padding: space.xs - 1,
+    paddingVertical: space.xs - 1,
+    paddingHorizontal: 1,
     justifyContent: 'center',
     borderRadius: radius.cell,
     borderWidth: 1,

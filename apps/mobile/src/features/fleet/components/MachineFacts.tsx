@@ -15,10 +15,10 @@ export function MachineFacts({ machine }: { machine: Machine }): ReactElement {
   return (
     <RowGroup title={t('about')}>
       <GroupRow title={t('mode')} value={report ? t(machine.mode) : DASH} />
-      <GroupRow title={t('activePool')} subtitle={report?.pool?.url ?? DASH} />
-      {report?.pool?.worker ? <GroupRow title={t('worker')} subtitle={report.pool.worker} /> : null}
+      <GroupRow title={t('activePool')} value={report?.pool?.url ?? DASH} />
+      {report?.pool?.worker ? <GroupRow title={t('worker')} value={report.pool.worker} /> : null}
       <GroupRow title={t('model')} value={machine.model} />
-      <GroupRow title={t('serial')} subtitle={machine.serial} />
+      <GroupRow title={t('serial')} value={machine.serial} />
       <GroupRow title={t('firmware')} value={machine.firmware ?? DASH} />
       <GroupRow title={t('address')} value={machine.address ?? DASH} />
       {site && <SiteRow site={site} />}

@@ -31,7 +31,7 @@ export function MachineHero({ machine }: { machine: Machine }): ReactElement {
       <View style={styles.hero}>
         <StandingPill standing={standing} />
         {report && (
-          <AppText variant="caption" muted tabular>
+          <AppText variant="caption" muted tabular centered>
             {t('reported', { age })}
           </AppText>
         )}

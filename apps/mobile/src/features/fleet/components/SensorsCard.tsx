@@ -38,7 +38,11 @@ function PartGroup({ title, limits, parts }: PartGroupProps): ReactElement | nul
       </View>
       <View style={styles.cells}>
         {parts.map(({ name, figures, trouble }, place) => (
-          <View key={place} accessible style={[styles.cell, !!trouble && styles.troubled]}>
+          <View
+            key={place}
+            accessible
+            style={[styles.cell, parts.length === 4 && styles.half, !!trouble && styles.troubled]}
+          >
             <AppText variant="caption" color={trouble ? colors.danger : colors.muted}>
               {name}
             </AppText>
@@ -132,5 +136,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     backgroundColor: colors.field,
   },
+  half: { minWidth: '45%' },
   troubled: { backgroundColor: tones.danger.fill },
 });
