@@ -216,7 +216,7 @@ test("the accounts that machines came with are shown once, and a selection's new
   await button(page, 'Check').click();
   await expect(sheet).toContainText('main.example.com:3333');
   await button(sheet, 'These are mine').click();
-  await expect(page.getByText('Do your machines pay you?')).toHaveCount(0);
+  await expect(page.getByText('See who your machines pay.')).toHaveCount(0);
 
   const marks = page.getByText('Pool changed to stranger.1');
   await expect(marks).toHaveCount(2);

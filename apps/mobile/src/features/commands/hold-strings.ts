@@ -49,7 +49,7 @@ export const holdStrings = defineStrings({
       'Until %{when}. No rule wakes a machine before then, and only one that should be running starts again.',
   },
   'pt-BR': {
-    manual: 'Hibernando até você despertar',
+    manual: 'Hibernando até ser despertada',
     manualUntil: 'Mantida hibernando até %{when}',
     restored: 'Mantida hibernando desde a restauração de um backup',
     fault: 'Mantida hibernando após uma falha',
@@ -86,7 +86,7 @@ export const holdStrings = defineStrings({
     endMessage:
       'Isso não a desperta. As regras voltam a valer, e a próxima de despertar fará isso.',
     howLong: 'Por quanto tempo',
-    untilWoken: 'Até eu despertar',
+    untilWoken: 'Sem prazo',
     untilRule: 'Até uma regra despertar',
     otherSpan: 'Outro tempo',
     minutes: 'Minutos',

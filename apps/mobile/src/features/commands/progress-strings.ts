@@ -61,7 +61,7 @@ export const progressStrings = defineStrings({
       other: 'Outras %{count} não precisaram mudar.',
     },
     askedUntil: 'Hibernação pedida até %{when}.',
-    askedUntilWoken: 'Hibernação pedida até você despertar ou restaurar.',
+    askedUntilWoken: 'Hibernação pedida até você despertá-las ou restaurá-las.',
     kept: {
       one: '1 máquina hiberna até você despertá-la',
       other: '%{count} máquinas hibernam até você despertá-las',

@@ -19,7 +19,7 @@ export const guardStrings = defineStrings({
       other: 'The %{count} machines keep them, and you are alerted if they change again.',
     },
     mine: 'These are mine',
-    learnedBanner: 'Do your machines pay you?',
+    learnedBanner: 'See who your machines pay.',
     review: 'Check',
     learnedTitle: 'Are these accounts yours?',
     learnedMessage:
@@ -44,7 +44,7 @@ export const guardStrings = defineStrings({
       other: 'As %{count} máquinas continuam com elas, e você é avisado se mudarem de novo.',
     },
     mine: 'São minhas',
-    learnedBanner: 'Confira para quem suas máquinas mineram.',
+    learnedBanner: 'Veja quem recebe os ganhos.',
     review: 'Conferir',
     learnedTitle: 'Estas contas são suas?',
     learnedMessage:
