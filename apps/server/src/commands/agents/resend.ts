@@ -27,6 +27,8 @@ async function sendWaiting(ctx: Context, agentIds?: string[]): Promise<void> {
 
 /** Offers again what was sent and, on a new link, asks about what the agent was told to start. */
 async function repeatOpen(ctx: Context, isNewLink: Map<string, boolean>): Promise<void> {
+  // A link that opens during the query may be a copy's, and must get no offer that is outdated by then.
+  const links = new Map([...isNewLink.keys()].map((id) => [id, ctx.agents.byAgentId.get(id)]));
   // Only the agent that acked can answer, even if the machine has moved to another since.
   const addressee = expressionBuilder<Tables, 'commands' | 'machines'>().fn.coalesce(
     'acked_by',
@@ -42,7 +44,7 @@ async function repeatOpen(ctx: Context, isNewLink: Map<string, boolean>): Promis
     .orderBy('commands.seq')
     .execute();
   for (const { id, state, type: commandType, serial, agentId } of open) {
-    const link = ctx.agents.byAgentId.get(agentId);
+    const link = links.get(agentId);
     if (state === 'sent') link?.send({ type: 'command', id, serial, commandType });
     else if (isNewLink.get(agentId)) link?.send({ type: 'ask', id });
   }
