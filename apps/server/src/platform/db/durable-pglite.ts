@@ -55,6 +55,9 @@ const settings = [
   'max_wal_size=256MB',
   // All of it is taken at the start, and the system's own cache serves nearly as well.
   'shared_buffers=24MB',
+  // Nothing else runs while a table is analysed, which by default samples ten times as many rows.
+  'default_statistics_target=10',
+  'random_page_cost=1.1',
 ];
 
 const startParams = [

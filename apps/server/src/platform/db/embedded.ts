@@ -22,8 +22,11 @@ export async function keepUp(db: Db): Promise<void> {
     from pg_stat_all_tables join pg_class on pg_class.oid = relid
     where schemaname <> 'pg_toast' and not coalesce('autovacuum_enabled=false' = any(reloptions), false)
       and (n_dead_tup > 50 + n_live_tup / 5 or n_mod_since_analyze > 50 + n_live_tup)`.execute(db);
-  // One table at a time, so that requests get a turn between them.
-  for (const { name } of rows) await sql`vacuum analyze ${sql.raw(name)}`.execute(db);
+  // In many statements, so that requests get a turn between them.
+  for (const { name } of rows) {
+    await sql`vacuum ${sql.raw(name)}`.execute(db);
+    await sql`analyze ${sql.raw(name)}`.execute(db);
+  }
   // A month's chart is read from an index alone, which works only for pages that a vacuum has seen.
   const { rows: grown } = await sql<{ name: string }>`
     select relid::regclass::text as name
