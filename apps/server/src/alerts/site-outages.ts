@@ -1,6 +1,6 @@
 import { defaultAlertRules, OFFLINE_AFTER_MS } from '@rigdeck/contract';
 import { chunk, isEqual } from 'es-toolkit';
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { after } from '../platform/clock';
 import type { Context } from '../platform/context';
 import { insertRows } from '../platform/db/bulk';
@@ -19,6 +19,13 @@ interface StoredSite extends Site {
   outage: Outage | null;
 }
 
+/** Looked up for each machine. As a join, it can be planned as a read of every report for each site. */
+const seenAt = expressionBuilder<Tables, 'machines'>()
+  .selectFrom('latest_reports')
+  .select('seen_at')
+  .whereRef('machine_id', '=', 'machines.id')
+  .$asScalar();
+
 async function readSites(trx: Db, ids: string[]): Promise<StoredSite[]> {
   const rows = await trx
     .selectFrom('agents')
@@ -27,13 +34,12 @@ async function readSites(trx: Db, ids: string[]): Promise<StoredSite[]> {
     .crossJoinLateral((eb) =>
       eb
         .selectFrom('machines')
-        .innerJoin('latest_reports', 'machine_id', 'machines.id')
         .select(({ fn, val }) => [
           fn
             .countAll()
             .filterWhere(isWanted(val('offline' as const)))
             .as('machine_count'),
-          fn.max('seen_at').as('last_report_at'),
+          fn.max(seenAt).as('last_report_at'),
         ])
         .whereRef('machines.agent_id', '=', 'agents.id')
         .as('fleet'),
@@ -99,13 +105,16 @@ export async function checkSites(ctx: Context, serverBackAt: number): Promise<vo
     .select('id')
     .where('user_id', 'is not', null)
     .where((eb) => {
-      // With a limit, a healthy site costs one look-up.
-      const oneOnline = eb
+      // The offset keeps this on the index, and with the limit a healthy site costs one look-up.
+      const own = eb
         .selectFrom('machines')
-        .innerJoin('latest_reports', 'machine_id', 'machines.id')
-        .select('machine_id')
-        .whereRef('machines.agent_id', '=', 'agents.id')
-        .where('seen_at', '>', after(clock.now(), -OFFLINE_AFTER_MS))
+        .select('machines.id')
+        .whereRef('agent_id', '=', 'agents.id')
+        .offset(sql.lit(0));
+      const oneOnline = eb
+        .selectFrom(own.as('machines'))
+        .select('machines.id')
+        .where(seenAt, '>', after(clock.now(), -OFFLINE_AFTER_MS))
         .limit(1);
       return eb(oneOnline, 'is', null);
     })
