@@ -46,6 +46,9 @@ export async function listMachines(
   const serverTime = ctx.clock.now().toISOString();
   if (after) return { ...(await readPage(ctx, userId, after)), serverTime };
   const activeAlertCount = await countActiveAlerts(ctx.db, userId);
-  const totals = (await FleetFigures.read(ctx, userId)).totals(activeAlertCount);
-  return { ...(await readPage(ctx, userId)), totals, serverTime };
+  const [figures, page] = await Promise.all([
+    FleetFigures.read(ctx, userId),
+    readPage(ctx, userId),
+  ]);
+  return { ...page, totals: figures.totals(activeAlertCount), serverTime };
 }
