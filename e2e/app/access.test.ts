@@ -70,6 +70,32 @@ test('a device label stays text, and step-up resumes ending its session', async 
   expect((await owner.call(authApi.listSessions)).items).toMatchObject([{ current: true }]);
 });
 
+test('a lost phone that was signed out needs a code, and its try is listed', async ({
+  page,
+  browser,
+  server,
+}) => {
+  const lost = await browser.newPage();
+  await register(lost, server);
+  await page.goto('/app/');
+  await signIn(page, PASSWORD);
+  await enterCode(page, server);
+  await page.goto('/app/account/sessions');
+  await page
+    .getByRole('button', { name: /^Sign out (?!everywhere)/ })
+    .last()
+    .click();
+  await press(page, 'Sign out');
+  await expect(page.getByText('Session signed out')).toBeVisible();
+
+  await expect(signInButton(lost)).toBeVisible();
+  await signIn(lost, PASSWORD);
+  await expect(lost.getByLabel('Verification code')).toBeVisible();
+  await lost.close();
+  await page.goto('/app/account/activity');
+  await expect(page.getByText('Right password entered, code requested')).toHaveCount(2);
+});
+
 test('deleting the account needs the password and signs out', async ({ page, owner }) => {
   await page.goto('/app/account');
   await press(page, 'Delete my data');
