@@ -76,7 +76,7 @@ test('2,000 machines: a dead uplink, and a hot aisle that is put to sleep and wo
   await chip('Hibernating 80').click();
   await orderAllThatMatch('Run', 'kept asleep for a fault or heat');
   await sheet.getByRole('switch', { name: 'I have checked these' }).click();
-  await expect(sheet).toContainText('+258.4 kW');
+  await expect(sheet).toContainText('258.4 kWLoad added');
   await button(sheet, 'Run').click();
   await expect(page.getByText(/^[2-8]0 of 80 done/)).toBeVisible();
 });

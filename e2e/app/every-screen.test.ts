@@ -21,8 +21,8 @@ const sameInBoth = new RegExp(
   [
     String.raw`Rigdeck|English|Português( \(Brasil\))?|IP Geolocation by DB-IP|Ethernet|Wi-Fi|ntfy|Webhook|localhost`,
     String.raw`Braiins Pool|OCEAN|F2Pool|ViaBTC|AntPool|Luxor|Solo CKPool`,
-    String.raw`Rack|Antminer|S21\w*|P1|Chrome|Linux|Pixel|UTC|\S+@example\.com|owner(\.rig)?|x9\.rig|pool\.example\.com|stratum\+\S+|^(rigdeck[- ]|npm )[^]*`,
-    String.raw`\b(Hashrate|Pools?|Worker|URL|Chips|Sensor|TH/s|J/TH|k?W|RPM|rpm|min|X{4})\b`,
+    String.raw`Rack|Antminer|S21\w*|P1|Chrome|Linux|Pixel|UTC|\S+@example\.com|owner(\.rig)?|x9\.rig|pool\.example\.com|stratum\+\S+|^(rigdeck[- ]|curl )[^]*`,
+    String.raw`\b(Hashrate|Pools?|Worker|URL|Chips|Sensor|TH/s|J/TH|k?Wh?|RPM|rpm|min|X{4})\b`,
   ].join('|'),
   'g',
 );
