@@ -12,8 +12,9 @@ import type { Context } from '../platform/context';
 import { inChunks } from '../platform/db/in-chunks';
 import { unpackKeyFigures } from '../machines/packed-report';
 import { readRatedPowers } from '../machines/rated-power';
+import { readInTurn } from './read-in-turn';
 
-const READ_AT_ONCE = 2500;
+const READ_AT_ONCE = 1000;
 
 interface Entry extends CountedMachine {
   seenMs: number;
@@ -59,7 +60,7 @@ export class FleetFigures {
       .where('user_id', '=', userId)
       .orderBy('id');
     const chunks = inChunks(READ_AT_ONCE, (after, limit) =>
-      machines.where('id', '>', after).limit(limit).execute(),
+      readInTurn(() => machines.where('id', '>', after).limit(limit).execute()),
     );
     for await (const rows of chunks) {
       const now = clock.now().getTime();

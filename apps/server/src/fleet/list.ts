@@ -3,6 +3,7 @@ import { countActiveAlerts } from '../alerts/view';
 import type { Context } from '../platform/context';
 import { inChunks } from '../platform/db/in-chunks';
 import { FleetFigures } from './fleet-figures';
+import { readInTurn } from './read-in-turn';
 import { readMachines } from './view';
 
 const PAGE_SIZE = 5000;
@@ -23,7 +24,7 @@ function lengthOf({ latest }: Machine): number {
 
 async function readPage(ctx: Context, userId: string, from?: string): Promise<ListPage<Machine>> {
   const read = (after: string, limit: number): Promise<Machine[]> =>
-    readMachines(ctx, userId, { after, limit });
+    readInTurn(() => readMachines(ctx, userId, { after, limit }));
   const items: Machine[] = [];
   let length = 0;
   for await (const machines of inChunks(READ_AT_ONCE, read, from)) {
